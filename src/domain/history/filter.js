@@ -1,0 +1,44 @@
+import {keysOfBill, keysOfSearch} from './searchKeys.js';
+
+export const BILL_STATUSES = ['open', 'paid', 'voided'];
+
+/** Stands for a table's id on bills that have no table. */
+export const NO_TABLE = 'takeaway';
+
+/** A split bill is listed as its parts, and an order only once it has an item. */
+const isListed = order =>
+  order.status !== 'dropped' &&
+  order.childOrderIds.length === 0 &&
+  (order.lines.length > 0 || order.parentOrderId !== null);
+
+/** The instant that places a bill in the history. */
+export const billTime = order =>
+  order.closed?.at ?? order.voidedBy?.at ?? order.openedAt;
+
+/** The flat values by which bills are filtered, on a device and in the server's index. */
+export function billFacts(order) {
+  return {
+    isListed: isListed(order),
+    at: billTime(order),
+    day: order.day,
+    status: BILL_STATUSES.includes(order.status) ? order.status : 'open',
+    tableId: order.tableId ?? NO_TABLE,
+    waiterId: order.waiterId,
+    searchKeys: keysOfBill(order),
+  };
+}
+
+/** `filter` is `{from, to, status, tableId, waiterId, text, amountCents}`, each optional. */
+export function matchesBillFilter(order, filter) {
+  const facts = billFacts(order);
+  const wanted = keysOfSearch(filter);
+  return (
+    facts.isListed &&
+    (!filter.from || facts.day >= filter.from) &&
+    (!filter.to || facts.day <= filter.to) &&
+    ['status', 'tableId', 'waiterId'].every(
+      name => !filter[name] || facts[name] === filter[name],
+    ) &&
+    (wanted.length === 0 || wanted.some(key => facts.searchKeys.includes(key)))
+  );
+}

@@ -1,0 +1,9 @@
+export {historyLimits} from './access.js';
+export {
+  BILL_STATUSES,
+  NO_TABLE,
+  billFacts,
+  billTime,
+  matchesBillFilter,
+} from './filter.js';
+export {keysOfSearch} from './searchKeys.js';
