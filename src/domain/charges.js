@@ -1,0 +1,121 @@
+import keyBy from 'lodash/keyBy.js';
+import sumBy from 'lodash/sumBy.js';
+import {discountText} from '../localization/discount.js';
+import {
+  WHOLE_IN_BASIS_POINTS,
+  basisPoints,
+  fractionRoundedUp,
+} from './money.js';
+import {discountOn, priceOrder} from './pricing.js';
+
+function roundingAtOpening(tx) {
+  const stepCents = tx.setting('rounding.step');
+  return stepCents === 'off'
+    ? null
+    : {
+        stepCents,
+        mode: tx.setting('rounding.mode'),
+        cashOnly: tx.setting('rounding.cashOnly'),
+      };
+}
+
+/**
+ * The fields that a new order copies from the settings, so that later changes
+ * to them leave it alone. `withServiceRate` then picks the rate that applies.
+ */
+export const chargesAtOpening = tx => ({
+  serviceRule: {
+    pct: tx.setting('service.pct'),
+    onTakeaway: tx.setting('service.onTakeaway'),
+    largePartyPct: tx.setting('service.largePartyPct'),
+    largePartyFrom: tx.setting('service.largePartyFrom'),
+  },
+  serviceLabel: tx.setting('service.label'),
+  serviceTaxed: tx.setting('service.taxed'),
+  serviceWaived: null,
+  rounding: roundingAtOpening(tx),
+});
+
+function serviceRate({serviceRule, type, guestCount}) {
+  const {pct, onTakeaway, largePartyPct, largePartyFrom} = serviceRule;
+  if (type === 'takeaway') {
+    return onTakeaway ? pct : 0;
+  }
+  return largePartyPct > 0 && guestCount >= largePartyFrom
+    ? largePartyPct
+    : pct;
+}
+
+/** The rate follows the order's type and guests until its first payment. */
+export function withServiceRate(order) {
+  const isFixed =
+    !order.serviceRule ||
+    order.serviceWaived ||
+    order.payments.some(payment => payment.amountCents > 0);
+  return isFixed ? order : {...order, serviceChargePct: serviceRate(order)};
+}
+
+// Each line may round up by itself, so that a discount of exactly the allowed
+// percentage never counts as above it.
+const allowedCents = (totals, allowedBasisPoints) =>
+  sumBy(totals.lines, line =>
+    fractionRoundedUp(
+      line.grossCents,
+      allowedBasisPoints,
+      WHOLE_IN_BASIS_POINTS,
+    ),
+  );
+
+export const discountBasisPoints = ({discountCents, subtotalCents}) =>
+  discountCents > 0
+    ? fractionRoundedUp(discountCents, WHOLE_IN_BASIS_POINTS, subtotalCents)
+    : 0;
+
+/**
+ * Asks for a manager when all of a bill's discounts together are above both the
+ * cashier's limit and what a manager has approved for it. Returns the order to
+ * save, which records the approval.
+ */
+export function checkDiscountLimit(tx, order) {
+  if (!order.discount && !order.lines.some(line => line.discount)) {
+    return order;
+  }
+  const limit = tx.setting('discount.cashierMaxPct');
+  const approved = order.discountApproval?.basisPoints ?? 0;
+  const totals = priceOrder(order);
+  const allowed = allowedCents(totals, Math.max(basisPoints(limit), approved));
+  if (totals.discountCents <= allowed) {
+    return order;
+  }
+  // Another device's changes can tip a bill over the limit afterwards, when
+  // there is nobody left to ask.
+  if (!tx.isFresh && tx.staff.role !== 'manager' && !tx.stamp().approverId) {
+    return order;
+  }
+  tx.requireManager(discountText.overLimit(tx.format.percent(limit)));
+  return {
+    ...order,
+    discountApproval: {
+      basisPoints: discountBasisPoints(totals),
+      by: tx.stamp(),
+    },
+  };
+}
+
+/** Hands a bill's discount to its lines, so that it can follow them elsewhere. */
+export function withDiscountOnLines(order) {
+  if (!order.discount) {
+    return order;
+  }
+  const figures = keyBy(priceOrder(order).lines, 'id');
+  const lines = order.lines.map(line => {
+    const {grossCents = 0, discountCents = 0} = figures[line.id] ?? {};
+    return discountCents === discountOn(grossCents, line.discount)
+      ? line
+      : {
+          ...line,
+          discount: {...order.discount, type: 'amount', value: discountCents},
+        };
+  });
+  return {...order, lines, discount: null};
+}

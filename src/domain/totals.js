@@ -1,0 +1,61 @@
+import sumBy from 'lodash/sumBy.js';
+
+/**
+ * What makes a tax a row of its own. A tax that is edited while a bill is open
+ * gets a second row, because lines keep the rate that they were ordered at.
+ */
+export const taxKey = tax => `${tax.taxId}:${tax.ratePct}:${tax.inclusive}`;
+
+export const taxOnLine = (line, taxId) =>
+  line.taxes.find(tax => tax.taxId === taxId);
+
+/** The lines that cost something, in the order of `totals.lines`. */
+export const billedLines = order => order.lines.filter(line => !line.voided);
+
+/** The rounding that belongs to the bill; cash rounding belongs to a tender. */
+export const billRounding = order =>
+  order.rounding && !order.rounding.cashOnly ? order.rounding : null;
+
+function taxRows(lines, figures) {
+  const rows = new Map();
+  figures.forEach(({taxes}, index) => {
+    for (const {taxId, amountCents} of taxes) {
+      const tax = taxOnLine(lines[index], taxId);
+      const key = taxKey(tax);
+      if (!rows.has(key)) {
+        const {name, ratePct, inclusive} = tax;
+        rows.set(key, {taxId, name, ratePct, inclusive, amountCents: 0});
+      }
+      rows.get(key).amountCents += amountCents;
+    }
+  });
+  return Array.from(rows.values());
+}
+
+/** Adds up the figures of lines (one entry for each) into unrounded totals. */
+export function addUp(lines, figures) {
+  const subtotalCents = sumBy(figures, line => line.grossCents);
+  const discountCents = sumBy(figures, line => line.discountCents);
+  const serviceCents = sumBy(figures, line => line.serviceCents);
+  const taxes = taxRows(lines, figures);
+  const addedTax = sumBy(taxes, tax => (tax.inclusive ? 0 : tax.amountCents));
+  return {
+    subtotalCents,
+    discountCents,
+    serviceCents,
+    roundingCents: 0,
+    totalCents: subtotalCents - discountCents + serviceCents + addedTax,
+    taxes,
+    lines: figures,
+  };
+}
+
+export const unroundedCents = totals =>
+  totals.totalCents - totals.roundingCents;
+
+/** The same figures at another total; the difference is their rounding. */
+export const roundedTo = (totals, totalCents) => ({
+  ...totals,
+  roundingCents: totalCents - unroundedCents(totals),
+  totalCents,
+});

@@ -1,0 +1,3 @@
+export const discountText = {
+  overLimit: limit => `Discounts above ${limit} need a manager`,
+};
