@@ -1,0 +1,82 @@
+import countBy from 'lodash/countBy.js';
+import {catalogueText as text} from '../../localization/catalogue.js';
+import {isActiveManager} from '../staff/roles.js';
+import {MAX_RECORDS} from './limits.js';
+
+// Each rule looks at a whole write and returns a problem, or nothing.
+// A write is {kind, world, kept, removed, before, after}: the records that it
+// saves and deletes, and all live records of its kind without and with it.
+
+export const problem = (field, message) => ({
+  message,
+  fields: {[field]: message},
+});
+
+export const liveRecords = (world, kind) =>
+  world.list(kind).filter(record => !record.deleted);
+
+export const liveIds = (world, kind) =>
+  new Set(liveRecords(world, kind).map(record => record.id));
+
+export function withinCount({kind, before, after}) {
+  const max = MAX_RECORDS[kind];
+  const isPastLimit = after.length > max && after.length > before.length;
+  return isPastLimit && problem('id', text.tooMany(kind, max));
+}
+
+export const refersTo =
+  (field, kind) =>
+  ({kept, world}) => {
+    const ids = liveIds(world, kind);
+    const named = kept.flatMap(record => record[field]);
+    return named.some(id => !ids.has(id)) && problem(field, text.missing(kind));
+  };
+
+function findRepeated({kept, after}, valueOf) {
+  const counts = countBy(after, valueOf);
+  return kept.find(record => counts[valueOf(record)] > 1);
+}
+
+export const uniqueName = field => write => {
+  const repeated = findRepeated(write, record => record[field].toLowerCase());
+  return (
+    repeated && problem(field, text.nameTaken(write.kind, repeated[field]))
+  );
+};
+
+export const uniquePin = write =>
+  findRepeated(write, staff => staff.pinHash) && problem('pin', text.pinTaken);
+
+export const deletedOnlyWhenEmpty =
+  (childKind, field) =>
+  ({removed, world}) => {
+    const children = liveRecords(world, childKind);
+    const countIn = ({id}) =>
+      children.filter(child => child[field] === id).length;
+    const inUse = removed.find(countIn);
+    return (
+      inUse &&
+      problem('deleted', text.stillHolds(inUse.name, childKind, countIn(inUse)))
+    );
+  };
+
+export function noOpenBillAtDeletedTable({removed, world}) {
+  const seated = new Set(world.openOrders.map(order => order.tableId));
+  const inUse = removed.find(table => seated.has(table.id));
+  return inUse && problem('deleted', text.tableInUse(inUse.label));
+}
+
+export function currencyFixedByBills({before, after, world}) {
+  const isChanged = before.some(({currency}) => currency !== after[0].currency);
+  return isChanged && world.hasBills && problem('currency', text.currencyFixed);
+}
+
+export const aManagerStays = ({before, after}) =>
+  before.some(isActiveManager) &&
+  !after.some(isActiveManager) &&
+  problem('role', text.lastManager);
+
+export const aMethodStays = ({before, after}) =>
+  before.some(method => method.active) &&
+  !after.some(method => method.active) &&
+  problem('active', text.lastMethod);

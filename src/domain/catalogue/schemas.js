@@ -1,0 +1,155 @@
+import uniq from 'lodash/uniq.js';
+import uniqBy from 'lodash/uniqBy.js';
+import * as v from 'valibot';
+import {catalogueText as text} from '../../localization/catalogue.js';
+import {Id} from '../limits.js';
+import {MAX_PIN_LENGTH, MIN_PIN_LENGTH} from '../staff/pin.js';
+import {ROLES} from '../staff/roles.js';
+import {
+  Name,
+  Price,
+  PriceDelta,
+  Rate,
+  ReceiptText,
+  flag,
+  wholeNumber,
+} from './fields.js';
+import {CATALOGUE_LIMITS as LIMITS} from './limits.js';
+
+const Natural = wholeNumber(0, Number.MAX_SAFE_INTEGER);
+const Sort = v.optional(Natural, 0);
+
+const deletable = fields =>
+  v.object({id: Id, ...fields, deleted: flag(false)}, text.required);
+
+const idsOf = (kind, max) =>
+  v.optional(
+    v.pipe(
+      v.array(Id, text.notAList),
+      v.transform(ids => uniq(ids)),
+      v.maxLength(max, text.tooManyOnProduct(kind, max)),
+    ),
+    () => [],
+  );
+
+export const hasUniqueIds = items =>
+  uniqBy(items, 'id').length === items.length;
+
+export const pinOfAtLeast = length =>
+  v.message(
+    v.pipe(
+      v.string(),
+      v.trim(),
+      v.digits(),
+      v.minLength(length),
+      v.maxLength(MAX_PIN_LENGTH),
+    ),
+    text.pinDigits(length, MAX_PIN_LENGTH),
+  );
+
+const Currency = v.message(
+  v.pipe(v.string(), v.trim(), v.toUpperCase(), v.regex(/^[A-Z]{3}$/)),
+  text.currency,
+);
+
+const Options = v.pipe(
+  v.array(
+    v.object(
+      {id: Id, name: Name, priceDeltaCents: v.optional(PriceDelta, 0)},
+      text.required,
+    ),
+    text.noOptions,
+  ),
+  // An option can be picked repeatedly, so one is enough to meet any minimum.
+  v.nonEmpty(text.noOptions),
+  v.maxLength(
+    LIMITS.optionsPerGroup,
+    text.tooManyOptions(LIMITS.optionsPerGroup),
+  ),
+  v.check(hasUniqueIds, text.repeatedId),
+);
+
+/** What one record must look like. Rules between records are in check.js. */
+export const CATALOGUE_SCHEMAS = {
+  outlet: v.object(
+    {
+      id: v.optional(v.literal('outlet', text.outletId), 'outlet'),
+      name: Name,
+      currency: Currency,
+      receiptHeader: ReceiptText,
+      receiptFooter: ReceiptText,
+    },
+    text.required,
+  ),
+  staff: deletable({
+    name: Name,
+    role: v.optional(v.picklist(ROLES, text.role), 'cashier'),
+    pin: v.optional(pinOfAtLeast(MIN_PIN_LENGTH)),
+    pinHash: v.optional(v.string(text.pinHash)),
+    failedAttempts: v.optional(Natural, 0),
+    lockedUntil: v.optional(v.nullable(Natural), null),
+    active: flag(true),
+  }),
+  category: deletable({name: Name, sort: Sort, sample: flag(false)}),
+  product: deletable({
+    name: Name,
+    priceCents: Price,
+    categoryId: Id,
+    taxIds: idsOf('tax', LIMITS.taxesPerProduct),
+    modifierGroupIds: idsOf('modifierGroup', LIMITS.groupsPerProduct),
+    available: flag(true),
+    sort: Sort,
+    sample: flag(false),
+  }),
+  modifierGroup: v.pipe(
+    deletable({
+      name: Name,
+      min: v.optional(wholeNumber(0, LIMITS.picksPerGroup), 0),
+      max: v.optional(wholeNumber(1, LIMITS.picksPerGroup), 1),
+      options: Options,
+      sample: flag(false),
+    }),
+    v.forward(
+      v.check(({min, max}) => min <= max, text.minAboveMax),
+      ['min'],
+    ),
+  ),
+  tax: deletable({
+    name: Name,
+    ratePct: Rate,
+    inclusive: flag(false),
+    active: flag(true),
+  }),
+  area: deletable({name: Name, sort: Sort}),
+  table: deletable({
+    label: Name,
+    areaId: Id,
+    seats: v.optional(wholeNumber(1, LIMITS.seats), 4),
+    sort: Sort,
+  }),
+  paymentMethod: deletable({
+    name: Name,
+    isCash: flag(false),
+    active: flag(true),
+    sort: Sort,
+  }),
+  stock: v.object(
+    {id: Id, count: v.nullable(wholeNumber(-LIMITS.stock, LIMITS.stock))},
+    text.required,
+  ),
+};
+
+/** `{record}` (cleaned), or `{fields}`: a message for each bad field, by its dotted path. */
+export function parseRecord(kind, input) {
+  const result = v.safeParse(CATALOGUE_SCHEMAS[kind], input, {
+    abortPipeEarly: true,
+  });
+  if (result.success) {
+    return {record: result.output};
+  }
+  const messages = result.issues.map(issue => [
+    v.getDotPath(issue),
+    issue.message,
+  ]);
+  return {fields: Object.fromEntries(messages)};
+}

@@ -1,0 +1,59 @@
+const count = (n, one, many) => `${n} ${n === 1 ? one : many}`;
+
+const KINDS = {
+  category: ['category', 'categories'],
+  product: ['product', 'products'],
+  modifierGroup: ['modifier group', 'modifier groups'],
+  tax: ['tax', 'taxes'],
+  area: ['area', 'areas'],
+  table: ['table', 'tables'],
+  staff: ['staff member', 'staff members'],
+  paymentMethod: ['payment method', 'payment methods'],
+};
+
+const countOf = (kind, n) => count(n, ...KINDS[kind]);
+
+export const catalogueText = {
+  countOf,
+  required: 'This is required.',
+  notARecord: 'Send each record as an object with an id.',
+  repeatedId: 'Two entries have the same id. Give each its own.',
+  trueOrFalse: 'Use true or false.',
+  notAList: 'Send a list.',
+  nameMissing: 'Enter a name.',
+  notText: 'Enter text.',
+  tooLong: max => `Use ${max} characters or fewer.`,
+  wholeNumber: (min, max) => `Enter a whole number from ${min} to ${max}.`,
+  wholeCents: 'Give the price as a whole number of cents.',
+  priceNegative: 'A price cannot be below 0.',
+  priceTooLarge: 'That price is too large. Use 8 digits at most.',
+  rateRange: 'Enter a rate from 0 to 100.',
+  rateDecimals: 'A rate has two decimals at most.',
+  currency: 'Choose a currency by its three-letter code, such as USD.',
+  outletId: 'The outlet’s id is always “outlet”.',
+  role: 'Choose manager or cashier.',
+  noOptions: 'Add at least one option.',
+  tooManyOptions: max => `A group can have ${max} options at most.`,
+  minAboveMax: 'The fewest choices cannot be more than the most.',
+  tooManyOnProduct: (kind, max) =>
+    `A product can have ${countOf(kind, max)} at most.`,
+  tooMany: (kind, max) =>
+    `An outlet can have ${countOf(kind, max)} at most. Delete some first.`,
+  missing: kind => `That ${KINDS[kind][0]} does not exist. Choose another.`,
+  nameTaken: (kind, name) =>
+    `Another ${KINDS[kind][0]} is already called “${name}”.`,
+  stillHolds: (name, kind, n) =>
+    `“${name}” still has ${countOf(kind, n)}. Move or delete ${n === 1 ? 'it' : 'them'} first.`,
+  tableInUse: label =>
+    `Table “${label}” has an open bill. Settle or move the bill first.`,
+  currencyFixed: 'The currency cannot change once there are bills.',
+  lastManager:
+    'The outlet needs an active manager. Make someone else a manager first.',
+  lastMethod:
+    'Bills need one active payment method. Add or switch on another first.',
+  pinDigits: (min, max) =>
+    `Enter a PIN of ${min === max ? min : `${min} to ${max}`} digits.`,
+  pinHash: 'That hash was not made for this outlet. Send “pin” instead.',
+  pinTaken: 'Someone else has this PIN. Choose another.',
+  tooManyPins: max => `Set ${max} PINs at most in one request.`,
+};
