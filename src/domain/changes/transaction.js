@@ -1,0 +1,211 @@
+import {changeText} from '../../localization/changes.js';
+import {businessTime} from '../calendar.js';
+import {createFormat} from '../format/index.js';
+import {nextSharedReceiptNumber} from '../numbering.js';
+import {saveOrder} from '../orders/save.js';
+import {isEditable, isOpen, lockReason} from '../orders/status.js';
+import {carriedReader, currentSetting, recordingReader} from './heldRecords.js';
+import {Refusal} from './refusal.js';
+
+// A device that had not yet heard of a demotion still counts that manager as one.
+const wasManager = (staff, cursor) =>
+  Boolean(staff) &&
+  ((staff.role === 'manager' && staff.active && !staff.deleted) ||
+    cursor < staff.managerUntilSeq);
+
+/** All that one change can read, ask and write. Nothing leaves it unless the change succeeds. */
+export class Transaction {
+  /** `making` is given only on the device that makes the change: `{numbers, confirmed}`. */
+  constructor(source, change, making) {
+    this.source = source;
+    this.change = change;
+    this.making = making;
+    this.isFresh = Boolean(making);
+    this.at = change.at;
+    this.reader = (making ? recordingReader : carriedReader)(source, change);
+    this.written = new Map();
+    this.stockMoves = [];
+    this.events = [];
+  }
+
+  get(kind, id) {
+    return this.written.get(`${kind}/${id}`)?.data ?? this.source.get(kind, id);
+  }
+
+  order(id) {
+    return (
+      this.get('order', id) ??
+      this.refuse('billMissing', changeText.billMissing)
+    );
+  }
+
+  /** The order, or the one that it was merged into. */
+  heirOf(id) {
+    const order = this.order(id);
+    return order.status === 'dropped' && order.mergedInto
+      ? this.heirOf(order.mergedInto)
+      : order;
+  }
+
+  editableOrder(id) {
+    const order = this.heirOf(id);
+    return isEditable(order)
+      ? order
+      : this.refuse('billLocked', changeText.locked[lockReason(order)]);
+  }
+
+  openOrdersAt(tableId) {
+    const ids = new Set(this.source.openOrdersAt(tableId).map(({id}) => id));
+    this.written.forEach(({kind, id}) => kind === 'order' && ids.add(id));
+    return [...ids]
+      .map(id => this.order(id))
+      .filter(order => isOpen(order) && order.tableId === tableId);
+  }
+
+  setting(key) {
+    return this.reader.setting(key);
+  }
+
+  held(kind, id) {
+    return this.reader.record(kind, id);
+  }
+
+  // Only messages use it, so its settings need not travel with the change.
+  get format() {
+    this.formatOnce ??= createFormat(
+      this.source.get('outlet', 'outlet')?.currency,
+      new Proxy({}, {get: (_, key) => currentSetting(this.source, key)}),
+    );
+    return this.formatOnce;
+  }
+
+  staffMember(id) {
+    return id ? this.get('staff', id) : undefined;
+  }
+
+  get staff() {
+    return this.staffMember(this.change.staffId);
+  }
+
+  /** Who, when and where. The business day is fixed here, so later settings never move a sale. */
+  stamp() {
+    const approver = this.manager(this.change.approvedBy);
+    return {
+      at: this.at,
+      ...businessTime(
+        this.at,
+        this.setting('region.timeZone'),
+        this.setting('region.dayStart'),
+      ),
+      staffId: this.staff?.id ?? null,
+      staffName: this.staff?.name ?? null,
+      approverId: approver?.id ?? null,
+      approverName: approver?.name ?? null,
+      deviceId: this.change.deviceId ?? null,
+    };
+  }
+
+  manager(id) {
+    const staff = this.staffMember(id);
+    return wasManager(staff, this.change.cursor) ? staff : undefined;
+  }
+
+  /** Decides once, on the device; wherever the change is applied later, the decision stands. */
+  pin(field, decide) {
+    const {payload} = this.change;
+    if (payload[field] === undefined) {
+      payload[field] = decide() ?? null;
+    }
+    return payload[field];
+  }
+
+  derivedId(suffix) {
+    return `${this.change.id}.${suffix}`;
+  }
+
+  refuse(code, message, question) {
+    throw new Refusal(code, message, question);
+  }
+
+  requireManager(title) {
+    const {staffId, approvedBy} = this.change;
+    if (!this.manager(staffId) && !this.manager(approvedBy)) {
+      this.refuse('needsManager', changeText.needsManager(title), {
+        kind: 'manager',
+        title,
+      });
+    }
+  }
+
+  allow(settingKey, title) {
+    const who = this.setting(settingKey);
+    if (who === 'nobody') {
+      this.refuse('notAllowed', changeText.notAllowed(title));
+    }
+    if (who === 'manager') {
+      this.requireManager(title);
+    }
+  }
+
+  askText(field, prompt) {
+    const text = this.change.payload[field];
+    const isMissing = prompt.optional
+      ? this.isFresh && text === undefined
+      : !text;
+    if (isMissing) {
+      this.refuse('needsText', changeText.needsText(prompt.label), {
+        ...prompt,
+        kind: 'text',
+        field,
+      });
+    }
+    return text ?? '';
+  }
+
+  confirm(name, prompt) {
+    if (this.isFresh && !this.making.confirmed?.includes(name)) {
+      this.refuse('needsConfirmation', prompt.message ?? prompt.title, {
+        ...prompt,
+        kind: 'confirm',
+        name,
+      });
+    }
+  }
+
+  put(kind, data) {
+    this.written.set(`${kind}/${data.id}`, {kind, id: data.id, data});
+    return data;
+  }
+
+  save(order) {
+    return saveOrder(this, order);
+  }
+
+  moveStock(productId, delta) {
+    this.stockMoves.push({productId, delta});
+  }
+
+  takeReceiptNumber() {
+    return this.takeNumber('receiptNumber') ?? nextSharedReceiptNumber(this);
+  }
+
+  takeCallNumber() {
+    return this.takeNumber('callNumber') ?? null;
+  }
+
+  takeNumber(field) {
+    if (this.isFresh) {
+      this.change[field] = this.making.numbers[field];
+    }
+    return this.change[field];
+  }
+
+  emit(event) {
+    this.events.push(event);
+  }
+
+  outcome() {
+    const {stockMoves, events} = this;
+    return {writes: [...this.written.values()], stockMoves, events};
+  }
+}

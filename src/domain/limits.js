@@ -1,0 +1,50 @@
+import * as v from 'valibot';
+import {changeText} from '../localization/changes.js';
+
+// Each is far above what a real outlet brings, and keeps one request or one bill cheap.
+export const LIMITS = {
+  bodyBytes: 4 * 1024 * 1024,
+  changesPerBatch: 200,
+  recordsPerWrite: 5000,
+  linesPerOrder: 500,
+  paymentsPerOrder: 200,
+  qty: 9999,
+  guests: 999,
+  priceCents: 99_999_999,
+  amountCents: 999_999_999_999_999,
+  idLength: 120,
+  nameLength: 60,
+  noteLength: 200,
+};
+
+const LAST_INSTANT = Date.UTC(2200, 0, 1);
+
+export const wholeNumber = (min, max) =>
+  v.pipe(
+    v.number(changeText.wholeNumber(min, max)),
+    v.check(
+      value => Number.isInteger(value) && value >= min && value <= max,
+      changeText.wholeNumber(min, max),
+    ),
+  );
+
+export const textUpTo = max =>
+  v.pipe(v.string(), v.trim(), v.maxLength(max, changeText.tooLong(max)));
+
+const ID_PATTERN = new RegExp(`^[\\w.:~-]{1,${LIMITS.idLength}}$`);
+
+// Ids are keys of plain objects, so "constructor" and its kin are not ids.
+export const Id = v.pipe(
+  v.string(changeText.badId),
+  v.check(
+    id => ID_PATTERN.test(id) && !(id in Object.prototype),
+    changeText.badId,
+  ),
+);
+export const Cents = wholeNumber(0, LIMITS.amountCents);
+export const PriceCents = wholeNumber(0, LIMITS.priceCents);
+export const Qty = wholeNumber(1, LIMITS.qty);
+export const Instant = wholeNumber(0, LAST_INSTANT);
+export const Counter = wholeNumber(0, Number.MAX_SAFE_INTEGER);
+export const Note = textUpTo(LIMITS.noteLength);
+export const Reason = textUpTo(LIMITS.noteLength);

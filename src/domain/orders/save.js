@@ -1,0 +1,71 @@
+import sumBy from 'lodash/sumBy.js';
+import {changeText} from '../../localization/changes.js';
+import {priceOrder} from '../pricing.js';
+import {
+  balanceCents,
+  isEditable,
+  isOpen,
+  openStatus,
+  paidCents,
+} from './status.js';
+
+function parentStatus(children) {
+  if (children.some(child => isOpen(child) || child.status === 'split')) {
+    return 'split';
+  }
+  return children.every(child => child.status === 'voided') ? 'voided' : 'paid';
+}
+
+function updateParent(tx, child) {
+  const parent = tx.order(child.parentOrderId);
+  const children = parent.childOrderIds.map(id => tx.get('order', id));
+  const isWhole =
+    children.includes(child) &&
+    children.every(each => each && each.status !== 'dropped');
+  if (!isWhole) {
+    return;
+  }
+  const status = parentStatus(children);
+  saveOrder(tx, {
+    ...parent,
+    status,
+    closedAt: status === 'split' ? null : (parent.closedAt ?? tx.at),
+    // Cash rounding happens on each child as it is settled.
+    totals: {
+      ...parent.totals,
+      roundingCents: sumBy(children, each => each.totals.roundingCents),
+      totalCents: sumBy(children, each => each.totals.totalCents),
+    },
+  });
+}
+
+// Which of each device's changes the bill holds: it tells copies apart after a restore.
+function seenAfter(tx, id) {
+  const {deviceId, number} = tx.change;
+  const seen = tx.get('order', id)?.seen ?? {};
+  return deviceId && number ? {...seen, [deviceId]: number} : seen;
+}
+
+/** The one way that an order is written: priced, with its status derived and its parents told. */
+export function saveOrder(tx, draft) {
+  const order = {
+    ...draft,
+    updatedAt: Math.max(tx.at, draft.updatedAt ?? 0),
+    seen: seenAfter(tx, draft.id),
+  };
+  if (isEditable(order)) {
+    order.totals = priceOrder(order);
+  }
+  if (isOpen(order)) {
+    order.status = openStatus(order);
+    if (balanceCents(order) < 0) {
+      const paid = tx.format.amount(paidCents(order));
+      tx.refuse('belowPaid', changeText.belowPaid(paid));
+    }
+  }
+  tx.put('order', order);
+  if (order.parentOrderId) {
+    updateParent(tx, order);
+  }
+  return order;
+}

@@ -1,0 +1,93 @@
+import sumBy from 'lodash/sumBy.js';
+
+const OPEN_STATUSES = ['open', 'sent', 'billing'];
+
+export const isOpen = order => OPEN_STATUSES.includes(order.status);
+
+/** Its lines can still change: it is not settled, part of a split, or reopened. */
+export const isEditable = order =>
+  isOpen(order) && !order.parentOrderId && !order.closed;
+
+export function lockReason(order) {
+  if (!isOpen(order)) {
+    return order.status;
+  }
+  return order.closed ? 'reopened' : 'split';
+}
+
+export const paidCents = order => sumBy(order.payments, 'amountCents');
+
+export const balanceCents = order => order.totals.totalCents - paidCents(order);
+
+/** A payment that a manager cancelled stays on the bill as history, and does not count. */
+export const holdsMoney = payment =>
+  payment.amountCents > 0 || payment.tipCents > 0;
+
+export const hasPayments = order => order.payments.some(holdsMoney);
+
+/** Its parent and its children; following these reaches the whole split. */
+export const familyIds = order =>
+  order.parentOrderId
+    ? [order.parentOrderId, ...order.childOrderIds]
+    : order.childOrderIds;
+
+export function openStatus(order) {
+  if (!isEditable(order) || order.isSettling || hasPayments(order)) {
+    return 'billing';
+  }
+  return order.lines.some(line => line.sentToKitchen) ? 'sent' : 'open';
+}
+
+export function blankOrder(tx, fields) {
+  const {at, day, staffId, staffName} = tx.stamp();
+  return {
+    type: fields.tableId ? 'dineIn' : 'takeaway',
+    tableId: null,
+    tableLabel: null,
+    guestCount: 1,
+    guestName: null,
+    callNumber: null,
+    status: 'open',
+    mergedInto: null,
+    movedTo: {},
+    isSettling: false,
+    isFurther: false,
+    parentOrderId: null,
+    childOrderIds: [],
+    part: null,
+    lines: [],
+    discount: null,
+    serviceChargePct: 0,
+    serviceTaxed: false,
+    taxExempt: null,
+    rounding: null,
+    payments: [],
+    overpayments: [],
+    refunds: [],
+    receiptNumber: null,
+    openedBy: staffId,
+    openedAt: at,
+    waiterId: staffId,
+    waiterName: staffName,
+    closedAt: null,
+    closed: null,
+    voidReason: null,
+    voidedBy: null,
+    day,
+    ...fields,
+  };
+}
+
+/** A bill that closes again keeps its number and the day of its first closing. */
+export function closedOrder(tx, order) {
+  const closed = order.closed ?? tx.stamp();
+  return {
+    ...order,
+    status: 'paid',
+    isSettling: false,
+    closed,
+    closedAt: closed.at,
+    day: closed.day,
+    receiptNumber: order.receiptNumber ?? tx.takeReceiptNumber(),
+  };
+}
