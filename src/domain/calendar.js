@@ -1,0 +1,78 @@
+// The library without its own data, of which timeZoneData.js is a small cut.
+import moment from 'moment-timezone/moment-timezone.js';
+import {TIME_ZONE_DATA} from './timeZoneData.js';
+
+moment.tz.load(TIME_ZONE_DATA);
+
+const MINUTE_MS = 60 * 1000;
+const DAY_PATTERN = 'YYYY-MM-DD';
+const WEEKDAYS = {sunday: 0, monday: 1, saturday: 6};
+
+export const TIME_ZONES = moment.tz.names();
+
+/** The instant, shifted so that its UTC fields read as the zone's clock. */
+const wallClock = (ms, timeZone) =>
+  ms - moment.tz.zone(timeZone).utcOffset(ms) * MINUTE_MS;
+
+export const formatInstant = (ms, timeZone, pattern) =>
+  moment.utc(wallClock(ms, timeZone)).format(pattern);
+
+export const formatDay = (day, pattern) => moment.utc(day).format(pattern);
+
+export const isDay = text => moment.utc(text, DAY_PATTERN, true).isValid();
+
+/**
+ * The business day of an instant, and the hour (0-23) on the outlet's clock.
+ * Every change to a bill calls this, so it builds no moment object.
+ */
+export function businessTime(ms, timeZone, dayStart) {
+  const clock = wallClock(ms, timeZone);
+  const [hours, minutes] = dayStart.split(':').map(Number);
+  const sinceDayStart = clock - (hours * 60 + minutes) * MINUTE_MS;
+  return {
+    day: new Date(sinceDayStart).toISOString().slice(0, 10),
+    hour: new Date(clock).getUTCHours(),
+  };
+}
+
+export const addDays = (day, count) =>
+  moment.utc(day).add(count, 'days').format(DAY_PATTERN);
+
+/** Positive when `to` is the later day. */
+export const daysBetween = (from, to) =>
+  moment.utc(to).diff(moment.utc(from), 'days');
+
+/** Whole minutes. Never negative, as two devices' clocks can differ. */
+export const minutesBetween = (fromMs, toMs) =>
+  Math.max(0, Math.floor((toMs - fromMs) / MINUTE_MS));
+
+const startOf = (day, unit) =>
+  moment.utc(day).startOf(unit).format(DAY_PATTERN);
+
+const daysEndingOn = (to, count) => ({from: addDays(to, 1 - count), to});
+
+const monthUpTo = to => ({from: startOf(to, 'month'), to});
+
+function weekUpTo(to, weekStart) {
+  const daysIntoWeek = (moment.utc(to).day() - WEEKDAYS[weekStart] + 7) % 7;
+  return daysEndingOn(to, daysIntoWeek + 1);
+}
+
+const dayBefore = range => addDays(range.from, -1);
+
+const RANGES = {
+  today: today => daysEndingOn(today, 1),
+  yesterday: today => daysEndingOn(addDays(today, -1), 1),
+  'this week': weekUpTo,
+  'last week': (today, weekStart) =>
+    daysEndingOn(dayBefore(weekUpTo(today, weekStart)), 7),
+  'last 7 days': today => daysEndingOn(today, 7),
+  'this month': monthUpTo,
+  'last month': today => monthUpTo(dayBefore(monthUpTo(today))),
+  'last 30 days': today => daysEndingOn(today, 30),
+  'this year': today => ({from: startOf(today, 'year'), to: today}),
+};
+
+/** `{from, to}`, both included. A period that is still running ends today. */
+export const dayRange = (preset, today, weekStart) =>
+  RANGES[preset](today, weekStart);

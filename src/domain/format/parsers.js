@@ -1,0 +1,81 @@
+import escapeRegExp from 'lodash/escapeRegExp.js';
+import {formatText} from '../../localization/format.js';
+import {readNumber} from './readNumber.js';
+
+const LONGEST_INPUT = 60;
+const HUNDRED_PERCENT = 10000;
+
+// Arabic, Persian and Thai keyboards. Each run starts at a multiple of 16.
+const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0e50-\u0e59]/g;
+
+/** Brings what keyboards and clipboards produce down to plain characters. */
+const tidy = text =>
+  text
+    .normalize('NFKC')
+    .replace(OTHER_DIGITS, digit => digit.charCodeAt(0) % 16)
+    .replace(/[\u200e\u200f]/g, '')
+    .replace(/\u066b/g, '.')
+    .replace(/[‘’\u066c]/g, "'")
+    .replace(/[−–]/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** Matches any of the signs at the start (after a minus) or at the end. */
+function signPattern(signs) {
+  const anySign = signs
+    .map(tidy)
+    // People leave the letters off S$ and R$.
+    .flatMap(sign => (sign.includes('$') ? [sign, '$'] : [sign]))
+    // A sign that could be part of a number must not be cut off one.
+    .filter(sign => /[^\d.,' +-]/.test(sign))
+    .sort((a, b) => b.length - a.length)
+    .map(escapeRegExp)
+    .join('|');
+  return new RegExp(
+    `^([+-]?) ?(?:${anySign})(?:\\. )?|(?:${anySign})\\.?$`,
+    'i',
+  );
+}
+
+function readSigned(input, {unit, decimals, style, allowNegative}) {
+  const typed = String(input ?? '').trim();
+  if (typed.length > LONGEST_INPUT) {
+    return {error: formatText.tooLong};
+  }
+  const text = unit ? tidy(typed).replace(unit, '$1').trim() : tidy(typed);
+  if (text === '') {
+    return {error: formatText.empty};
+  }
+  const read = readNumber(text.replace(/^[+-]/, ''), decimals, style);
+  if (!read.value || !text.startsWith('-')) {
+    return read;
+  }
+  return allowNegative ? {value: -read.value} : {error: formatText.negative};
+}
+
+/** Readers of what people type or paste. Each gives `{value}` or `{error}`. */
+export function createParsers({decimals, signs, style}) {
+  const currencySign = signPattern(signs);
+  const percentSign = signPattern(['%']);
+  return {
+    parseAmount: (text, {allowNegative = false} = {}) =>
+      readSigned(text, {unit: currencySign, decimals, style, allowNegative}),
+
+    parseCount: text => readSigned(text, {decimals: 0, style}),
+
+    parsePercent(text) {
+      const {value: basisPoints, error} = readSigned(text, {
+        unit: percentSign,
+        decimals: 2,
+        style,
+        allowNegative: true,
+      });
+      if (error) {
+        return {error};
+      }
+      return basisPoints < 0 || basisPoints > HUNDRED_PERCENT
+        ? {error: formatText.percentRange}
+        : {value: basisPoints / 100};
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import {
+  choice,
+  defineGroup,
+  number,
+  onDevice,
+  onDeviceByManager,
+  text,
+  toggle,
+} from '../define.js';
+
+export const device = defineGroup('This device', [
+  {
+    key: 'device.name',
+    label: 'Device name',
+    help: 'In bill details and the device list.',
+    words: `device name`,
+    ...text('This device', {min: 1, max: 60}),
+    setBy: 'sign-in',
+    ...onDevice,
+  },
+  {
+    key: 'device.textSize',
+    label: 'Text size',
+    help: 'All screens.',
+    words: `text size`,
+    ...choice('normal', ['normal', 'large', 'larger']),
+    ...onDevice,
+  },
+  {
+    key: 'device.cartSide',
+    label: 'Cart side',
+    help: 'The Register on a tablet.',
+    words: `cart side`,
+    ...choice('right', ['right', 'left']),
+    ...onDevice,
+  },
+  {
+    key: 'device.vibrate',
+    label: 'Vibrate on errors',
+    help: 'A wrong PIN or a refused action.',
+    words: `vibrate on errors`,
+    ...toggle(true),
+    ...onDevice,
+  },
+  {
+    key: 'device.notifyChanges',
+    label: 'Tell me when another device changes my order',
+    help: 'A local notification.',
+    words: `tell me when another device changes my order`,
+    ...toggle(true),
+    ...onDevice,
+  },
+  {
+    key: 'device.keepDays',
+    label: 'Days of bills kept on this device',
+    help: 'Older synced bills come from the server; unsent ones are always kept.',
+    words: `days of bills kept on this device`,
+    ...number(7, {min: 1, max: 30, unit: 'days'}),
+    ...onDeviceByManager,
+  },
+]);

@@ -1,0 +1,61 @@
+import {defineGroup, number, percent, text, toggle} from '../define.js';
+
+export const serviceCharge = defineGroup('Service charge', [
+  {
+    key: 'service.pct',
+    label: 'Service charge %',
+    help: 'Added to new orders.',
+    words: `service charge %`,
+    ...percent(0),
+    preview: 'receipt',
+  },
+  {
+    key: 'service.label',
+    label: 'Service charge name',
+    help: 'Its row on the Register and receipts.',
+    words: `service charge name`,
+    ...text('Service charge', {min: 1, max: 30}),
+    needs: ['service.pct', 'service.largePartyPct'],
+    preview: 'receipt',
+  },
+  {
+    key: 'service.taxed',
+    label: 'Tax the service charge',
+    help: 'Rule M5.',
+    words: `tax the service charge`,
+    ...toggle(false),
+    needs: ['service.pct', 'service.largePartyPct'],
+    preview: 'receipt',
+  },
+  {
+    key: 'service.onTakeaway',
+    label: 'Service charge on takeaway',
+    help: 'Whether takeaway orders carry it.',
+    words: `service charge on takeaway`,
+    ...toggle(false),
+    needs: ['service.pct', 'service.largePartyPct'],
+  },
+  {
+    key: 'service.largePartyPct',
+    label: 'Large-party service charge',
+    help: 'Replaces the usual charge for a large party; follows the guest count until the first payment.',
+    words: `large-party service charge`,
+    ...percent(0, {zeroMeans: 'none'}),
+  },
+  {
+    key: 'service.largePartyFrom',
+    label: 'A large party starts at',
+    help: 'From this guest count.',
+    words: `a large party starts at`,
+    ...number(6, {min: 2, max: 99, unit: 'guests'}),
+    needs: ['service.largePartyPct'],
+  },
+  {
+    key: 'service.removable',
+    label: 'Service charge can be removed',
+    help: 'Offers to waive it on one bill.',
+    words: `service charge can be removed`,
+    ...toggle(true),
+    needs: ['service.pct', 'service.largePartyPct'],
+  },
+]);

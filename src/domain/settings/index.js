@@ -1,0 +1,1 @@
+export {GROUPS, SETTINGS, settingOf} from './registry.js';

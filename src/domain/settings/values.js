@@ -1,0 +1,47 @@
+import truncate from 'lodash/truncate.js';
+import * as v from 'valibot';
+import {settingRuleText} from '../../localization/settingRules.js';
+import {currencyOf} from '../format/currencies.js';
+import {createFormat} from '../format/index.js';
+import {SETTINGS, settingOf} from './registry.js';
+import {schemaFor} from './schemas.js';
+
+export {regionFromDevice} from './deviceRegion.js';
+
+const unknownKey = key =>
+  settingRuleText.unknownKey(truncate(key, {length: 60}));
+
+/** The stored value, or the default where that is null or missing. */
+export function settingValue(key, stored, outlet) {
+  const setting = settingOf(key);
+  if (!setting) {
+    throw new Error(unknownKey(key));
+  }
+  return (
+    stored ??
+    setting.defaultFor?.(currencyOf(outlet?.currency)) ??
+    setting.default
+  );
+}
+
+/** `{key: value}` for every setting. */
+export const resolveSettings = (storedByKey, outlet) =>
+  Object.fromEntries(
+    SETTINGS.map(({key}) => [key, settingValue(key, storedByKey[key], outlet)]),
+  );
+
+/**
+ * The one check for device and server: `{value}`, cleaned, or `{error}`.
+ * Null passes, and puts the setting back to its default.
+ */
+export function checkSetting(key, value, outlet) {
+  const setting = settingOf(key);
+  if (!setting) {
+    return {error: unknownKey(key)};
+  }
+  const schema = schemaFor(setting, createFormat(outlet?.currency));
+  const result = v.safeParse(v.nullable(schema), value, {abortEarly: true});
+  return result.success
+    ? {value: result.output}
+    : {error: result.issues[0].message};
+}

@@ -1,0 +1,11 @@
+import {expectEffect} from './effectCases.js';
+
+/**
+ * Declares the test that a setting does something. `cases` is
+ * `[[value, expected], …]`, and `observe({[key]: value})`, which may be async,
+ * returns what a user would see under that value.
+ */
+export function settingEffect(key, cases, observe) {
+  test(`the setting ${key} makes a difference`, () =>
+    expectEffect({key, cases, observe, expect}));
+}
