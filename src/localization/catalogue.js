@@ -23,7 +23,6 @@ export const catalogueText = {
   nameMissing: 'Enter a name.',
   notText: 'Enter text.',
   tooLong: max => `Use ${max} characters or fewer.`,
-  wholeNumber: (min, max) => `Enter a whole number from ${min} to ${max}.`,
   wholeCents: 'Give the price as a whole number of cents.',
   priceNegative: 'A price cannot be below 0.',
   priceTooLarge: 'That price is too large. Use 8 digits at most.',

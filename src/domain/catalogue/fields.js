@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import {catalogueText as text} from '../../localization/catalogue.js';
-import {CATALOGUE_LIMITS as LIMITS} from './limits.js';
+import {LIMITS} from '../limits.js';
+import {CATALOGUE_LIMITS} from './limits.js';
 
 // eslint-disable-next-line no-control-regex -- pasted text can hold them
 const BLANKS = /[\s\u0000-\u001f\u007f-\u009f\u200b]+/g;
@@ -24,18 +25,12 @@ export const Name = v.pipe(
 );
 
 export const ReceiptText = v.optional(
-  tidiedText(tidyLines, LIMITS.receiptTextLength, text.notText),
+  tidiedText(tidyLines, CATALOGUE_LIMITS.receiptTextLength, text.notText),
   '',
 );
 
 export const flag = fallback =>
   v.optional(v.boolean(text.trueOrFalse), fallback);
-
-export const wholeNumber = (min, max) =>
-  v.message(
-    v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max)),
-    text.wholeNumber(min, max),
-  );
 
 export const PriceDelta = v.pipe(
   v.number(text.wholeCents),

@@ -1,7 +1,7 @@
 /** How many of each kind an outlet can have, not counting deleted ones. */
 export const MAX_RECORDS = {
   category: 500,
-  product: 10000,
+  product: 5000,
   modifierGroup: 1000,
   tax: 50,
   area: 50,
@@ -11,9 +11,7 @@ export const MAX_RECORDS = {
 };
 
 export const CATALOGUE_LIMITS = {
-  nameLength: 60,
   receiptTextLength: 500,
-  priceCents: 99999999,
   taxesPerProduct: 10,
   groupsPerProduct: 20,
   optionsPerGroup: 100,

@@ -2,22 +2,13 @@ import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import * as v from 'valibot';
 import {catalogueText as text} from '../../localization/catalogue.js';
-import {Id} from '../limits.js';
+import {Counter, Id, Instant, wholeNumber} from '../limits.js';
 import {MAX_PIN_LENGTH, MIN_PIN_LENGTH} from '../staff/pin.js';
 import {ROLES} from '../staff/roles.js';
-import {
-  Name,
-  Price,
-  PriceDelta,
-  Rate,
-  ReceiptText,
-  flag,
-  wholeNumber,
-} from './fields.js';
+import {Name, Price, PriceDelta, Rate, ReceiptText, flag} from './fields.js';
 import {CATALOGUE_LIMITS as LIMITS} from './limits.js';
 
-const Natural = wholeNumber(0, Number.MAX_SAFE_INTEGER);
-const Sort = v.optional(Natural, 0);
+const Sort = v.optional(Counter, 0);
 
 const deletable = fields =>
   v.object({id: Id, ...fields, deleted: flag(false)}, text.required);
@@ -86,8 +77,8 @@ export const CATALOGUE_SCHEMAS = {
     role: v.optional(v.picklist(ROLES, text.role), 'cashier'),
     pin: v.optional(pinOfAtLeast(MIN_PIN_LENGTH)),
     pinHash: v.optional(v.string(text.pinHash)),
-    failedAttempts: v.optional(Natural, 0),
-    lockedUntil: v.optional(v.nullable(Natural), null),
+    failedAttempts: v.optional(Counter, 0),
+    lockedUntil: v.optional(v.nullable(Instant), null),
     active: flag(true),
   }),
   category: deletable({name: Name, sort: Sort, sample: flag(false)}),
