@@ -1,0 +1,80 @@
+import pick from 'lodash/pick.js';
+import * as v from 'valibot';
+import {payingText} from '../../../localization/paying.js';
+import {Cents, Id, LIMITS, textUpTo} from '../../limits.js';
+import {paidBy} from '../../payments/edits.js';
+import {standingOf} from '../../payments/standing.js';
+import {divideTender} from '../../payments/tender.js';
+import {activeMethod, payableOrder} from './guards.js';
+import {closeSettled} from './settling.js';
+import {askAboutTender, checkFits, checkTender} from './tenderChecks.js';
+
+const FIGURES = ['amountCents', 'tipCents', 'tenderedCents', 'changeCents'];
+
+const Figures = v.pipe(
+  v.object(v.entriesFromList(FIGURES, Cents)),
+  v.check(
+    ({amountCents, tipCents, tenderedCents, changeCents}) =>
+      tenderedCents - changeCents === amountCents + tipCents,
+    payingText.figuresDiffer,
+  ),
+);
+
+/**
+ * The payment that a `payment.take` records. It does not read the bill, so a
+ * payment can be kept as it was taken when its bill has moved on.
+ */
+export function takenPayment(tx) {
+  const {paymentId, methodId, payment, reference} = tx.change.payload;
+  const taken = tx.stamp();
+  return {
+    id: paymentId,
+    ...paidBy(activeMethod(tx, methodId)),
+    ...pick(payment, FIGURES),
+    reference: reference || null,
+    takenBy: taken.staffId,
+    takenAt: taken.at,
+    taken,
+    returned: null,
+    edits: [],
+  };
+}
+
+const holdsPayment = ({payments, overpayments}, paymentId) =>
+  [...payments, ...overpayments].some(({id}) => id === paymentId);
+
+export const takePayment = {
+  schema: v.object({
+    orderId: Id,
+    paymentId: Id,
+    methodId: Id,
+    tenderedCents: v.optional(Cents),
+    tipCents: v.optional(Cents),
+    portionCents: v.optional(Cents),
+    keepsChange: v.optional(v.boolean()),
+    isCashless: v.optional(v.boolean()),
+    reference: v.optional(textUpTo(LIMITS.nameLength)),
+    payment: v.optional(Figures),
+  }),
+  storeFirst: true,
+  apply(tx, tender) {
+    if (holdsPayment(tx.heirOf(tender.orderId), tender.paymentId)) {
+      return;
+    }
+    const before = payableOrder(tx, tender.orderId);
+    const method = activeMethod(tx, tender.methodId);
+    tx.pin('payment', () => divideTender(before, method, tender));
+    const payment = takenPayment(tx);
+    checkFits(tx, before, payment);
+    checkTender(tx, payment, tender);
+
+    const after = {...before, payments: [...before.payments, payment]};
+    const closes = standingOf(after).state === 'settled';
+    askAboutTender(tx, payment, tender, closes);
+    const order = closes ? closeSettled(tx, after) : tx.save(after);
+    tx.emit({type: 'payment.taken', order, payment});
+    if (closes) {
+      tx.emit({type: 'bill.closed', order});
+    }
+  },
+};

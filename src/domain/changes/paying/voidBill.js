@@ -1,0 +1,60 @@
+import sumBy from 'lodash/sumBy.js';
+import * as v from 'valibot';
+import {payingText} from '../../../localization/paying.js';
+import {Cents, Id, Reason} from '../../limits.js';
+import {handBack, handBackText} from '../../payments/records.js';
+import {billedLines} from '../../totals.js';
+import {withdrawLines} from '../ordering/index.js';
+import {checkCorrectable} from './guards.js';
+
+/** Money taken on another device, which the manager never saw, was not handed back. */
+function checkMoneySeen(tx, order) {
+  const cents = sumBy(handBack(order), row => row.amountCents + row.tipCents);
+  if (tx.pin('handBackCents', () => cents) !== cents) {
+    tx.refuse('paymentsChanged', payingText.paymentsChanged);
+  }
+  if (cents > 0) {
+    const sums = handBackText(order, tx.format);
+    tx.confirm('handBack', payingText.handBackPrompt(sums));
+  }
+}
+
+/** An earlier day's food is long gone, and a shared item is still wanted by the other bills. */
+function withdrawFood(tx, order, today) {
+  if (!order.closed || order.day === today) {
+    const ownLines = billedLines(order).filter(line => !line.share);
+    withdrawLines(tx, order, ownLines);
+  }
+}
+
+export const voidBill = {
+  schema: v.object({
+    orderId: Id,
+    reason: v.optional(Reason),
+    handBackCents: v.optional(Cents),
+  }),
+  storeFirst: true,
+  apply(tx, {orderId}) {
+    const order = tx.order(orderId);
+    checkCorrectable(tx, order);
+    tx.requireManager(payingText.voidTitle);
+    const voidReason = tx.askText('reason', {
+      ...payingText.voidReasonPrompt,
+      choices: tx.setting('void.reasons'),
+    });
+    checkMoneySeen(tx, order);
+
+    const voidedBy = tx.stamp();
+    withdrawFood(tx, order, voidedBy.day);
+    tx.save({
+      ...order,
+      status: 'voided',
+      isSettling: false,
+      voidReason,
+      voidedBy,
+      day: order.closed?.day ?? voidedBy.day,
+      closedAt: order.closed?.at ?? voidedBy.at,
+      payments: order.payments.map(each => ({...each, returned: voidedBy})),
+    });
+  },
+};

@@ -1,0 +1,55 @@
+import sumBy from 'lodash/sumBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import {payingText} from '../../localization/paying.js';
+import {daysBetween} from '../calendar.js';
+
+/** A payment is cancelled by editing its amount to 0. */
+export const isCancelled = payment =>
+  payment.amountCents === 0 && payment.edits.length > 0;
+
+export const standingPayments = order =>
+  order.payments.filter(payment => !isCancelled(payment));
+
+export const refundedCents = order => sumBy(order.refunds, 'amountCents');
+
+/** After pay.editDays a paid bill can be refunded, but no longer edited or voided. */
+export const isPastCorrecting = (order, editDays, today) =>
+  order.status === 'paid' &&
+  editDays > 0 &&
+  daysBetween(order.day, today) > editDays;
+
+/**
+ * What voiding a bill returns to the guest, by method: payments less refunds,
+ * and the tips that came with them.
+ */
+export function handBack(order) {
+  const sumOf = (records, methodId, field) =>
+    sumBy(records, record =>
+      record.methodId === methodId ? record[field] : 0,
+    );
+  // A refund may have gone out by another method than the money came in.
+  let owedCents = sumBy(order.payments, 'amountCents') - refundedCents(order);
+  return uniqBy(order.payments, 'methodId')
+    .map(({methodId, methodName}) => {
+      const keptCents =
+        sumOf(order.payments, methodId, 'amountCents') -
+        sumOf(order.refunds, methodId, 'amountCents');
+      const amountCents = Math.min(Math.max(keptCents, 0), owedCents);
+      owedCents -= amountCents;
+      const tipCents = sumOf(order.payments, methodId, 'tipCents');
+      return {methodId, methodName, amountCents, tipCents};
+    })
+    .filter(row => row.amountCents + row.tipCents > 0);
+}
+
+/** "Card 44.00 (with 4.00 tip), Cash 20.00" */
+export const handBackText = (order, {amount}) =>
+  handBack(order)
+    .map(({methodName, amountCents, tipCents}) =>
+      payingText.handBackSum(
+        methodName,
+        amount(amountCents + tipCents),
+        tipCents > 0 && amount(tipCents),
+      ),
+    )
+    .join(', ');
