@@ -1,11 +1,10 @@
 const resolveForReactNative = require('@react-native/jest-preset/jest/resolver');
+const resolveForReanimated = require('react-native-reanimated/jest/resolver');
 
-const ANIMATION_PACKAGES = /react-native-(worklets|reanimated)/;
-
-// The animation packages' `.native` files need a device; their plain ones do not.
-module.exports = (request, options) => {
-  const extensions = ANIMATION_PACKAGES.test(`${options.basedir} ${request}`)
-    ? options.extensions?.filter(extension => !extension.includes('native'))
-    : options.extensions;
-  return resolveForReactNative(request, {...options, extensions});
-};
+// Jest takes one resolver, and both packages bring their own.
+module.exports = (request, options) =>
+  resolveForReanimated(request, {
+    ...options,
+    defaultResolver: (_, {extensions}) =>
+      resolveForReactNative(request, {...options, extensions}),
+  });

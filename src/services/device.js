@@ -1,0 +1,8 @@
+import {getDeviceName} from 'react-native-device-info';
+import {deviceBasics} from './deviceBasics';
+
+export const device = {
+  ...deviceBasics,
+  name: () => getDeviceName(),
+  defaultServerUrl: null,
+};

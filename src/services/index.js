@@ -1,0 +1,29 @@
+import {createCrashReports} from './crashReports';
+import {device} from './device';
+import {ids} from './ids';
+import {network} from './network';
+import {showNotification} from './notification';
+import {createNotifier} from './notifier';
+import {secrets} from './secrets';
+import {share} from './share';
+import {soleInstance} from './soleInstance';
+import {storage} from './storage';
+
+/** Everything that sagas need from the device. They get it with `getContext(name)`. */
+export function createServices() {
+  const crashReports = createCrashReports();
+  return {
+    clock: {now: () => Date.now()},
+    crashReports,
+    device,
+    ids,
+    network,
+    notifier: createNotifier(notice =>
+      showNotification(notice).catch(crashReports.capture),
+    ),
+    secrets,
+    share,
+    soleInstance,
+    storage,
+  };
+}

@@ -1,0 +1,2 @@
+/** In a browser, notices stay inside the page. */
+export async function showNotification() {}

@@ -1,0 +1,18 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta name="theme-color" content="#021526" />
+    <title>Restaurant POS</title>
+    <link rel="icon" href="./icon.svg" />
+    <link rel="stylesheet" href="./page.css" />
+  </head>
+  <body>
+    <noscript>Turn on JavaScript to use the till.</noscript>
+    <div id="root"></div>
+    <script type="module" src="./main.js"></script>
+  </body>
+</html>

@@ -1,0 +1,33 @@
+import {defineConfig} from 'vite';
+import {ALIAS_PATTERN, SOURCE_DIR} from '../aliases.cjs';
+import {reactNativePlugins} from './reactNativePlugins.js';
+
+export default defineConfig({
+  root: import.meta.dirname,
+  plugins: reactNativePlugins,
+  define: {
+    __DEV__: 'false',
+    global: 'globalThis',
+    'process.env.SENTRY_DSN': JSON.stringify(process.env.SENTRY_DSN ?? ''),
+  },
+  resolve: {
+    alias: [
+      {find: /^react-native$/, replacement: 'react-native-web'},
+      {find: ALIAS_PATTERN, replacement: `${SOURCE_DIR}/$1`},
+    ],
+    extensions: ['.web.js', '.js', '.mjs', '.json'],
+  },
+  // A CommonJS package's default import is its `exports.default`, as in Metro.
+  legacy: {inconsistentCjsInterop: true},
+  build: {
+    outDir: '../dist/web',
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 2000,
+    reportCompressedSize: false,
+    rolldownOptions: {
+      moduleTypes: {'.js': 'jsx'},
+      checks: {moduleLevelDirective: false, pluginTimings: false},
+    },
+  },
+});
