@@ -1,0 +1,16 @@
+import {promptReducer} from './prompts/slice';
+import {recordsReducer} from './records/slice';
+import {watchSession} from './session/sagas';
+import {sessionReducer} from './session/slice';
+import {watchSync} from './sync/sagas';
+import {syncReducer} from './sync/slice';
+
+export const REDUCERS = {
+  session: sessionReducer,
+  records: recordsReducer,
+  sync: syncReducer,
+  prompt: promptReducer,
+};
+
+// The session starts the app, so it comes after those that listen to it.
+export const WATCHERS = [watchSync, watchSession];

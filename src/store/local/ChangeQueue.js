@@ -1,0 +1,77 @@
+import range from 'lodash/range';
+import {FIRST_COUNTERS} from 'domain/numbering';
+
+const changeKey = number => `change/${number}`;
+
+/** The durable side of the queue: a row per change, stored with the counters that it used. */
+export class ChangeQueue {
+  constructor(rows, {onStored, onLost}) {
+    Object.assign(this, {rows, onStored, onLost});
+    this.unstored = [];
+  }
+
+  /** Returns the changes that the server has not answered. */
+  async load(answeredThrough) {
+    const [made] = await this.rows.read(['made']);
+    this.stored = made ?? {number: 0, counters: FIRST_COUNTERS};
+    const numbers = range(answeredThrough + 1, this.stored.number + 1, 1);
+    return this.rows.read(numbers.map(changeKey));
+  }
+
+  /** The number and counters after the newest change, stored or not. */
+  get made() {
+    return this.unstored.at(-1)?.made ?? this.stored;
+  }
+
+  get holdsBackScreen() {
+    return this.unstored.some(entry => entry.storeFirst);
+  }
+
+  /** Resolves once the change, and the `extraRows` that go with it, are on disk. */
+  append(change, {counters, extraRows, storeFirst}) {
+    return new Promise((resolve, reject) => {
+      const made = {number: change.number, counters};
+      const rows = [[changeKey(change.number), change], ...extraRows];
+      this.unstored.push({change, made, rows, storeFirst, resolve, reject});
+      if (this.unstored.length === 1) {
+        this.storeAll();
+      }
+    });
+  }
+
+  async storeAll() {
+    while (this.unstored.length > 0) {
+      const [{made, rows, resolve}] = this.unstored;
+      try {
+        await this.rows.write([...rows, ['made', made]]);
+      } catch (error) {
+        // Later changes were made on top of this one, so they fall with it.
+        const lost = this.unstored.splice(0);
+        this.onLost(lost.map(entry => entry.change));
+        lost.forEach(entry => entry.reject(error));
+        return;
+      }
+      this.stored = made;
+      this.unstored.shift();
+      const isLast = this.unstored.length === 0;
+      this.onStored();
+      resolve();
+      // A change made from within `onStored` has started a loop of its own.
+      if (isLast) {
+        return;
+      }
+    }
+  }
+
+  discard(changes) {
+    return this.rows.remove(changes.map(({number}) => changeKey(number)));
+  }
+
+  /** Clears the rows that a crash left behind between an answer and its `discard`. */
+  async sweep(answeredThrough) {
+    const keys = await this.rows.keysStartingWith(changeKey(''));
+    await this.rows.remove(
+      keys.filter(key => Number(key.split('/')[1]) <= answeredThrough),
+    );
+  }
+}

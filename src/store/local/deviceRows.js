@@ -1,0 +1,22 @@
+import {rowsUnder} from './rows';
+
+export const DEVICE_FORMAT = 1;
+
+/** The install's own row: `{format, id, account?}`, made at the first start. */
+export async function openDevice(storage, ids) {
+  const [stored] = await rowsUnder(storage, '').read(['device']);
+  if (stored?.format > DEVICE_FORMAT) {
+    throw new Error(`The stored data has the newer format ${stored.format}`);
+  }
+  return stored ?? saveDevice(storage, {id: ids.next()});
+}
+
+export async function saveDevice(storage, fields) {
+  const device = {format: DEVICE_FORMAT, ...fields};
+  await rowsUnder(storage, '').write([['device', device]]);
+  return device;
+}
+
+/** Each outlet has rows of its own, so that a queue never reaches another outlet. */
+export const outletRows = (storage, outletId) =>
+  rowsUnder(storage, `outlet/${outletId}/`);

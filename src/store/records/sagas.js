@@ -1,0 +1,98 @@
+import {call, put, select} from 'redux-saga/effects';
+import {ADMIN_ROUTES} from 'domain/catalogue/routes';
+import {familyIds} from 'domain/orders/status';
+import {syncText} from 'localization/sync';
+import {outletStore} from 'store/local/sagas';
+import {reportFault} from 'store/session/device';
+import {request} from 'store/session/request';
+import {selectActingManagerId, selectStaff} from 'store/session/selectors';
+import {selectAll, selectDeviceSettings} from './selectors';
+import {deviceSettingsSaved} from './slice';
+
+/** Every bill on this device that was touched since that instant, synced or not. */
+export function* readHeldBills({since = 0} = {}) {
+  const {records} = yield call(outletStore);
+  const stored = yield call([records, records.readBillsSince], since);
+  const inMemory = yield select(selectAll, 'order');
+  return [
+    ...stored.filter(({id}) => !inMemory[id]).map(({data}) => data),
+    ...Object.values(inMemory),
+  ].filter(order => order.updatedAt >= since);
+}
+
+function* recallFamily(store, id) {
+  const known = new Set([id]);
+  let wanted = [id];
+  while (wanted.length > 0) {
+    const found = yield call([store, store.recall], wanted);
+    if (found.length < wanted.length) {
+      return false;
+    }
+    wanted = found.flatMap(familyIds).filter(other => !known.has(other));
+    wanted.forEach(other => known.add(other));
+  }
+  return true;
+}
+
+/** Brings a past bill and its whole split into memory, so that it can be shown and changed. */
+export function* recallBill(id) {
+  const store = yield call(outletStore);
+  try {
+    if (!(yield call(recallFamily, store, id))) {
+      const url = `/bills/${encodeURIComponent(id)}`;
+      const {ok, data} = yield call(request, {url});
+      if (!ok) {
+        return undefined;
+      }
+      // What is in memory is kept current by the sync, in step with its waiting changes.
+      const records = data.records.filter(
+        record => !store.replica.get('order', record.id),
+      );
+      yield call([store, store.confirm], {records});
+    }
+  } catch (error) {
+    yield call(reportFault, error, 'storage');
+  }
+  return store.replica.get('order', id);
+}
+
+/** An admin write: it needs the server, and shows as soon as that has answered. */
+export function* saveRecords(kind, records) {
+  const staffId =
+    (yield select(selectActingManagerId)) ?? (yield select(selectStaff))?.id;
+  const {ok, status, data, message, fields} = yield call(request, {
+    method: 'put',
+    url: ADMIN_ROUTES[kind],
+    data: {staffId, records},
+  });
+  if (!ok) {
+    return {ok, message: status ? message : syncText.adminOffline, fields};
+  }
+  const store = yield call(outletStore);
+  return yield call(storing, () => store.confirm({records: data.records}));
+}
+
+/** `null` goes back to the default. */
+export function* saveDeviceSetting(key, value) {
+  const {rows} = yield call(outletStore);
+  const before = yield select(selectDeviceSettings);
+  const settings = {...before, [key]: value};
+  yield put(deviceSettingsSaved(settings));
+  const result = yield call(storing, () =>
+    rows.write([['deviceSettings', settings]]),
+  );
+  if (!result.ok) {
+    yield put(deviceSettingsSaved(before));
+  }
+  return result;
+}
+
+function* storing(write) {
+  try {
+    yield call(write);
+    return {ok: true};
+  } catch (error) {
+    yield call(reportFault, error, 'storage');
+    return {ok: false, message: syncText.notStored, fields: {}};
+  }
+}

@@ -1,0 +1,52 @@
+import {createSelector} from '@reduxjs/toolkit';
+import mapValues from 'lodash/mapValues';
+import sortBy from 'lodash/sortBy';
+import {createFormat} from 'domain/format';
+import {resolveSettings} from 'domain/settings/values';
+
+const NONE = {};
+
+const selectOpenById = state => state.records.openOrder ?? NONE;
+const selectSettledById = state => state.records.settledOrder ?? NONE;
+const selectOrdersById = createSelector(
+  [selectOpenById, selectSettledById],
+  (open, settled) => ({...settled, ...open}),
+);
+
+/** All records of a kind by id, deleted ones too. */
+export const selectAll = (state, kind) =>
+  kind === 'order' ? selectOrdersById(state) : (state.records[kind] ?? NONE);
+
+export const selectOrder = (state, id) =>
+  selectOpenById(state)[id] ?? selectSettledById(state)[id];
+
+export const selectRecord = (state, kind, id) =>
+  kind === 'order' ? selectOrder(state, id) : selectAll(state, kind)[id];
+
+export const selectList = createSelector([selectAll], byId =>
+  sortBy(
+    Object.values(byId).filter(record => !record.deleted),
+    ['sort', record => (record.name ?? record.label)?.toLowerCase()],
+  ),
+);
+
+export const selectOpenOrders = createSelector([selectOpenById], byId =>
+  sortBy(Object.values(byId), ['openedAt', 'id']),
+);
+
+export const selectOutlet = state => selectRecord(state, 'outlet', 'outlet');
+
+export const selectDeviceSettings = state => state.records.deviceSettings;
+
+export const selectSettings = createSelector(
+  [state => selectAll(state, 'setting'), selectDeviceSettings, selectOutlet],
+  (shared, own, outlet) =>
+    resolveSettings({...mapValues(shared, 'value'), ...own}, outlet),
+);
+
+export const selectSetting = (state, key) => selectSettings(state)[key];
+
+export const selectFormat = createSelector(
+  [state => selectOutlet(state)?.currency, selectSettings],
+  createFormat,
+);

@@ -1,0 +1,11 @@
+const isBill = order =>
+  order?.status !== 'dropped' && order?.childOrderIds.length === 0;
+
+/** What the replica has changed since it was last asked, in the form that Redux takes. */
+export const shownRecords = replica =>
+  replica.takeTouched().map(({kind, id}) => {
+    const data = replica.get(kind, id);
+    const isWaiting =
+      kind === 'order' && isBill(data) && replica.isWaiting({kind, id});
+    return {kind, id, data, isWaiting};
+  });

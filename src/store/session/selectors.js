@@ -1,0 +1,47 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {isActiveManager, isActiveStaff} from 'domain/staff/roles';
+import {selectList, selectRecord} from 'store/records/selectors';
+
+const selectSession = state => state.session;
+
+/** Who is at the till. Someone who was removed meanwhile no longer is. */
+export function selectStaff(state) {
+  const staff = selectRecord(state, 'staff', selectSession(state).staffId);
+  return staff && isActiveStaff(staff) ? staff : undefined;
+}
+
+const isManagerId = (state, id) => {
+  const staff = selectRecord(state, 'staff', id);
+  return Boolean(staff && isActiveManager(staff));
+};
+
+export const selectIsManager = state =>
+  isManagerId(state, selectSession(state).staffId);
+
+/** The manager at the till, or the one whose PIN let a cashier into this screen. */
+export function selectActingManagerId(state) {
+  const {staffId, admittedManagerId} = selectSession(state);
+  return [staffId, admittedManagerId].find(id => isManagerId(state, id));
+}
+
+export function selectStage(state) {
+  const {phase} = selectSession(state);
+  if (phase !== 'signedIn') {
+    return phase;
+  }
+  if (!selectList(state, 'staff').some(isActiveManager)) {
+    return 'setup';
+  }
+  return selectStaff(state) ? 'selling' : 'staffPin';
+}
+
+export const selectAccount = state => selectSession(state).account;
+
+export const selectDevice = createSelector(
+  [state => selectSession(state).deviceId, selectAccount],
+  (id, account) => ({id, letter: account?.letter}),
+);
+
+export const selectServerUrl = state => selectAccount(state)?.serverUrl;
+
+export const selectClockOffset = state => selectSession(state).clockOffset;

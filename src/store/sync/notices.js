@@ -1,0 +1,58 @@
+import {eventChannel} from 'redux-saga';
+import {call, getContext, select, takeEvery} from 'redux-saga/effects';
+import {orderTitle} from 'domain/orderTitle';
+import {keyOf} from 'domain/sync/replica';
+import {syncText} from 'localization/sync';
+import {selectSettings} from 'store/records/selectors';
+import {selectDevice, selectStaff} from 'store/session/selectors';
+import {toast} from 'store/toasts/sagas';
+
+const TOPIC = 'order.changedElsewhere';
+// A round of taps on another device is one piece of news.
+const QUIET_MS = 20_000;
+
+const changedElsewhere = (before, after, deviceId) =>
+  Object.entries(after.seen).some(
+    ([id, number]) => id !== deviceId && number !== before.seen[id],
+  );
+
+function* notifyOnce(orderId, title, body) {
+  const local = yield getContext('local');
+  const at = (yield getContext('clock')).now();
+  local.notices = (local.notices ?? []).filter(told => at - told.at < QUIET_MS);
+  if (!local.notices.some(told => told.orderId === orderId)) {
+    local.notices.push({orderId, at});
+    (yield getContext('notifier')).notify(TOPIC, {orderId, title, body});
+  }
+}
+
+/** Call it before `records` are confirmed: it compares them with what the device held. */
+export function* tellStaff(store, records) {
+  const staff = yield select(selectStaff);
+  const device = yield select(selectDevice);
+  const settings = yield select(selectSettings);
+  for (const record of records.filter(each => staff && store.isNewer(each))) {
+    const {kind, id, data} = record;
+    const before = store.replica.confirmed.get(keyOf(record))?.data;
+    if (kind === 'attention' && data.type === 'followOn' && !data.resolvedAt) {
+      const body = syncText.followOnBody(data.title);
+      yield call(notifyOnce, data.orderId, syncText.followOnTitle, body);
+    } else if (
+      kind === 'order' &&
+      settings['device.notifyChanges'] &&
+      before?.waiterId === staff.id &&
+      changedElsewhere(before, data, device.id)
+    ) {
+      const body = syncText.changedBody(orderTitle(before, settings));
+      yield call(notifyOnce, id, syncText.changedTitle, body);
+    }
+  }
+}
+
+export function* watchNotices() {
+  const notifier = yield getContext('notifier');
+  const notices = eventChannel(emit => notifier.subscribe(TOPIC, emit));
+  yield takeEvery(notices, function* showNotice({body}) {
+    yield call(toast, {tone: 'info', message: body});
+  });
+}

@@ -1,0 +1,85 @@
+import {call, getContext, put, race, select, take} from 'redux-saga/effects';
+import {TIMEOUT_MS} from 'http/client';
+import {request} from 'store/session/request';
+import {selectClockOffset} from 'store/session/selectors';
+import {clockCompared} from 'store/session/slice';
+import {tellStaff} from './notices';
+import {awaitBatchInDoubt} from './push';
+import {untilDone} from './retry';
+import {networkChanged, restoreNoticed, wentOffline} from './slice';
+
+const SERVER_WAIT_MS = 7000;
+// A smaller difference is the network's delay, not the clock's.
+const CLOCK_TOLERANCE_MS = 2000;
+
+function* compareClocks(serverNow) {
+  const offset = serverNow - (yield getContext('clock')).now();
+  const known = yield select(selectClockOffset);
+  if (Math.abs(offset - known) <= CLOCK_TOLERANCE_MS) {
+    return known;
+  }
+  yield put(clockCompared(offset));
+  return offset;
+}
+
+/** The menu and the open bills, with no history: enough to start selling. */
+export function* downloadSnapshot(store) {
+  const answer = yield call(request, {
+    url: '/snapshot',
+    timeout: 8 * TIMEOUT_MS,
+  });
+  if (answer.ok) {
+    const {records, cursor, epoch, now} = answer.data;
+    if (epoch !== (store.synced.epoch ?? epoch)) {
+      yield put(restoreNoticed());
+      return {...answer, ok: false};
+    }
+    const clockOffset = yield call(compareClocks, now);
+    yield call(awaitBatchInDoubt, store);
+    yield call([store, store.replace], {records, cursor, epoch, clockOffset});
+  }
+  return answer;
+}
+
+function* takePage(store, {records, cursor, epoch, now}) {
+  if (epoch !== store.synced.epoch) {
+    yield put(restoreNoticed());
+    return;
+  }
+  const clockOffset = yield call(compareClocks, now);
+  const {synced} = store;
+  if (cursor !== synced.cursor || clockOffset !== synced.clockOffset) {
+    yield call(awaitBatchInDoubt, store);
+    yield call(tellStaff, store, records);
+    yield call([store, store.confirm], {records, cursor, clockOffset});
+  }
+}
+
+// The first call does not wait, so that it shows at once whether the server is there.
+function* follow(store) {
+  for (let isFirst = true; ; isFirst = false) {
+    const {ok, data} = yield call(request, {
+      url: '/sync',
+      params: {since: store.synced.cursor, ...(isFirst && {wait: 0})},
+      timeout: TIMEOUT_MS + (isFirst ? 0 : SERVER_WAIT_MS),
+    });
+    if (!ok) {
+      return !isFirst;
+    }
+    yield call(takePage, store, data);
+  }
+}
+
+function* followUntilInterrupted(store) {
+  const {hadAnswers} = yield race({
+    hadAnswers: call(follow, store),
+    interrupted: take([networkChanged, wentOffline]),
+  });
+  return hadAnswers;
+}
+
+export function* pullRecords(store) {
+  while (true) {
+    yield call(untilDone, followUntilInterrupted, store);
+  }
+}

@@ -1,0 +1,61 @@
+import {call, delay, put, take} from 'redux-saga/effects';
+import {request} from 'store/session/request';
+import {BATCH_CHANGES, firstBatch} from './batch';
+import {tellStaff} from './notices';
+import {untilDone} from './retry';
+import {batchAnswered, changeStored, restoreNoticed} from './slice';
+
+// Lets the tap be painted first, and keeps the screen responsive while a long queue drains.
+const BREATH_MS = 25;
+
+export function* postChanges(data) {
+  const answer = yield call(request, {method: 'post', url: '/sync', data});
+  if (answer.status === 412) {
+    yield put(restoreNoticed());
+  } else if (answer.status && answer.status !== 401 && !answer.data.results) {
+    throw new Error(`The server answered a sync with ${answer.status}`);
+  }
+  return answer.status && answer.data.results ? answer.data : undefined;
+}
+
+function* pushBatch(store) {
+  const unanswered = store.unanswered(BATCH_CHANGES + 1);
+  const changes = firstBatch(unanswered);
+  if (changes.length === 0) {
+    return true;
+  }
+  const answer = yield call(postChanges, {
+    changes,
+    more: unanswered.length > changes.length,
+    epoch: store.synced.epoch,
+  });
+  if (answer) {
+    const {records} = answer;
+    yield call(tellStaff, store, records);
+    yield call([store, store.confirm], {records, answered: changes});
+  }
+  return Boolean(answer);
+}
+
+/** Sends the queue in order, a batch at a time, so that the server never sees a gap. */
+export function* pushChanges(store) {
+  while (true) {
+    if (store.unanswered(1).length === 0) {
+      yield take(changeStored);
+    }
+    yield delay(BREATH_MS);
+    yield call(untilDone, pushBatch, store);
+    yield put(batchAnswered());
+  }
+}
+
+/**
+ * Records from the server may already hold a batch whose answer is still missing. Laying that
+ * batch over them again would count it twice, so they wait for its answer.
+ */
+export function* awaitBatchInDoubt(store) {
+  const last = store.unanswered(BATCH_CHANGES).at(-1);
+  while (last && store.synced.answeredThrough < last.number) {
+    yield take(batchAnswered);
+  }
+}

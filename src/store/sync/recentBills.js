@@ -1,0 +1,47 @@
+import {call, delay, race, select, take} from 'redux-saga/effects';
+import {addDays} from 'domain/calendar';
+import {selectSetting} from 'store/records/selectors';
+import {deviceSettingsSaved} from 'store/records/slice';
+import {now, today} from 'store/session/device';
+import {request} from 'store/session/request';
+import {untilDone} from './retry';
+
+const HOUR_MS = 60 * 60 * 1000;
+// Selling comes first: past bills trickle in behind it.
+const PAGE_PAUSE_MS = 1000;
+
+function* fetchRecentBills(store, keepDays) {
+  const from = addDays(yield call(today), -keepDays);
+  let before;
+  do {
+    const params = {from, before, limit: 100};
+    const {ok, data} = yield call(request, {url: '/bills', params});
+    if (!ok) {
+      return false;
+    }
+    yield call([store, store.shelve], data.records);
+    before = data.next;
+    yield delay(before ? PAGE_PAUSE_MS : 0);
+  } while (before);
+  yield call([store, store.confirm], {needsRecentBills: false});
+  return true;
+}
+
+function* holdRecentBills(store) {
+  const keepDays = yield select(selectSetting, 'device.keepDays');
+  const oldestKept = (yield call(now)) - keepDays * 24 * HOUR_MS;
+  yield call([store, store.tidy], oldestKept);
+  return (
+    !store.synced.needsRecentBills ||
+    (yield call(fetchRecentBills, store, keepDays))
+  );
+}
+
+/** Keeps the last few days of bills on the device, and no more. */
+export function* keepRecentBills(store) {
+  yield delay(PAGE_PAUSE_MS);
+  while (true) {
+    yield call(untilDone, holdRecentBills, store);
+    yield race([delay(HOUR_MS), take(deviceSettingsSaved)]);
+  }
+}

@@ -1,0 +1,42 @@
+import {call} from 'redux-saga/effects';
+import {keyOf} from 'domain/sync/replica';
+import {newId, now} from 'store/session/device';
+import {request} from 'store/session/request';
+import {firstBatch} from './batch';
+import {postChanges} from './push';
+
+function* restoringChanges(store, snapshot) {
+  const onServer = new Map(snapshot.map(record => [keyOf(record), record.seq]));
+  const newer = [...store.replica.confirmed.values()].filter(
+    record =>
+      record.kind !== 'order' &&
+      record.seq > (onServer.get(keyOf(record)) ?? 0),
+  );
+  // The server compares copies of a bill itself: it may have changed since the restore.
+  const bills = yield call([store.records, store.records.readBillsSince], 0);
+  const [id, at] = [yield call(newId), yield call(now)];
+  return [...newer, ...bills].map(({kind, data}, index) => ({
+    id: `${id}.${index}`,
+    type: 'record.restore',
+    payload: {kind, data},
+    at,
+  }));
+}
+
+/** After the server went back to a backup, gives it what this device holds and it lost. */
+export function* resendHeldRecords(store) {
+  const {ok, data} = yield call(request, {url: '/snapshot'});
+  if (!ok) {
+    return false;
+  }
+  const {epoch, records} = data;
+  const remaining = yield call(restoringChanges, store, records);
+  while (remaining.length > 0) {
+    const changes = remaining.splice(0, firstBatch(remaining).length);
+    if (!(yield call(postChanges, {changes, more: true, epoch}))) {
+      return false;
+    }
+  }
+  yield call([store, store.confirm], {epoch, needsSnapshot: true});
+  return true;
+}

@@ -1,0 +1,66 @@
+import {eventChannel} from 'redux-saga';
+import {
+  call,
+  fork,
+  getContext,
+  put,
+  race,
+  select,
+  take,
+  takeLatest,
+} from 'redux-saga/effects';
+import {outletStore} from 'store/local/sagas';
+import {selectServerUrl} from 'store/session/selectors';
+import {phaseReached} from 'store/session/slice';
+import {watchNotices} from './notices';
+import {downloadSnapshot, pullRecords} from './pull';
+import {pushChanges} from './push';
+import {keepRecentBills} from './recentBills';
+import {resendHeldRecords} from './restore';
+import {untilDone} from './retry';
+import {networkChanged, restoreNoticed} from './slice';
+
+// The system's word only prompts a try: what counts as online is that the server answers.
+function* watchNetwork() {
+  const network = yield getContext('network');
+  const serverUrl = yield select(selectServerUrl);
+  const changes = eventChannel(emit => network.watch(serverUrl, emit));
+  try {
+    while (true) {
+      yield take(changes);
+      yield put(networkChanged());
+    }
+  } finally {
+    changes.close();
+  }
+}
+
+function* refresh(store) {
+  return (
+    !store.synced.needsSnapshot || (yield call(downloadSnapshot, store)).ok
+  );
+}
+
+function* exchange(store) {
+  yield fork(pushChanges, store);
+  yield call(untilDone, refresh, store);
+  yield fork(keepRecentBills, store);
+  yield call(pullRecords, store);
+}
+
+function* syncWhileSignedIn({payload: phase}) {
+  if (phase !== 'signedIn') {
+    return;
+  }
+  const store = yield call(outletStore);
+  yield fork(watchNetwork);
+  while (true) {
+    yield race([call(exchange, store), take(restoreNoticed)]);
+    yield call(untilDone, resendHeldRecords, store);
+  }
+}
+
+export function* watchSync() {
+  yield takeLatest(phaseReached, syncWhileSignedIn);
+  yield call(watchNotices);
+}
