@@ -1,0 +1,86 @@
+import keyBy from 'lodash/keyBy.js';
+import sortBy from 'lodash/sortBy.js';
+import {serverText} from '../../src/localization/server.js';
+import {ApiError} from '../http/errors.js';
+import {newId} from '../ids.js';
+import {liveData} from '../records/queries.js';
+import {writeOutlet} from '../records/writeOutlet.js';
+import {endSessions, startSession} from './sessions.js';
+
+const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+
+/** A…Z, then AA, AB and so on. */
+function letterAt(index) {
+  const rounds = Math.floor(index / ALPHABET.length);
+  const last = ALPHABET[index % ALPHABET.length];
+  return rounds === 0 ? last : letterAt(rounds - 1) + last;
+}
+
+function freeLetter(devices, wanted) {
+  const taken = new Set(devices.map(({letter}) => letter));
+  let letter = wanted;
+  for (let index = 0; !letter || taken.has(letter); index += 1) {
+    letter = letterAt(index);
+  }
+  return letter;
+}
+
+/** Signs a device in to the ledger's outlet. A device that is known keeps its letter. */
+export async function admitDevice(ledger, asked) {
+  const {db, outletId, now} = ledger;
+  const devices = await liveData(db, outletId, 'device');
+  const id = asked.id ?? newId();
+  const known = devices.find(device => device.id === id);
+  const device = {
+    id,
+    name: asked.name || known?.name || serverText.deviceUnnamed,
+    letter: known?.letter ?? freeLetter(devices, asked.letter),
+  };
+  ledger.put('device', id, device);
+  const token = await startSession(db, {outletId, deviceId: id, now});
+  return {token, outletId, device};
+}
+
+export const renameDevice = (context, {outletId, deviceId}, name) =>
+  writeOutlet(context, outletId, async ledger => {
+    await ledger.load([deviceId]);
+    const device = {
+      ...ledger.get('device', deviceId),
+      id: deviceId,
+      name: name || serverText.deviceUnnamed,
+    };
+    ledger.put('device', deviceId, device);
+    return device;
+  });
+
+export async function listDevices(db, outletId) {
+  const activity = await db
+    .selectFrom('sessions')
+    .select(({fn}) => [
+      'device_id',
+      fn.max('last_seen_at').as('lastSeenAt'),
+      fn.countAll().filterWhere('ended_at', 'is', null).as('openSessions'),
+    ])
+    .where('outlet_id', '=', outletId)
+    .groupBy('device_id')
+    .execute();
+  const activityOf = keyBy(activity, 'device_id');
+  const devices = await liveData(db, outletId, 'device');
+  return sortBy(devices, ['letter.length', 'letter']).map(device => ({
+    ...device,
+    lastSeenAt: activityOf[device.id]?.lastSeenAt ?? null,
+    signedIn: activityOf[device.id]?.openSessions > 0,
+  }));
+}
+
+export async function signDeviceOut({db, clock, feed}, outletId, deviceId) {
+  const ended = await endSessions(db, outletId, clock.now())
+    .where('device_id', '=', deviceId)
+    .returning('device_id')
+    .execute();
+  const devices = await liveData(db, outletId, 'device');
+  if (ended.length === 0 && !devices.some(({id}) => id === deviceId)) {
+    throw new ApiError(404, 'notFound', serverText.deviceUnknown);
+  }
+  feed.dismiss(outletId);
+}

@@ -1,0 +1,70 @@
+import Fastify from 'fastify';
+import {LIMITS} from '../src/domain/limits.js';
+import {accountRoutes, signInRoutes} from './accounts/routes.js';
+import {authenticate} from './accounts/sessions.js';
+import {billRoutes} from './bills/routes.js';
+import {catalogueRoutes} from './catalogue/routes.js';
+import {answerError, answerNotFound} from './http/errors.js';
+import {acceptJsonBodies} from './http/jsonBodies.js';
+import {validatorCompiler} from './http/validation.js';
+import {openFeed} from './sync/feed.js';
+import {syncRoutes} from './sync/routes.js';
+
+/** These see `request.session`, and reach only its outlet. */
+const SIGNED_IN_ROUTES = [
+  accountRoutes,
+  syncRoutes,
+  catalogueRoutes,
+  billRoutes,
+];
+
+async function signedInRoutes(app, {context}) {
+  app.decorateRequest('session', null);
+  // Before the body is read, so that a stranger's is never parsed.
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    request.session = await authenticate(
+      context,
+      request.headers.authorization,
+    );
+  });
+  SIGNED_IN_ROUTES.forEach(routes => app.register(routes, {context}));
+}
+
+/**
+ * The API on an open, migrated `database`, which stays the caller's to close.
+ * `prepare(app)` runs before any route is added, for plugins that wrap them all.
+ */
+export async function buildApp({
+  database,
+  clock = Date,
+  passwordCost,
+  isSignUpClosed = false,
+  prepare,
+  ...fastifyOptions
+}) {
+  const app = Fastify({
+    bodyLimit: LIMITS.bodyBytes,
+    frameworkErrors: answerError,
+    ...fastifyOptions,
+  });
+  acceptJsonBodies(app);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(answerNotFound);
+  await prepare?.(app);
+
+  const {db} = database;
+  const feed = await openFeed(database, app.log);
+  app.addHook('preClose', feed.close);
+  const context = {db, clock, feed, log: app.log, passwordCost, isSignUpClosed};
+
+  app.get('/health', async () => {
+    await db.selectFrom('outlets').select('seq').limit(1).execute();
+    return {status: 'ok'};
+  });
+  app.register(signInRoutes, {context});
+  app.register(signedInRoutes, {context});
+  await app.ready();
+  return app;
+}

@@ -1,0 +1,23 @@
+import * as v from 'valibot';
+import {ADMIN_ROUTES} from '../../src/domain/catalogue/routes.js';
+import {Id, LIMITS} from '../../src/domain/limits.js';
+import {listOfAtMost} from '../http/validation.js';
+import {sendRecords} from '../records/wire.js';
+import {writeOutlet} from '../records/writeOutlet.js';
+import {saveRecords} from './saveRecords.js';
+
+const Save = v.object({
+  staffId: v.nullish(Id),
+  records: listOfAtMost(LIMITS.recordsPerWrite),
+});
+
+export async function catalogueRoutes(app, {context}) {
+  for (const [kind, path] of Object.entries(ADMIN_ROUTES)) {
+    app.put(path, {schema: {body: Save}}, async ({session, body}, reply) => {
+      const rows = await writeOutlet(context, session.outletId, ledger =>
+        saveRecords(ledger, {...body, kind, deviceId: session.deviceId}),
+      );
+      return sendRecords(reply, {rows});
+    });
+  }
+}

@@ -1,0 +1,49 @@
+import {isActiveManager} from '../../src/domain/staff/roles.js';
+import {serverText} from '../../src/localization/server.js';
+import {ApiError} from '../http/errors.js';
+import {newId} from '../ids.js';
+import {openAuditTrail} from '../records/auditTrail.js';
+import {checkRecords} from './checkRecords.js';
+
+async function requireManager(ledger, staffId) {
+  await ledger.load([staffId]);
+  if (!isActiveManager(ledger.get('staff', staffId) ?? {})) {
+    throw new ApiError(403, 'managersOnly', serverText.managersOnly);
+  }
+}
+
+/** Notes when someone stopped being a manager: what they approved offline before that holds. */
+function withManagerUntil(ledger, staff) {
+  const before = ledger.get('staff', staff.id) ?? {};
+  const stepsDown = isActiveManager(before) && !isActiveManager(staff);
+  return stepsDown ? {...staff, managerUntilSeq: ledger.seq + 1} : staff;
+}
+
+/** An admin write: all of the records are saved, or none. Returns their rows. */
+export async function saveRecords(ledger, {kind, staffId, deviceId, ...sent}) {
+  if (staffId) {
+    await requireManager(ledger, staffId);
+  }
+  const records = await checkRecords(ledger, kind, sent.records);
+  await ledger.load(records.map(({id}) => id));
+  const entries = records.map(record => {
+    const data = kind === 'staff' ? withManagerUntil(ledger, record) : record;
+    return ledger.put(kind, data.id, data);
+  });
+
+  const trail = openAuditTrail(ledger);
+  const payload = {kind, records};
+  trail.add(
+    {
+      id: newId(),
+      type: 'admin.save',
+      payload,
+      at: ledger.now,
+      staffId,
+      deviceId,
+    },
+    {touched: records.map(({id}) => [kind, id])},
+  );
+  await trail.store();
+  return entries.map(entry => ledger.row(entry));
+}

@@ -1,0 +1,103 @@
+#!/usr/bin/env node
+import {existsSync, readFileSync} from 'node:fs';
+import {fileURLToPath} from 'node:url';
+import {program} from 'commander';
+import once from 'lodash/once.js';
+import {describeVariables, readConfig} from './config.js';
+import {sqliteFileIn, withDatabase} from './database/open.js';
+import {addressesOf} from './http/addresses.js';
+import {backUp} from './operations/backup.js';
+import {resetPassword} from './operations/resetPassword.js';
+import {markRestored, restoreFile} from './operations/restore.js';
+import {serve} from './serve.js';
+
+const inPackage = path => fileURLToPath(new URL(`../${path}`, import.meta.url));
+const print = line => process.stdout.write(`${line}\n`);
+const outlets = count => (count === 1 ? '1 outlet' : `${count} outlets`);
+
+/** A mistyped DATA_DIR must not pass for an empty database. */
+function withExistingDatabase(work) {
+  const config = readConfig(process.env);
+  if (!config.databaseUrl && !existsSync(sqliteFileIn(config.dataDir))) {
+    throw new Error(`${config.dataDir} holds no database. Check DATA_DIR.`);
+  }
+  return withDatabase(config, work);
+}
+
+async function serveUntilStopped() {
+  const config = readConfig(process.env);
+  const server = await serve(config, inPackage('dist/web'));
+  const stop = once(server.stop);
+  process.on('SIGINT', stop).on('SIGTERM', stop);
+  for (const address of addressesOf(config.host, server.port)) {
+    print(`Open the till at ${address}`);
+  }
+  print(
+    `Data is kept in ${config.databaseUrl ? 'PostgreSQL' : config.dataDir}`,
+  );
+}
+
+const {name, description, version} = JSON.parse(
+  readFileSync(inPackage('package.json')),
+);
+
+program
+  .name(name)
+  .description(description)
+  .version(version)
+  .showHelpAfterError(`Run "${name} --help" for the commands.`)
+  .addHelpText('afterAll', `\nEnvironment:\n${describeVariables()}`);
+
+program
+  .command('serve', {isDefault: true})
+  .description('serve the till and its API (the default)')
+  .action(serveUntilStopped);
+
+program
+  .command('backup <file>')
+  .description('copy the data to a new file, while selling goes on')
+  .action(async file => {
+    await withExistingDatabase(database => backUp(database, file));
+    print(`Backed up to ${file}`);
+  });
+
+program
+  .command('restore <file>')
+  .description('put the outlets in a backup back as they were')
+  .action(async file => {
+    const count = await withDatabase(readConfig(process.env), database =>
+      restoreFile(database, file, Date.now()),
+    );
+    print(`Restored ${outlets(count)} from ${file}`);
+  });
+
+program
+  .command('mark-restored')
+  .description('tell devices that other tools put older data back')
+  .action(async () => {
+    const count = await withExistingDatabase(({db}) =>
+      markRestored(db, Date.now()),
+    );
+    print(`Marked ${outlets(count)} as restored`);
+  });
+
+program
+  .command('reset-password <email>')
+  .description('give an owner a new password and sign their devices out')
+  .action(async email => {
+    const password = await withExistingDatabase(database =>
+      resetPassword(database, email),
+    );
+    print(`New password: ${password}`);
+  });
+
+function explain(error) {
+  return error.code === 'EADDRINUSE'
+    ? `Port ${error.port} is in use. Set PORT to another.`
+    : error.message || error.code;
+}
+
+program.parseAsync().catch(error => {
+  process.stderr.write(`${explain(error)}\n`);
+  process.exitCode = 1;
+});

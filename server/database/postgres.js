@@ -1,0 +1,32 @@
+import {Kysely, PostgresDialect} from 'kysely';
+import noop from 'lodash/noop.js';
+import pg from 'pg';
+import Cursor from 'pg-cursor';
+import {joinPeers} from './peers.js';
+
+const CONNECT_TIMEOUT_MS = 5000;
+
+export function openPostgres(connectionString) {
+  // Counters, instants and sums of cents all fit a JavaScript number.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+  const connection = {
+    connectionString,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    types,
+  };
+  const pool = new pg.Pool(connection);
+  // A lost connection fails the query on it, and the pool then replaces it.
+  // Left unheard, these events would end the process as well.
+  pool.on('error', noop);
+  pool.on('connect', client => client.on('error', noop));
+
+  return {
+    dialect: 'postgres',
+    db: new Kysely({dialect: new PostgresDialect({pool, cursor: Cursor})}),
+    joinPeers: listener => joinPeers({connection, pool}, listener),
+  };
+}

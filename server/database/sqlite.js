@@ -1,0 +1,20 @@
+import Database from 'better-sqlite3';
+import {Kysely, SqliteDialect} from 'kysely';
+
+/** Wraps an open better-sqlite3 connection. One process serves it, so it has no peers to wake. */
+export function sqliteDatabase(connection) {
+  return {
+    dialect: 'sqlite',
+    db: new Kysely({dialect: new SqliteDialect({database: connection})}),
+    joinPeers: async () => ({tell() {}, async leave() {}}),
+  };
+}
+
+export function openSqlite(file) {
+  const connection = new Database(file);
+  connection.pragma('journal_mode = WAL');
+  // Every commit is flushed, so an answer means that the write is on disk.
+  connection.pragma('synchronous = FULL');
+  connection.pragma('fullfsync = ON');
+  return sqliteDatabase(connection);
+}

@@ -1,0 +1,41 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import {serverText} from '../../src/localization/server.js';
+import {ApiError} from './errors.js';
+
+const SELF = "'self'";
+
+// Tills are often served over plain HTTP on a LAN, so nothing here may demand TLS.
+const headersAllowing = otherOrigins => ({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: [SELF],
+      baseUri: [SELF],
+      connectSrc: [SELF, 'data:', 'blob:', ...otherOrigins],
+      fontSrc: [SELF, 'data:'],
+      formAction: [SELF],
+      frameAncestors: [SELF],
+      imgSrc: [SELF, 'data:', 'blob:'],
+      objectSrc: ["'none'"],
+      // react-native-web writes its styles into the page.
+      styleSrc: [SELF, "'unsafe-inline'"],
+    },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  strictTransportSecurity: false,
+});
+
+export const addSecurityHeaders = (app, otherOrigins) =>
+  app.register(helmet, headersAllowing(otherOrigins));
+
+/** Limits, for each address, the routes that opt in with `config.rateLimit`. */
+export const limitAttempts = (app, perMinute) =>
+  app.register(rateLimit, {
+    global: false,
+    max: perMinute,
+    timeWindow: '1 minute',
+    errorResponseBuilder: (_request, {ttl}) =>
+      new ApiError(429, 'tooOften', serverText.tooOften(Math.ceil(ttl / 1000))),
+  });

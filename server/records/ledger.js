@@ -1,0 +1,130 @@
+import * as v from 'valibot';
+import {Id} from '../../src/domain/limits.js';
+import {isOpen} from '../../src/domain/orders/status.js';
+import {rowsWithIds, selectLive} from './queries.js';
+
+export const isId = value => v.is(Id, value);
+
+const keyOf = (kind, id) => `${kind}/${id}`;
+
+/** The table that a record keeps occupied, if it is an open order. */
+export const occupiedTable = ({kind, data}) =>
+  kind === 'order' && isOpen(data) ? data.tableId : null;
+
+class NotLoaded extends Error {
+  isNotLoaded = true;
+
+  constructor(load) {
+    super('A record was read before it was loaded');
+    this.load = load;
+  }
+}
+
+/**
+ * An outlet's records as one transaction sees them. Reads are synchronous, as the
+ * domain needs them; writes gather here, so that each record is stored once.
+ */
+export class Ledger {
+  #entries = new Map();
+  #loadedIds = new Set();
+  #loadedTables = new Set();
+  #seenAtTable = new Map();
+
+  constructor({db, outletId, seq, epoch, now, log}) {
+    Object.assign(this, {db, outletId, seq, epoch, now, log});
+  }
+
+  /** Loads the records of every kind that have these ids. What is no id is skipped. */
+  async load(ids) {
+    const wanted = takeNew(ids, this.#loadedIds);
+    this.#keep(await rowsWithIds(this.db, this.outletId, wanted));
+  }
+
+  async loadTables(tableIds) {
+    const wanted = takeNew(tableIds, this.#loadedTables);
+    if (wanted.length > 0) {
+      const openOrders = selectLive(this.db, this.outletId)
+        .where('kind', '=', 'order')
+        .where('table_id', 'in', wanted);
+      this.#keep(await openOrders.execute());
+    }
+  }
+
+  /** Runs a pure function of this ledger, again and again until all that it reads is loaded. */
+  async evaluate(pure) {
+    for (;;) {
+      try {
+        return pure();
+      } catch (error) {
+        if (!error.isNotLoaded) {
+          throw error;
+        }
+        await error.load();
+      }
+    }
+  }
+
+  get = (kind, id) => {
+    const entry = this.entry(kind, id);
+    if (!entry && !this.#loadedIds.has(id) && isId(id)) {
+      throw new NotLoaded(() => this.load([id]));
+    }
+    return entry?.data;
+  };
+
+  openOrdersAt = tableId => {
+    if (!this.#loadedTables.has(tableId) && isId(tableId)) {
+      throw new NotLoaded(() => this.loadTables([tableId]));
+    }
+    return [...(this.#seenAtTable.get(tableId) ?? [])]
+      .filter(entry => occupiedTable(entry) === tableId)
+      .map(({data}) => data);
+  };
+
+  /** `{kind, id, seq, data, stored}`, where `stored` is the data that the database holds. */
+  entry(kind, id) {
+    return this.#entries.get(keyOf(kind, id));
+  }
+
+  /** The record as the queries give it, with its data as JSON. */
+  row(entry) {
+    entry.json ??= JSON.stringify(entry.data);
+    const {kind, id, seq, json} = entry;
+    return {kind, id, seq, json};
+  }
+
+  put(kind, id, data) {
+    this.seq += 1;
+    const entry = this.entry(kind, id) ?? {kind, id};
+    Object.assign(entry, {seq: this.seq, data, json: null, isWritten: true});
+    this.#index(entry);
+    return entry;
+  }
+
+  written() {
+    return [...this.#entries.values()].filter(({isWritten}) => isWritten);
+  }
+
+  #keep(rows) {
+    for (const row of rows.filter(({kind, id}) => !this.entry(kind, id))) {
+      const data = JSON.parse(row.json);
+      this.#index({...row, data, stored: data});
+    }
+  }
+
+  #index(entry) {
+    this.#entries.set(keyOf(entry.kind, entry.id), entry);
+    const tableId = occupiedTable(entry);
+    if (tableId) {
+      const seen = this.#seenAtTable.get(tableId) ?? new Set();
+      this.#seenAtTable.set(tableId, seen.add(entry));
+    }
+  }
+}
+
+/** The ids that `known` lacks, which it then gains. */
+function takeNew(ids, known) {
+  const fresh = [...new Set(ids)].filter(id => !known.has(id) && isId(id));
+  fresh.forEach(id => known.add(id));
+  return fresh;
+}

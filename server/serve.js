@@ -1,0 +1,44 @@
+import compress from '@fastify/compress';
+import {buildApp} from './app.js';
+import {openDatabase} from './database/open.js';
+import {loggerAt} from './http/logging.js';
+import {addSecurityHeaders, limitAttempts} from './http/security.js';
+import {serveWebApp} from './http/webApp.js';
+
+// Below this, compressing an answer takes longer than sending it.
+const COMPRESS_FROM_BYTES = 16 * 1024;
+const REQUEST_TIMEOUT_MS = 60_000;
+
+/** Serves the API and the web app as `config` says. Returns `{port, stop}`. */
+export async function serve(config, webRoot) {
+  const database = await openDatabase(config);
+  const app = await buildApp({
+    database,
+    isSignUpClosed: config.isSignUpClosed,
+    logger: loggerAt(config.logLevel),
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.trustProxy,
+    async prepare(bare) {
+      await addSecurityHeaders(bare, config.crashReportOrigins);
+      await limitAttempts(bare, config.attemptsPerMinute);
+      await bare.register(compress, {
+        globalDecompression: false,
+        threshold: COMPRESS_FROM_BYTES,
+      });
+      await serveWebApp(bare, webRoot);
+    },
+  });
+
+  async function stop() {
+    await app.close();
+    await database.db.destroy();
+  }
+
+  try {
+    await app.listen({host: config.host, port: config.port});
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return {port: app.server.address().port, stop};
+}

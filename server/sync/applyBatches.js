@@ -1,0 +1,126 @@
+import {applyChange} from '../../src/domain/changes/apply.js';
+import {joinDoubledOrders} from '../../src/domain/conflicts/doubledTable.js';
+import {settingOf} from '../../src/domain/settings/registry.js';
+import {movedStock} from '../../src/domain/sync/stock.js';
+import {serverText} from '../../src/localization/server.js';
+import {openAuditTrail} from '../records/auditTrail.js';
+import {isId, occupiedTable} from '../records/ledger.js';
+
+const WITHOUT_ID = {
+  refusal: {code: 'invalid', message: serverText.changeWithoutId},
+  touched: [],
+};
+
+const namedOrderIds = ({payload}) =>
+  [payload?.orderId, payload?.intoOrderId].filter(isId);
+
+/** Loads at once what the changes are likely to read. Anything else is loaded when it is missed. */
+async function preload(ledger, trail, batches) {
+  const changes = batches
+    .flatMap(batch => batch.changes)
+    .filter(change => isId(change?.id));
+  await trail.load(changes.map(({id}) => id));
+  await ledger.load([
+    'outlet',
+    ...changes.flatMap(({staffId, approvedBy, payload, held}) => [
+      ...Object.keys(held?.setting ?? {}).filter(settingOf),
+      staffId,
+      approvedBy,
+      payload?.orderId,
+      payload?.intoOrderId,
+      payload?.productId,
+    ]),
+  ]);
+  await ledger.loadTables(changes.map(({payload}) => payload?.tableId));
+}
+
+/** Runs one of the domain's pure steps and puts what it wrote. `touched` is `[kind, id]` pairs. */
+async function enact(ledger, step) {
+  const {refusal, writes, stockMoves, error} = await ledger.evaluate(step);
+  if (error) {
+    ledger.log.error({err: error}, 'A change failed and was refused');
+  }
+  await ledger.load([
+    ...writes.map(({id}) => id),
+    ...stockMoves.map(({productId}) => productId),
+  ]);
+  const written = writes.map(({kind, id, data}) => ledger.put(kind, id, data));
+  for (const {productId, delta} of stockMoves) {
+    const stock = ledger.get('stock', productId);
+    const moved = movedStock(stock, delta);
+    if (moved && moved !== stock) {
+      written.push(ledger.put('stock', productId, moved));
+    }
+  }
+  return {
+    refusal: refusal && {code: refusal.code, message: refusal.message},
+    touched: written.map(({kind, id}) => [kind, id]),
+  };
+}
+
+async function applyOnce(ledger, trail, change) {
+  if (!isId(change.id)) {
+    return WITHOUT_ID;
+  }
+  if (!trail.outcomeOf(change.id)) {
+    trail.add(change, await enact(ledger, () => applyChange(ledger, change)));
+  }
+  return trail.outcomeOf(change.id);
+}
+
+async function entriesOf(ledger, touched) {
+  await ledger.load(touched.map(([, id]) => id));
+  const entries = touched.map(([kind, id]) => ledger.entry(kind, id));
+  return [...new Set(entries)].filter(Boolean);
+}
+
+/** Makes one order of those that two devices opened at the same free table. */
+async function joinAtTables(ledger, entries) {
+  const tableIds = new Set(entries.map(occupiedTable).filter(Boolean));
+  await ledger.loadTables(tableIds);
+  const touched = [];
+  for (const tableId of tableIds) {
+    const join = () => joinDoubledOrders(ledger, tableId, ledger.now);
+    touched.push(...(await enact(ledger, join)).touched);
+  }
+  return entriesOf(ledger, touched);
+}
+
+async function applyBatch(ledger, trail, {changes, more, deviceId}) {
+  const results = [];
+  const touched = [];
+  for (const sent of changes) {
+    const change = {...sent, deviceId};
+    const {refusal, ...outcome} = await applyOnce(ledger, trail, change);
+    const status = refusal ? 'refused' : 'applied';
+    results.push({id: change.id ?? null, status, ...refusal});
+    touched.push(
+      ...outcome.touched,
+      ...namedOrderIds(change).map(id => ['order', id]),
+    );
+  }
+  const entries = await entriesOf(ledger, touched);
+  const joined = more ? [] : await joinAtTables(ledger, entries);
+  return {results, entries: [...new Set([...entries, ...joined])]};
+}
+
+/**
+ * Applies each device's batch in turn, and returns `{epoch, results, rows}` for each.
+ * A batch from before a restore is left alone, and gets `{epoch, isStale: true}`.
+ */
+export async function applyBatches(ledger, batches) {
+  const {epoch} = ledger;
+  const trail = openAuditTrail(ledger);
+  await preload(ledger, trail, batches);
+  const answers = [];
+  for (const batch of batches) {
+    const isStale = (batch.epoch ?? epoch) !== epoch;
+    answers.push(isStale ? {isStale} : await applyBatch(ledger, trail, batch));
+  }
+  await trail.store();
+  return answers.map(({entries = [], ...answer}) => ({
+    ...answer,
+    epoch,
+    rows: entries.map(entry => ledger.row(entry)),
+  }));
+}

@@ -1,0 +1,37 @@
+import {
+  readConsistently,
+  selectLive,
+  selectRecords,
+  withFamilies,
+} from '../records/queries.js';
+
+export const PAGE_SIZE = 500;
+
+export const emptyPage = cursor => ({rows: [], cursor, more: false});
+
+/** The records written after a cursor, oldest first. */
+export async function readPage(db, outletId, since) {
+  const found = await selectRecords(db, outletId)
+    .where('seq', '>', since)
+    .orderBy('seq')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  const rows = found.slice(0, PAGE_SIZE);
+  return {
+    rows,
+    cursor: rows.at(-1)?.seq ?? since,
+    more: found.length > PAGE_SIZE,
+  };
+}
+
+/** All that a new device needs, and the cursor from which it goes on. */
+export const readSnapshot = (database, outletId) =>
+  readConsistently(database, async db => {
+    const counter = await db
+      .selectFrom('outlets')
+      .select(['seq as cursor', 'epoch'])
+      .where('outlet_id', '=', outletId)
+      .executeTakeFirstOrThrow();
+    const live = await selectLive(db, outletId).execute();
+    return {rows: await withFamilies(db, outletId, live), ...counter};
+  });

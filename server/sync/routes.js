@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+import {LIMITS} from '../../src/domain/limits.js';
+import {serverText} from '../../src/localization/server.js';
+import {ApiError} from '../http/errors.js';
+import {Digits, listOfAtMost} from '../http/validation.js';
+import {sendRecords} from '../records/wire.js';
+import {writeOutlet} from '../records/writeOutlet.js';
+import {applyBatches} from './applyBatches.js';
+import {createGroupCommit} from './groupCommit.js';
+import {readSnapshot} from './reads.js';
+
+const CHANGES_PER_COMMIT = 1000;
+
+const Poll = v.object({
+  since: v.optional(Digits, '0'),
+  wait: v.optional(Digits),
+});
+
+const Batch = v.object({
+  changes: listOfAtMost(LIMITS.changesPerBatch),
+  more: v.nullish(v.boolean()),
+  epoch: v.nullish(v.number()),
+});
+
+export async function syncRoutes(app, {context}) {
+  const {db, clock, feed} = context;
+  const answer = (reply, body) =>
+    sendRecords(reply, {...body, now: clock.now()});
+
+  const commit = createGroupCommit({
+    run: (outletId, batches) =>
+      writeOutlet(context, outletId, ledger => applyBatches(ledger, batches)),
+    weigh: ({changes}) => changes.length,
+    capacity: CHANGES_PER_COMMIT,
+  });
+
+  app.get('/snapshot', async ({session}, reply) =>
+    answer(reply, await readSnapshot(db, session.outletId)),
+  );
+
+  app.get(
+    '/sync',
+    {schema: {querystring: Poll}},
+    async ({session, query: {since, wait}}, reply) => {
+      const page = await feed.next(session, {since, mayWait: wait !== 0});
+      return answer(reply, {...page, epoch: session.epoch});
+    },
+  );
+
+  app.post('/sync', {schema: {body: Batch}}, async ({session, body}, reply) => {
+    const {outletId, deviceId} = session;
+    const {isStale, ...applied} = await commit(outletId, {...body, deviceId});
+    if (isStale) {
+      const details = {epoch: applied.epoch, now: clock.now()};
+      throw new ApiError(412, 'restored', serverText.restored, details);
+    }
+    const hasRefusal = applied.results.some(({status}) => status === 'refused');
+    return answer(reply.code(hasRefusal ? 409 : 200), applied);
+  });
+}

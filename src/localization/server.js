@@ -1,0 +1,32 @@
+export const serverText = {
+  failed: 'The server could not do that. Try again.',
+  notFound: 'There is nothing at this address.',
+  notJson: 'Send the body as JSON, with Content-Type: application/json.',
+  invalid: (field, problem) => (field ? `${field}: ${problem}` : problem),
+  missing: 'This is required.',
+  expected: what => (what ? `Expected ${what}.` : 'This is not valid.'),
+  tooLarge: kilobytes =>
+    `The request is larger than ${kilobytes} kB. Send less at a time.`,
+  tooDeep: levels => `The request is nested more than ${levels} levels deep.`,
+  tooMany: most => `Send at most ${most} at a time.`,
+  tooOften: seconds => `Too many attempts. Try again in ${seconds} seconds.`,
+
+  signedOut: 'This device is signed out. Sign in again.',
+  signUpClosed: 'This server takes no new accounts. Ask whoever runs it.',
+  emailInvalid: 'Enter an e-mail address, like name@example.com.',
+  emailTaken: 'This e-mail already has an account. Sign in instead.',
+  emailUnknown: 'No account has this e-mail.',
+  passwordMissing: 'Enter your password.',
+  passwordShort: least => `Use at least ${least} characters.`,
+  textLong: most => `Use at most ${most} characters.`,
+  signInWrong: 'Wrong e-mail or password. Check both and try again.',
+  passwordWrong: 'Wrong password. Try again.',
+  deviceUnnamed: 'Unnamed device',
+  deviceUnknown: 'This outlet has no such device.',
+
+  restored: 'The server was restored from a backup. Sync again.',
+  changeWithoutId: 'A change needs an id of its own.',
+  managersOnly: 'Only a manager can change this.',
+  settingUnknown: 'The outlet has no such setting.',
+  billUnknown: 'This outlet has no such bill.',
+};
