@@ -6,6 +6,7 @@ import {
   basisPoints,
   fractionRoundedUp,
 } from './money.js';
+import {hasPayments} from './orders/status.js';
 import {discountOn, priceOrder} from './pricing.js';
 
 function roundingAtOpening(tx) {
@@ -49,9 +50,7 @@ function serviceRate({serviceRule, type, guestCount}) {
 /** The rate follows the order's type and guests until its first payment. */
 export function withServiceRate(order) {
   const isFixed =
-    !order.serviceRule ||
-    order.serviceWaived ||
-    order.payments.some(payment => payment.amountCents > 0);
+    !order.serviceRule || order.serviceWaived || hasPayments(order);
   return isFixed ? order : {...order, serviceChargePct: serviceRate(order)};
 }
 
@@ -66,10 +65,15 @@ const allowedCents = (totals, allowedBasisPoints) =>
     ),
   );
 
-export const discountBasisPoints = ({discountCents, subtotalCents}) =>
+const discountBasisPoints = ({discountCents, subtotalCents}) =>
   discountCents > 0
     ? fractionRoundedUp(discountCents, WHOLE_IN_BASIS_POINTS, subtotalCents)
     : 0;
+
+export function requireDiscountApproval(tx) {
+  const limit = tx.format.percent(tx.setting('discount.cashierMaxPct'));
+  tx.requireManager(discountText.overLimit(limit));
+}
 
 /**
  * Asks for a manager when all of a bill's discounts together are above both the
@@ -89,10 +93,11 @@ export function checkDiscountLimit(tx, order) {
   }
   // Another device's changes can tip a bill over the limit afterwards, when
   // there is nobody left to ask.
-  if (!tx.isFresh && tx.staff.role !== 'manager' && !tx.stamp().approverId) {
+  const {staffId, approvedBy} = tx.change;
+  if (!tx.isFresh && !tx.manager(staffId) && !tx.manager(approvedBy)) {
     return order;
   }
-  tx.requireManager(discountText.overLimit(tx.format.percent(limit)));
+  requireDiscountApproval(tx);
   return {
     ...order,
     discountApproval: {

@@ -33,6 +33,22 @@ export function fractionRoundedUp(cents, numerator, denominator) {
 export const percentOf = (cents, pct) =>
   fractionOf(cents, basisPoints(pct), WHOLE_IN_BASIS_POINTS);
 
+// Raises those with the largest remainders by one each, until they add up.
+function topUp(parts, target) {
+  const results = parts.map(part => part.quotient);
+  const leftOver = target - sum(results);
+  if (leftOver > 0) {
+    parts
+      .map((part, index) => index)
+      .sort((a, b) => parts[b].remainder - parts[a].remainder || a - b)
+      .slice(0, leftOver)
+      .forEach(index => {
+        results[index] += 1;
+      });
+  }
+  return results;
+}
+
 /**
  * Shares an amount by whole weights, so that the shares add up to it. Left-over
  * cents go to the largest remainders, ties to the earlier one. Weights that are
@@ -51,18 +67,7 @@ export function share(amount, weights) {
       ? scale(amount, 1, weights.length)
       : scale(amount, weight, whole),
   );
-  const shares = parts.map(part => part.quotient);
-  const leftOver = amount - sum(shares);
-  if (leftOver > 0) {
-    parts
-      .map((part, index) => index)
-      .sort((a, b) => parts[b].remainder - parts[a].remainder || a - b)
-      .slice(0, leftOver)
-      .forEach(index => {
-        shares[index] += 1;
-      });
-  }
-  return shares;
+  return topUp(parts, amount);
 }
 
 /** Rounds an amount that is not negative to a multiple of the step. */
@@ -70,4 +75,10 @@ export function roundToStep(cents, {stepCents, mode}) {
   const excess = stepCents > 0 ? cents % stepCents : 0;
   const goesUp = mode === 'up' || (mode !== 'down' && excess * 2 >= stepCents);
   return cents - excess + (excess > 0 && goesUp ? stepCents : 0);
+}
+
+/** Rounds each amount up or down to the step, so that they add up to their rounded sum. */
+export function roundAllToStep(amounts, stepCents, roundedSum) {
+  const parts = amounts.map(cents => scale(cents, 1, stepCents));
+  return topUp(parts, roundedSum / stepCents).map(steps => steps * stepCents);
 }

@@ -16,6 +16,8 @@ export const billedLines = order => order.lines.filter(line => !line.voided);
 export const billRounding = order =>
   order.rounding && !order.rounding.cashOnly ? order.rounding : null;
 
+export const billStep = order => billRounding(order)?.stepCents ?? 1;
+
 function taxRows(lines, figures) {
   const rows = new Map();
   figures.forEach(({taxes}, index) => {

@@ -1,3 +1,18 @@
 export const discountText = {
-  overLimit: limit => `Discounts above ${limit} need a manager`,
+  overLimit: limit => `Discount above ${limit}`,
+  badPercent:
+    'Enter a percentage above 0, up to 100, with two decimals at most',
+  billDiscountsOff:
+    'Bill discounts are turned off. A manager can allow them in Settings.',
+  itemDiscountsOff:
+    'Item discounts are turned off. A manager can allow them in Settings.',
+  compsOff:
+    'Items on the house are turned off. A manager can allow them in Settings.',
+  typedOff:
+    'Typed discounts are turned off. Choose one of the quick discounts.',
+  tooLarge: most =>
+    `A discount can’t be more than the ${most} it comes off. Enter less.`,
+  lineGone: 'That item is no longer on the bill. Choose another.',
+  askReason: 'Why this discount?',
+  reason: 'Reason',
 };

@@ -1,0 +1,92 @@
+import * as v from 'valibot';
+import {refundText} from '../../../localization/refund.js';
+import {Cents, Id, LIMITS, Qty, Reason} from '../../limits.js';
+import {planRefund, refundMethod, refundObstacle} from '../../refunds/index.js';
+import {wholeUnits} from '../../splits/quantity.js';
+
+const Lines = v.pipe(
+  v.array(v.object({lineId: Id, qty: Qty})),
+  v.minLength(1, refundText.linesOrAmount),
+  v.maxLength(LIMITS.linesPerOrder),
+);
+
+const schema = v.pipe(
+  v.object({
+    orderId: Id,
+    refundId: Id,
+    methodId: v.nullish(Id),
+    lines: v.optional(Lines),
+    amountCents: v.optional(Cents),
+    reason: v.optional(Reason),
+  }),
+  v.check(
+    ({lines, amountCents}) =>
+      (lines === undefined) !== (amountCents === undefined),
+    refundText.linesOrAmount,
+  ),
+);
+
+function refundableOrder(tx, {orderId, refundId}) {
+  const order = tx.order(orderId);
+  if (order.refunds.some(refund => refund.id === refundId)) {
+    tx.refuse('repeated', refundText.repeated);
+  }
+  const obstacle = refundObstacle(order, {
+    enabled: tx.setting('refund.enabled'),
+    days: tx.setting('refund.days'),
+    today: tx.stamp().day,
+  });
+  return obstacle ? tx.refuse('cannotRefund', obstacle) : order;
+}
+
+function plannedRefunds(tx, order, {methodId, lines, amountCents}) {
+  const method =
+    methodId &&
+    refundMethod(order, methodId, tx.held('paymentMethod', methodId));
+  if (methodId && !method) {
+    tx.refuse('methodUnknown', refundText.methodUnknown);
+  }
+  const {refunds, error} = planRefund(
+    order,
+    {lines, amountCents, method},
+    {sameMethod: tx.setting('refund.sameMethod'), format: tx.format},
+  );
+  return error ? tx.refuse('badRefund', error) : refunds;
+}
+
+function returnToStock(tx, order, items) {
+  if (!tx.setting('stock.track') || !tx.setting('stock.returnOnRefund')) {
+    return;
+  }
+  for (const item of items) {
+    const {productId} = order.lines.find(line => line.id === item.lineId);
+    if (productId && wholeUnits(item) > 0) {
+      tx.moveStock(productId, wholeUnits(item));
+    }
+  }
+}
+
+export const giveRefund = {
+  schema,
+  storeFirst: true,
+  apply(tx, payload) {
+    const bill = refundableOrder(tx, payload);
+    const planned = plannedRefunds(tx, bill, payload);
+    tx.allow('staff.refund', refundText.give);
+    const reason = tx.askText('reason', {
+      title: refundText.askReason,
+      label: refundText.reason,
+    });
+    const refunds = planned.map((refund, index) => ({
+      id: index === 0 ? payload.refundId : tx.derivedId(index),
+      ...refund,
+      reason,
+      by: tx.stamp(),
+    }));
+    const order = tx.save({...bill, refunds: [...bill.refunds, ...refunds]});
+    for (const refund of refunds) {
+      returnToStock(tx, order, refund.lines);
+      tx.emit({type: 'refund.given', order, refund});
+    }
+  },
+};

@@ -1,0 +1,86 @@
+import * as v from 'valibot';
+import {splitText} from '../../../localization/split.js';
+import {Cents, Id, LIMITS, wholeNumber} from '../../limits.js';
+import {share} from '../../money.js';
+import {splitObstacle} from '../../splits/family.js';
+import {SPLIT_MODES, splitBills} from '../../splits/index.js';
+
+const MOST_BILLS = 50;
+
+const upTo = (length, item) => v.pipe(v.array(item), v.maxLength(length));
+
+const Part = wholeNumber(0, Math.floor(Number.MAX_SAFE_INTEGER / MOST_BILLS));
+
+const Plan = v.variant('mode', [
+  v.object({
+    mode: v.literal('by item'),
+    lines: upTo(
+      LIMITS.linesPerOrder,
+      v.object({lineId: Id, parts: upTo(MOST_BILLS, Part)}),
+    ),
+  }),
+  v.object({mode: v.literal('equal'), count: wholeNumber(2, MOST_BILLS)}),
+  v.object({mode: v.literal('by amount'), amounts: upTo(MOST_BILLS, Cents)}),
+]);
+
+function plannedBills(tx, order, plan) {
+  const {bills, error} = splitBills(order, plan, {
+    remainder: tx.setting('split.remainder'),
+    format: tx.format,
+  });
+  if (error) {
+    tx.refuse('badSplit', error);
+  }
+  if (bills.length < 2) {
+    tx.refuse('badSplit', splitText.needsTwo);
+  }
+  const most = tx.setting('split.maxBills');
+  if (bills.length > most) {
+    tx.refuse('tooManyBills', splitText.tooMany(most));
+  }
+  return bills;
+}
+
+// Voided lines and cancelled payments stay on the parent, as its history.
+function childrenOf(tx, parent, bills) {
+  const guests = share(
+    parent.guestCount,
+    bills.map(() => 1),
+  );
+  return bills.map(({lines, totals}, index) => ({
+    ...parent,
+    id: tx.derivedId(index + 1),
+    parentOrderId: parent.id,
+    part: parent.part ? `${parent.part}.${index + 1}` : `${index + 1}`,
+    guestCount: guests[index],
+    isSettling: false,
+    movedTo: {},
+    payments: [],
+    overpayments: [],
+    lines,
+    totals,
+  }));
+}
+
+export const makeSplit = {
+  schema: v.object({orderId: Id, plan: Plan}),
+  apply(tx, {orderId, plan}) {
+    const parent = tx.order(orderId);
+    const obstacle = splitObstacle(parent);
+    if (obstacle) {
+      tx.refuse('cannotSplit', obstacle);
+    }
+    if (!tx.setting(SPLIT_MODES[plan.mode])) {
+      tx.refuse('splitModeOff', splitText.modeOff);
+    }
+    const children = childrenOf(tx, parent, plannedBills(tx, parent, plan)).map(
+      child => tx.save(child),
+    );
+    const order = tx.save({
+      ...parent,
+      status: 'split',
+      childOrderIds: children.map(child => child.id),
+    });
+    tx.emit({type: 'bill.split', order, children});
+  },
+};

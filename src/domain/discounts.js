@@ -1,0 +1,33 @@
+import sumBy from 'lodash/sumBy.js';
+import {discountOn, unitCents} from './pricing.js';
+import {billedLines} from './totals.js';
+
+export const ON_THE_HOUSE = {type: 'pct', value: 100};
+
+export const isOnTheHouse = discount =>
+  discount?.type === ON_THE_HOUSE.type && discount.value === ON_THE_HOUSE.value;
+
+/** The line that `lineId` names, or without one the bill: whichever holds the discount. */
+export const discountTarget = (order, lineId) =>
+  lineId ? billedLines(order).find(line => line.id === lineId) : order;
+
+const grossCents = line => unitCents(line) * line.qty;
+
+/** The amount that a discount on this line, or on the bill, comes off. */
+export const discountableCents = (order, lineId) =>
+  lineId
+    ? grossCents(discountTarget(order, lineId))
+    : sumBy(
+        billedLines(order),
+        line => grossCents(line) - discountOn(grossCents(line), line.discount),
+      );
+
+export const withDiscount = (order, lineId, discount) =>
+  lineId
+    ? {
+        ...order,
+        lines: order.lines.map(line =>
+          line.id === lineId ? {...line, discount} : line,
+        ),
+      }
+    : {...order, discount};

@@ -1,0 +1,49 @@
+import {splitText} from '../../localization/split.js';
+import {hasPayments, isOpen} from '../orders/status.js';
+import {billedLines} from '../totals.js';
+
+/** Every bill that came from splitting this one, each before its own children. */
+export const descendantsOf = (order, getOrder) =>
+  order.childOrderIds
+    .map(id => getOrder(id))
+    .filter(Boolean)
+    .flatMap(child => [child, ...descendantsOf(child, getOrder)]);
+
+/** The bills of a split that guests pay: those that were not split again. */
+export const payableBillsOf = (order, getOrder) =>
+  descendantsOf(order, getOrder).filter(
+    bill => bill.childOrderIds.length === 0,
+  );
+
+export function rootOf(order, getOrder) {
+  const parent = order.parentOrderId && getOrder(order.parentOrderId);
+  return parent ? rootOf(parent, getOrder) : order;
+}
+
+/** Why this bill cannot be split, if it cannot. */
+export function splitObstacle(order) {
+  if (order.status === 'split') {
+    return splitText.alreadySplit;
+  }
+  if (!isOpen(order)) {
+    return splitText.notOpen;
+  }
+  if (hasPayments(order) || order.closed) {
+    return splitText.hasPayment;
+  }
+  return billedLines(order).length === 0 ? splitText.noItems : undefined;
+}
+
+/** Why this bill's split cannot be undone, if it cannot. */
+export function undoObstacle(order, getOrder) {
+  const bills = descendantsOf(order, getOrder);
+  if (bills.length === 0 || order.status === 'dropped') {
+    return splitText.notSplit;
+  }
+  const paid = bills.find(bill => bill.payments.length > 0 || bill.closed);
+  if (paid) {
+    return splitText.undoAfterPayment(paid.part);
+  }
+  const voided = bills.find(bill => bill.status === 'voided');
+  return voided && splitText.undoAfterVoid(voided.part);
+}

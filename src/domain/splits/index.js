@@ -1,0 +1,29 @@
+import {splitByAmount, splitEqually} from './byAmount.js';
+import {splitByItem} from './byItem.js';
+
+/** Each way to split, with the setting that turns it on. */
+export const SPLIT_MODES = {
+  'by item': 'split.byItem',
+  equal: 'split.equal',
+  'by amount': 'split.byAmount',
+};
+
+/** The ways that are turned on. With none, there is no Split button. */
+export const splitModes = settings =>
+  Object.keys(SPLIT_MODES).filter(mode => settings[SPLIT_MODES[mode]]);
+
+/**
+ * The bills that a plan makes, for the preview and for the split itself:
+ * `{bills: [{position, lines, totals}]}` or `{error}`. A bill with nothing on it
+ * is left out. `rules` is `{remainder, format}`.
+ */
+export function splitBills(order, plan, rules) {
+  switch (plan.mode) {
+    case 'equal':
+      return splitEqually(order, plan.count, rules);
+    case 'by amount':
+      return splitByAmount(order, plan.amounts, rules);
+    default:
+      return splitByItem(order, plan.lines);
+  }
+}
