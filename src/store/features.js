@@ -2,6 +2,7 @@ import {promptReducer} from './prompts/slice';
 import {recordsReducer} from './records/slice';
 import {watchSession} from './session/sagas';
 import {sessionReducer} from './session/slice';
+import {staffReducer} from './staff/slice';
 import {watchSync} from './sync/sagas';
 import {syncReducer} from './sync/slice';
 
@@ -10,6 +11,7 @@ export const REDUCERS = {
   records: recordsReducer,
   sync: syncReducer,
   prompt: promptReducer,
+  staff: staffReducer,
 };
 
 // The session starts the app, so it comes after those that listen to it.

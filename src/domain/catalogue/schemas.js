@@ -2,6 +2,7 @@ import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import * as v from 'valibot';
 import {catalogueText as text} from '../../localization/catalogue.js';
+import {CURRENCIES} from '../format/currencies.js';
 import {Counter, Id, Instant, wholeNumber} from '../limits.js';
 import {MAX_PIN_LENGTH, MIN_PIN_LENGTH} from '../staff/pin.js';
 import {ROLES} from '../staff/roles.js';
@@ -39,7 +40,12 @@ export const pinOfAtLeast = length =>
   );
 
 const Currency = v.message(
-  v.pipe(v.string(), v.trim(), v.toUpperCase(), v.regex(/^[A-Z]{3}$/)),
+  v.pipe(
+    v.string(),
+    v.trim(),
+    v.toUpperCase(),
+    v.picklist(CURRENCIES.map(({code}) => code)),
+  ),
   text.currency,
 );
 

@@ -1,0 +1,21 @@
+/** The kinds that are kept inside another, and the field that says in which. */
+export const PARENTS = {
+  product: {kind: 'category', field: 'categoryId'},
+  table: {kind: 'area', field: 'areaId'},
+};
+
+/** The whole record goes with its deletion, so that sending it twice is harmless. */
+export const deleted = record => ({...record, deleted: true});
+
+export const nameOf = record => record.name ?? record.label;
+
+export const findByName = (records, name) =>
+  records.find(record => record.name.toLowerCase() === name.toLowerCase());
+
+/** The taxes that a new product starts with. */
+export const startingTaxIds = (settings, taxes) =>
+  taxes
+    .filter(
+      ({id, active}) => active && id === settings['tax.defaultForNewProducts'],
+    )
+    .map(({id}) => id);

@@ -1,0 +1,71 @@
+import differenceBy from 'lodash/differenceBy.js';
+import kebabCase from 'lodash/kebabCase.js';
+import partition from 'lodash/partition.js';
+import {sampleMenuText} from '../../localization/sampleMenu.js';
+import {currencyOf} from '../format/currencies.js';
+import {deleted, findByName} from './records.js';
+
+const sampleId = (...parts) => kebabCase(['sample', ...parts].join(' '));
+
+const sampleGroups = priceOf =>
+  Object.entries(sampleMenuText.groups).map(([key, group]) => ({
+    ...group,
+    id: sampleId('group', key),
+    options: Object.entries(group.options).map(([name, dollars]) => ({
+      id: sampleId('option', name),
+      name,
+      priceDeltaCents: priceOf(dollars),
+    })),
+  }));
+
+/** The writes that add the sample menu, as `[kind, records]`. They overwrite nothing. */
+export function sampleMenuWrites({currency, taxIds}, list) {
+  const priceOf = dollars =>
+    Math.round(dollars * currencyOf(currency).scaleCents);
+  const categoryCalled = name =>
+    findByName(list('category'), name) ?? {
+      id: sampleId('category', name),
+      name,
+    };
+  const products = Object.entries(sampleMenuText.categories).flatMap(
+    ([category, items]) =>
+      items.map(([name, dollars, ...groups]) => ({
+        id: sampleId('product', name),
+        name,
+        priceCents: priceOf(dollars),
+        categoryId: categoryCalled(category).id,
+        taxIds,
+        modifierGroupIds: groups.map(key => sampleId('group', key)),
+      })),
+  );
+  const missing = (kind, records) => [
+    kind,
+    differenceBy(records, list(kind), 'id').map(record => ({
+      ...record,
+      sample: true,
+    })),
+  ];
+  return [
+    missing(
+      'category',
+      Object.keys(sampleMenuText.categories).map(categoryCalled),
+    ),
+    missing('modifierGroup', sampleGroups(priceOf)),
+    missing('product', products),
+  ];
+}
+
+/** Removes the samples, but for categories and groups that the owner's products use. */
+export function sampleRemovalWrites(list) {
+  const [samples, own] = partition(list('product'), 'sample');
+  const used = new Set(
+    own.flatMap(product => [product.categoryId, ...product.modifierGroupIds]),
+  );
+  const unused = kind =>
+    list(kind).filter(({id, sample}) => sample && !used.has(id));
+  return [
+    ['product', samples.map(deleted)],
+    ['modifierGroup', unused('modifierGroup').map(deleted)],
+    ['category', unused('category').map(deleted)],
+  ];
+}

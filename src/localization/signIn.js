@@ -1,0 +1,27 @@
+export const signInText = {
+  existing: {
+    title: 'Welcome back',
+    intro:
+      'The owner signs each device in once. After that, staff use their PINs.',
+    submit: 'Sign in',
+    other: 'Create an account',
+  },
+  new: {
+    title: 'Open your till',
+    intro:
+      'One account holds your outlet’s menu, staff and bills, on all your devices.',
+    submit: 'Create account',
+    other: 'I already have an account',
+    passwordHint: 'At least 8 characters.',
+  },
+  tagline: 'Take the order.\nSettle it any way.',
+  email: 'E-mail',
+  password: 'Password',
+  ownerPassword: 'Owner’s password',
+  server: 'Server address',
+  serverHint: 'As the server prints it when it starts.',
+  serverInvalid: 'Enter an address like 192.168.1.20:3000 or till.example.com.',
+  retry: 'Try again',
+  waiting: n =>
+    `${n} ${n === 1 ? 'change is' : 'changes are'} waiting on this device. Sign in to the same account to send ${n === 1 ? 'it' : 'them'}.`,
+};

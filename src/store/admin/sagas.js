@@ -1,0 +1,92 @@
+import {call, getContext, put, select} from 'redux-saga/effects';
+import {sortsAfterMove} from 'domain/catalogue/arrange';
+import {deletionOf} from 'domain/catalogue/deletion';
+import {nameOf, startingTaxIds} from 'domain/catalogue/records';
+import {
+  sampleMenuWrites,
+  sampleRemovalWrites,
+} from 'domain/catalogue/sampleMenu';
+import {setupWrites} from 'domain/catalogue/setupPlan';
+import {manageText} from 'localization/manage';
+import {ask, requireManager} from 'store/prompts/sagas';
+import {saveRecords} from 'store/records/sagas';
+import {selectOutlet, selectSettings} from 'store/records/selectors';
+import {staffEntered} from 'store/session/slice';
+import {toast} from 'store/toasts/sagas';
+import {selectLists} from './selectors';
+
+/** Saves `[kind, records]` pairs in order, and stops at the first that fails. */
+export function* saveWrites(writes, managerId) {
+  for (const [kind, records] of writes) {
+    const result =
+      records.length > 0 && (yield call(saveRecords, kind, records, managerId));
+    if (result && !result.ok) {
+      return result;
+    }
+  }
+  return {ok: true};
+}
+
+function* saveAndTell(writes, {success, managerId} = {}) {
+  const result = yield call(saveWrites, writes, managerId);
+  if (!result.ok) {
+    yield call(toast, {tone: 'error', message: result.message});
+  } else if (success) {
+    yield call(toast, {tone: 'success', message: success});
+  }
+  return result;
+}
+
+export function* finishSetup(answers) {
+  const writes = setupWrites(answers, yield select(selectLists));
+  const result = yield call(saveWrites, writes);
+  if (result.ok) {
+    yield put(staffEntered(answers.manager.id));
+    (yield getContext('navigator')).go('Register');
+  }
+  return result;
+}
+
+/** Asks first, saying what else it affects. Backing out gives `{ok: false}` with no message. */
+export function* deleteRecord(kind, record) {
+  const {writes, affected} = deletionOf(
+    kind,
+    record,
+    yield select(selectLists),
+  );
+  const isSure = yield call(ask, {
+    kind: 'confirm',
+    title: manageText.deleteTitle(nameOf(record)),
+    message: manageText.deleteMessage(kind, affected),
+    action: manageText.delete,
+  });
+  return isSure ? yield call(saveWrites, writes) : {ok: false};
+}
+
+/** `move` is 'up', 'down' or 'top'. */
+export function* moveRecord(kind, id, move) {
+  const list = yield select(selectLists);
+  yield call(saveAndTell, [[kind, sortsAfterMove(kind, id, move, list)]]);
+}
+
+export function* addSampleMenu() {
+  const managerId = yield call(requireManager, manageText.sample.add);
+  if (!managerId) {
+    return {ok: false};
+  }
+  const list = yield select(selectLists);
+  const {currency} = yield select(selectOutlet);
+  const taxIds = startingTaxIds(yield select(selectSettings), list('tax'));
+  const writes = sampleMenuWrites({currency, taxIds}, list);
+  return yield call(saveAndTell, writes, {
+    success: manageText.sample.added,
+    managerId,
+  });
+}
+
+export function* removeSampleMenu() {
+  if (yield call(ask, {kind: 'confirm', ...manageText.sample.confirmRemoval})) {
+    const writes = sampleRemovalWrites(yield select(selectLists));
+    yield call(saveAndTell, writes, {success: manageText.sample.removed});
+  }
+}

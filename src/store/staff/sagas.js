@@ -1,0 +1,85 @@
+import {call, put, select} from 'redux-saga/effects';
+import {lockTimeLeft, UNLOCKED} from 'domain/staff/lockout';
+import {pinMatches} from 'domain/staff/pin';
+import {staffText} from 'localization/staff';
+import {perform} from 'store/changes/sagas';
+import {saveRecords} from 'store/records/sagas';
+import {selectRecord, selectSetting} from 'store/records/selectors';
+import {now} from 'store/session/device';
+import {request} from 'store/session/request';
+import {staffEntered} from 'store/session/slice';
+import {
+  selectUncountedStaffId,
+  wrongPinCounted,
+  wrongPinEntered,
+} from './slice';
+
+const QUIET = {quiet: true};
+
+/** Stores the wrong PIN that is still uncounted, if any. Returns why it could not. */
+function* countWrongPin() {
+  const staffId = yield select(selectUncountedStaffId);
+  if (!staffId) {
+    return undefined;
+  }
+  const {ok, refusal} = yield call(
+    perform,
+    'staff.pinFailed',
+    {staffId},
+    QUIET,
+  );
+  if (ok) {
+    yield put(wrongPinCounted());
+  }
+  return refusal?.message;
+}
+
+function* describeWrongPin(staffId) {
+  const {failedAttempts} = yield select(selectRecord, 'staff', staffId);
+  const allowed = yield select(selectSetting, 'staff.wrongPins');
+  return failedAttempts > 0
+    ? staffText.wrongPin(allowed - failedAttempts)
+    : staffText.locked;
+}
+
+/**
+ * The only place that checks a PIN: `{ok: true}` or `{ok: false, message}`.
+ * No PIN is looked at until the last wrong one has been counted, so a failing
+ * store gives no free guesses.
+ */
+export function* tryPin(staffId, pin) {
+  const storeFault = yield call(countWrongPin);
+  const staff = yield select(selectRecord, 'staff', staffId);
+  if (storeFault || lockTimeLeft(staff, yield call(now)) > 0) {
+    return {ok: false, message: storeFault ?? staffText.locked};
+  }
+  if (!pinMatches(pin, staff.pinHash)) {
+    yield put(wrongPinEntered(staffId));
+    const message =
+      (yield call(countWrongPin)) ?? (yield call(describeWrongPin, staffId));
+    return {ok: false, message};
+  }
+  if (staff.failedAttempts > 0) {
+    yield call(perform, 'staff.pinPassed', {staffId}, QUIET);
+  }
+  return {ok: true};
+}
+
+/** The way back in for a manager who forgot their PIN: the owner's password sets a new one. */
+export function* replaceForgottenPin({staffId, password, pin}) {
+  const proof = yield call(request, {
+    method: 'post',
+    url: '/auth/verify',
+    data: {password},
+  });
+  if (!proof.ok) {
+    return proof;
+  }
+  const saved = yield call(saveRecords, 'staff', [
+    {id: staffId, pin, ...UNLOCKED},
+  ]);
+  if (saved.ok) {
+    yield put(staffEntered(staffId));
+  }
+  return saved;
+}
