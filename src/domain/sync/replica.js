@@ -55,7 +55,7 @@ export class Replica {
 
   /** Takes newer records, lets go of others, and drops the changes that no longer wait. */
   update({records = [], forgotten = [], finished = []}) {
-    const gone = finished.map(({number}) => this.waiting.get(number));
+    const gone = finished.flatMap(({number}) => this.waiting.get(number) ?? []);
     const affected = this.entriesLinkedTo([
       ...records,
       ...forgotten,

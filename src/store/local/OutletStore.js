@@ -79,7 +79,10 @@ export class OutletStore {
         records: records.filter(record => this.isNewer(record)),
         forgotten: billsToShelve(this.replica, billIds, cursor),
         finished: answered,
-        answeredThrough: answered.at(-1)?.number ?? answeredThrough,
+        answeredThrough: Math.max(
+          answered.at(-1)?.number ?? 0,
+          answeredThrough,
+        ),
         ...fields,
       });
       await this.queue.discard(answered);

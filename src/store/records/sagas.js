@@ -57,9 +57,11 @@ export function* recallBill(id) {
 }
 
 /** An admin write: it needs the server, and shows as soon as that has answered. */
-export function* saveRecords(kind, records) {
+export function* saveRecords(kind, records, approvedBy) {
   const staffId =
-    (yield select(selectActingManagerId)) ?? (yield select(selectStaff))?.id;
+    approvedBy ??
+    (yield select(selectActingManagerId)) ??
+    (yield select(selectStaff))?.id;
   const {ok, status, data, message, fields} = yield call(request, {
     method: 'put',
     url: ADMIN_ROUTES[kind],

@@ -88,9 +88,9 @@ export function* signIn({email, password, serverUrl, isNew}) {
     yield call(reportFault, error, 'storage');
     result = {ok: false, message: syncText.notStored, fields: {}};
   }
-  const {ok, message, fields} = result;
+  const {ok, status, message, fields} = result;
   yield put(phaseReached(ok ? 'signedIn' : 'signIn'));
-  return ok ? {ok} : {ok, message, fields};
+  return ok ? {ok} : {ok, status, message, fields};
 }
 
 // Waiting changes stay on the device, and go out at the next sign-in to their outlet.

@@ -1,0 +1,74 @@
+import {createNotifier} from '../src/services/notifier.js';
+
+export function createMemoryStorage(rows = new Map()) {
+  return {
+    rows,
+    getMany: async keys =>
+      Object.fromEntries(keys.map(key => [key, rows.get(key) ?? null])),
+    setMany: async entries =>
+      Object.entries(entries).forEach(([key, text]) => rows.set(key, text)),
+    removeMany: async keys => keys.forEach(key => rows.delete(key)),
+    getAllKeys: async () => [...rows.keys()],
+  };
+}
+
+let installs = 0;
+
+/**
+ * A device in memory. What it would have shown or sent out gathers in `seen`:
+ * `toasts`, `screens`, `notifications`, `shared`, `vibrations` and `faults`.
+ */
+export function createFakeServices({name, ...overrides} = {}) {
+  installs += 1;
+  const prefix = name ?? `device${installs}`;
+  const seen = {
+    toasts: [],
+    screens: [],
+    notifications: [],
+    shared: [],
+    vibrations: [],
+    faults: [],
+  };
+  const watchers = new Set();
+  let secret = null;
+  let lastId = 0;
+  return {
+    seen,
+    storage: createMemoryStorage(),
+    secrets: {
+      get: async () => secret,
+      set: async value => (secret = value),
+      clear: async () => (secret = null),
+    },
+    soleInstance: {acquire: async () => true},
+    clock: {now: () => Date.now()},
+    ids: {next: () => `${prefix}-${(lastId += 1)}`},
+    device: {
+      name: async () => 'Test tablet',
+      locale: 'en-US',
+      timeZone: 'UTC',
+      defaultServerUrl: 'http://localhost',
+      vibrate: () => seen.vibrations.push(true),
+    },
+    network: {
+      watch(_, onChange) {
+        watchers.add(onChange);
+        return () => watchers.delete(onChange);
+      },
+      announce: isUp => watchers.forEach(onChange => onChange(isUp)),
+    },
+    notifier: createNotifier(notice => seen.notifications.push(notice)),
+    crashReports: {capture: error => seen.faults.push(error)},
+    share: {
+      file: async file => seen.shared.push(file),
+      image: async image => seen.shared.push(image),
+    },
+    navigator: {
+      go: (route, params) => seen.screens.push({name: route, params}),
+      back: () => seen.screens.pop(),
+      current: () => seen.screens.at(-1),
+    },
+    toaster: {show: toast => seen.toasts.push(toast)},
+    ...overrides,
+  };
+}
