@@ -11,11 +11,15 @@ module.exports = {
   overrides: [
     {
       exclude: file => /node_modules/.test(file),
+      plugins: [['module-resolver', {alias, loglevel: 'silent'}]],
+    },
+  ],
+  env: {
+    production: {
       plugins: [
-        ['module-resolver', {alias, loglevel: 'silent'}],
         ['transform-inline-environment-variables', {include: ['SENTRY_DSN']}],
       ],
     },
-  ],
-  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
+    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
+  },
 };

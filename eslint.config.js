@@ -81,6 +81,7 @@ export default [
       'coverage',
       'data',
       'dist',
+      'e2e/scratch*',
       'ios',
       'playwright-report',
       'test-results',

@@ -8,10 +8,6 @@ function download(file) {
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
 }
 
-// Decoded here, since the page's content policy lets `fetch` reach only our server.
-const bytesOf = dataUri =>
-  Uint8Array.from(atob(dataUri.split(',')[1]), byte => byte.charCodeAt(0));
-
 export const share = {
   async file({name, mimeType, text}) {
     download(new File([text], name, {type: mimeType}));
@@ -19,7 +15,8 @@ export const share = {
 
   /** Opens the system's share sheet where the browser has one, and else downloads. */
   async image({name, uri}) {
-    const file = new File([bytesOf(uri)], name, {type: 'image/png'});
+    const picture = await (await fetch(uri)).blob();
+    const file = new File([picture], name, {type: picture.type});
     try {
       await navigator.share({files: [file]});
     } catch (error) {

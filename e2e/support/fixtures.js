@@ -1,0 +1,82 @@
+import {test as base, expect} from '@playwright/test';
+import {enterPin, signIn} from './admin.js';
+import {SIZES} from './browser.js';
+import {signUpOutlet} from './outlet.js';
+import {startServer} from './serverProcess.js';
+
+export {expect};
+
+export const test = base.extend({
+  workerServer: [
+    async ({}, provide) => {
+      const server = await startServer();
+      await provide(server);
+      await server.dispose();
+    },
+    {scope: 'worker'},
+  ],
+
+  /** The real server, `{url, dataDir, kill(), start()}`, running when a test begins. */
+  async server({workerServer}, provide) {
+    await workerServer.start();
+    await provide(workerServer);
+  },
+
+  baseURL: ({server}, provide) => provide(server.url),
+
+  /** `createOutlet({products, settings, …})`: see `signUpOutlet`. */
+  createOutlet: ({server}, provide) =>
+    provide(contents => signUpOutlet(server.url, contents)),
+
+  /** Makes any uncaught error in a browser context fail the test. */
+  async watchForErrors({}, provide) {
+    const errors = [];
+    await provide(context =>
+      context.on('weberror', event =>
+        errors.push(event.error().stack || event.error().message),
+      ),
+    );
+    expect(errors, 'uncaught errors in the page').toEqual([]);
+  },
+
+  async context({context, watchForErrors}, provide) {
+    watchForErrors(context);
+    await provide(context);
+  },
+
+  /** `openDevice({size, …contextOptions})`: a new device's page, at Sign-in. */
+  async openDevice({browser, watchForErrors}, provide) {
+    const contexts = [];
+    await provide(async ({size = 'tablet', ...options} = {}) => {
+      const context = await browser.newContext({
+        viewport: SIZES[size],
+        ...options,
+      });
+      contexts.push(context);
+      watchForErrors(context);
+      const page = await context.newPage();
+      await page.goto('/');
+      return page;
+    });
+    await Promise.all(contexts.map(context => context.close()));
+  },
+
+  /**
+   * `openTill(outlet, {size, staff})`: a new device's page, signed in and past Staff PIN.
+   * `staff` is an id or a name; with null the page stays at Staff PIN.
+   */
+  openTill: ({openDevice}, provide) =>
+    provide(async (outlet, {staff = 'mia', ...options} = {}) => {
+      const page = await openDevice(options);
+      await signIn(page, outlet);
+      if (staff) {
+        await enterPin(
+          page,
+          outlet.records.staff.find(
+            ({id, name}) => id === staff || name === staff,
+          ),
+        );
+      }
+      return page;
+    }),
+});
