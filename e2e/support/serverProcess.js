@@ -64,6 +64,11 @@ export async function startServer(environment = {}) {
   };
 
   process.on('exit', server.kill);
-  await server.start();
+  try {
+    await server.start();
+  } catch (error) {
+    await server.dispose();
+    throw error;
+  }
   return server;
 }
