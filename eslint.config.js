@@ -2,7 +2,7 @@ import {builtinModules} from 'node:module';
 import reactNative from '@react-native/eslint-config/flat';
 import importPlugin from 'eslint-plugin-import';
 import globals from 'globals';
-import {SOURCE_DIR} from './aliases.cjs';
+import {ALIAS_PATTERN, SOURCE_DIR} from './aliases.cjs';
 
 const SCREENS = [
   'App.js',
@@ -71,6 +71,8 @@ const CLOCK_OR_RANDOM = [
   'ImportDeclaration[source.value=/^nanoid/]',
 ].map(selector => ({selector, message: NOT_PURE}));
 
+const PACKAGE_IMPORT = `^(?!\\.|${ALIAS_PATTERN.source})`;
+
 const TESTS = ['**/*.test.js'];
 
 export default [
@@ -106,6 +108,7 @@ export default [
       'import/namespace': ['error', {allowComputed: true}],
       'import/no-cycle': ['error', {ignoreExternal: true}],
       'import/no-duplicates': 'error',
+      'import/no-unresolved': ['error', {ignore: [PACKAGE_IMPORT]}],
       'no-undef': 'error',
       'no-unused-vars': [
         'error',
