@@ -3,6 +3,7 @@ import {pathToFileURL} from 'node:url';
 import {ALIAS_PATTERN, SOURCE_DIR} from '../aliases.cjs';
 
 const SOURCE_URL = pathToFileURL(`${SOURCE_DIR}/`);
+const LODASH_FUNCTION = /^lodash\/\w+$/;
 
 function baseOf(specifier, parentURL) {
   if (!parentURL || parentURL.includes('/node_modules/')) {
@@ -16,6 +17,9 @@ function baseOf(specifier, parentURL) {
 
 /** Node's resolve hook: reads aliases and extensionless imports as Metro does. */
 export function resolve(specifier, context, nextResolve) {
+  if (LODASH_FUNCTION.test(specifier)) {
+    return nextResolve(`${specifier}.js`, context);
+  }
   const base = baseOf(specifier, context.parentURL);
   const file =
     base &&
