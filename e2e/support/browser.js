@@ -3,6 +3,9 @@ import path from 'node:path';
 
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Leads to this machine, but as a LAN address does: the page is no secure context. */
+export const LAN_HOST = 'till.test';
+
 export const SIZES = {
   tablet: {width: 1280, height: 800},
   phone: {width: 390, height: 800},
@@ -31,5 +34,6 @@ export const launchOptions = () => ({
     '--disable-quic',
     '--disable-sync',
     '--no-first-run',
+    `--host-resolver-rules=MAP ${LAN_HOST} 127.0.0.1`,
   ],
 });
