@@ -6,11 +6,14 @@ import {expect, test} from './fixtures.js';
  * runs once for each case, all in one test.
  */
 export function settingEffect(key, cases, observe) {
-  test(`the setting ${key} makes a difference @settings`, ({page}) =>
+  test(`the setting ${key} makes a difference @settings`, ({
+    createOutlet,
+    openTill,
+  }) =>
     expectEffect({
       key,
       cases,
       expect,
-      observe: settings => observe(settings, {page}),
+      observe: settings => observe(settings, {createOutlet, openTill}),
     }));
 }

@@ -4,15 +4,18 @@ export const kitchen = defineGroup('Kitchen', [
   {
     key: 'kitchen.enabled',
     label: 'Send orders to the kitchen',
-    help: 'The Send button and sent marks.',
-    words: `send orders to the kitchen`,
+    help: 'Shows the Send button, which makes a kitchen ticket of the new items.',
+    words: `kitchen tickets, kitchen printing, KOT, send button, fire orders,
+      no kitchen, back of house, order printing, prep tickets, KDS`,
     ...toggle(true),
   },
   {
     key: 'kitchen.beforePay',
     label: 'Kitchen send before pay',
-    help: 'What Pay and Split do with unsent lines; a split sends them once, from the parent.',
-    words: `kitchen send before pay`,
+    help: 'What Pay and Split do with items that have not been sent yet.',
+    words: `must send before paying, send automatically on payment, pay first
+      then cook, fire when paid, prepay, unsent items at checkout, block
+      payment until sent`,
     ...choice('send on payment', [
       'send on payment',
       'required first',
@@ -23,24 +26,28 @@ export const kitchen = defineGroup('Kitchen', [
   {
     key: 'kitchen.onLeave',
     label: 'Unsent items when leaving an order',
-    help: 'On going to the Floor or another table.',
-    words: `unsent items when leaving an order`,
+    help: 'What happens to unsent items when staff go to the Floor or another table.',
+    words: `auto send, automatically fire on exit, forgot to send, remind to
+      send, unsent warning, switching tables, going back, orders never reach
+      the kitchen`,
     ...choice('keep', ['keep', 'ask', 'send']),
     needs: ['kitchen.enabled'],
   },
   {
     key: 'kitchen.copies',
     label: 'Kitchen ticket copies',
-    help: 'Per send.',
-    words: `kitchen ticket copies`,
+    help: 'How many times each kitchen ticket is printed.',
+    words: `duplicate ticket, print twice, two tickets, second copy, extra
+      copy for expo, runner, pass, double printing`,
     ...number(1, {min: 1, max: 3}),
     needs: ['kitchen.enabled'],
   },
   {
     key: 'kitchen.ticketPerItem',
     label: 'One ticket per item',
-    help: 'For cups and stations.',
-    words: `one ticket per item`,
+    help: 'Each item is printed on a ticket of its own.',
+    words: `single item tickets, separate tickets, individual chits, cup
+      labels, stickers, each dish or drink, split kitchen ticket`,
     ...toggle(false),
     needs: ['kitchen.enabled'],
     preview: 'ticket',
@@ -48,8 +55,9 @@ export const kitchen = defineGroup('Kitchen', [
   {
     key: 'kitchen.groupByCategory',
     label: 'Group tickets by category',
-    help: 'Headings on the ticket.',
-    words: `group tickets by category`,
+    help: 'A ticket lists its items under category headings.',
+    words: `sort kitchen ticket, organise ticket, headings, sections, keep
+      similar dishes together, category names on ticket`,
     ...toggle(false),
     needs: ['kitchen.enabled'],
     preview: 'ticket',
@@ -57,24 +65,27 @@ export const kitchen = defineGroup('Kitchen', [
   {
     key: 'kitchen.voidTickets',
     label: 'Tell the kitchen about voids',
-    help: 'A ticket when a sent line is voided.',
-    words: `tell the kitchen about voids`,
+    help: 'Prints a ticket when a sent item is voided, so that nobody cooks it.',
+    words: `void ticket, cancellation slip, print cancelled items, notify the
+      chef, stop cooking, removed items`,
     ...toggle(true),
     needs: ['kitchen.enabled'],
   },
   {
     key: 'kitchen.moveTickets',
     label: 'Tell the kitchen about table moves',
-    help: 'A ticket when an order with sent lines moves or merges.',
-    words: `tell the kitchen about table moves`,
+    help: 'Prints a ticket when an order with sent items moves or merges.',
+    words: `transfer ticket, table change slip, notify the chef of a new
+      table, guests moved, food goes to the wrong table`,
     ...toggle(true),
     needs: ['kitchen.enabled'],
   },
   {
     key: 'kitchen.largeText',
     label: 'Large text on kitchen tickets',
-    help: 'Double-height items.',
-    words: `large text on kitchen tickets`,
+    help: 'Prints items at double height, to be read from across the kitchen.',
+    words: `kitchen font size, bigger print, bold, double height, hard to
+      read, too small for the cooks, ticket letters`,
     ...toggle(true),
     needs: ['kitchen.enabled'],
     preview: 'ticket',
@@ -82,8 +93,9 @@ export const kitchen = defineGroup('Kitchen', [
   {
     key: 'kitchen.showPrices',
     label: 'Prices on kitchen tickets',
-    help: 'Beside each item.',
-    words: `prices on kitchen tickets`,
+    help: "Prints each item's price on the kitchen ticket.",
+    words: `amounts on ticket, hide prices from the kitchen, cost on order
+      slip`,
     ...toggle(false),
     needs: ['kitchen.enabled'],
     preview: 'ticket',
@@ -91,8 +103,9 @@ export const kitchen = defineGroup('Kitchen', [
   {
     key: 'kitchen.showWaiter',
     label: 'Waiter on kitchen tickets',
-    help: "In the ticket's head.",
-    words: `waiter on kitchen tickets`,
+    help: 'Prints who took the order at the top of the kitchen ticket.',
+    words: `waiter name on ticket, staff name for the kitchen, who sent the
+      order, who rang it in`,
     ...toggle(true),
     needs: ['kitchen.enabled'],
     preview: 'ticket',
@@ -100,16 +113,20 @@ export const kitchen = defineGroup('Kitchen', [
   {
     key: 'kitchen.barCategories',
     label: 'Categories that go to the bar',
-    help: 'They get their own ticket, on the bar printer if there is one.',
-    words: `categories that go to the bar`,
+    help: 'Items in these categories get their own ticket, on the bar printer if there is one.',
+    words: `route drinks, printer routing, prep station, production centre,
+      printer groups, beverages, cocktails, beer, wine, coffee, barista,
+      separate food and drinks`,
     ...categoryList(),
     needs: ['kitchen.enabled'],
   },
   {
     key: 'kitchen.skipCategories',
     label: 'Categories that need no ticket',
-    help: 'Marked sent with nothing printed.',
-    words: `categories that need no ticket`,
+    help: 'Items in these categories are marked as sent, but never printed.',
+    words: `exclude from kitchen, do not print certain items, skip the
+      kitchen, no preparation, ready made, bottled drinks, cans, retail,
+      merchandise, grab and go`,
     ...categoryList(),
     needs: ['kitchen.enabled'],
   },

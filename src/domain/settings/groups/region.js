@@ -11,8 +11,10 @@ export const region = defineGroup('Outlet and region', [
   {
     key: 'region.timeZone',
     label: 'Time zone',
-    help: 'Times on screens and receipts, and the hours and days of reports.',
-    words: `time zone`,
+    help: 'Sets the local time on screens and receipts, and the hours in reports.',
+    words: `timezone, tz, local time, wrong time, clock is an hour behind or
+      ahead, daylight saving, summer time, DST, UTC, GMT, offset, country,
+      city, location, eastern, pacific`,
     ...choice(NEUTRAL_REGION['region.timeZone'], TIME_ZONES),
     refusal: settingRuleText.timeZone,
     setBy: 'setup',
@@ -21,22 +23,28 @@ export const region = defineGroup('Outlet and region', [
   {
     key: 'region.dayStart',
     label: 'Business day starts at',
-    help: 'A bill closed before this hour belongs to the day before.',
-    words: `business day starts at`,
+    help: 'A bill closed before this time counts towards the day before.',
+    words: `end of day, closeout hour, cutoff, rollover, trading day,
+      reporting day, new day begins, past midnight, late night, overnight,
+      closing time, opening hours, sales on the wrong day, daily reset, Z
+      report`,
     ...time('04:00'),
   },
   {
     key: 'region.weekStart',
     label: 'First day of the week',
-    help: '"This week" in reports and history.',
-    words: `first day of the week`,
+    help: 'Decides which days “This week” covers in reports and past bills.',
+    words: `start of week, week begins, weekly report, work week, calendar,
+      weekend`,
     ...choice('monday', ['monday', 'sunday', 'saturday']),
   },
   {
     key: 'region.dateFormat',
     label: 'Date format',
-    help: 'Dates on screens, receipts and tickets.',
-    words: `date format`,
+    help: 'The order of day, month and year on screens, receipts and tickets.',
+    words: `date style, day first, month first, dd mm yy yyyy, American date,
+      US date, UK date, European date, ISO date, date is backwards, day and
+      month swapped`,
     ...choice(NEUTRAL_REGION['region.dateFormat'], Object.keys(DATE_PATTERNS)),
     setBy: 'setup',
     preview: 'receipt',
@@ -44,8 +52,9 @@ export const region = defineGroup('Outlet and region', [
   {
     key: 'region.clock24',
     label: '24-hour clock',
-    help: 'Times on screens, receipts and tickets.',
-    words: `24-hour clock`,
+    help: 'Shows 18:30 instead of 6:30 PM.',
+    words: `time format, 12-hour, 12h, 24h, 24hr, military time, am, pm,
+      twelve, twenty four`,
     ...toggle(NEUTRAL_REGION['region.clock24']),
     setBy: 'setup',
     preview: 'receipt',
@@ -53,8 +62,10 @@ export const region = defineGroup('Outlet and region', [
   {
     key: 'region.numberFormat',
     label: 'Number format',
-    help: "Every amount shown, and the keypad's decimal key.",
-    words: `number format`,
+    help: 'The marks that separate thousands and decimals in every amount.',
+    words: `decimal separator, thousands separator, decimal point, comma, dot,
+      period, full stop, digit grouping, lakh, crore, price format, money
+      format, locale, European numbers`,
     ...choice(
       NEUTRAL_REGION['region.numberFormat'],
       Object.keys(NUMBER_STYLES),
@@ -65,8 +76,9 @@ export const region = defineGroup('Outlet and region', [
   {
     key: 'region.currencySign',
     label: 'Currency sign',
-    help: 'The sign beside amounts.',
-    words: `currency sign`,
+    help: 'The symbol or letters shown beside amounts.',
+    words: `currency symbol, money symbol, currency code, dollar sign, euro,
+      pound, yen, rupee, peso, ringgit, baht, USD, EUR, GBP, RM, Rs`,
     ...text('$', {max: 5}),
     defaultFor: currency => currency.sign,
     preview: 'receipt',
@@ -74,8 +86,10 @@ export const region = defineGroup('Outlet and region', [
   {
     key: 'region.signPosition',
     label: 'Currency sign position',
-    help: 'Where the sign stands.',
-    words: `currency sign position`,
+    help: 'Puts the currency sign before or after the amount, or hides it.',
+    words: `symbol placement, prefix, suffix, in front of the price, behind
+      the number, left or right of the amount, hide dollar sign, euro at the
+      end, no currency symbol`,
     ...choice(NEUTRAL_REGION['region.signPosition'], [
       'before',
       'after',

@@ -1,0 +1,96 @@
+import uniq from 'lodash/uniq.js';
+import MiniSearch from 'minisearch';
+import {readQuery} from './readQuery.js';
+import {createSpeller} from './speller.js';
+import {pairsOf, termsOf, thesaurusWords, wholeOf, wordsOf} from './terms.js';
+
+const FIELD_BOOSTS = {
+  label: 2,
+  words: 1.5,
+  help: 0.6,
+  group: 0.8,
+  phrases: 0.8,
+};
+// A low `b`, so that an entry loses little by having many other words.
+const BM25 = {k: 1.2, b: 0.4, d: 0.5};
+/** Results that score less than this share of the best one are noise. */
+const WEAKEST_SHARE = 0.3;
+const MOST_RESULTS = 20;
+
+/** Each field of an entry, as phrases that are split into words. */
+const readEntry = ({label, words, help, group = ''}) => ({
+  label: [wordsOf(label)],
+  words: words.map(wordsOf),
+  help: [wordsOf(help)],
+  group: [wordsOf(group)],
+});
+
+function toDocument(fields, id) {
+  const label = fields.label.flatMap(termsOf);
+  const words = fields.words.map(termsOf);
+  return {
+    id,
+    label: [...label, wholeOf(label)],
+    words: words.flat(),
+    help: fields.help.flatMap(termsOf),
+    group: fields.group.flatMap(termsOf),
+    phrases: uniq([
+      ...[label, ...words].flatMap(pairsOf),
+      ...words.map(wholeOf),
+    ]),
+  };
+}
+
+/** An entry is scored by the best of an idea's terms, never by several. */
+function scoreIdea(index, idea) {
+  const scores = new Map();
+  for (const {term, weight} of idea) {
+    for (const {id, score} of index.search(term)) {
+      scores.set(id, Math.max(scores.get(id) ?? 0, Math.sqrt(score) * weight));
+    }
+  }
+  return scores;
+}
+
+/**
+ * Adds up the square root of each idea's score, so that an entry that answers
+ * most of a question beats one that repeats a single word of it.
+ */
+function rank(index, ideas) {
+  const totals = new Map();
+  for (const idea of ideas) {
+    scoreIdea(index, idea).forEach((score, id) =>
+      totals.set(id, (totals.get(id) ?? 0) + score),
+    );
+  }
+  return [...totals]
+    .map(([id, score]) => ({id, score}))
+    .sort((a, b) => b.score - a.score || a.id - b.id);
+}
+
+/**
+ * Builds `search(query)` over entries of `{label, help, words, group}`. It
+ * gives those that match, best first.
+ */
+export function createSearch(entries) {
+  const texts = entries.map(readEntry);
+  const index = new MiniSearch({
+    fields: Object.keys(FIELD_BOOSTS),
+    // Fields are arrays of finished terms, which arrive joined by commas.
+    tokenize: terms => terms.split(','),
+    searchOptions: {boost: FIELD_BOOSTS, bm25: BM25},
+  });
+  index.addAll(texts.map(toDocument));
+  const speller = createSpeller([
+    ...texts.flatMap(fields => Object.values(fields).flat(2)),
+    ...thesaurusWords(),
+  ]);
+
+  return query => {
+    const ranked = rank(index, readQuery(query, speller));
+    return ranked
+      .filter(({score}) => score >= ranked[0].score * WEAKEST_SHARE)
+      .slice(0, MOST_RESULTS)
+      .map(({id}) => entries[id]);
+  };
+}

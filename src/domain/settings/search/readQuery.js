@@ -1,0 +1,59 @@
+import uniq from 'lodash/uniq.js';
+import {
+  isStopWord,
+  isWeak,
+  pairsOf,
+  termsNear,
+  termsOf,
+  wholeOf,
+  wordsOf,
+} from './terms.js';
+
+export const LONGEST_QUERY = 200;
+
+const WEIGHTS = {guess: 0.8, near: 0.7, weak: 0.5, phrase: 0.5, longer: 0.3};
+
+const weighted = (terms, weight) => terms.map(term => ({term, weight}));
+
+const termsOfEach = words => words.flatMap(word => termsOf([word]));
+
+/** The likeliest reading of a typed word, and other terms that it may mean. */
+function readWord(word, {isLast, isAlone}, speller) {
+  // Alone, "to" is more likely the start of "total" than a stop word.
+  if (isStopWord(word) && !isAlone) {
+    return {words: [word], others: []};
+  }
+  const completions = speller.completions(word);
+  if (speller.knows(word)) {
+    const longer = isLast ? termsOfEach(completions) : [];
+    return {words: [word], others: weighted(longer, WEIGHTS.longer)};
+  }
+  const [best = word, ...rest] =
+    completions.length > 0 ? completions : speller.corrections(word);
+  return {
+    words: best.split(' '),
+    others: weighted(termsOfEach(rest), WEIGHTS.guess),
+  };
+}
+
+/** A query as a list of ideas, each the weighted terms that may express it. */
+export function readQuery(query, speller) {
+  const typed = wordsOf(String(query ?? '').slice(0, LONGEST_QUERY));
+  const isAlone = typed.length === 1;
+  const readings = typed.map((word, at) =>
+    readWord(word, {isLast: at === typed.length - 1, isAlone}, speller),
+  );
+  const othersByTerm = new Map(
+    readings.map(({words, others}) => [termsOf(words)[0], others]),
+  );
+  const terms = termsOf(readings.flatMap(({words}) => words));
+  const words = uniq(terms).map(term => [
+    {term, weight: isWeak(term) ? WEIGHTS.weak : 1},
+    ...weighted(termsNear(term), WEIGHTS.near),
+    ...(othersByTerm.get(term) ?? []),
+  ]);
+  const phrases = terms.some(term => !isWeak(term))
+    ? uniq([...pairsOf(terms), wholeOf(terms)])
+    : [];
+  return [...words, ...phrases.map(term => weighted([term], WEIGHTS.phrase))];
+}
