@@ -10,8 +10,7 @@ const NATIVE_TESTS = [
 const ES_MODULE_PACKAGES = [
   '@noble',
   '@point-of-sale',
-  'content-disposition',
-  'cookie',
+  'env-paths',
   'nanoid',
   'stemmer',
 ];
