@@ -1,0 +1,87 @@
+import * as v from 'valibot';
+import {orderingText} from '../../../localization/ordering.js';
+import {checkDiscountLimit} from '../../charges.js';
+import {Counter, Id, LIMITS, Qty} from '../../limits.js';
+import {isCourseHeld} from '../../orders/courses.js';
+import {canJoin, withLinesChanged} from '../../orders/lines.js';
+import {orderToChange} from './guards.js';
+import {CHOICES, taxedFor} from './lineParts.js';
+import {LineCopy, OffMenuItem, orderedItem} from './newLine.js';
+import {takeStock} from './stock.js';
+
+const hasRoomFor = item => line =>
+  canJoin(line, item) && line.qty + item.qty <= LIMITS.qty;
+
+function chooseJoin(tx, candidates, moreOf) {
+  const line =
+    candidates.find(({id}) => id === moreOf) ??
+    (tx.setting('order.combineLines') ? candidates[0] : undefined);
+  return line && {lineId: line.id, originId: line.originId};
+}
+
+function checkSize(tx, order, item, joined) {
+  if (!joined && order.lines.length >= LIMITS.linesPerOrder) {
+    tx.refuse('tooManyLines', orderingText.tooManyLines(LIMITS.linesPerOrder));
+  }
+  const qty = item.qty + (joined?.qty ?? 0);
+  const usual = item.qty > 1 && tx.setting('order.confirmQtyAbove');
+  if (usual && qty > usual) {
+    tx.confirm('largeQty', orderingText.largeQty(item.name, qty));
+  }
+}
+
+function withNewLine(tx, order, item, {lineId, joins, position}) {
+  const isFree = lineId && !order.lines.some(line => line.id === lineId);
+  const id = isFree ? lineId : tx.derivedId('line');
+  const lines = [...order.lines];
+  lines.splice(position ?? lines.length, 0, {
+    ...taxedFor(tx, order, item),
+    id,
+    originId: joins?.originId ?? id,
+    isHeld: isCourseHeld(order, item.course),
+    sentToKitchen: false,
+    roundId: null,
+    voided: false,
+    voidReason: null,
+    voidedBy: null,
+  });
+  return {...order, lines};
+}
+
+/**
+ * The only change that adds food, and always an addition. If the line that it joined on its
+ * device has since been sent, changed or taken away, it spills to a new line of that origin.
+ */
+export const addLine = {
+  schema: v.object({
+    orderId: Id,
+    lineId: v.optional(Id),
+    qty: v.optional(Qty, 1),
+    productId: v.optional(Id),
+    item: v.optional(OffMenuItem),
+    ...CHOICES,
+    moreOf: v.optional(Id),
+    copy: v.optional(LineCopy),
+    position: v.optional(Counter),
+    joins: v.nullish(v.object({lineId: Id, originId: Id})),
+  }),
+  apply(tx, payload) {
+    const order = orderToChange(tx, payload.orderId);
+    const item = {...orderedItem(tx, order, payload), qty: payload.qty};
+    const candidates = order.lines.filter(hasRoomFor(item));
+    const joins = tx.pin('joins', () =>
+      chooseJoin(tx, candidates, payload.moreOf),
+    );
+    const joined =
+      candidates.find(line => line.id === joins?.lineId) ??
+      candidates.find(line => line.originId === joins?.originId);
+    takeStock(tx, item);
+    if (tx.isFresh) {
+      checkSize(tx, order, item, joined);
+    }
+    const added = joined
+      ? withLinesChanged(order, [joined], {qty: joined.qty + item.qty})
+      : withNewLine(tx, order, item, payload);
+    tx.save(item.discount ? checkDiscountLimit(tx, added) : added);
+  },
+};

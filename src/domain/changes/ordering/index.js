@@ -1,0 +1,36 @@
+import {addLine} from './addLine.js';
+import {editLine, setPrice} from './editLine.js';
+import {fireCourse, sendToKitchen} from './kitchen.js';
+import {mergeOrder, moveLines, moveOrder} from './moves.js';
+import {
+  admitStaff,
+  dropOrder,
+  handOver,
+  openOrder,
+  setGuests,
+} from './orders.js';
+import {removeLine, voidLine} from './removeLine.js';
+import {setAvailable} from './stock.js';
+
+export {prepareToSettle, SEND_FIELDS} from './kitchen.js';
+export {mergeOrders} from './moves.js';
+export {withdrawLines} from './removeLine.js';
+
+export const orderingChanges = {
+  'order.open': openOrder,
+  'order.drop': dropOrder,
+  'order.setGuests': setGuests,
+  'order.handOver': handOver,
+  'order.admit': admitStaff,
+  'order.move': moveOrder,
+  'order.merge': mergeOrder,
+  'order.moveLines': moveLines,
+  'line.add': addLine,
+  'line.remove': removeLine,
+  'line.edit': editLine,
+  'line.setPrice': setPrice,
+  'line.void': voidLine,
+  'kitchen.send': sendToKitchen,
+  'kitchen.fire': fireCourse,
+  'product.setAvailable': setAvailable,
+};

@@ -1,0 +1,63 @@
+import * as v from 'valibot';
+import {orderingText} from '../../../localization/ordering.js';
+import {CATALOGUE_LIMITS} from '../../catalogue/limits.js';
+import {Id, LIMITS, Note, wholeNumber} from '../../limits.js';
+import {
+  chosenModifiers,
+  groupsOf,
+  selectionProblem,
+} from '../../menu/modifiers.js';
+import {takeawayTaxes} from '../../menu/taxes.js';
+import {isOnlyQuickNotes} from '../../orders/notes.js';
+
+const {groupsPerProduct, picksPerGroup} = CATALOGUE_LIMITS;
+const MOST_COURSES = 6;
+
+const MOST_PICKS = groupsPerProduct * picksPerGroup;
+
+/** What a waiter chooses for a line, when adding it and when editing it. */
+export const CHOICES = {
+  optionIds: v.optional(v.pipe(v.array(Id), v.maxLength(MOST_PICKS))),
+  note: v.optional(Note),
+  seat: v.nullish(wholeNumber(1, LIMITS.guests)),
+  course: v.nullish(wholeNumber(1, MOST_COURSES)),
+};
+
+export const heldProduct = (tx, productId) =>
+  (productId && tx.held('product', productId)) ||
+  tx.refuse('productMissing', orderingText.productMissing);
+
+export function modifiersFor(tx, product, optionIds = []) {
+  const groups = groupsOf(product, id => tx.held('modifierGroup', id));
+  const problem = selectionProblem(groups, optionIds);
+  return problem
+    ? tx.refuse('modifiers', problem)
+    : chosenModifiers(groups, optionIds);
+}
+
+export function noteFor(tx, note = '') {
+  const isAllowed =
+    !note ||
+    tx.setting('order.lineNotes') ||
+    isOnlyQuickNotes(note, tx.setting('order.quickNotes'));
+  return isAllowed ? note : tx.refuse('notAllowed', orderingText.typedNotesOff);
+}
+
+export const seatFor = (tx, seat) =>
+  seat && tx.setting('order.seats') ? seat : null;
+
+export function courseFor(tx, course) {
+  const courseName =
+    course &&
+    tx.setting('order.courses') &&
+    tx.setting('order.courseNames')[course - 1];
+  return courseName ? {course, courseName} : {course: null, courseName: null};
+}
+
+export function taxedFor(tx, order, line) {
+  const instead =
+    order.type === 'takeaway'
+      ? takeawayTaxes(tx.setting('tax.takeaway'), id => tx.held('tax', id))
+      : undefined;
+  return {...line, taxes: instead ?? line.ownTaxes};
+}

@@ -1,0 +1,94 @@
+import pick from 'lodash/pick.js';
+import uniq from 'lodash/uniq.js';
+import * as v from 'valibot';
+import {orderingText, orderText} from '../../../localization/ordering.js';
+import {Name, Price} from '../../catalogue/fields.js';
+import {CATALOGUE_LIMITS} from '../../catalogue/limits.js';
+import {Id, Note, PriceCents} from '../../limits.js';
+import {copyTaxes} from '../../menu/taxes.js';
+import {LineSchema} from '../../orders/lineSchema.js';
+import {lineOn} from './guards.js';
+import {
+  CHOICES,
+  courseFor,
+  heldProduct,
+  modifiersFor,
+  noteFor,
+  seatFor,
+} from './lineParts.js';
+
+export const OffMenuItem = v.object({
+  name: Name,
+  priceCents: Price,
+  taxIds: v.optional(
+    v.pipe(v.array(Id), v.maxLength(CATALOGUE_LIMITS.taxesPerProduct)),
+    () => [],
+  ),
+});
+
+/** All that a line says of what was ordered, and nothing of how many or what became of it. */
+export const LineCopy = v.object({
+  ...pick(LineSchema.entries, [
+    'name',
+    'unitPriceCents',
+    'modifiers',
+    'discount',
+  ]),
+  productId: v.nullable(Id),
+  categoryId: v.nullable(Id),
+  categoryName: Note,
+  menuPriceCents: PriceCents,
+  ownTaxes: LineSchema.entries.taxes,
+  note: Note,
+  seat: CHOICES.seat,
+  course: CHOICES.course,
+  courseName: v.nullable(Note),
+});
+
+const priced = (tx, {name, priceCents, taxIds}) => ({
+  name,
+  unitPriceCents: priceCents,
+  menuPriceCents: priceCents,
+  ownTaxes: copyTaxes(uniq(taxIds), id => tx.held('tax', id)),
+});
+
+function fromMenu(tx, {productId, optionIds}) {
+  const product = heldProduct(tx, productId);
+  return {
+    ...priced(tx, product),
+    productId,
+    categoryId: product.categoryId,
+    categoryName: tx.held('category', product.categoryId)?.name ?? '',
+    modifiers: modifiersFor(tx, product, optionIds),
+  };
+}
+
+function offMenu(tx, item) {
+  if (!tx.setting('order.openItems')) {
+    tx.refuse('notAllowed', orderingText.offMenuOff);
+  }
+  return {
+    ...priced(tx, item),
+    productId: null,
+    categoryId: null,
+    categoryName: orderText.offMenu,
+    modifiers: [],
+  };
+}
+
+/** What `line.add` orders, as a `LineCopy`. */
+export function orderedItem(tx, order, payload) {
+  if (payload.copy || payload.moreOf) {
+    return tx.pin('copy', () => ({
+      ...pick(lineOn(tx, order, payload.moreOf), Object.keys(LineCopy.entries)),
+      discount: null,
+    }));
+  }
+  return {
+    ...(payload.item ? offMenu(tx, payload.item) : fromMenu(tx, payload)),
+    note: noteFor(tx, payload.note),
+    seat: seatFor(tx, payload.seat),
+    ...courseFor(tx, payload.course),
+    discount: null,
+  };
+}

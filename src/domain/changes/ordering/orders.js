@@ -1,0 +1,70 @@
+import * as v from 'valibot';
+import {orderingText} from '../../../localization/ordering.js';
+import {withServiceRate} from '../../charges.js';
+import {Id, LIMITS, wholeNumber} from '../../limits.js';
+import {isEmptyOrder} from '../../orders/lines.js';
+import {isEditable, isOpen} from '../../orders/status.js';
+import {isActiveStaff} from '../../staff/roles.js';
+import {orderToChange, withStaffAdmitted} from './guards.js';
+import {newOrder} from './place.js';
+
+const Guests = wholeNumber(1, LIMITS.guests);
+
+export const openOrder = {
+  schema: v.object({
+    orderId: Id,
+    tableId: v.nullish(Id),
+    guestCount: v.nullish(Guests),
+    isFurther: v.optional(v.boolean()),
+  }),
+  apply(tx, {orderId, tableId, guestCount}) {
+    if (tx.get('order', orderId)) {
+      tx.refuse('alreadyOpen', orderingText.alreadyOpen);
+    }
+    const guests =
+      guestCount ?? (tableId ? tx.setting('floor.defaultGuests') : 1);
+    tx.save(newOrder(tx, orderId, tableId, guests));
+  },
+};
+
+/** Frees the table of an order that was left with nothing on it. Any other order stays. */
+export const dropOrder = {
+  schema: v.object({orderId: Id}),
+  apply(tx, {orderId}) {
+    const order = tx.get('order', orderId);
+    if (order && isEditable(order) && isEmptyOrder(order)) {
+      tx.save({...order, status: 'dropped', isSettling: false});
+    }
+  },
+};
+
+export const setGuests = {
+  schema: v.object({orderId: Id, guestCount: Guests}),
+  apply(tx, {orderId, guestCount}) {
+    tx.save(withServiceRate({...orderToChange(tx, orderId), guestCount}));
+  },
+};
+
+export const handOver = {
+  schema: v.object({orderId: Id, waiterId: Id}),
+  apply(tx, {orderId, waiterId}) {
+    const waiter = tx.get('staff', waiterId);
+    if (!waiter || (tx.isFresh && !isActiveStaff(waiter))) {
+      tx.refuse('waiterMissing', orderingText.waiterMissing);
+    }
+    const order = orderToChange(tx, orderId);
+    tx.save({...order, waiterId, waiterName: waiter.name, sharedWith: []});
+  },
+};
+
+/** Opens another waiter's table, where that takes a manager. */
+export const admitStaff = {
+  schema: v.object({orderId: Id}),
+  apply(tx, {orderId}) {
+    const order = tx.heirOf(orderId);
+    const admitted = withStaffAdmitted(tx, order);
+    if (isOpen(order) && admitted !== order) {
+      tx.save(admitted);
+    }
+  },
+};

@@ -1,0 +1,53 @@
+import {orderingText} from '../../../localization/ordering.js';
+import {chargesAtOpening, withServiceRate} from '../../charges.js';
+import {blankOrder} from '../../orders/status.js';
+import {holdsTable, offersTakeaway} from '../../orders/tables.js';
+
+export const billsAt = (tx, tableId) =>
+  tx.openOrdersAt(tableId).filter(holdsTable);
+
+function atTable(tx, tableId, guestCount) {
+  const table = tx.held('table', tableId);
+  if (!table || table.deleted) {
+    tx.refuse('tableMissing', orderingText.tableMissing);
+  }
+  const {label, seats} = table;
+  const isFurther = tx.pin('isFurther', () => billsAt(tx, tableId).length > 0);
+  if (!isFurther && guestCount > seats && tx.setting('floor.warnOverSeats')) {
+    tx.confirm('overSeats', orderingText.overSeats(label, seats, guestCount));
+  }
+  return {
+    type: 'dineIn',
+    tableId,
+    tableLabel: label,
+    isFurther,
+    callNumber: null,
+  };
+}
+
+function asTakeaway(tx) {
+  if (!offersTakeaway(key => tx.setting(key))) {
+    tx.refuse('takeawayOff', orderingText.takeawayOff);
+  }
+  return {
+    type: 'takeaway',
+    tableId: null,
+    tableLabel: null,
+    isFurther: false,
+    callNumber: tx.setting('order.callNumbers') ? tx.takeCallNumber() : null,
+  };
+}
+
+/** The fields that say where an order is: at a table, or with none, takeaway. */
+export const placeOf = (tx, tableId, guestCount) =>
+  tableId ? atTable(tx, tableId, guestCount) : asTakeaway(tx);
+
+export const newOrder = (tx, id, tableId, guestCount) =>
+  withServiceRate(
+    blankOrder(tx, {
+      id,
+      guestCount,
+      ...placeOf(tx, tableId, guestCount),
+      ...chargesAtOpening(tx),
+    }),
+  );

@@ -1,0 +1,113 @@
+import partition from 'lodash/partition.js';
+import * as v from 'valibot';
+import {orderingText} from '../../../localization/ordering.js';
+import {checkDiscountLimit} from '../../charges.js';
+import {relatedOrders} from '../../orders/related.js';
+import {Id, Qty, Reason} from '../../limits.js';
+import {
+  isSent,
+  isUnsent,
+  unitCount,
+  withLinesChanged,
+  withoutLines,
+} from '../../orders/lines.js';
+import {checkUnsent, lineOn, orderToChange} from './guards.js';
+import {returnStock} from './stock.js';
+import {findUnits, Units, unitsOfLine} from './units.js';
+
+const TARGET = {
+  orderId: Id,
+  lineId: Id,
+  qty: v.optional(Qty),
+  units: v.optional(Units),
+};
+
+/** Puts stock back for lines that will not be served, and tells the kitchen of those it has. */
+export function withdrawLines(tx, order, lines) {
+  const [sent, unsent] = partition(lines, 'sentToKitchen');
+  returnStock(tx, tx.setting('stock.returnOnVoid') ? lines : unsent);
+  if (sent.length > 0) {
+    tx.emit({type: 'kitchen.voided', order, lines: sent});
+  }
+}
+
+/** Units that another device took away too are no matter. Units still billed out of reach are. */
+function findToWithdraw(tx, order, units, isEligible) {
+  const found = findUnits(tx, order, [units], isEligible);
+  const taken = found.flatMap(({lines}) => lines);
+  if (unitCount(taken) < units.qty) {
+    const stuck = [order, ...relatedOrders(tx, order)]
+      .flatMap(({lines}) => lines)
+      .find(
+        line =>
+          line.originId === units.originId &&
+          isSent(line) &&
+          !taken.includes(line),
+      );
+    if (stuck) {
+      tx.refuse('stillBilled', orderingText.stillBilled(stuck.name));
+    }
+  }
+  return found;
+}
+
+export const removeLine = {
+  schema: v.object(TARGET),
+  apply(tx, {orderId, lineId, qty}) {
+    const named = orderToChange(tx, orderId);
+    const units = tx.pin('units', () => {
+      const line = lineOn(tx, named, lineId);
+      checkUnsent(tx, line);
+      return unitsOfLine(tx, line, qty);
+    });
+    for (const {order, lines} of findToWithdraw(tx, named, units, isUnsent)) {
+      returnStock(tx, lines);
+      tx.save(checkDiscountLimit(tx, withoutLines(order, lines)));
+    }
+  },
+};
+
+function approveVoid(tx, name, qty) {
+  tx.allow('staff.voidSent', orderingText.voidTitle(name));
+  if (!tx.setting('void.lineReason')) {
+    tx.confirm('void', orderingText.voidConfirm(name, qty));
+    return tx.change.payload.reason || null;
+  }
+  return tx.askText('reason', {
+    ...orderingText.voidReason(name),
+    choices: tx.setting('void.reasons'),
+  });
+}
+
+export const voidLine = {
+  schema: v.object({...TARGET, reason: v.optional(Reason)}),
+  apply(tx, {orderId, lineId, qty}) {
+    const named = orderToChange(tx, orderId);
+    const units = tx.pin('units', () => {
+      const line = lineOn(tx, named, lineId);
+      return line.sentToKitchen
+        ? unitsOfLine(tx, line, qty)
+        : tx.refuse('notSent', orderingText.notSent(line.name));
+    });
+    const line = named.lines.find(({id}) => id === lineId);
+    const voidReason = approveVoid(
+      tx,
+      line?.name ?? orderingText.anItem,
+      units.qty,
+    );
+    if (line?.voided) {
+      return;
+    }
+    const mark = {voided: true, voidReason, voidedBy: tx.stamp()};
+    for (const {order, lines} of findToWithdraw(tx, named, units, isSent)) {
+      const saved = tx.save(
+        checkDiscountLimit(tx, withLinesChanged(order, lines, mark)),
+      );
+      withdrawLines(
+        tx,
+        saved,
+        lines.map(each => ({...each, ...mark})),
+      );
+    }
+  },
+};

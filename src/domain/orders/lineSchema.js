@@ -1,0 +1,43 @@
+import * as v from 'valibot';
+import {Cents, Id, LIMITS, PriceCents, Qty, wholeNumber} from '../limits.js';
+
+export const Text = v.pipe(v.string(), v.maxLength(LIMITS.noteLength));
+export const Percent = v.pipe(v.number(), v.minValue(0), v.maxValue(100));
+export const listOf = (item, most = LIMITS.linesPerOrder) =>
+  v.pipe(v.array(item), v.maxLength(most));
+
+// Cutting and merging lines can take a bill past the limit for adding them.
+export const listOfLines = item => listOf(item, 4 * LIMITS.linesPerOrder);
+
+export const Discount = v.nullish(
+  v.variant('type', [
+    v.looseObject({type: v.literal('pct'), value: Percent}),
+    v.looseObject({type: v.literal('amount'), value: Cents}),
+  ]),
+);
+
+/** A line that a device sent whole: every field that money rests on. */
+export const LineSchema = v.looseObject({
+  id: Id,
+  originId: Id,
+  name: Text,
+  unitPriceCents: PriceCents,
+  qty: Qty,
+  modifiers: listOf(
+    v.looseObject({
+      name: Text,
+      priceDeltaCents: wholeNumber(-LIMITS.priceCents, LIMITS.priceCents),
+    }),
+  ),
+  taxes: listOf(
+    v.looseObject({
+      taxId: Id,
+      name: Text,
+      ratePct: Percent,
+      inclusive: v.boolean(),
+    }),
+  ),
+  discount: Discount,
+  sentToKitchen: v.boolean(),
+  voided: v.boolean(),
+});

@@ -1,0 +1,82 @@
+import isEqual from 'lodash/isEqual.js';
+import sumBy from 'lodash/sumBy.js';
+import {share} from '../money.js';
+
+const ITEM_FIELDS = [
+  'productId',
+  'name',
+  'unitPriceCents',
+  'modifiers',
+  'ownTaxes',
+  'note',
+  'seat',
+  'course',
+];
+
+export const isUnsent = line => !line.sentToKitchen && !line.voided;
+
+export const isSent = line => line.sentToKitchen && !line.voided;
+
+export const unitCount = lines => sumBy(lines, 'qty');
+
+/** One more of `other` can go on `line`. A discount was given for a quantity, so it never grows. */
+export const canJoin = (line, other) =>
+  isUnsent(line) &&
+  !line.discount &&
+  !other.discount &&
+  ITEM_FIELDS.every(field => isEqual(line[field], other[field]));
+
+/** `qty` of a line, and the rest of it. An amount off the line is shared between the two. */
+export function cutLine(line, qty) {
+  const quantities = [qty, line.qty - qty];
+  const amounts =
+    line.discount?.type === 'amount' && share(line.discount.value, quantities);
+  return quantities.map((each, index) => ({
+    ...line,
+    qty: each,
+    ...(amounts && {discount: {...line.discount, value: amounts[index]}}),
+  }));
+}
+
+export const withLinesChanged = (order, lines, fields) => ({
+  ...order,
+  lines: order.lines.map(line =>
+    lines.includes(line) ? {...line, ...fields} : line,
+  ),
+});
+
+export const withoutLines = (order, lines) => ({
+  ...order,
+  lines: order.lines.filter(line => !lines.includes(line)),
+});
+
+/** What "Same again" adds: the lines of the last send. */
+export const lastRound = (order, settings) =>
+  settings['order.repeatRound'] && order.lastRoundId
+    ? order.lines.filter(
+        line => isSent(line) && line.roundId === order.lastRoundId,
+      )
+    : [];
+
+/** By product id, how many the order holds. */
+export function orderedCounts(lines) {
+  const counts = {};
+  for (const {productId, qty, voided} of lines) {
+    if (productId && !voided) {
+      counts[productId] = (counts[productId] ?? 0) + qty;
+    }
+  }
+  return counts;
+}
+
+export const isEmptyOrder = ({lines, payments, overpayments}) =>
+  lines.length + payments.length + overpayments.length === 0;
+
+/** Adds lines from another bill. One whose id is taken there gets a new one. */
+export function withLinesAdded(tx, order, lines) {
+  const takenIds = new Set(order.lines.map(line => line.id));
+  const added = lines.map((line, index) =>
+    takenIds.has(line.id) ? {...line, id: tx.derivedId(`more${index}`)} : line,
+  );
+  return {...order, lines: [...order.lines, ...added]};
+}
