@@ -9,6 +9,8 @@ export const formatText = {
     most === 0
       ? 'Use a whole number, with no decimals.'
       : `Too many decimals. Use at most ${most}.`,
+  pointAfterSign:
+    'The point could belong to the currency sign or to the number. Leave the sign out.',
   negative: 'This cannot be negative. Remove the minus sign.',
   tooLarge: 'That number is too large. Check the digits.',
   tooLong: 'That is too long to be a number. Check what was pasted.',

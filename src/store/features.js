@@ -2,6 +2,7 @@ import {promptReducer} from './prompts/slice';
 import {recordsReducer} from './records/slice';
 import {watchSession} from './session/sagas';
 import {sessionReducer} from './session/slice';
+import {watchDeviceName} from './settings/deviceName';
 import {staffReducer} from './staff/slice';
 import {watchSync} from './sync/sagas';
 import {syncReducer} from './sync/slice';
@@ -15,4 +16,4 @@ export const REDUCERS = {
 };
 
 // The session starts the app, so it comes after those that listen to it.
-export const WATCHERS = [watchSync, watchSession];
+export const WATCHERS = [watchDeviceName, watchSync, watchSession];

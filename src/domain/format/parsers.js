@@ -46,6 +46,10 @@ function readSigned(input, {unit, decimals, style, allowNegative}) {
   if (text === '') {
     return {error: formatText.empty};
   }
+  // "kr.50" is fifty to a Dane, and "RM.50" a half to a Malaysian.
+  if (/^\.\d/.test(text) && /[a-z]\.\d/i.test(typed)) {
+    return {error: formatText.pointAfterSign};
+  }
   const read = readNumber(text.replace(/^[+-]/, ''), decimals, style);
   if (!read.value || !text.startsWith('-')) {
     return read;

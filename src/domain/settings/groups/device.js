@@ -24,7 +24,8 @@ export const device = defineGroup('This device', [
     label: 'Text size',
     help: 'Makes the text on every screen of this device larger.',
     words: `font size, bigger letters, zoom, too small, hard to read,
-      eyesight, accessibility, magnify, display size, scale`,
+      eyesight, accessibility, magnify, display size, scale, cannot read the
+      screen, large text, glasses`,
     ...choice('normal', ['normal', 'large', 'larger']),
     ...onDevice,
   },
@@ -59,7 +60,8 @@ export const device = defineGroup('This device', [
     label: 'Days of bills kept on this device',
     help: 'Older bills are fetched from the server, and unsent ones are always kept.',
     words: `offline history, local storage, cache, data retention, free up
-      space, memory, disk, purge old orders, archive`,
+      space, memory, disk, purge old orders, archive, storage full, how long
+      bills are kept, offline mode`,
     ...number(7, {min: 1, max: 30, unit: 'days'}),
     ...onDeviceByManager,
   },

@@ -13,7 +13,7 @@ export const discounts = defineGroup('Discounts', [
     help: 'Shows the Discount button, which takes money off a whole bill.',
     words: `order discount, check level discount, entire bill, global
       discount, discount the total, money off, turn off discounts, coupon,
-      voucher, promotion`,
+      voucher, promotion, discounts`,
     ...toggle(true),
   },
   {
@@ -47,7 +47,7 @@ export const discounts = defineGroup('Discounts', [
     label: 'Allow typed discounts',
     help: 'Lets staff type any discount instead of only tapping the quick buttons.',
     words: `custom discount, open discount, manual discount, variable, own
-      amount, fixed amount off, only presets, arbitrary`,
+      amount, fixed amount off, only presets, arbitrary, type any discount`,
     ...toggle(true),
     needs: ['discount.onOrder', 'discount.onLine'],
   },

@@ -15,7 +15,8 @@ export const floor = defineGroup('Tables and floor', [
     words: `table service, table management, floor plan, table map, counter
       service, quick service, QSR, fast food, café mode, coffee shop, food
       truck, bakery, kiosk, bar mode, no tables, no seating, full service,
-      dine-in`,
+      dine-in, tables, takeaway only, skip the floor screen, straight to the
+      register, order at the counter`,
     ...toggle(true),
   },
   {
@@ -78,7 +79,7 @@ export const floor = defineGroup('Tables and floor', [
     help: "A table's timer turns red once it has been open this long.",
     words: `overdue table, late table alert, sitting too long, time limit,
       turn time warning, slow table, idle table, campers, lingering, table
-      colour, waiting too long`,
+      colour, waiting too long, table turns red, over an hour`,
     ...number(90, {min: 0, max: 600, unit: 'minutes', zeroMeans: 'never'}),
     needs: ['floor.enabled'],
   },

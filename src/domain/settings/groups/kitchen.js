@@ -15,7 +15,7 @@ export const kitchen = defineGroup('Kitchen', [
     help: 'What Pay and Split do with items that have not been sent yet.',
     words: `must send before paying, send automatically on payment, pay first
       then cook, fire when paid, prepay, unsent items at checkout, block
-      payment until sent`,
+      payment until sent, pay without sending`,
     ...choice('send on payment', [
       'send on payment',
       'required first',
@@ -116,7 +116,8 @@ export const kitchen = defineGroup('Kitchen', [
     help: 'Items in these categories get their own ticket, on the bar printer if there is one.',
     words: `route drinks, printer routing, prep station, production centre,
       printer groups, beverages, cocktails, beer, wine, coffee, barista,
-      separate food and drinks`,
+      separate food and drinks, drinks print in the kitchen, send drinks to
+      the bar, bar tickets, which printer`,
     ...categoryList(),
     needs: ['kitchen.enabled'],
   },
@@ -126,7 +127,8 @@ export const kitchen = defineGroup('Kitchen', [
     help: 'Items in these categories are marked as sent, but never printed.',
     words: `exclude from kitchen, do not print certain items, skip the
       kitchen, no preparation, ready made, bottled drinks, cans, retail,
-      merchandise, grab and go`,
+      merchandise, grab and go, stop drinks printing in the kitchen, soft
+      drinks, water, snacks`,
     ...categoryList(),
     needs: ['kitchen.enabled'],
   },

@@ -7,7 +7,7 @@ export const modifiers = defineGroup('Modifiers', [
     help: 'Whether tapping a product always shows its options, or only when one must be chosen.',
     words: `modifier popup, force modifiers, skip optional modifiers, prompt
       for options, options window appears every time, open automatically,
-      fewer taps`,
+      fewer taps, modifiers, customise item`,
     ...choice('always', ['always', 'only when a choice is required']),
   },
   {

@@ -23,8 +23,8 @@ export const ordering = defineGroup('Taking orders', [
     key: 'order.takeawayLabel',
     label: 'Name for takeaway',
     help: 'The word used for takeaway on screens, tickets and receipts.',
-    words: `rename takeaway, call it to go, say takeout instead, takeaway
-      label, wording, parcel, tapau, order type name`,
+    words: `rename takeaway, call it to go instead, takeaway label, wording,
+      say, tapau, order type name`,
     ...text('Takeaway', {min: 1, max: 20}),
   },
   {
@@ -32,7 +32,7 @@ export const ordering = defineGroup('Taking orders', [
     label: 'Ask a name for takeaway',
     help: "Asks for the guest's name on a takeaway order and prints it on the ticket.",
     words: `customer name, name on the cup, name on order, tab name, call out
-      names, prompt for name, who the order is for`,
+      names, prompt for name, who the order is for, ask customer's name`,
     ...choice('never', ['never', 'optional', 'required']),
   },
   {
@@ -70,7 +70,8 @@ export const ordering = defineGroup('Taking orders', [
     label: 'Order by seat',
     help: 'Notes which seat each item is for, so that a bill can be split by seat.',
     words: `seat numbers, seat positions, pivot points, assign items to
-      guests, who ordered what, per person ordering, split by seat, chair`,
+      guests, who ordered what, per person ordering, split by seat, chair,
+      seats`,
     ...toggle(false),
     preview: 'ticket',
   },
@@ -100,7 +101,7 @@ export const ordering = defineGroup('Taking orders', [
     help: 'Lets staff type their own note on an item, as well as tap a quick note.',
     words: `special requests, special instructions, comments, remarks, free
       text, kitchen note, message to the chef, memo, open modifier, write a
-      note`,
+      note, item notes, notes`,
     ...toggle(true),
   },
   {
@@ -117,7 +118,8 @@ export const ordering = defineGroup('Taking orders', [
     label: 'Confirm quantities above',
     help: 'Asks before taking a typed quantity larger than this.',
     words: `large quantity warning, quantity limit, maximum quantity, too many
-      items by accident, fat finger, mistyped quantity, bulk order`,
+      items by accident, fat finger, mistyped quantity, bulk order, typed 100
+      by mistake, wrong quantity, typo`,
     ...number(20, {min: 0, max: 999, zeroMeans: 'never'}),
   },
   {
@@ -126,7 +128,8 @@ export const ordering = defineGroup('Taking orders', [
     help: 'Adds a tile for selling something with a typed name and price.',
     words: `open item, open food, open price, custom item, custom amount,
       miscellaneous, misc, not on the menu, one-off, daily special, ad hoc,
-      manual item, unlisted, corkage`,
+      manual item, unlisted, corkage, not in the system, type a price, free
+      price`,
     ...toggle(false),
   },
   {
@@ -143,7 +146,7 @@ export const ordering = defineGroup('Taking orders', [
     label: 'Offer "Same again"',
     help: 'One tap adds the last round that was sent once more.',
     words: `repeat round, reorder, another round of drinks, repeat last order,
-      duplicate order, refill, one more, order again`,
+      duplicate order, refill, one more, order again, same drinks`,
     ...toggle(true),
     needs: ['kitchen.enabled'],
   },

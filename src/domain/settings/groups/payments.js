@@ -71,7 +71,7 @@ export const payments = defineGroup('Payments', [
     help: 'Keeps a reference with each non-cash payment, by which the bill can be found.',
     words: `authorisation code, auth code, approval code, transaction ID,
       payment reference, last four digits, card terminal, card machine,
-      EFTPOS, PDQ, RRN, reconcile`,
+      EFTPOS, PDQ, RRN, reconcile, card receipt number, cheque number`,
     ...choice('never', ['never', 'optional', 'required']),
   },
   {
@@ -98,7 +98,7 @@ export const payments = defineGroup('Payments', [
     help: 'After this many days a payment can only be refunded, not changed.',
     words: `correct a payment, fix wrong payment method, change payment
       afterwards, adjust tip later, amend, edit window, time limit, lock old
-      bills, closed checks, reopen`,
+      bills, closed checks, reopen, edit a paid bill`,
     ...number(0, {min: 0, max: 365, unit: 'days', zeroMeans: 'always'}),
   },
   {

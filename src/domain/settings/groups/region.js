@@ -14,7 +14,8 @@ export const region = defineGroup('Outlet and region', [
     help: 'Sets the local time on screens and receipts, and the hours in reports.',
     words: `timezone, tz, local time, wrong time, clock is an hour behind or
       ahead, daylight saving, summer time, DST, UTC, GMT, offset, country,
-      city, location, eastern, pacific`,
+      city, location, eastern, pacific, set the clock, time is off, wrong time
+      on receipts, timestamp`,
     ...choice(NEUTRAL_REGION['region.timeZone'], TIME_ZONES),
     refusal: settingRuleText.timeZone,
     setBy: 'setup',
@@ -27,7 +28,8 @@ export const region = defineGroup('Outlet and region', [
     words: `end of day, closeout hour, cutoff, rollover, trading day,
       reporting day, new day begins, past midnight, late night, overnight,
       closing time, opening hours, sales on the wrong day, daily reset, Z
-      report`,
+      report, close at 2am, 1am, 3am, 4am, 5am, open late, early morning,
+      yesterday's sales, day ends, shift`,
     ...time('04:00'),
   },
   {
@@ -35,7 +37,7 @@ export const region = defineGroup('Outlet and region', [
     label: 'First day of the week',
     help: 'Decides which days “This week” covers in reports and past bills.',
     words: `start of week, week begins, weekly report, work week, calendar,
-      weekend`,
+      weekend, Monday, Sunday, Saturday`,
     ...choice('monday', ['monday', 'sunday', 'saturday']),
   },
   {
@@ -44,7 +46,7 @@ export const region = defineGroup('Outlet and region', [
     help: 'The order of day, month and year on screens, receipts and tickets.',
     words: `date style, day first, month first, dd mm yy yyyy, American date,
       US date, UK date, European date, ISO date, date is backwards, day and
-      month swapped`,
+      month swapped, date on receipts, ddmmyyyy, mmddyyyy`,
     ...choice(NEUTRAL_REGION['region.dateFormat'], Object.keys(DATE_PATTERNS)),
     setBy: 'setup',
     preview: 'receipt',
@@ -78,7 +80,7 @@ export const region = defineGroup('Outlet and region', [
     label: 'Currency sign',
     help: 'The symbol or letters shown beside amounts.',
     words: `currency symbol, money symbol, currency code, dollar sign, euro,
-      pound, yen, rupee, peso, ringgit, baht, USD, EUR, GBP, RM, Rs`,
+      pound, yen, rupee, peso, ringgit, baht, USD, EUR, GBP, RM, Rs, currency`,
     ...text('$', {max: 5}),
     defaultFor: currency => currency.sign,
     preview: 'receipt',

@@ -23,7 +23,7 @@ export const reports = defineGroup('Reports', [
     help: 'Pick the style that your spreadsheet opens in columns.',
     words: `export format, delimiter, separator, Excel, Google Sheets,
       download, all in one column, accountant, bookkeeping, European
-      spreadsheet`,
+      spreadsheet, comma, semicolon, export reports`,
     ...choice('comma', ['comma', 'semicolon with decimal comma']),
   },
 ]);

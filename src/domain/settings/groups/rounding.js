@@ -8,7 +8,8 @@ export const rounding = defineGroup('Rounding', [
     words: `rounding, cash rounding, Swedish rounding, round off, nearest five
       or ten cents, 0.05, nickel, no pennies, no small coins, whole number,
       nearest dollar, get rid of cents, no decimals, rounding interval,
-      increment`,
+      increment, round the bill, round prices, one and two cent coins, small
+      change`,
     ...choice('off', ['off', 5, 10, 25, 50, 100, 500, 1000]),
     optionsAreMoney: true,
     preview: 'receipt',

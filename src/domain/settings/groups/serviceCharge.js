@@ -5,9 +5,9 @@ export const serviceCharge = defineGroup('Service charge', [
     key: 'service.pct',
     label: 'Service charge %',
     help: 'A percentage added to each new dine-in bill, after discounts.',
-    words: `service charge, service fee, service rate, add ten percent
-      service, automatic gratuity, autograt, mandatory tip, surcharge, cover
-      charge, table charge, svc, coperto`,
+    words: `service charge, service fee, service rate, automatic gratuity,
+      autograt, mandatory tip, surcharge, cover charge, table charge, svc,
+      coperto, add to every bill, service charge amount`,
     ...percent(0),
     preview: 'receipt',
   },

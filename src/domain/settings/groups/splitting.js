@@ -6,7 +6,8 @@ export const splitting = defineGroup('Splitting bills', [
     label: 'Split by item',
     help: 'Lets each guest pay for the items that they had.',
     words: `separate checks, itemised split, pay for own food, move items
-      between bills, split by dish, go Dutch, split the bill`,
+      between bills, split by dish, go Dutch, split the bill, everyone pays
+      for what they ate, each guest pays for what they ordered, pay separately`,
     ...toggle(true),
   },
   {
@@ -22,7 +23,7 @@ export const splitting = defineGroup('Splitting bills', [
     label: 'Split by amount',
     help: 'Lets a bill be divided into amounts that staff type.',
     words: `custom split, uneven, unequal, different amounts, specific amount,
-      by value, partial, split the bill`,
+      by value, partial, split the bill, split payment, part payment`,
     ...toggle(true),
   },
   {

@@ -13,7 +13,8 @@ export const staff = defineGroup('Staff and security', [
     help: 'This device returns to the PIN screen when nobody has touched it for this long.',
     words: `auto lock, automatic logout, timeout, inactivity, screen lock,
       session, sleep, screensaver, unattended, keeps logging me out, stay
-      logged in, keeps asking for PIN`,
+      logged in, keeps asking for PIN, locks too quickly, back to the PIN
+      screen, idle, switch user`,
     ...number(5, {min: 0, max: 120, unit: 'minutes', zeroMeans: 'never'}),
     ...onDeviceByManager,
   },
@@ -46,7 +47,8 @@ export const staff = defineGroup('Staff and security', [
     label: 'Shuffle the PIN keypad',
     help: 'The digits change places each time, so that a PIN is harder to watch.',
     words: `scramble, randomise, random number pad, mix up keys, PIN pad,
-      shoulder surfing, peeking, stealing PINs`,
+      shoulder surfing, peeking, stealing PINs, others can see my PIN, PIN
+      privacy`,
     ...toggle(false),
     ...onDeviceByManager,
   },
@@ -65,7 +67,8 @@ export const staff = defineGroup('Staff and security', [
     label: 'Voiding a sent item',
     help: 'Who may void an item that the kitchen already has.',
     words: `void permission, void approval, manager PIN to cancel, delete
-      after sending, remove fired items, who can void, theft`,
+      after sending, remove fired items, who can void, theft, stop staff
+      deleting items, cashiers can void`,
     ...choice('manager', ['manager', 'anyone']),
     needs: ['kitchen.enabled'],
   },
@@ -109,7 +112,7 @@ export const staff = defineGroup('Staff and security', [
     help: 'Which past bills a cashier can look through.',
     words: `order history, sales history, past transactions, previous
       receipts, closed checks, old bills, view all receipts, hide sales from
-      staff, access, permission, who can see`,
+      staff, access, permission, who can see, yesterday's bills, bill history`,
     ...choice('today', ['none', 'their own today', 'today', 'all']),
   },
 ]);

@@ -7,7 +7,7 @@ export const stock = defineGroup('Stock', [
     help: 'Products can have a count that goes down as they are ordered.',
     words: `inventory, track stock, stock control, stock management, stock
       levels, countdown, portions, quantity on hand, limited quantity, deduct,
-      stocktake`,
+      stocktake, stock, how many are left`,
     ...toggle(false),
   },
   {
@@ -15,7 +15,8 @@ export const stock = defineGroup('Stock', [
     label: 'Allow negative stock',
     help: 'Keeps selling a product after its count reaches zero.',
     words: `oversell, below zero, minus stock, sell when out of stock, block
-      sale at zero, automatically 86, negative inventory, backorder, run out`,
+      sale at zero, automatically 86, negative inventory, backorder, run out,
+      keep selling, stop selling`,
     ...toggle(false),
     needs: ['stock.track'],
   },
@@ -25,7 +26,7 @@ export const stock = defineGroup('Stock', [
     help: 'A product shows how many are left once its count is this low.',
     words: `low stock alert, running low, almost out, nearly sold out,
       remaining portions, threshold, par level, reorder point, minimum stock,
-      last few`,
+      last few, low inventory warning`,
     ...number(5, {min: 0, max: 999}),
     needs: ['stock.track'],
   },

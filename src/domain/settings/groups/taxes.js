@@ -6,7 +6,7 @@ export const taxes = defineGroup('Taxes', [
     label: 'Tax for new products',
     help: 'The tax that is already chosen when you add a product.',
     words: `default tax, standard rate, usual tax rate, apply tax to new items
-      automatically, preselected tax, tax class`,
+      automatically, preselected tax, tax class, tax rate, tax percent`,
     ...recordChoice('tax', ['none']),
     setBy: 'setup',
   },
@@ -33,7 +33,8 @@ export const taxes = defineGroup('Taxes', [
     help: 'A manager can take added taxes off one bill, with a reference.',
     words: `tax exemption, tax free, remove tax from a bill, waive tax, no tax
       for a customer, non-profit, charity, church, school, government,
-      diplomat, resale certificate, duty free`,
+      diplomat, resale certificate, duty free, does not pay tax, wholesale,
+      embassy`,
     ...toggle(false),
   },
   {
@@ -60,7 +61,7 @@ export const taxes = defineGroup('Taxes', [
     help: "Your business's tax registration, printed on every receipt.",
     words: `tax ID, VAT reg no, registration number, company number, business
       number, fiscal code, ABN, EIN, TIN, GSTIN, TRN, NIF, CIF, RFC, SIRET,
-      UEN, NPWP, CNPJ`,
+      UEN, NPWP, CNPJ, tax number on receipts and invoices`,
     ...text('', {max: 40}),
     preview: 'receipt',
   },

@@ -39,7 +39,7 @@ export const voids = defineGroup('Voids and refunds', [
     label: 'Allow refunds',
     help: 'Shows Refund on a paid bill, to give money back.',
     words: `returns, money back, reimburse, no refunds, refund button, reverse
-      a sale, credit note`,
+      a sale, credit note, refunds`,
     ...toggle(true),
   },
   {

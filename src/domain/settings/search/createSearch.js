@@ -4,6 +4,7 @@ import {readQuery} from './readQuery.js';
 import {createSpeller} from './speller.js';
 import {pairsOf, termsOf, thesaurusWords, wholeOf, wordsOf} from './terms.js';
 
+const LONGEST_QUERY = 200;
 const FIELD_BOOSTS = {
   label: 2,
   words: 1.5,
@@ -85,12 +86,17 @@ export function createSearch(entries) {
     ...texts.flatMap(fields => Object.values(fields).flat(2)),
     ...thesaurusWords(),
   ]);
+  const entryByLabel = new Map(
+    texts.map(({label}, id) => [label[0].join(' '), entries[id]]),
+  );
 
   return query => {
-    const ranked = rank(index, readQuery(query, speller));
-    return ranked
+    const typed = wordsOf(String(query ?? '').slice(0, LONGEST_QUERY));
+    const ranked = rank(index, readQuery(typed, speller));
+    const found = ranked
       .filter(({score}) => score >= ranked[0].score * WEAKEST_SHARE)
-      .slice(0, MOST_RESULTS)
       .map(({id}) => entries[id]);
+    const named = entryByLabel.get(typed.join(' '));
+    return uniq(named ? [named, ...found] : found).slice(0, MOST_RESULTS);
   };
 }

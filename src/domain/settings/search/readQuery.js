@@ -6,10 +6,7 @@ import {
   termsNear,
   termsOf,
   wholeOf,
-  wordsOf,
 } from './terms.js';
-
-export const LONGEST_QUERY = 200;
 
 const WEIGHTS = {guess: 0.8, near: 0.7, weak: 0.5, phrase: 0.5, longer: 0.3};
 
@@ -36,9 +33,8 @@ function readWord(word, {isLast, isAlone}, speller) {
   };
 }
 
-/** A query as a list of ideas, each the weighted terms that may express it. */
-export function readQuery(query, speller) {
-  const typed = wordsOf(String(query ?? '').slice(0, LONGEST_QUERY));
+/** Typed words as ideas, each a list of weighted terms that may express it. */
+export function readQuery(typed, speller) {
   const isAlone = typed.length === 1;
   const readings = typed.map((word, at) =>
     readWord(word, {isLast: at === typed.length - 1, isAlone}, speller),

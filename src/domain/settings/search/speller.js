@@ -5,7 +5,7 @@ import {isStopWord, termsOf} from './terms.js';
 const MOST_GUESSES = 6;
 const SHORTEST_FOR_ONE_EDIT = 3;
 const SHORTEST_FOR_TWO_EDITS = 6;
-const SHORTEST_HALF = 3;
+const SHORTEST_HALF = 2;
 
 const letters = word => [...word].sort().join('');
 

@@ -28,6 +28,7 @@ export const SAME_MEANING = rows(`
     sign me out, kick me out, log us out;
   login, log in, log on, logon, sign in, signin;
   timeout, time out;
+  setup, set up, install;
   prebill, pre bill, pre check, precheck;
   automatic, automatically, auto, by itself;
   device, tablet, ipad, phone, iphone, handheld;
@@ -115,8 +116,8 @@ export const STOP_WORDS = `
 
 /** Words that mostly frame a question, but now and then are its subject. */
 export const WEAK_WORDS = `
-  add adjust allow always change choose edit keep new no not one only option see
-  stop take update way
+  add adjust all allow always change choose edit every keep much new no not one
+  only option see stop take too update way
 `
   .trim()
   .split(/\s+/);

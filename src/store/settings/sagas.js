@@ -1,0 +1,82 @@
+import {call, getContext, put, select} from 'redux-saga/effects';
+import {SETUP_IDS} from 'domain/catalogue/setupPlan';
+import {settingOf} from 'domain/settings/registry';
+import {
+  checkSetting,
+  regionFromDevice,
+  resolveSettings,
+} from 'domain/settings/values';
+import {settingsText} from 'localization/settings';
+import {requireManager} from 'store/prompts/sagas';
+import {saveDeviceSetting, saveRecords} from 'store/records/sagas';
+import {selectList, selectOutlet, selectSetting} from 'store/records/selectors';
+import {selectOnline} from 'store/sync/selectors';
+import {toast} from 'store/toasts/sagas';
+import {deviceRenamed} from './deviceName';
+
+/** Every setting's default, with those that come from this device or from setup. */
+export function* readDefaults() {
+  const device = yield getContext('device');
+  const taxes = yield select(selectList, 'tax');
+  const firstValues = {
+    ...regionFromDevice(device),
+    'device.name': yield call([device, device.name]),
+    'tax.defaultForNewProducts': taxes.find(({id}) => id === SETUP_IDS.tax)?.id,
+  };
+  return resolveSettings(firstValues, yield select(selectOutlet));
+}
+
+/** Checks, has approved and stores a value: `{ok: true}` or `{ok: false, message}`. */
+export function* saveSetting(key, input) {
+  const {value, error} = checkSetting(key, input, yield select(selectOutlet));
+  if (error) {
+    return {ok: false, message: error};
+  }
+  const {scope, needsManager, label} = settingOf(key);
+  if (scope === 'outlet' && !(yield select(selectOnline))) {
+    return {ok: false, message: settingsText.needsConnection};
+  }
+  const managerId =
+    needsManager &&
+    (yield call(requireManager, settingsText.approveChange(label)));
+  if (needsManager && !managerId) {
+    return {ok: false, message: settingsText.notApproved};
+  }
+  if (scope === 'outlet') {
+    return yield call(saveRecords, 'setting', [{id: key, value}], managerId);
+  }
+  const result = yield call(saveDeviceSetting, key, value);
+  if (key === 'device.name') {
+    yield put(deviceRenamed());
+  }
+  return result;
+}
+
+/** For a save whose row is no longer on screen to show why it failed. */
+export function* tellNotSaved(key, why) {
+  const message = settingsText.notSaved(settingOf(key).label, why);
+  yield call(toast, {tone: 'error', message});
+}
+
+function* undoReset(key, value) {
+  const {ok, message} = yield call(saveSetting, key, value);
+  if (!ok) {
+    yield call(tellNotSaved, key, message);
+  }
+}
+
+/** One tap can wipe a long list, so a reset offers to be undone. */
+export function* resetSetting(key) {
+  const {label, setBy} = settingOf(key);
+  const before = yield select(selectSetting, key);
+  const value = setBy ? (yield call(readDefaults))[key] : null;
+  const result = yield call(saveSetting, key, value);
+  if (result.ok) {
+    yield call(toast, {
+      tone: 'success',
+      message: settingsText.wasReset(label),
+      action: {label: settingsText.undo, flow: [undoReset, key, before]},
+    });
+  }
+  return result;
+}
