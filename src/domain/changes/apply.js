@@ -1,7 +1,8 @@
 import {changeText} from '../../localization/changes.js';
 import {adoptClosingBill} from '../conflicts/closingBill.js';
 import {keepRefusedChange} from '../conflicts/lateChanges.js';
-import {isEditable} from '../orders/status.js';
+import {isInRestoredBill} from '../conflicts/restoreRecord.js';
+import {witness} from '../conflicts/witness.js';
 import {parseOrRefuse, Refusal} from './refusal.js';
 import {HANDLERS} from './registry.js';
 import {ChangeSchema} from './schema.js';
@@ -24,32 +25,6 @@ function run(tx) {
     tx.refuse('unknownStaff', changeText.unknownStaff);
   }
   handler.apply(tx, tx.change.payload);
-}
-
-const rootOf = (source, order) =>
-  order.parentOrderId
-    ? rootOf(source, source.get('order', order.parentOrderId))
-    : order;
-
-/** What the server needs in case the bill has moved on by the time that the change arrives. */
-function witness(tx) {
-  const {orderId} = tx.change.payload;
-  const before = orderId && tx.source.get('order', orderId);
-  if (!before) {
-    return {};
-  }
-  const after = tx.order(orderId);
-  const {tableId, tableLabel, parentOrderId} = before;
-  const settles =
-    isEditable(before) && !isEditable(after) && after.status !== 'dropped';
-  return {
-    place: {
-      tableId,
-      tableLabel,
-      ...(parentOrderId && {rootId: rootOf(tx.source, before).id}),
-    },
-    ...(settles && {bill: {...before, totals: null}}),
-  };
 }
 
 /**
@@ -101,8 +76,10 @@ export function applyChange(source, sent) {
         return tx.outcome();
       });
     const outcome = transact((tx, apply) => {
-      adoptClosingBill(tx);
-      apply();
+      if (!isInRestoredBill(tx)) {
+        adoptClosingBill(tx);
+        apply();
+      }
     });
     return outcome.refusal
       ? keepRefusedChange(change, outcome, transact)

@@ -27,6 +27,9 @@ export const ChangeSchema = v.object({
     }),
   ),
   bill: v.optional(AnyObject),
+  paymentIds: v.optional(
+    v.pipe(v.array(Id), v.maxLength(4 * LIMITS.paymentsPerOrder)),
+  ),
   receiptNumber: v.optional(textUpTo(20)),
   callNumber: v.optional(textUpTo(20)),
 });

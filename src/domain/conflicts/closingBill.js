@@ -1,1 +1,157 @@
-export function adoptClosingBill() {}
+import isEqual from 'lodash/isEqual.js';
+import keyBy from 'lodash/keyBy.js';
+import partition from 'lodash/partition.js';
+import pick from 'lodash/pick.js';
+import sumBy from 'lodash/sumBy.js';
+import {parseOrRefuse} from '../changes/refusal.js';
+import {ClosingBillSchema} from '../orders/schema.js';
+import {
+  balanceCents,
+  holdsMoney,
+  isEditable,
+  isOpen,
+} from '../orders/status.js';
+import {itemsOf, raiseAttention} from './attention.js';
+import {followOnBill, reportFollowOn} from './followOn.js';
+import {
+  isUntouched,
+  withdrawOverpayment,
+  withOverpayments,
+} from './keptPayments.js';
+import {reclaim} from './reclaim.js';
+import {isBilled, linesBeyond, withLinesAdded} from './units.js';
+import {unknownOrder} from './unknownOrder.js';
+
+const CHARGES = [
+  'discount',
+  'serviceChargePct',
+  'serviceTaxed',
+  'taxExempt',
+  'rounding',
+];
+const LINE_CHARGES = ['unitPriceCents', 'modifiers', 'taxes', 'discount'];
+const SHOWN = [...CHARGES, 'lines', 'tableId', 'guestCount', 'status'];
+
+// Money and history are the server's own. A device's copy never replaces them.
+const NEVER_ADOPTED = [
+  'id',
+  'parentOrderId',
+  'childOrderIds',
+  'part',
+  'movedTo',
+  'payments',
+  'overpayments',
+  'refunds',
+  'receiptNumber',
+  'closed',
+  'closedAt',
+  'voidReason',
+  'voidedBy',
+  'restoredSeen',
+];
+
+const differ = (a, b, fields) => fields.some(key => !isEqual(a[key], b[key]));
+
+function reportUnseenEdits(tx, current, bill, reclaimedLines) {
+  const known = [...current.lines.filter(isBilled), ...reclaimedLines];
+  const knownById = keyBy(current.lines, 'id');
+  const removed = linesBeyond(bill.lines, known);
+  const repriced = bill.lines.filter(
+    line =>
+      knownById[line.id] && differ(line, knownById[line.id], LINE_CHARGES),
+  );
+  const hadOtherCharges = isOpen(current) && differ(current, bill, CHARGES);
+  if (removed.length + repriced.length > 0 || hadOtherCharges) {
+    raiseAttention(tx, 'unseen', bill, {
+      items: itemsOf([...removed, ...repriced]),
+      hadOtherCharges,
+    });
+  }
+}
+
+function linesAsShown(current, bill, reclaimedLines) {
+  const knownById = keyBy([...reclaimedLines, ...current.lines], 'id');
+  const shownOrigins = new Set(bill.lines.map(line => line.originId));
+  return [
+    ...bill.lines.map(line =>
+      knownById[line.id]?.sentToKitchen ? {...line, sentToKitchen: true} : line,
+    ),
+    // Added and voided elsewhere: they change no figure, and stay for the record.
+    ...current.lines.filter(
+      line => line.voided && !shownOrigins.has(line.originId),
+    ),
+  ];
+}
+
+/** The order with the contents that the guest saw, and the saved follow-on bill if it needs one. */
+function adoptContents(tx, current, isSeenPayment) {
+  const bill = parseOrRefuse(ClosingBillSchema, tx.change.bill);
+  const reclaimed = reclaim(tx, current, bill, isSeenPayment);
+  reportUnseenEdits(tx, current, bill, reclaimed.lines);
+  const order = {
+    ...bill,
+    ...pick(current, NEVER_ADOPTED),
+    status: 'billing',
+    mergedInto: null,
+    movedFrom: [...new Set([...current.movedFrom, ...bill.movedFrom])],
+    lines: linesAsShown(current, bill, reclaimed.lines),
+    payments: [...current.payments, ...reclaimed.payments],
+  };
+  const unseen = linesBeyond(current.lines, bill.lines.filter(isBilled));
+  if (unseen.length === 0) {
+    return {order};
+  }
+  const followOn = tx.save(
+    withLinesAdded(tx, followOnBill(tx, current), unseen),
+  );
+  reportFollowOn(tx, followOn);
+  return {order, followOn};
+}
+
+/** The bill is about to be settled without the unseen payments, so they have to go elsewhere. */
+function adoptPayments(tx, {order, followOn}, isSeenPayment) {
+  const [restored, overpayments] = partition(
+    order.overpayments,
+    payment => isSeenPayment(payment) && isUntouched(tx, payment),
+  );
+  restored.forEach(payment => withdrawOverpayment(tx, payment));
+  const [unseen, seen] = partition(
+    order.payments,
+    payment => holdsMoney(payment) && !isSeenPayment(payment),
+  );
+  const adopted = {...order, payments: [...seen, ...restored], overpayments};
+  const paysFollowOn =
+    followOn && sumBy(unseen, 'amountCents') < balanceCents(followOn);
+  if (paysFollowOn) {
+    tx.save({...followOn, payments: [...followOn.payments, ...unseen]});
+  }
+  return withOverpayments(tx, adopted, paysFollowOn ? [] : unseen);
+}
+
+/**
+ * A change that settles a bill says how its device held it. If other devices changed the bill
+ * meanwhile, this first puts it back to what the guest saw, and finds a place for the rest.
+ */
+export function adoptClosingBill(tx) {
+  const {bill, paymentIds, payload} = tx.change;
+  if (!paymentIds) {
+    return;
+  }
+  const current =
+    tx.get('order', payload.orderId) ?? (bill && unknownOrder(tx));
+  const isRevivable =
+    bill && current.status === 'dropped' && !current.parentOrderId;
+  const canSettle = bill ? isEditable : isOpen;
+  if (!current || !(isRevivable || canSettle(current))) {
+    return;
+  }
+  const isSeenPayment = ({id}) => paymentIds.includes(id);
+  const contents =
+    bill && differ(current, bill, SHOWN)
+      ? adoptContents(tx, current, isSeenPayment)
+      : {order: current};
+  const order = adoptPayments(tx, contents, isSeenPayment);
+  if (contents.order !== current || differ(order, current, ['payments'])) {
+    tx.save(order);
+  }
+}

@@ -1,1 +1,31 @@
-export const joinDoubledOrders = () => ({writes: [], stockMoves: []});
+import sortBy from 'lodash/sortBy.js';
+import {mergeOrders} from '../changes/ordering/index.js';
+import {Transaction} from '../changes/transaction.js';
+import {withServiceRate} from '../charges.js';
+import {hasPayments, isEditable} from '../orders/status.js';
+
+const tookFreeTable = order =>
+  isEditable(order) && !hasPayments(order) && !order.isFurther;
+
+/** Makes one order of those that several devices each opened at what they saw as a free table. */
+export function joinDoubledOrders(source, tableId, at) {
+  const [first, ...others] = sortBy(
+    source.openOrdersAt(tableId).filter(tookFreeTable),
+    'id',
+  );
+  const change = {
+    id: `join.${at}`,
+    at,
+    payload: {},
+    deviceId: 'server',
+    number: at,
+  };
+  const tx = new Transaction(source, change);
+  for (const other of others) {
+    const kept = tx.order(first.id);
+    // Both waiters counted the same party.
+    const guestCount = Math.max(kept.guestCount, other.guestCount);
+    tx.save(withServiceRate({...mergeOrders(tx, other, kept), guestCount}));
+  }
+  return tx.outcome();
+}

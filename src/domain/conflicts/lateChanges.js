@@ -1,1 +1,87 @@
-export const keepRefusedChange = (change, outcome) => outcome;
+import {takenPayment} from '../changes/paying/takePayment.js';
+import {isEditable} from '../orders/status.js';
+import {raiseAttention} from './attention.js';
+import {followOnBill, relatedOrders, reportFollowOn} from './followOn.js';
+import {withOverpayments} from './keptPayments.js';
+import {unknownOrder} from './unknownOrder.js';
+
+function addToFollowOn(tx, apply) {
+  const {payload} = tx.change;
+  const bill = tx.get('order', payload.orderId)
+    ? followOnBill(tx, tx.heirOf(payload.orderId))
+    : unknownOrder(tx);
+  payload.orderId = tx.save(bill).id;
+  apply();
+  reportFollowOn(tx, tx.order(bill.id));
+}
+
+function keepPayment(tx, _, refusal) {
+  const {payload, place} = tx.change;
+  const {orderId, tenderedCents, tipCents = 0} = payload;
+  // A device says what it took. Of another program's tender, only that much is known.
+  if (!payload.payment) {
+    if (refusal.code !== 'billClosed' || !(tenderedCents > tipCents)) {
+      tx.refuse(refusal.code, refusal.message);
+    }
+    const amountCents = tenderedCents - tipCents;
+    payload.payment = {amountCents, tipCents, tenderedCents, changeCents: 0};
+  }
+  const holderId = [orderId, place?.rootId].find(
+    id => id && tx.get('order', id),
+  );
+  const holder = holderId
+    ? tx.heirOf(holderId)
+    : {...tx.save(unknownOrder(tx)), status: 'dropped'};
+  tx.save(withOverpayments(tx, holder, [takenPayment(tx)]));
+}
+
+// The line may have gone to a follow-on bill, or been moved, since its device last heard.
+function followLine(tx, apply, refusal) {
+  const {payload} = tx.change;
+  const {originId} = payload.units ?? payload;
+  const isIt = line => line.id === payload.lineId || line.originId === originId;
+  const holder = relatedOrders(tx, tx.order(payload.orderId)).find(
+    order => isEditable(order) && order.lines.some(isIt),
+  );
+  payload.orderId = holder?.id ?? tx.refuse(refusal.code, refusal.message);
+  apply();
+}
+
+function report(tx, _, refusal) {
+  const {type, payload, place} = tx.change;
+  const order = [payload.orderId, place?.rootId]
+    .map(id => id && tx.get('order', id))
+    .find(Boolean);
+  raiseAttention(tx, 'refused', order, {
+    changeType: type,
+    message: refusal.message,
+    amountCents: payload.givenCents ?? payload.handBackCents ?? null,
+  });
+}
+
+function rescueFor({type, payload}) {
+  if (type === 'line.add') {
+    return addToFollowOn;
+  }
+  if (type === 'payment.take') {
+    return keepPayment;
+  }
+  return payload.lineId ? followLine : report;
+}
+
+/**
+ * A change that was refused had already happened on its device. Its food and money are kept,
+ * and whatever cannot be is reported. `transact(work)` runs `work(tx, apply)` from a clean slate.
+ */
+export function keepRefusedChange(change, outcome, transact) {
+  const attempt = work =>
+    transact((tx, apply) => work(tx, apply, outcome.refusal));
+  const rescued = attempt(rescueFor(change));
+  const {writes, stockMoves} = rescued.refusal ? attempt(report) : rescued;
+  return {
+    ...outcome,
+    writes,
+    stockMoves,
+    error: outcome.error ?? rescued.error,
+  };
+}

@@ -50,6 +50,7 @@ export function blankOrder(tx, fields) {
     status: 'open',
     mergedInto: null,
     movedTo: {},
+    movedFrom: [],
     isSettling: false,
     isFurther: false,
     parentOrderId: null,

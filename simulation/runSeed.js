@@ -1,0 +1,94 @@
+import {createHash} from 'node:crypto';
+import FakeTimers from '@sinonjs/fake-timers';
+import {allRecords} from '../test/outletOnServer.js';
+import {deviceProblems, serverProblems} from './invariants.js';
+import {MISHAPS} from './mishaps.js';
+import {seededRandom} from './random.js';
+import {tap} from './waiter.js';
+import {World} from './World.js';
+
+const OPENING = Date.UTC(2027, 2, 12, 18);
+const HEALING_ROUNDS = 60;
+
+async function signInAll(world) {
+  while (world.devices.filter(device => !device.getReady()).length > 0) {
+    await world.pass(300);
+  }
+}
+
+async function serve(world) {
+  const {random, devices} = world;
+  world.faultRate = random.pick([0.02, 0.1, 0.3]);
+  for (let steps = random.int(40, 90); steps > 0; steps -= 1) {
+    const device = random.pick(devices);
+    if (random.chance(0.2)) {
+      const [name, strike] = random.weighted(MISHAPS);
+      world.count(name);
+      world.log(device.name, name);
+      await strike(world, device);
+    } else {
+      tap(device);
+    }
+    await world.pass(random.pick([0, 3, 20, 20, 150, 150, 400, 3000]));
+  }
+}
+
+/** Mends the network and the disks, and waits for the devices to agree with the server. */
+async function heal(world) {
+  world.faultRate = 0;
+  for (const device of world.devices) {
+    Object.assign(device, {isOffline: false, writesUntilCrash: Infinity});
+  }
+  // Long enough for every late and doubled request to arrive.
+  await world.pass(21_000);
+  for (let round = 1; ; round += 1) {
+    const records = await allRecords(world.outlet);
+    const problems = [];
+    for (const device of world.devices) {
+      problems.push(...(await deviceProblems(device, records)));
+    }
+    const isBusy = world.devices.some(device => device.hasUnsentChanges());
+    if ((problems.length === 0 && !isBusy) || round === HEALING_ROUNDS) {
+      return {
+        records,
+        problems: isBusy ? [...problems, 'A queue never drained'] : problems,
+      };
+    }
+    world.devices.forEach(device => device.getReady());
+    await world.pass(2000);
+  }
+}
+
+/** Plays one seeded service. Returns its problems, and a fingerprint of the bills it ended with. */
+export async function runSeed(seed, {server, counts = {}, log = () => {}}) {
+  const clock = FakeTimers.install({
+    now: OPENING,
+    toFake: ['setTimeout', 'clearTimeout', 'Date'],
+    shouldClearNativeTimers: true,
+  });
+  const world = new World({
+    random: seededRandom(seed),
+    server,
+    clock,
+    counts,
+    log,
+  });
+  try {
+    await server.reset();
+    await world.open();
+    await signInAll(world);
+    await serve(world);
+    const {records, problems} = await heal(world);
+    const bills = JSON.stringify(records.filter(({kind}) => kind === 'order'));
+    return {
+      problems: [...serverProblems(world.witness, records), ...problems],
+      fingerprint: createHash('sha256')
+        .update(bills)
+        .digest('hex')
+        .slice(0, 12),
+    };
+  } finally {
+    world.close();
+    clock.uninstall();
+  }
+}

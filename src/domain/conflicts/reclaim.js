@@ -1,0 +1,51 @@
+import partition from 'lodash/partition.js';
+import {conflictText} from '../../localization/conflicts.js';
+import {isEditable} from '../orders/status.js';
+import {relatedOrders} from './followOn.js';
+import {isBilled, takeUnits, unitsBeyond} from './units.js';
+
+function missingUnits(current, bill) {
+  const [billed, voided] = partition(current.lines, isBilled);
+  const [shownBilled, shownVoided] = partition(bill.lines, isBilled);
+  const unseenVoids = unitsBeyond(voided, shownVoided);
+  const missing = unitsBeyond(shownBilled, billed);
+  missing.forEach((qty, id) =>
+    missing.set(id, qty - Math.max(unseenVoids.get(id) ?? 0, 0)),
+  );
+  return missing;
+}
+
+/**
+ * Takes back from other bills the lines and payments that were moved or merged there unseen,
+ * so that nothing is billed twice. Refuses if such a bill is already settled.
+ * Returns the lines and payments that it took.
+ */
+export function reclaim(tx, current, bill, isSeenPayment) {
+  const missing = missingUnits(current, bill);
+  const voidedIds = bill.lines.filter(line => line.voided).map(({id}) => id);
+  const reclaimed = {lines: [], payments: []};
+  for (const other of relatedOrders(tx, current, bill.movedFrom)) {
+    const {taken, left} = takeUnits(other.lines, missing);
+    const [payments, theirs] = partition(other.payments, isSeenPayment);
+    if (taken.length + payments.length === 0) {
+      continue;
+    }
+    if (!isEditable(other)) {
+      tx.refuse('settledElsewhere', conflictText.settledElsewhere);
+    }
+    const lines = left.filter(
+      line => !(line.voided && voidedIds.includes(line.id)),
+    );
+    const isEmptied = lines.length + theirs.length === 0;
+    tx.save({
+      ...other,
+      lines,
+      payments: theirs,
+      movedFrom: [...new Set([...other.movedFrom, current.id])],
+      ...(isEmptied && {status: 'dropped'}),
+    });
+    reclaimed.lines.push(...taken);
+    reclaimed.payments.push(...payments);
+  }
+  return reclaimed;
+}

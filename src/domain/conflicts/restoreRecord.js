@@ -1,0 +1,100 @@
+import differenceBy from 'lodash/differenceBy.js';
+import mergeWith from 'lodash/mergeWith.js';
+import unionBy from 'lodash/unionBy.js';
+import * as v from 'valibot';
+import {conflictText} from '../../localization/conflicts.js';
+import {CATALOGUE_SCHEMAS} from '../catalogue/schemas.js';
+import {parseOrRefuse} from '../changes/refusal.js';
+import {Counter, Id, Instant, LIMITS, textUpTo} from '../limits.js';
+import {StoredOrderSchema} from '../orders/schema.js';
+import {holdsMoney, isEditable} from '../orders/status.js';
+import {checkSetting} from '../settings/values.js';
+import {raiseAttention} from './attention.js';
+import {followOnBill, relatedOrders} from './followOn.js';
+import {withOverpayments} from './keptPayments.js';
+import {linesBeyond, withLinesAdded} from './units.js';
+
+const SCHEMAS = {
+  ...CATALOGUE_SCHEMAS,
+  order: StoredOrderSchema,
+  setting: v.object({id: Id, value: v.unknown()}),
+  series: v.object({id: Id, count: Counter}),
+  device: v.object({
+    id: Id,
+    name: textUpTo(LIMITS.nameLength),
+    letter: v.pipe(v.string(), v.regex(/^[A-Z]{1,4}$/)),
+  }),
+  attention: v.object({
+    id: Id,
+    type: v.picklist(['payment', 'followOn', 'unseen', 'refused', 'restored']),
+    at: Instant,
+    resolvedAt: v.nullable(Instant),
+  }),
+};
+
+const holdsAllOf = (order, other) =>
+  Object.entries(other.seen).every(([id, number]) => order.seen[id] >= number);
+
+const moneyOn = order => [...order.payments, ...order.overpayments];
+
+/** Each copy has changes that the other lacks. A settled one stands, and gains the other's extras. */
+function joinCopies(tx, current, copy) {
+  const [kept, other] =
+    isEditable(current) && !isEditable(copy)
+      ? [copy, current]
+      : [current, copy];
+  const places = [kept, ...relatedOrders(tx, kept)];
+  const payments = differenceBy(moneyOn(other), places.flatMap(moneyOn), 'id');
+  const lines = linesBeyond(
+    other.lines,
+    places.flatMap(order => order.lines),
+  );
+  const seen = mergeWith({...current.seen}, copy.seen, (a = 0, b) =>
+    Math.max(a, b),
+  );
+  const refunds = unionBy(kept.refunds, other.refunds, 'id');
+  const joined = tx.put('order', {...kept, refunds, seen, restoredSeen: seen});
+  const order = tx.save(
+    withOverpayments(tx, joined, payments.filter(holdsMoney)),
+  );
+  if (lines.length > 0) {
+    const bill = isEditable(order) ? order : followOnBill(tx, order);
+    tx.save(withLinesAdded(tx, bill, lines));
+  }
+  raiseAttention(tx, 'restored', order);
+}
+
+/** After the server went back to a backup, a device gives it a record that it had confirmed. */
+export const restoreRecord = {
+  schema: v.object({kind: v.picklist(Object.keys(SCHEMAS)), data: v.unknown()}),
+  needsNoStaff: true,
+  apply(tx, {kind, data}) {
+    if (!tx.source.epoch) {
+      tx.refuse('notRestored', conflictText.notRestored);
+    }
+    parseOrRefuse(SCHEMAS[kind], data);
+    const {error} =
+      kind === 'setting' &&
+      checkSetting(data.id, data.value, tx.get('outlet', 'outlet'));
+    if (error) {
+      tx.refuse('invalid', error);
+    }
+    const current = tx.get(kind, data.id);
+    if (kind !== 'order') {
+      tx.put(kind, current?.resolvedAt ? current : data);
+    } else if (current && holdsAllOf(current, data)) {
+      return;
+    } else if (current && !holdsAllOf(data, current)) {
+      joinCopies(tx, current, data);
+    } else {
+      tx.put(kind, {...data, restoredSeen: data.seen});
+    }
+  },
+};
+
+/** A restored bill may hold a change whose own device, never answered, now sends it again. */
+export function isInRestoredBill(tx) {
+  const {payload, deviceId, number} = tx.change;
+  const order = payload.orderId && tx.get('order', payload.orderId);
+  return order?.restoredSeen?.[deviceId] >= number;
+}

@@ -1,0 +1,57 @@
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+import uniq from 'lodash/uniq.js';
+import {cutLine} from '../orders/lines.js';
+
+// Sending, voiding and moving cut a line differently on each device. All its pieces keep its
+// `originId`, so two copies of a bill are compared by the units of each origin.
+
+export const isBilled = line => !line.voided;
+
+const originsOf = lines => uniq(lines.map(line => line.originId));
+
+export const unitsOf = (lines, originId) =>
+  sumBy(lines, line => (line.originId === originId ? line.qty : 0));
+
+/**
+ * Takes billed units off `lines`, as many of each origin as `wanted` still asks for, and
+ * counts them off it. `wanted` is a Map; lines for which `isSpared` holds are taken last.
+ */
+export function takeUnits(lines, wanted, isSpared = () => false) {
+  const pieces = new Map();
+  for (const line of sortBy(lines.filter(isBilled), isSpared)) {
+    const qty = Math.min(line.qty, wanted.get(line.originId) ?? 0);
+    if (qty > 0) {
+      wanted.set(line.originId, wanted.get(line.originId) - qty);
+      pieces.set(line, cutLine(line, qty));
+    }
+  }
+  return {
+    taken: [...pieces.values()].map(([taken]) => taken),
+    left: lines
+      .map(line => pieces.get(line)?.[1] ?? line)
+      .filter(line => line.qty > 0),
+  };
+}
+
+/** By origin, how many more units `lines` has than `others`. */
+export const unitsBeyond = (lines, others) =>
+  new Map(
+    originsOf(lines).map(id => [id, unitsOf(lines, id) - unitsOf(others, id)]),
+  );
+
+/** The billed lines, or parts of them, that `others` has no units for. */
+export function linesBeyond(lines, others) {
+  const otherIds = new Set(others.map(line => line.id));
+  const wanted = unitsBeyond(lines.filter(isBilled), others);
+  return takeUnits(lines, wanted, line => otherIds.has(line.id)).taken;
+}
+
+/** Adds lines from another bill. One whose id is taken there gets a new one. */
+export function withLinesAdded(tx, order, lines) {
+  const takenIds = new Set(order.lines.map(line => line.id));
+  const added = lines.map((line, index) =>
+    takenIds.has(line.id) ? {...line, id: tx.derivedId(`more${index}`)} : line,
+  );
+  return {...order, lines: [...order.lines, ...added]};
+}

@@ -1,0 +1,25 @@
+import {isEditable, isOpen} from '../orders/status.js';
+import {rootOf} from '../splits/family.js';
+
+/**
+ * What a change that was just made must carry, in case its bill has moved on by the time that
+ * it arrives: where the bill stood and, if it settles it, the bill as this device held it.
+ */
+export function witness(tx) {
+  const {orderId} = tx.change.payload;
+  const before = orderId && tx.source.get('order', orderId);
+  if (!before) {
+    return {};
+  }
+  const after = tx.order(orderId);
+  const {tableId, tableLabel, payments} = before;
+  const rootId = rootOf(before, id => tx.get('order', id)).id;
+  const settles =
+    isOpen(before) && !isOpen(after) && after.status !== 'dropped';
+  return {
+    place: {tableId, tableLabel, ...(rootId !== orderId && {rootId})},
+    ...(settles && {paymentIds: payments.map(({id}) => id)}),
+    ...(settles &&
+      isEditable(before) && {bill: {...before, totals: null, payments: []}}),
+  };
+}

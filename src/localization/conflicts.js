@@ -1,0 +1,9 @@
+export const conflictText = {
+  settledElsewhere:
+    'Some of its items were moved to another bill and settled there. Check both bills.',
+  resolveTitle: 'Resolve this entry',
+  alreadyResolved: 'This entry was already resolved on another device.',
+  doesNotFit:
+    "This payment can't go towards that bill. Hand it back or keep it.",
+  notRestored: 'Records are taken back only after a restore from a backup.',
+};
