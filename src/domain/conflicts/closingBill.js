@@ -4,6 +4,7 @@ import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
 import {parseOrRefuse} from '../changes/refusal.js';
+import {withLinesAdded} from '../orders/lines.js';
 import {ClosingBillSchema} from '../orders/schema.js';
 import {
   balanceCents,
@@ -19,7 +20,7 @@ import {
   withOverpayments,
 } from './keptPayments.js';
 import {reclaim} from './reclaim.js';
-import {isBilled, linesBeyond, withLinesAdded} from './units.js';
+import {isBilled, linesBeyond} from './units.js';
 import {unknownOrder} from './unknownOrder.js';
 
 const CHARGES = [

@@ -1,4 +1,5 @@
 import pick from 'lodash/pick.js';
+import {followOnId} from '../orders/related.js';
 import {blankOrder, isEditable} from '../orders/status.js';
 import {itemsOf, raiseAttention} from './attention.js';
 
@@ -19,12 +20,6 @@ const INHERITED = [
   'rounding',
 ];
 
-/** It follows from the bill's id alone, so that the server and every device agree on it. */
-export function followOnId(orderId) {
-  const [, base, count = 1] = /^(.*?)(?:~(\d+))?$/.exec(orderId);
-  return `${base}~${Number(count) + 1}`;
-}
-
 /** The open bill that takes what a settled one missed. A new one is not saved yet. */
 export function followOnBill(tx, order) {
   const id = followOnId(order.id);
@@ -41,23 +36,3 @@ export const reportFollowOn = (tx, bill) =>
     id: `followOn:${bill.id}`,
     items: itemsOf(bill.lines.filter(line => !line.voided)),
   });
-
-/** The other orders that this one's lines may have gone to or come from. */
-export function relatedOrders(tx, order, moreIds = []) {
-  const linksOf = each => [
-    ...(each.mergedInto ? [each.mergedInto] : []),
-    ...Object.values(each.movedTo),
-    ...each.movedFrom,
-    followOnId(each.id),
-  ];
-  const ids = new Set([...linksOf(order), ...moreIds]);
-  const related = [];
-  ids.forEach(id => {
-    const other = id !== order.id && tx.get('order', id);
-    if (other) {
-      related.push(other);
-      linksOf(other).forEach(link => ids.add(link));
-    }
-  });
-  return related.filter(other => other.status !== 'dropped');
-}

@@ -1,7 +1,8 @@
 import {takenPayment} from '../changes/paying/takePayment.js';
+import {relatedOrders} from '../orders/related.js';
 import {isEditable} from '../orders/status.js';
 import {raiseAttention} from './attention.js';
-import {followOnBill, relatedOrders, reportFollowOn} from './followOn.js';
+import {followOnBill, reportFollowOn} from './followOn.js';
 import {withOverpayments} from './keptPayments.js';
 import {unknownOrder} from './unknownOrder.js';
 

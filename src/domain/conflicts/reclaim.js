@@ -1,7 +1,7 @@
 import partition from 'lodash/partition.js';
 import {conflictText} from '../../localization/conflicts.js';
 import {isEditable} from '../orders/status.js';
-import {relatedOrders} from './followOn.js';
+import {relatedOrders} from '../orders/related.js';
 import {isBilled, takeUnits, unitsBeyond} from './units.js';
 
 function missingUnits(current, bill) {

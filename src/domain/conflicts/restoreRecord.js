@@ -6,13 +6,15 @@ import {conflictText} from '../../localization/conflicts.js';
 import {CATALOGUE_SCHEMAS} from '../catalogue/schemas.js';
 import {parseOrRefuse} from '../changes/refusal.js';
 import {Counter, Id, Instant, LIMITS, textUpTo} from '../limits.js';
+import {withLinesAdded} from '../orders/lines.js';
+import {relatedOrders} from '../orders/related.js';
 import {StoredOrderSchema} from '../orders/schema.js';
 import {holdsMoney, isEditable} from '../orders/status.js';
 import {checkSetting} from '../settings/values.js';
 import {raiseAttention} from './attention.js';
-import {followOnBill, relatedOrders} from './followOn.js';
+import {followOnBill} from './followOn.js';
 import {withOverpayments} from './keptPayments.js';
-import {linesBeyond, withLinesAdded} from './units.js';
+import {linesBeyond} from './units.js';
 
 const SCHEMAS = {
   ...CATALOGUE_SCHEMAS,

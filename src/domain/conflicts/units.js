@@ -46,12 +46,3 @@ export function linesBeyond(lines, others) {
   const wanted = unitsBeyond(lines.filter(isBilled), others);
   return takeUnits(lines, wanted, line => otherIds.has(line.id)).taken;
 }
-
-/** Adds lines from another bill. One whose id is taken there gets a new one. */
-export function withLinesAdded(tx, order, lines) {
-  const takenIds = new Set(order.lines.map(line => line.id));
-  const added = lines.map((line, index) =>
-    takenIds.has(line.id) ? {...line, id: tx.derivedId(`more${index}`)} : line,
-  );
-  return {...order, lines: [...order.lines, ...added]};
-}

@@ -6,52 +6,22 @@ import {
   Instant,
   LIMITS,
   PriceCents,
-  Qty,
   wholeNumber,
 } from '../limits.js';
+import {
+  Discount,
+  LineSchema,
+  listOf,
+  listOfLines,
+  Percent,
+  Text,
+} from './lineSchema.js';
 
 // These check an order that a device sent whole: every field that money, indexes or links rest on.
 
-const Text = v.pipe(v.string(), v.maxLength(LIMITS.noteLength));
 const Day = v.pipe(v.string(), v.isoDate());
-const Percent = v.pipe(v.number(), v.minValue(0), v.maxValue(100));
 const SignedCents = wholeNumber(-LIMITS.amountCents, LIMITS.amountCents);
-const listOf = (item, most = LIMITS.linesPerOrder) =>
-  v.pipe(v.array(item), v.maxLength(most));
-
 const Stamp = v.looseObject({at: Instant, day: Day, hour: wholeNumber(0, 23)});
-
-const Discount = v.nullish(
-  v.variant('type', [
-    v.looseObject({type: v.literal('pct'), value: Percent}),
-    v.looseObject({type: v.literal('amount'), value: Cents}),
-  ]),
-);
-
-export const LineSchema = v.looseObject({
-  id: Id,
-  originId: Id,
-  name: Text,
-  unitPriceCents: PriceCents,
-  qty: Qty,
-  modifiers: listOf(
-    v.looseObject({
-      name: Text,
-      priceDeltaCents: wholeNumber(-LIMITS.priceCents, LIMITS.priceCents),
-    }),
-  ),
-  taxes: listOf(
-    v.looseObject({
-      taxId: Id,
-      name: Text,
-      ratePct: Percent,
-      inclusive: v.boolean(),
-    }),
-  ),
-  discount: Discount,
-  sentToKitchen: v.boolean(),
-  voided: v.boolean(),
-});
 
 const CONTENTS = {
   id: Id,
@@ -63,8 +33,7 @@ const CONTENTS = {
   openedAt: Instant,
   updatedAt: Instant,
   day: Day,
-  // Cutting and merging lines can take a bill past the limit for adding them.
-  lines: listOf(LineSchema, 4 * LIMITS.linesPerOrder),
+  lines: listOfLines(LineSchema),
   discount: Discount,
   serviceChargePct: Percent,
   serviceTaxed: v.boolean(),

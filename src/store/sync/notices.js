@@ -1,6 +1,6 @@
 import {eventChannel} from 'redux-saga';
 import {call, getContext, select, takeEvery} from 'redux-saga/effects';
-import {orderTitle} from 'domain/orderTitle';
+import {orderName} from 'domain/orders/names';
 import {keyOf} from 'domain/sync/replica';
 import {syncText} from 'localization/sync';
 import {selectSettings} from 'store/records/selectors';
@@ -31,11 +31,12 @@ export function* tellStaff(store, records) {
   const staff = yield select(selectStaff);
   const device = yield select(selectDevice);
   const settings = yield select(selectSettings);
+  const nameOf = order => orderName(order, settings['order.takeawayLabel']);
   for (const record of records.filter(each => staff && store.isNewer(each))) {
     const {kind, id, data} = record;
     const before = store.replica.confirmed.get(keyOf(record))?.data;
     if (kind === 'attention' && data.type === 'followOn' && !data.resolvedAt) {
-      const body = syncText.followOnBody(data.title);
+      const body = syncText.followOnBody(nameOf(data.bill));
       yield call(notifyOnce, data.orderId, syncText.followOnTitle, body);
     } else if (
       kind === 'order' &&
@@ -43,7 +44,7 @@ export function* tellStaff(store, records) {
       before?.waiterId === staff.id &&
       changedElsewhere(before, data, device.id)
     ) {
-      const body = syncText.changedBody(orderTitle(before, settings));
+      const body = syncText.changedBody(nameOf(before));
       yield call(notifyOnce, id, syncText.changedTitle, body);
     }
   }
