@@ -1,0 +1,38 @@
+import {StyleSheet, View} from 'react-native';
+import {radii, spacing, tones} from 'theme';
+import Icon from './Icon';
+import Text from './Text';
+
+/** A message across the page. Children, such as a button, stand at its right. */
+export default function Banner({
+  message,
+  tone = 'amber',
+  icon,
+  style,
+  children,
+}) {
+  return (
+    <View
+      role={tone === 'red' ? 'alert' : 'status'}
+      style={[styles.banner, {backgroundColor: tones[tone].tint}, style]}>
+      {icon ? <Icon name={icon} size={18} tone={tone} /> : null}
+      <Text variant="label" tone={tone} style={styles.message}>
+        {message}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: 40,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.sm,
+  },
+  message: {flexGrow: 1, flexShrink: 1},
+});

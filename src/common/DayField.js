@@ -1,0 +1,57 @@
+import {useState} from 'react';
+import {Platform} from 'react-native';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import moment from 'moment';
+import {useFormat} from 'store/hooks';
+import {colors} from 'theme';
+import Icon from './Icon';
+import {inputStyles} from './inputStyles';
+import Labelled from './Labelled';
+import Sheet from './Sheet';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const DAY = 'YYYY-MM-DD';
+const toDate = day => day && moment(day, DAY).toDate();
+
+/** Picks a day, as 'YYYY-MM-DD', from the platform's calendar. */
+export default function DayField({value, onChange, max, ...labelling}) {
+  const format = useFormat();
+  const [isOpen, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  const calendar = (
+    <DateTimePicker
+      mode="date"
+      display={Platform.select({ios: 'inline', default: 'default'})}
+      themeVariant="light"
+      accentColor={colors.accentFill}
+      value={toDate(value)}
+      maximumDate={toDate(max)}
+      onDismiss={close}
+      onValueChange={(event, date) => {
+        close();
+        onChange(moment(date).format(DAY));
+      }}
+    />
+  );
+  return (
+    <Labelled {...labelling}>
+      <Touchable
+        label={`${labelling.label}: ${format.day(value)}`}
+        onPress={() => setOpen(true)}
+        style={inputStyles.box}>
+        <Icon name="calendar" tone="muted" />
+        <Text variant="label">{format.day(value)}</Text>
+      </Touchable>
+      {isOpen &&
+        Platform.select({
+          ios: (
+            <Sheet title={labelling.label} size="small" onClose={close}>
+              {calendar}
+            </Sheet>
+          ),
+          default: calendar,
+        })}
+    </Labelled>
+  );
+}

@@ -1,0 +1,35 @@
+import {useState} from 'react';
+import {unstable_createElement as createElement} from 'react-native-web';
+import {inputStyles} from './inputStyles';
+import Labelled from './Labelled';
+import {useTypeStyle} from './textSize';
+
+const EARLIEST = '2000-01-01';
+
+/** Picks a day, as 'YYYY-MM-DD', with the browser's date field. */
+export default function DayField({value, onChange, max, ...labelling}) {
+  // A day is typed a digit at a time, and is passed on only once it is whole.
+  const [draft, setDraft] = useState(null);
+  const type = useTypeStyle('label');
+  const change = ({target}) => {
+    setDraft(target.validity.valid ? null : target.value);
+    if (target.validity.valid) {
+      onChange(target.value);
+    }
+  };
+  return (
+    <Labelled {...labelling}>
+      {createElement('input', {
+        type: 'date',
+        'aria-label': labelling.label,
+        required: true,
+        min: EARLIEST,
+        max,
+        value: draft ?? value,
+        onChange: change,
+        onBlur: () => setDraft(null),
+        style: [inputStyles.box, type, {boxSizing: 'border-box', minWidth: 0}],
+      })}
+    </Labelled>
+  );
+}

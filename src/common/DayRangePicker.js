@@ -1,0 +1,63 @@
+import {StyleSheet, View} from 'react-native';
+import upperFirst from 'lodash/upperFirst.js';
+import {dayRange} from 'domain/calendar';
+import {commonText} from 'localization/common';
+import {useSetting} from 'store/hooks';
+import {spacing} from 'theme';
+import ChipRow from './ChipRow';
+import DayField from './DayField';
+import Row from './Row';
+
+const PRESETS = ['today', 'yesterday', 'this week', 'this month'];
+const CUSTOM = 'custom';
+
+/** Picks `{preset, from, to}`: a preset of `dayRange`, or 'custom' with any two days. */
+export default function DayRangePicker({
+  value,
+  onChange,
+  today,
+  presets = PRESETS,
+  style,
+}) {
+  const weekStart = useSetting('region.weekStart');
+  const {preset, from, to} = value;
+  const options = [
+    ...presets.map(name => ({value: name, label: upperFirst(name)})),
+    {value: CUSTOM, label: commonText.otherDates, icon: 'calendar'},
+  ];
+  const choose = name =>
+    onChange({
+      ...(name === CUSTOM ? value : dayRange(name, today, weekStart)),
+      preset: name,
+    });
+  // Moving one end past the other takes the other with it.
+  const setFrom = day => onChange({preset, from: day, to: day > to ? day : to});
+  const setTo = day =>
+    onChange({preset, from: day < from ? day : from, to: day});
+  return (
+    <View style={[styles.picker, style]}>
+      <ChipRow options={options} value={preset} onChange={choose} />
+      {preset === CUSTOM && (
+        <Row>
+          <DayField
+            label={commonText.from}
+            value={from}
+            onChange={setFrom}
+            style={styles.day}
+          />
+          <DayField
+            label={commonText.to}
+            value={to}
+            onChange={setTo}
+            style={styles.day}
+          />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: {gap: spacing.sm},
+  day: {flex: 1, maxWidth: 220},
+});

@@ -1,0 +1,84 @@
+import {useState} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {colors, sizes, spacing} from 'theme';
+import Icon from './Icon';
+import {inputStyles} from './inputStyles';
+import Labelled from './Labelled';
+import Text from './Text';
+import {useTypeStyle} from './textSize';
+
+/** A labelled text field. Props it does not name go to the TextInput. */
+export default function Field({
+  label,
+  hideLabel,
+  error,
+  hint,
+  icon,
+  suffix,
+  right,
+  disabled,
+  style,
+  boxStyle,
+  onFocus,
+  onBlur,
+  ...input
+}) {
+  const [isFocused, setFocused] = useState(false);
+  const {fontFamily, fontSize} = useTypeStyle('label');
+  return (
+    <Labelled {...{label, hideLabel, error, hint, style}}>
+      <View
+        style={[
+          inputStyles.box,
+          isFocused && inputStyles.focused,
+          error && inputStyles.invalid,
+          disabled && inputStyles.disabled,
+          boxStyle,
+        ]}>
+        {icon ? <Icon name={icon} /> : null}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          readOnly={disabled}
+          placeholderTextColor={colors.muted}
+          disableFullscreenUI
+          {...input}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            inputStyles.value,
+            styles.input,
+            input.multiline && styles.multiline,
+            {fontFamily, fontSize},
+          ]}
+        />
+        {suffix ? <Text tone="muted">{suffix}</Text> : null}
+        {right ? <View style={styles.right}>{right}</View> : null}
+      </View>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The box's border shows the focus, in place of the browser's outline.
+  input: {
+    minHeight: sizes.touch,
+    marginVertical: -1,
+    padding: 0,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: {
+    minHeight: 88,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
+  right: {marginVertical: -1, marginRight: -spacing.md},
+});

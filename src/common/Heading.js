@@ -1,0 +1,24 @@
+import {StyleSheet, View} from 'react-native';
+import Text from './Text';
+
+/** A title over a muted line, taking the free width of a row. */
+export default function Heading({title, subtitle, level = 1, lines = 1}) {
+  return (
+    <View style={styles.heading}>
+      <Text
+        role="heading"
+        aria-level={level}
+        variant="heading"
+        numberOfLines={lines}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="small" tone="muted" numberOfLines={lines}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({heading: {flex: 1}});

@@ -1,0 +1,108 @@
+import {memo, useCallback, useLayoutEffect, useMemo, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import chunk from 'lodash/chunk.js';
+import shuffled from 'lodash/shuffle.js';
+import {commonText} from 'localization/common';
+import {colors, radii, sizes, spacing} from 'theme';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+import {useHardwareKeys} from './useHardwareKeys';
+
+const DIGITS = [...'1234567890'];
+const BACKSPACE = 'backspace';
+
+/** Calls `onKey` with a digit, the `decimalMark` if one is given, or 'backspace'. */
+export default function Keypad({
+  onKey,
+  onEnter,
+  onEscape,
+  decimalMark,
+  shuffle,
+  grow,
+  disabled,
+  style,
+}) {
+  // The keys get one handler for life, so typing redraws none of them.
+  const latestOnKey = useRef(onKey);
+  useLayoutEffect(() => {
+    latestOnKey.current = onKey;
+  });
+  const press = useCallback(key => latestOnKey.current(key), []);
+
+  const rows = useMemo(() => {
+    const digits = shuffle ? shuffled(DIGITS) : DIGITS;
+    return chunk([...digits.slice(0, 9), decimalMark, digits[9], BACKSPACE], 3);
+  }, [shuffle, decimalMark]);
+
+  useHardwareKeys({
+    Escape: onEscape,
+    ...(!disabled && {...typingKeys(press, decimalMark), Enter: onEnter}),
+  });
+
+  return (
+    <View style={[styles.pad, grow && styles.grow, style]}>
+      {rows.map((keys, index) => (
+        <View key={index} style={[styles.row, grow && styles.growingRow]}>
+          {keys.map(key =>
+            key ? (
+              <Key key={key} value={key} onPress={press} disabled={disabled} />
+            ) : (
+              <View key="gap" style={styles.gap} />
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function typingKeys(press, decimalMark) {
+  const pressMark = decimalMark ? () => press(decimalMark) : undefined;
+  return {
+    ...Object.fromEntries(DIGITS.map(digit => [digit, () => press(digit)])),
+    '.': pressMark,
+    ',': pressMark,
+    Backspace: () => press(BACKSPACE),
+  };
+}
+
+function keyLabel(value) {
+  if (value === BACKSPACE) {
+    return commonText.backspace;
+  }
+  return DIGITS.includes(value) ? value : commonText.decimalMark;
+}
+
+const Key = memo(({value, onPress, disabled}) => (
+  <Touchable
+    label={keyLabel(value)}
+    disabled={disabled}
+    onPress={() => onPress(value)}
+    style={styles.key}>
+    {value === BACKSPACE ? (
+      <Icon name="delete" size={28} />
+    ) : (
+      <Text variant="title" weight="medium">
+        {value}
+      </Text>
+    )}
+  </Touchable>
+));
+
+const styles = StyleSheet.create({
+  pad: {gap: spacing.sm},
+  grow: {flexGrow: 1},
+  row: {minHeight: 60, flexDirection: 'row', gap: spacing.sm},
+  growingRow: {minHeight: sizes.touch, flexGrow: 1},
+  gap: {flex: 1, padding: 1},
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radii.md,
+    backgroundColor: colors.surface,
+  },
+});

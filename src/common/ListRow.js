@@ -1,0 +1,67 @@
+import {StyleSheet, View} from 'react-native';
+import {colors, sizes, spacing} from 'theme';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** A row of a list. Children, such as badges, are part of it; `actions` are controls beside it. */
+export default function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  value,
+  chevron,
+  actions,
+  style,
+  children,
+  ...press
+}) {
+  const Body = press.onPress ? Touchable : View;
+  return (
+    <View style={[styles.row, press.selected && styles.selected, style]}>
+      <Body {...press} style={styles.body}>
+        {icon ? <Icon name={icon} tone={tone} /> : null}
+        <View style={styles.words}>
+          <Text variant="label" tone={tone} numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="small" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {children}
+        {value ? (
+          <Text variant="strong" align="right" style={styles.value}>
+            {value}
+          </Text>
+        ) : null}
+        {chevron ? <Icon name="chevron-right" tone="muted" /> : null}
+      </Body>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  selected: {backgroundColor: colors.accentWash},
+  body: {
+    flex: 1,
+    minHeight: sizes.touchLarge,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.sm,
+  },
+  words: {flex: 1},
+  value: {minWidth: 44},
+});

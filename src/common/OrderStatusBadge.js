@@ -1,0 +1,15 @@
+import {orderText} from 'localization/common';
+import Badge from './Badge';
+
+const TONES = {
+  open: 'blue',
+  sent: 'green',
+  billing: 'amber',
+  split: 'amber',
+  paid: 'green',
+  voided: 'red',
+};
+
+export default function OrderStatusBadge({status}) {
+  return <Badge title={orderText.statuses[status]} tone={TONES[status]} />;
+}

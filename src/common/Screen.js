@@ -1,0 +1,69 @@
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, sizes, spacing} from 'theme';
+import {useLayout} from './useLayout';
+
+/** A grey page clear of the system bars and the keyboard, with an optional white `side` column. */
+export default function Screen({
+  scroll,
+  padded = true,
+  side,
+  sideWidth = sizes.sidePanel,
+  sideFirst,
+  style,
+  children,
+}) {
+  const {gutter, isPhone} = useLayout();
+  const insets = useSafeAreaInsets();
+  const clearBy = margin => ({
+    paddingTop: insets.top + margin,
+    paddingBottom: insets.bottom + margin,
+    paddingHorizontal: margin,
+  });
+  const content = [
+    padded && styles.spaced,
+    clearBy(padded ? gutter : 0),
+    style,
+  ];
+  const edges = {
+    paddingLeft: isPhone ? insets.left : 0,
+    paddingRight: insets.right,
+  };
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[styles.screen, sideFirst && styles.reversed, edges]}>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.main}
+          contentContainerStyle={[styles.scrolled, content]}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.main, content]}>{children}</View>
+      )}
+      {side ? (
+        <View
+          style={[
+            styles.side,
+            styles.spaced,
+            clearBy(gutter),
+            {width: sideWidth},
+          ]}>
+          {side}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, flexDirection: 'row', backgroundColor: colors.background},
+  reversed: {flexDirection: 'row-reverse'},
+  main: {flex: 1},
+  scrolled: {flexGrow: 1},
+  spaced: {gap: spacing.md},
+  side: {backgroundColor: colors.surface},
+});

@@ -1,0 +1,144 @@
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Modal from 'react-native-modal';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {commonText} from 'localization/common';
+import {colors, radii, spacing} from 'theme';
+import Heading from './Heading';
+import IconButton from './IconButton';
+import {LayerContext, useNewLayer} from './layers';
+import Overlays from './Overlays';
+import Row from './Row';
+import {useHardwareKeys} from './useHardwareKeys';
+import {useLayout} from './useLayout';
+
+const AT_ONCE = {from: {opacity: 1}, to: {opacity: 1}};
+
+/**
+ * A dialog that is open while it is mounted. One opened from another sheet
+ * must be among that sheet's children, or iOS will not show it.
+ */
+export default function Sheet(props) {
+  const layer = useNewLayer();
+  return (
+    <Modal
+      isVisible
+      aria-label={props.title}
+      hasBackdrop={false}
+      animationIn={AT_ONCE}
+      animationInTiming={1}
+      statusBarTranslucent
+      onBackButtonPress={props.onClose}
+      style={styles.modal}>
+      <LayerContext value={layer}>
+        <Stage onClose={props.onClose}>
+          <Panel {...props} />
+        </Stage>
+        <Overlays />
+      </LayerContext>
+    </Modal>
+  );
+}
+
+function Stage({onClose, children}) {
+  const {isPhone} = useLayout();
+  const {top} = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <View
+        tabIndex={-1}
+        style={[
+          styles.stage,
+          isPhone ? styles.atBottom : styles.centred,
+          {paddingTop: top + spacing.xl},
+        ]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function Panel({
+  title,
+  subtitle,
+  headerRight,
+  onClose,
+  onSubmit,
+  footer,
+  scroll = true,
+  size = 'medium',
+  tall,
+  children,
+}) {
+  const {isPhone} = useLayout();
+  const {bottom} = useSafeAreaInsets();
+  useHardwareKeys({Enter: onSubmit});
+  const shape = isPhone
+    ? [styles.phonePanel, {paddingBottom: bottom}]
+    : widths[size];
+  return (
+    <View style={[styles.panel, shape, tall && styles.tall]}>
+      <Row style={styles.header}>
+        <Heading title={title} subtitle={subtitle} level={2} lines={3} />
+        {headerRight}
+        <IconButton icon="x" label={commonText.close} onPress={onClose} />
+      </Row>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.body, styles.fixedBody]}>{children}</View>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const widths = StyleSheet.create({
+  small: {width: 440},
+  medium: {width: '50%', minWidth: 520},
+  large: {width: '80%', maxWidth: 1040},
+});
+
+const styles = StyleSheet.create({
+  modal: {margin: 0},
+  backdrop: {flex: 1, backgroundColor: colors.backdrop},
+  stage: {flex: 1, outlineWidth: 0, outlineStyle: 'solid'},
+  atBottom: {justifyContent: 'flex-end'},
+  centred: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: spacing.xl,
+  },
+  panel: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+  },
+  phonePanel: {borderBottomLeftRadius: 0, borderBottomRightRadius: 0},
+  tall: {flexGrow: 1},
+  header: {padding: spacing.lg, paddingBottom: spacing.sm},
+  body: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs},
+  fixedBody: {flexGrow: 1, flexShrink: 1},
+  footer: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+});

@@ -1,0 +1,31 @@
+import {StyleSheet, Text as NativeText} from 'react-native';
+import mapValues from 'lodash/mapValues.js';
+import {fonts, tones} from 'theme';
+import {useTypeStyle} from './textSize';
+
+export default function Text({
+  variant = 'body',
+  tone = 'default',
+  weight,
+  align,
+  style,
+  ...props
+}) {
+  const type = useTypeStyle(variant);
+  return (
+    <NativeText
+      {...props}
+      style={[type, toneStyles[tone], weights[weight], aligns[align], style]}
+    />
+  );
+}
+
+const toneStyles = StyleSheet.create(mapValues(tones, ({color}) => ({color})));
+const weights = StyleSheet.create(
+  mapValues(fonts, fontFamily => ({fontFamily})),
+);
+const aligns = StyleSheet.create({
+  left: {textAlign: 'left'},
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
+});

@@ -1,0 +1,62 @@
+import {StyleSheet, View} from 'react-native';
+import {colors, radii, sizes, spacing} from 'theme';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** A switch whose whole row, label included, can be tapped. */
+export default function Toggle({
+  label,
+  hideLabel,
+  hint,
+  value,
+  onChange,
+  disabled,
+  style,
+}) {
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={Boolean(value)}
+      label={label}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={[styles.row, style]}>
+      {hideLabel ? null : (
+        <View style={styles.words}>
+          <Text variant="label">{label}</Text>
+          {hint ? (
+            <Text variant="small" tone="muted">
+              {hint}
+            </Text>
+          ) : null}
+        </View>
+      )}
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={styles.thumb} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  words: {flex: 1},
+  track: {
+    width: 52,
+    padding: 3,
+    borderRadius: radii.round,
+    backgroundColor: colors.control,
+  },
+  trackOn: {alignItems: 'flex-end', backgroundColor: colors.accentFill},
+  thumb: {
+    width: 24,
+    height: 24,
+    borderRadius: radii.round,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,35 @@
+import {StyleSheet, View} from 'react-native';
+import {totalRows} from 'domain/totalRows';
+import {commonText} from 'localization/common';
+import {useFormat} from 'store/hooks';
+import Row from './Row';
+import Text from './Text';
+
+/** A bill's subtotal, discount, service, taxes and rounding, over its total. */
+export default function Totals({order, hideTotal, style}) {
+  const format = useFormat();
+  return (
+    <View testID="totals" style={[styles.totals, style]}>
+      {totalRows(order, format).map((row, index) => (
+        <Row key={index} spread>
+          <Text variant="small" tone="muted" style={styles.label}>
+            {row.label}
+          </Text>
+          <Text variant="small" tone="muted">
+            {format.amount(row.amountCents)}
+          </Text>
+        </Row>
+      ))}
+      {hideTotal ? null : (
+        <Row spread>
+          <Text variant="heading">{commonText.total}</Text>
+          <Text testID="total" variant="heading">
+            {format.money(order.totals.totalCents)}
+          </Text>
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({totals: {gap: 2}, label: {flex: 1}});

@@ -1,0 +1,7 @@
+import {createContext} from 'react';
+
+/** Opens the sliding drawer. It is null where the rail is in sight, or there is none. */
+export const OpenDrawerContext = createContext(null);
+
+/** The printer's badge, handed in so that shared parts import no screen. */
+export const PrinterBadgeContext = createContext(null);

@@ -1,0 +1,47 @@
+export const counted = (count, one, many = `${one}s`) =>
+  `${count} ${count === 1 ? one : many}`;
+
+export const commonText = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  confirm: 'Confirm',
+  done: 'Done',
+  save: 'Save',
+  retry: 'Try again',
+  loading: 'Loading',
+  openMenu: 'Open navigation',
+  search: 'Search',
+  clearSearch: 'Clear search',
+  choose: 'Choose…',
+  noMatches: 'Nothing matches. Try fewer letters.',
+  backspace: 'Backspace',
+  decimalMark: 'Decimal mark',
+  decrease: label => `Decrease ${label}`,
+  increase: label => `Increase ${label}`,
+  typeValue: (label, value) => `Type ${label}, now ${value}`,
+  total: 'Total',
+  guests: count => counted(count, 'guest'),
+  minutes: count => `${count} min`,
+  synced: 'Synced',
+  syncing: 'Syncing',
+  offline: 'Offline',
+  offlineWaiting: count => `Offline – ${counted(count, 'change')} waiting`,
+  from: 'From',
+  to: 'To',
+  otherDates: 'Other dates',
+};
+
+export const orderText = {
+  table: label => `Table ${label}`,
+  part: part => `Bill ${part}`,
+  dineIn: 'Dine-in',
+  statuses: {
+    open: 'Open',
+    sent: 'Sent',
+    billing: 'Billing',
+    split: 'Split',
+    paid: 'Paid',
+    voided: 'Voided',
+  },
+};
