@@ -1,5 +1,7 @@
 import {promptReducer} from './prompts/slice';
 import {recordsReducer} from './records/slice';
+import {watchRegister} from './register/sagas';
+import {registerReducer} from './register/slice';
 import {watchSession} from './session/sagas';
 import {sessionReducer} from './session/slice';
 import {watchDeviceName} from './settings/deviceName';
@@ -13,7 +15,13 @@ export const REDUCERS = {
   sync: syncReducer,
   prompt: promptReducer,
   staff: staffReducer,
+  register: registerReducer,
 };
 
 // The session starts the app, so it comes after those that listen to it.
-export const WATCHERS = [watchDeviceName, watchSync, watchSession];
+export const WATCHERS = [
+  watchRegister,
+  watchDeviceName,
+  watchSync,
+  watchSession,
+];

@@ -1,0 +1,48 @@
+import {call, put, select} from 'redux-saga/effects';
+import {bestSellerIds, POPULAR_DAYS} from 'domain/menu/listing';
+import {opensSheet} from 'domain/menu/modifiers';
+import {registerText} from 'localization/register';
+import {perform} from 'store/changes/sagas';
+import {ask} from 'store/prompts/sagas';
+import {readHeldBills} from 'store/records/sagas';
+import {selectSetting, selectSettings} from 'store/records/selectors';
+import {now, today} from 'store/session/device';
+import {addItem} from './lineSagas';
+import {selectModifierGroups} from './menuSelectors';
+import {popularFound, sheetOpened} from './slice';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export function* toggleSoldOut({id: productId, name, available}) {
+  const prompt = available
+    ? registerText.soldOutPrompt(name)
+    : registerText.onSalePrompt(name);
+  if (yield call(ask, {kind: 'confirm', ...prompt})) {
+    yield call(perform, 'product.setAvailable', {
+      productId,
+      available: !available,
+    });
+  }
+}
+
+/** A tap on a product's tile. */
+export function* pickProduct(product) {
+  const groups = yield select(selectModifierGroups, product.id);
+  if (!product.available) {
+    yield call(toggleSoldOut, product);
+  } else if (opensSheet(groups, yield select(selectSettings))) {
+    yield put(sheetOpened({name: 'addItem', productId: product.id}));
+  } else {
+    yield call(addItem, {productId: product.id});
+  }
+}
+
+export function* findPopular() {
+  const day = yield call(today);
+  const isKnown = day === (yield select(state => state.register.popular.day));
+  if (!isKnown && (yield select(selectSetting, 'menu.popular'))) {
+    const since = (yield call(now)) - POPULAR_DAYS * DAY_MS;
+    const bills = yield call(readHeldBills, {since});
+    yield put(popularFound({day, productIds: bestSellerIds(bills, day)}));
+  }
+}

@@ -1,0 +1,164 @@
+import {
+  call,
+  fork,
+  getContext,
+  put,
+  select,
+  takeEvery,
+} from 'redux-saga/effects';
+import {minutesBetween} from 'domain/calendar';
+import {planSend} from 'domain/orders/courses';
+import {isEmptyOrder, unitCount} from 'domain/orders/lines';
+import {orderName} from 'domain/orders/names';
+import {isEditable} from 'domain/orders/status';
+import {rootOf} from 'domain/splits/family';
+import {registerText} from 'localization/register';
+import {perform} from 'store/changes/sagas';
+import {ask} from 'store/prompts/sagas';
+import {
+  selectAll,
+  selectSetting,
+  selectSettings,
+} from 'store/records/selectors';
+import {recordsShown} from 'store/records/slice';
+import {newId, now} from 'store/session/device';
+import {selectDevice} from 'store/session/selectors';
+import {staffLeft} from 'store/session/slice';
+import {changeStored} from 'store/sync/slice';
+import {toast} from 'store/toasts/sagas';
+import {selectCurrentOrder} from './selectors';
+import {lineSelected, orderShown} from './slice';
+
+const ABANDONED_MINUTES = 5;
+
+function* go(route) {
+  (yield getContext('navigator')).go(route);
+}
+
+/** A colleague may have only just opened it on another device, and be about to order. */
+function* dropIfAbandoned(order) {
+  const device = yield select(selectDevice);
+  const minutes = minutesBetween(order.updatedAt, yield call(now));
+  if (order.seen[device.id] || minutes >= ABANDONED_MINUTES) {
+    yield call(perform, 'order.drop', {orderId: order.id});
+  }
+}
+
+function* send(type, orderId) {
+  const {ok, events} = yield call(perform, type, {orderId});
+  if (ok) {
+    const count = unitCount(events.flatMap(event => event.lines));
+    yield call(toast, {tone: 'success', message: registerText.sent(count)});
+  }
+  return ok;
+}
+
+function* sendIfWanted(order) {
+  const settings = yield select(selectSettings);
+  const rule = settings['kitchen.enabled']
+    ? settings['kitchen.onLeave']
+    : 'keep';
+  const count = unitCount(planSend(order).toSend);
+  if (rule === 'keep' || count === 0) {
+    return;
+  }
+  const name = orderName(order, settings['order.takeawayLabel']);
+  const prompt = {kind: 'choice', ...registerText.unsentPrompt(name, count)};
+  if (rule === 'send' || (yield call(ask, prompt)) === 'send') {
+    yield call(send, 'kitchen.send', order.id);
+  }
+}
+
+/** The new order shows at once; the one that was left is seen to afterwards. */
+function* switchTo(orderId, route) {
+  const left = yield select(selectCurrentOrder);
+  yield put(orderShown(orderId));
+  if (route) {
+    yield call(go, route);
+  }
+  if (left && left.id !== orderId && isEditable(left)) {
+    yield fork(isEmptyOrder(left) ? dropIfAbandoned : sendIfWanted, left);
+  }
+}
+
+/** The Floor runs this when it comes into view. */
+export function* leaveOrder() {
+  yield call(switchTo, null);
+}
+
+export function* showOrder(orderId) {
+  const orders = yield select(selectAll, 'order');
+  if (yield select(selectSetting, 'staff.ownTablesOnly')) {
+    const {ok} = yield call(perform, 'order.admit', {orderId});
+    if (!ok) {
+      return;
+    }
+  }
+  const root = orders[orderId] && rootOf(orders[orderId], id => orders[id]);
+  yield call(switchTo, root?.id ?? null, 'Register');
+}
+
+export function* openTable(tableId, guestCount) {
+  const orderId = yield call(newId);
+  const result = yield call(perform, 'order.open', {
+    orderId,
+    tableId,
+    guestCount,
+  });
+  if (result.ok) {
+    yield call(switchTo, orderId, 'Register');
+  }
+  return result;
+}
+
+/** The order itself opens with its first item, so that no call number is spent on an empty one. */
+export function* startTakeaway() {
+  yield call(switchTo, null, 'Register');
+}
+
+export function* goHome() {
+  const hasFloor = yield select(selectSetting, 'floor.enabled');
+  yield call(switchTo, null, hasFloor ? 'Floor' : 'Register');
+}
+
+function* sendAndLeadOn(type, orderId) {
+  yield put(lineSelected(null));
+  const next = yield select(selectSetting, 'order.afterSend');
+  if ((yield call(send, type, orderId)) && next !== 'stay') {
+    yield call(goHome);
+    if (next === 'lock') {
+      yield put(staffLeft());
+    }
+  }
+}
+
+export function* sendOrder(orderId) {
+  yield call(sendAndLeadOn, 'kitchen.send', orderId);
+}
+
+export function* fireCourse(orderId) {
+  yield call(sendAndLeadOn, 'kitchen.fire', orderId);
+}
+
+function* followMerge() {
+  const order = yield select(selectCurrentOrder);
+  if (order?.status === 'dropped' && order.mergedInto) {
+    yield put(orderShown(order.mergedInto));
+  }
+}
+
+/** A bill that another device settled stays in sight, to say so. One settled here does not. */
+function* clearIfSettledHere({payload: {change, events}}) {
+  const order = yield select(selectCurrentOrder);
+  const settles =
+    change.type === 'bill.void' ||
+    events.some(event => event.type === 'bill.closed');
+  if (settles && ['paid', 'voided'].includes(order?.status)) {
+    yield put(orderShown(null));
+  }
+}
+
+export function* watchRegister() {
+  yield takeEvery([recordsShown.match, orderShown.match], followMerge);
+  yield takeEvery(changeStored.match, clearIfSettledHere);
+}

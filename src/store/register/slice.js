@@ -1,0 +1,54 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {outletOpened} from 'store/records/slice';
+import {staffLeft} from 'store/session/slice';
+
+const NO_ORDER = {
+  orderId: null,
+  lineId: null,
+  seat: null,
+  course: null,
+  sheet: null,
+};
+const initialState = {...NO_ORDER, popular: {day: null, productIds: []}};
+
+const {reducer, actions} = createSlice({
+  name: 'register',
+  initialState,
+  reducers: {
+    orderShown: (state, {payload: orderId}) =>
+      state.orderId === orderId ? state : {...state, ...NO_ORDER, orderId},
+    lineSelected(state, {payload}) {
+      state.lineId = payload;
+    },
+    seatChosen(state, {payload}) {
+      state.seat = payload;
+    },
+    courseChosen(state, {payload}) {
+      state.course = payload;
+    },
+    sheetOpened(state, {payload}) {
+      state.sheet = payload;
+    },
+    sheetClosed(state) {
+      state.sheet = null;
+    },
+    popularFound(state, {payload}) {
+      state.popular = payload;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(outletOpened, () => initialState)
+      .addCase(staffLeft, state => ({...state, sheet: null})),
+});
+
+export const registerReducer = reducer;
+export const {
+  orderShown,
+  lineSelected,
+  seatChosen,
+  courseChosen,
+  sheetOpened,
+  sheetClosed,
+  popularFound,
+} = actions;
