@@ -100,6 +100,23 @@ export function draftBySeat(order) {
   );
 }
 
+/** The draft that gives these bills, so that an undone split can be corrected. */
+export const draftOfBills = (order, bills) =>
+  billedLines(order).reduce(
+    (draft, line) => {
+      const quantities = bills.map(bill =>
+        quantityOf(bill.lines.find(({id}) => id === line.id) ?? {qty: 0}),
+      );
+      const den = quantities.reduce(
+        (all, each) => (all / commonDivisor(all, each.den)) * each.den,
+        1,
+      );
+      const parts = quantities.map(each => each.num * (den / each.den));
+      return withRow(draft, line, {den, parts});
+    },
+    withBills(EMPTY_DRAFT, bills.length),
+  );
+
 export const planOfDraft = (draft, order) => ({
   mode: 'by item',
   lines: billedLines(order).map(line => ({

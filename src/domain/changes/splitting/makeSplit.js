@@ -42,7 +42,8 @@ function plannedBills(tx, order, plan) {
 }
 
 // Voided lines and cancelled payments stay on the parent, as its history.
-function childrenOf(tx, parent, bills) {
+function childrenOf(tx, parent, plan) {
+  const bills = plannedBills(tx, parent, plan);
   const guests = share(
     parent.guestCount,
     bills.map(() => 1),
@@ -52,6 +53,7 @@ function childrenOf(tx, parent, bills) {
     id: tx.derivedId(index + 1),
     parentOrderId: parent.id,
     part: parent.part ? `${parent.part}.${index + 1}` : `${index + 1}`,
+    splitMode: plan.mode,
     guestCount: guests[index],
     isSettling: false,
     movedTo: {},
@@ -73,9 +75,7 @@ export const makeSplit = {
     if (!tx.setting(SPLIT_MODES[plan.mode])) {
       tx.refuse('splitModeOff', splitText.modeOff);
     }
-    const children = childrenOf(tx, parent, plannedBills(tx, parent, plan)).map(
-      child => tx.save(child),
-    );
+    const children = childrenOf(tx, parent, plan).map(child => tx.save(child));
     const order = tx.save({
       ...parent,
       status: 'split',

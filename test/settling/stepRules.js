@@ -1,0 +1,78 @@
+import assert from 'node:assert/strict';
+import sumBy from 'lodash/sumBy.js';
+import uniq from 'lodash/uniq.js';
+import {descendantsOf} from '../../src/domain/splits/family.js';
+import {checkBill, checkLastRefund} from './billRules.js';
+
+function checkHistoryKept(before, after) {
+  const startsWith = (list, start) =>
+    assert.deepEqual(list.slice(0, start.length), start);
+  startsWith(after.refunds, before.refunds);
+  before.payments.forEach((payment, index) =>
+    startsWith(after.payments[index].edits, payment.edits),
+  );
+  if (before.receiptNumber) {
+    assert.equal(after.receiptNumber, before.receiptNumber);
+  }
+  if (before.receiptNumber || before.parentOrderId) {
+    assert.deepEqual(after.totals.lines, before.totals.lines);
+  }
+}
+
+const AFTER = {
+  'split.make'({till, payload}, before, after) {
+    assert.equal(sumBy(before.payments, 'amountCents'), 0);
+    assert.deepEqual(after.totals, before.totals);
+    const totals = after.childOrderIds.map(
+      id => till.order(id).totals.totalCents,
+    );
+    const {mode, amounts} = payload.plan;
+    assert(mode === 'by item' || !totals.includes(0), 'a bill of nothing');
+    if (amounts) {
+      assert.deepEqual(totals.slice(0, -1), amounts);
+    }
+  },
+  'split.undo'({till}, before, after) {
+    assert.deepEqual(
+      [after.lines, after.totals],
+      [before.lines, before.totals],
+    );
+    for (const bill of descendantsOf(before, id => till.order(id))) {
+      assert.deepEqual(
+        [bill.status, bill.payments, bill.receiptNumber],
+        ['dropped', [], null],
+      );
+    }
+  },
+  'refund.give': (step, before, after) => checkLastRefund(after),
+  'payment.take'({till, type, payload}, before) {
+    till.attempt(type, payload);
+    assert.equal(
+      till.order(before.id).payments.length,
+      before.payments.length + 1,
+      'a retry paid twice',
+    );
+  },
+};
+
+/** Throws if a step of `playSequence` broke a rule of splits, payments or refunds. */
+export function checkStep(step) {
+  const {till, type, payload, outcome, before} = step;
+  if (outcome.refusal) {
+    assert(outcome.refusal.message, 'a refusal with no message');
+    return;
+  }
+  for (const {kind, id, data} of outcome.writes) {
+    if (kind === 'order' && data.status !== 'dropped') {
+      checkBill(data, childId => till.order(childId));
+      checkHistoryKept(before[id] ?? data, data);
+    }
+  }
+  const numbers = till
+    .list('order')
+    .flatMap(order => order.receiptNumber ?? []);
+  assert.equal(uniq(numbers).length, numbers.length, 'a number was used twice');
+  if (before[payload.orderId].status !== 'dropped') {
+    AFTER[type]?.(step, before[payload.orderId], outcome.order);
+  }
+}
