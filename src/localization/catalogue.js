@@ -1,4 +1,4 @@
-const count = (n, one, many) => `${n} ${n === 1 ? one : many}`;
+import {counted} from './common.js';
 
 const KINDS = {
   category: ['category', 'categories'],
@@ -11,7 +11,7 @@ const KINDS = {
   paymentMethod: ['payment method', 'payment methods'],
 };
 
-const countOf = (kind, n) => count(n, ...KINDS[kind]);
+const countOf = (kind, n) => counted(n, ...KINDS[kind]);
 
 export const catalogueText = {
   countOf,
@@ -28,11 +28,13 @@ export const catalogueText = {
   priceTooLarge: 'That price is too large. Use 8 digits at most.',
   rateRange: 'Enter a rate from 0 to 100.',
   rateDecimals: 'A rate has two decimals at most.',
-  currency: 'Choose a currency by its three-letter code, such as USD.',
+  currency: 'Choose a currency, such as USD or EUR.',
   outletId: 'The outlet’s id is always “outlet”.',
   role: 'Choose manager or cashier.',
   noOptions: 'Add at least one option.',
   tooManyOptions: max => `A group can have ${max} options at most.`,
+  optionIdTaken:
+    'An option of another group has the same id. Give each its own.',
   minAboveMax: 'The fewest choices cannot be more than the most.',
   tooManyOnProduct: (kind, max) =>
     `A product can have ${countOf(kind, max)} at most.`,

@@ -1,5 +1,4 @@
 export const formText = {
-  save: 'Save',
   show: 'Show what is typed',
   hide: 'Hide what is typed',
   confirmDiscard: {

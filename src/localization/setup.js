@@ -1,7 +1,6 @@
 export const setupText = {
   step: (n, of) => `Step ${n} of ${of}`,
   next: 'Next',
-  back: 'Back',
   skip: 'Skip',
   finish: 'Finish',
   otherAccount: 'Use another account',

@@ -15,13 +15,17 @@ export const signInText = {
     passwordHint: 'At least 8 characters.',
   },
   tagline: 'Take the order.\nSettle it any way.',
+  promises: {
+    tables: 'Every table and its bill at a glance',
+    splits: 'Split by item, by seat or evenly',
+    offline: 'Keeps selling when the network is down',
+  },
   email: 'E-mail',
   password: 'Password',
   ownerPassword: 'Owner’s password',
   server: 'Server address',
   serverHint: 'As the server prints it when it starts.',
   serverInvalid: 'Enter an address like 192.168.1.20:3000 or till.example.com.',
-  retry: 'Try again',
   waiting: n =>
     `${n} ${n === 1 ? 'change is' : 'changes are'} waiting on this device. Sign in to the same account to send ${n === 1 ? 'it' : 'them'}.`,
 };

@@ -1,11 +1,11 @@
 export const staffText = {
   title: 'Who is serving?',
+  staff: 'Staff',
   roles: {manager: 'Manager', cashier: 'Cashier'},
   chooseName: 'Tap your name, then enter your PIN.',
   chooseManager: 'Which manager is approving?',
   enterPin: name => `${name}, enter your PIN`,
   digitsEntered: (entered, of) => `${entered} of ${of} digits entered`,
-  someoneElse: 'Someone else',
   wrongPin: left => `Wrong PIN. ${left} ${left === 1 ? 'try' : 'tries'} left.`,
   locked: 'Too many wrong PINs. Wait, or ask a manager to unlock you.',
   lockedFor: time => `Locked for ${time}`,

@@ -17,6 +17,7 @@ import {
   problem,
   refersTo,
   uniqueName,
+  uniqueOptionIds,
   uniquePin,
   withinCount,
 } from './rules.js';
@@ -47,7 +48,7 @@ const KINDS = {
       refersTo('modifierGroupIds', 'modifierGroup'),
     ],
   },
-  modifierGroup: {needs: [], rules: [withinCount]},
+  modifierGroup: {needs: [], rules: [withinCount, uniqueOptionIds]},
   tax: {needs: [], rules: [withinCount]},
   area: {
     needs: ['table'],

@@ -127,7 +127,7 @@ describe('one record', () => {
       /does not exist/,
     ],
     ['stock', {id: 'nothing', count: 3}, 'id', /product does not exist/],
-    ['outlet', {currency: 'dollars'}, 'currency', /three-letter/],
+    ['outlet', {currency: 'dollars'}, 'currency', /Choose a currency/],
     ['staff', {id: 'bo', name: 'Bo'}, 'pin', /4 to 6 digits/],
     ['staff', {id: 'bo', name: 'Bo', pin: '12a4'}, 'pin', /4 to 6 digits/],
     ['staff', {id: 'bo', name: 'Bo', pin: '1234567'}, 'pin', /4 to 6 digits/],
@@ -228,6 +228,14 @@ describe('what the outlet depends on', () => {
       taxIds: [],
       modifierGroupIds: [],
     });
+  });
+
+  test('two groups cannot share an option id, which would be charged twice', () => {
+    save('modifierGroup', {id: 'g', name: 'Extras', options: [SHOT]});
+    expect(
+      save('modifierGroup', {id: 'h', name: 'More', options: [SHOT]}).fields
+        .options,
+    ).toMatch(/another group/);
   });
 
   test('a count past the limit is refused', () => {

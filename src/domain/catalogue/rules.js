@@ -47,6 +47,16 @@ export const uniqueName = field => write => {
 export const uniquePin = write =>
   findRepeated(write, staff => staff.pinHash) && problem('pin', text.pinTaken);
 
+// An order names its choices by option id alone.
+export function uniqueOptionIds({kept, after}) {
+  const optionsOf = groups => groups.flatMap(group => group.options);
+  const options = {kept: optionsOf(kept), after: optionsOf(after)};
+  return (
+    findRepeated(options, ({id}) => id) &&
+    problem('options', text.optionIdTaken)
+  );
+}
+
 export const deletedOnlyWhenEmpty =
   (childKind, field) =>
   ({removed, world}) => {

@@ -1,4 +1,4 @@
-import {call, getContext, put, select} from 'redux-saga/effects';
+import {call, select} from 'redux-saga/effects';
 import {sortsAfterMove} from 'domain/catalogue/arrange';
 import {deletionOf} from 'domain/catalogue/deletion';
 import {nameOf, startingTaxIds} from 'domain/catalogue/records';
@@ -6,12 +6,10 @@ import {
   sampleMenuWrites,
   sampleRemovalWrites,
 } from 'domain/catalogue/sampleMenu';
-import {setupWrites} from 'domain/catalogue/setupPlan';
 import {manageText} from 'localization/manage';
 import {ask, requireManager} from 'store/prompts/sagas';
 import {saveRecords} from 'store/records/sagas';
 import {selectOutlet, selectSettings} from 'store/records/selectors';
-import {staffEntered} from 'store/session/slice';
 import {toast} from 'store/toasts/sagas';
 import {selectLists} from './selectors';
 
@@ -33,16 +31,6 @@ function* saveAndTell(writes, {success, managerId} = {}) {
     yield call(toast, {tone: 'error', message: result.message});
   } else if (success) {
     yield call(toast, {tone: 'success', message: success});
-  }
-  return result;
-}
-
-export function* finishSetup(answers) {
-  const writes = setupWrites(answers, yield select(selectLists));
-  const result = yield call(saveWrites, writes);
-  if (result.ok) {
-    yield put(staffEntered(answers.manager.id));
-    (yield getContext('navigator')).go('Register');
   }
   return result;
 }

@@ -13,11 +13,11 @@ import {openDevice, openOutlet} from '../../../test/device.js';
 import {
   addSampleMenu,
   deleteRecord,
-  finishSetup,
   moveRecord,
   removeSampleMenu,
 } from './sagas';
 import {selectLists} from './selectors';
+import {finishSetup} from './setup';
 
 const ANSWERS = {
   outlet: {name: 'Kissa', currency: 'JPY'},

@@ -3,10 +3,12 @@ import {lockTimeLeft, UNLOCKED} from 'domain/staff/lockout';
 import {pinMatches} from 'domain/staff/pin';
 import {staffText} from 'localization/staff';
 import {perform} from 'store/changes/sagas';
+import {requireManager} from 'store/prompts/sagas';
 import {saveRecords} from 'store/records/sagas';
 import {selectRecord, selectSetting} from 'store/records/selectors';
 import {now} from 'store/session/device';
 import {request} from 'store/session/request';
+import {signOut} from 'store/session/sagas';
 import {staffEntered} from 'store/session/slice';
 import {
   selectUncountedStaffId,
@@ -15,6 +17,7 @@ import {
 } from './slice';
 
 const QUIET = {quiet: true};
+const LOCKED = {ok: false, isLocked: true};
 
 /** Stores the wrong PIN that is still uncounted, if any. Returns why it could not. */
 function* countWrongPin() {
@@ -34,30 +37,35 @@ function* countWrongPin() {
   return refusal?.message;
 }
 
-function* describeWrongPin(staffId) {
+function* refuseWrongPin(staffId) {
+  yield put(wrongPinEntered(staffId));
+  const storeFault = yield call(countWrongPin);
+  if (storeFault) {
+    return {ok: false, message: storeFault};
+  }
   const {failedAttempts} = yield select(selectRecord, 'staff', staffId);
   const allowed = yield select(selectSetting, 'staff.wrongPins');
   return failedAttempts > 0
-    ? staffText.wrongPin(allowed - failedAttempts)
-    : staffText.locked;
+    ? {ok: false, message: staffText.wrongPin(allowed - failedAttempts)}
+    : LOCKED;
 }
 
 /**
- * The only place that checks a PIN: `{ok: true}` or `{ok: false, message}`.
+ * The only place that checks a PIN: `{ok}`, with `isLocked` or a `message` if not.
  * No PIN is looked at until the last wrong one has been counted, so a failing
  * store gives no free guesses.
  */
 export function* tryPin(staffId, pin) {
   const storeFault = yield call(countWrongPin);
+  if (storeFault) {
+    return {ok: false, message: storeFault};
+  }
   const staff = yield select(selectRecord, 'staff', staffId);
-  if (storeFault || lockTimeLeft(staff, yield call(now)) > 0) {
-    return {ok: false, message: storeFault ?? staffText.locked};
+  if (lockTimeLeft(staff, yield call(now)) > 0) {
+    return LOCKED;
   }
   if (!pinMatches(pin, staff.pinHash)) {
-    yield put(wrongPinEntered(staffId));
-    const message =
-      (yield call(countWrongPin)) ?? (yield call(describeWrongPin, staffId));
-    return {ok: false, message};
+    return yield call(refuseWrongPin, staffId);
   }
   if (staff.failedAttempts > 0) {
     yield call(perform, 'staff.pinPassed', {staffId}, QUIET);
@@ -82,4 +90,11 @@ export function* replaceForgottenPin({staffId, password, pin}) {
     yield put(staffEntered(staffId));
   }
   return saved;
+}
+
+/** Only the owner can sign a device in again, so a cashier may not sign it out. */
+export function* signOutWithApproval() {
+  if (yield call(requireManager, staffText.signOut)) {
+    yield call(signOut);
+  }
 }

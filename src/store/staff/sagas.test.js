@@ -8,7 +8,7 @@ import {settingEffect} from '../../../test/settingEffect.js';
 import {replaceForgottenPin, tryPin} from './sagas';
 
 const MINUTE = 60000;
-const LOCKED = {ok: false, message: expect.stringMatching(/Too many wrong/)};
+const LOCKED = {ok: false, isLocked: true};
 
 let time;
 const clock = {now: () => time};

@@ -1,0 +1,14 @@
+import {useController} from 'react-hook-form';
+import Picker from 'common/Picker';
+
+export default function FormPicker({form, name, ...props}) {
+  const {field, fieldState} = useController({control: form.control, name});
+  return (
+    <Picker
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import {CURRENCIES} from 'domain/format/currencies';
+import {manageText} from 'localization/manage';
+import FormField from './FormField';
+import FormPicker from './FormPicker';
+
+const text = manageText.outlet;
+
+const CURRENCY_OPTIONS = CURRENCIES.map(({code, name}) => ({
+  value: code,
+  label: `${code} · ${name}`,
+}));
+
+export default function OutletFields({form}) {
+  return (
+    <>
+      <FormField form={form} name="name" label={text.name} />
+      <FormPicker
+        form={form}
+        name="currency"
+        label={text.currency}
+        hint={text.currencyHint}
+        options={CURRENCY_OPTIONS}
+      />
+    </>
+  );
+}

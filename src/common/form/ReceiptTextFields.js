@@ -1,0 +1,25 @@
+import {manageText} from 'localization/manage';
+import FormField from './FormField';
+
+const text = manageText.outlet;
+
+export default function ReceiptTextFields({form}) {
+  return (
+    <>
+      <FormField
+        multiline
+        form={form}
+        name="receiptHeader"
+        label={text.header}
+        hint={text.headerHint}
+      />
+      <FormField
+        multiline
+        form={form}
+        name="receiptFooter"
+        label={text.footer}
+        hint={text.footerHint}
+      />
+    </>
+  );
+}

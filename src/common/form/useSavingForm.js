@@ -1,0 +1,43 @@
+import has from 'lodash/has';
+import {useRef} from 'react';
+import {useForm} from 'react-hook-form';
+
+/** Each message goes beside its field; one that belongs to no field goes above the buttons. */
+export function showFailure(form, {message, fields = {}}) {
+  const own = Object.keys(fields).filter(name => has(form.getValues(), name));
+  own.forEach((name, index) =>
+    form.setError(name, {message: fields[name]}, {shouldFocus: index === 0}),
+  );
+  if (own.length === 0) {
+    form.setError('root.save', {message: message ?? Object.values(fields)[0]});
+  }
+}
+
+/**
+ * A form whose `save(values, option)` resolves `{ok: true}` or `{message, fields}`.
+ * `submit(option)` runs it once at a time, and a failure leaves what was typed.
+ */
+export function useSavingForm(defaultValues, save) {
+  const form = useForm({defaultValues});
+  const isSaving = useRef(false);
+
+  async function submit(option) {
+    if (isSaving.current) {
+      return;
+    }
+    isSaving.current = true;
+    form.clearErrors();
+    try {
+      await form.handleSubmit(async values => {
+        const result = await save(values, option);
+        if (!result.ok) {
+          showFailure(form, result);
+        }
+      })();
+    } finally {
+      isSaving.current = false;
+    }
+  }
+
+  return {...form, submit};
+}

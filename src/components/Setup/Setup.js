@@ -1,0 +1,119 @@
+import isEmpty from 'lodash/isEmpty';
+import pickBy from 'lodash/pickBy';
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Button from 'common/Button';
+import FormFailure from 'common/form/FormFailure';
+import {useSavingForm} from 'common/form/useSavingForm';
+import Row from 'common/Row';
+import Text from 'common/Text';
+import WelcomePage from 'common/WelcomePage';
+import {commonText} from 'localization/common';
+import {setupText} from 'localization/setup';
+import {finishSetup, guessRegion} from 'store/admin/setup';
+import {useFlow} from 'store/hooks';
+import {signOut} from 'store/session/sagas';
+import {colors, radii} from 'theme';
+import {readAnswers, startingValues} from './answers';
+import {STEPS} from './steps';
+
+export default function Setup() {
+  const run = useFlow();
+  const [guess, setGuess] = useState();
+  useEffect(() => {
+    run(guessRegion).then(setGuess);
+  }, [run]);
+  return guess ? <Wizard {...guess} /> : null;
+}
+
+function Wizard({currency, region}) {
+  const run = useFlow();
+  const [index, setIndex] = useState(0);
+  const {title, intro, Fields, asks, isOptional} = STEPS[index];
+  const isLast = index === STEPS.length - 1;
+
+  const form = useSavingForm(startingValues(currency), values => {
+    const {answers, fields} = readAnswers(values, region);
+    const onThisStep = pickBy(fields, (_, name) => asks.includes(name));
+    if (!isEmpty(onThisStep)) {
+      return {fields: onThisStep};
+    }
+    if (isLast) {
+      return run(finishSetup, answers);
+    }
+    setIndex(index + 1);
+    return {ok: true};
+  });
+  const {isSubmitting} = form.formState;
+
+  function skip() {
+    asks.forEach(name => form.resetField(name));
+    form.submit();
+  }
+
+  return (
+    <WelcomePage title={title} intro={intro} above={<Progress index={index} />}>
+      <Fields form={form} />
+      <FormFailure form={form} />
+      <Row>
+        {index > 0 && (
+          <Button
+            large
+            title={commonText.back}
+            disabled={isSubmitting}
+            onPress={() => setIndex(index - 1)}
+          />
+        )}
+        {isOptional && (
+          <Button
+            large
+            title={setupText.skip}
+            disabled={isSubmitting}
+            onPress={skip}
+          />
+        )}
+        <Button
+          large
+          grow
+          variant="accent"
+          title={isLast ? setupText.finish : setupText.next}
+          busy={isSubmitting}
+          onPress={() => form.submit()}
+        />
+      </Row>
+      {index === 0 && (
+        <Button
+          variant="plain"
+          title={setupText.otherAccount}
+          onPress={() => run(signOut)}
+        />
+      )}
+    </WelcomePage>
+  );
+}
+
+function Progress({index}) {
+  return (
+    <Row>
+      <Text variant="label" tone="accent">
+        {setupText.step(index + 1, STEPS.length)}
+      </Text>
+      {STEPS.map(({title}, step) => (
+        <View
+          key={title}
+          style={[styles.bar, step <= index && styles.reached]}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flex: 1,
+    height: 4,
+    borderRadius: radii.round,
+    backgroundColor: colors.hairline,
+  },
+  reached: {backgroundColor: colors.accent},
+});

@@ -1,0 +1,75 @@
+import FormField from 'common/form/FormField';
+import FormPin from 'common/form/FormPin';
+import FormToggle from 'common/form/FormToggle';
+import OutletFields from 'common/form/OutletFields';
+import ReceiptTextFields from 'common/form/ReceiptTextFields';
+import {manageText} from 'localization/manage';
+import {setupText as text} from 'localization/setup';
+
+function OutletStep({form}) {
+  return (
+    <>
+      <OutletFields form={form} />
+      <FormField form={form} name="manager.name" label={text.yourName} />
+      <FormPin
+        form={form}
+        name="manager.pin"
+        label={text.yourPin}
+        hint={text.pinHint}
+      />
+    </>
+  );
+}
+
+function FloorStep({form}) {
+  return (
+    <>
+      <FormField form={form} name="tax.name" label={text.taxName} />
+      <FormField
+        form={form}
+        name="tax.ratePct"
+        label={text.taxRate}
+        hint={text.taxRateHint}
+        inputMode="decimal"
+      />
+      <FormToggle
+        form={form}
+        name="tax.inclusive"
+        label={manageText.taxes.inclusive}
+        hint={manageText.taxes.inclusiveHint}
+      />
+      <FormField
+        form={form}
+        name="tableCount"
+        label={text.tableCount}
+        hint={text.tableCountHint}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+    </>
+  );
+}
+
+/** `asks` names the fields that a step checks, and that Skip puts back as they began. */
+export const STEPS = [
+  {
+    title: text.outletTitle,
+    intro: text.outletIntro,
+    Fields: OutletStep,
+    asks: ['name', 'currency', 'manager.name', 'manager.pin'],
+  },
+  {
+    title: text.receiptTitle,
+    intro: text.receiptIntro,
+    Fields: ReceiptTextFields,
+    asks: ['receiptHeader', 'receiptFooter'],
+    isOptional: true,
+  },
+  {
+    title: text.floorTitle,
+    intro: text.floorIntro,
+    Fields: FloorStep,
+    asks: ['tax.name', 'tax.ratePct', 'tableCount'],
+    isOptional: true,
+  },
+];

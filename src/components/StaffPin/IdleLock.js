@@ -1,0 +1,37 @@
+import {useCallback, useEffect, useRef} from 'react';
+import {useDispatch} from 'react-redux';
+import {useSetting} from 'store/hooks';
+import {staffLeft} from 'store/session/slice';
+import ActivityWatcher from './ActivityWatcher';
+
+const CHECK_EVERY_MS = 1000;
+const MS_PER_MINUTE = 60000;
+
+/** Returns to Staff PIN when nobody has touched the till for a while. */
+export default function IdleLock({children}) {
+  const dispatch = useDispatch();
+  const limit = useSetting('staff.lockAfter') * MS_PER_MINUTE;
+  const lastUsedAt = useRef(0);
+
+  // By the clock and not by a countdown, since timers stand still while a device sleeps.
+  const lockIfIdle = useCallback(() => {
+    if (limit > 0 && Math.abs(Date.now() - lastUsedAt.current) >= limit) {
+      dispatch(staffLeft());
+    }
+  }, [dispatch, limit]);
+
+  const noteActivity = useCallback(() => {
+    lockIfIdle();
+    lastUsedAt.current = Date.now();
+  }, [lockIfIdle]);
+
+  useEffect(() => {
+    lastUsedAt.current = Date.now();
+    const timer = setInterval(lockIfIdle, CHECK_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [lockIfIdle]);
+
+  return (
+    <ActivityWatcher onActivity={noteActivity}>{children}</ActivityWatcher>
+  );
+}

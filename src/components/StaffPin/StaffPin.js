@@ -1,0 +1,105 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import Button from 'common/Button';
+import EmptyState from 'common/EmptyState';
+import Heading from 'common/Heading';
+import OfflineBanner from 'common/OfflineBanner';
+import Row from 'common/Row';
+import Screen from 'common/Screen';
+import Sheet from 'common/Sheet';
+import Text from 'common/Text';
+import {useLayout} from 'common/useLayout';
+import {isActiveManager, isActiveStaff} from 'domain/staff/roles';
+import {staffText} from 'localization/staff';
+import {useFlow} from 'store/hooks';
+import {selectOutlet} from 'store/records/selectors';
+import {staffEntered} from 'store/session/slice';
+import {signOutWithApproval} from 'store/staff/sagas';
+import {sizes, spacing} from 'theme';
+import ForgotPin from './ForgotPin';
+import PinPad from './PinPad';
+import StaffTiles from './StaffTiles';
+import {useStaffChoice} from './useStaffChoice';
+
+const TILE_WIDTH = 190;
+
+export default function StaffPin() {
+  const run = useFlow();
+  const outlet = useSelector(selectOutlet);
+  const {isPhone, width} = useLayout();
+  const {people, chosen, choose} = useStaffChoice(isActiveStaff, {
+    needsTap: isPhone,
+  });
+  const gridWidth = isPhone ? width : width - sizes.cart;
+  return (
+    <Screen
+      side={!isPhone && <SidePad staff={chosen} />}
+      sideWidth={sizes.cart}>
+      <Row>
+        <Heading title={staffText.title} subtitle={outlet?.name} />
+      </Row>
+      <OfflineBanner />
+      <ScrollView contentContainerStyle={styles.tiles}>
+        <StaffTiles
+          people={people}
+          columns={Math.max(2, Math.floor(gridWidth / TILE_WIDTH))}
+          chosenId={chosen?.id}
+          onChoose={choose}
+        />
+      </ScrollView>
+      <Row>
+        <Button
+          variant="plain"
+          icon="log-out"
+          title={staffText.signOut}
+          onPress={() => run(signOutWithApproval)}
+        />
+      </Row>
+      {isPhone && chosen ? (
+        <Sheet title={staffText.enterPin(chosen.name)} onClose={() => choose()}>
+          <SignInPad staff={chosen} />
+        </Sheet>
+      ) : null}
+    </Screen>
+  );
+}
+
+function SidePad({staff}) {
+  if (!staff) {
+    return <EmptyState icon="key-round" message={staffText.chooseName} />;
+  }
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.side}>
+      <Text variant="heading" align="center">
+        {staffText.enterPin(staff.name)}
+      </Text>
+      <SignInPad staff={staff} />
+    </ScrollView>
+  );
+}
+
+function SignInPad({staff}) {
+  const dispatch = useDispatch();
+  return (
+    <>
+      <PinPad
+        key={staff.pinHash}
+        staff={staff}
+        onPassed={id => dispatch(staffEntered(id))}
+      />
+      {isActiveManager(staff) && <ForgotPin manager={staff} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: {paddingBottom: spacing.xs},
+  side: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xl,
+  },
+});
