@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy.js';
+import {discountText} from '../localization/discount.js';
 import {discountOn, unitCents} from './pricing.js';
 import {billedLines} from './totals.js';
 
@@ -21,6 +22,14 @@ export const discountableCents = (order, lineId) =>
         billedLines(order),
         line => grossCents(line) - discountOn(grossCents(line), line.discount),
       );
+
+export function sizeError(order, lineId, {type, value}, format) {
+  const most = discountableCents(order, lineId);
+  if (type === 'amount' && value > most) {
+    return discountText.tooLarge(format.amount(most));
+  }
+  return value > 0 ? undefined : discountText.aboveZero;
+}
 
 export const withDiscount = (order, lineId, discount) =>
   lineId

@@ -15,4 +15,20 @@ export const discountText = {
   lineGone: 'That item is no longer on the bill. Choose another.',
   askReason: 'Why this discount?',
   reason: 'Reason',
+
+  title: 'Discount',
+  wholeBill: 'Whole bill',
+  subtitle: (name, amount) => `${name} · ${amount}`,
+  quick: 'Quick discounts',
+  takeOff: size => `${size} off`,
+  onTheHouse: 'On the house',
+  current: (size, reason) =>
+    [`Now ${size} off`, reason].filter(Boolean).join(' · '),
+  remove: 'Remove',
+  kind: 'Kind of discount',
+  kinds: {pct: 'Percent', amount: 'Amount'},
+  fields: {pct: 'Percent off', amount: 'Amount off'},
+  aboveZero: 'Enter a number above 0.',
+  newTotal: total => `The bill will come to ${total}.`,
+  apply: 'Apply discount',
 };

@@ -21,4 +21,18 @@ export const refundText = {
   methodUnknown: 'That payment method is not in use. Choose another.',
   methodCap: (name, most) =>
     `${name} can take back ${most} at most. Refund the way the bill was paid, or refund less.`,
+
+  title: 'Refund',
+  left: amount => `${amount} can still be refunded`,
+  kind: 'What to refund',
+  kinds: {items: 'Items', amount: 'Amount'},
+  everything: 'Choose everything',
+  amount: 'Amount to refund',
+  chooseItems: 'Choose the items to refund.',
+  refundedAlready: 'Refunded',
+  method: 'Give back by',
+  asPaid: names => names.join(' + '),
+  payout: (method, amount) => `${method} ${amount}`,
+  submit: amount => (amount ? `Refund ${amount}` : 'Refund'),
+  given: payouts => `Refunded. Give back: ${payouts}`,
 };

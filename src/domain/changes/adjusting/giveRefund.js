@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy.js';
 import * as v from 'valibot';
 import {refundText} from '../../../localization/refund.js';
 import {Cents, Id, LIMITS, Qty, Reason} from '../../limits.js';
@@ -18,6 +19,7 @@ const schema = v.pipe(
     lines: v.optional(Lines),
     amountCents: v.optional(Cents),
     reason: v.optional(Reason),
+    givenCents: v.optional(Cents),
   }),
   v.check(
     ({lines, amountCents}) =>
@@ -54,6 +56,17 @@ function plannedRefunds(tx, order, {methodId, lines, amountCents}) {
   return error ? tx.refuse('badRefund', error) : refunds;
 }
 
+// A refund on another device can change what the same items come to. The money
+// has left the drawer by then, so the amount is what stands.
+function refundsAsGiven(tx, order, payload) {
+  const planned = plannedRefunds(tx, order, payload);
+  const cents = sumBy(planned, 'amountCents');
+  const amountCents = tx.pin('givenCents', () => cents);
+  return amountCents === cents
+    ? planned
+    : plannedRefunds(tx, order, {methodId: payload.methodId, amountCents});
+}
+
 function returnToStock(tx, order, items) {
   if (!tx.setting('stock.track') || !tx.setting('stock.returnOnRefund')) {
     return;
@@ -71,7 +84,7 @@ export const giveRefund = {
   storeFirst: true,
   apply(tx, payload) {
     const bill = refundableOrder(tx, payload);
-    const planned = plannedRefunds(tx, bill, payload);
+    const planned = refundsAsGiven(tx, bill, payload);
     tx.allow('staff.refund', refundText.give);
     const reason = tx.askText('reason', {
       title: refundText.askReason,

@@ -3,8 +3,8 @@ import {discountText} from '../../../localization/discount.js';
 import {checkDiscountLimit, requireDiscountApproval} from '../../charges.js';
 import {
   discountTarget,
-  discountableCents,
   isOnTheHouse,
+  sizeError,
   withDiscount,
 } from '../../discounts.js';
 import {Id, LIMITS, Reason, wholeNumber} from '../../limits.js';
@@ -46,14 +46,12 @@ function checkAllowed(tx, lineId, discount) {
   }
 }
 
-function checkSize(tx, order, lineId, {type, value}) {
-  const most = discountableCents(order, lineId);
-  if (tx.isFresh && type === 'amount' && value > most) {
-    tx.refuse(
-      'discountTooLarge',
-      discountText.tooLarge(tx.format.amount(most)),
-    );
+function checkSize(tx, order, lineId, discount) {
+  const error = tx.isFresh && sizeError(order, lineId, discount, tx.format);
+  if (error) {
+    tx.refuse('discountTooLarge', error);
   }
+  const {type, value} = discount;
   // This much is over the limit whatever else is on the bill, or comes later.
   if (
     !lineId &&

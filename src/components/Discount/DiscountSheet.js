@@ -1,0 +1,84 @@
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import Banner from 'common/Banner';
+import Button from 'common/Button';
+import Sheet from 'common/Sheet';
+import {
+  ON_THE_HOUSE,
+  discountTarget,
+  discountableCents,
+} from 'domain/discounts';
+import {discountText} from 'localization/discount';
+import {useFormat, usePerform, useRecord} from 'store/hooks';
+import {selectSettings} from 'store/records/selectors';
+import QuickDiscounts from './QuickDiscounts';
+import TypedDiscount from './TypedDiscount';
+
+/** Gives a discount on one line, or with no `lineId` on the whole bill. */
+export default function DiscountSheet({orderId, lineId, onClose}) {
+  const order = useRecord('order', orderId);
+  const settings = useSelector(selectSettings);
+  const format = useFormat();
+  const perform = usePerform();
+  const [refusal, setRefusal] = useState();
+  const target = order && discountTarget(order, lineId);
+  if (!target) {
+    return (
+      <Sheet title={discountText.title} size="small" onClose={onClose}>
+        <Banner message={discountText.lineGone} />
+      </Sheet>
+    );
+  }
+
+  const give = async discount => {
+    const result = await perform(
+      'discount.set',
+      {orderId, lineId, discount},
+      {quiet: true},
+    );
+    return result.ok ? onClose() : setRefusal(result.refusal);
+  };
+  const baseCents = discountableCents(order, lineId);
+  const isAllowed = settings[lineId ? 'discount.onLine' : 'discount.onOrder'];
+  return (
+    <Sheet
+      title={discountText.title}
+      subtitle={discountText.subtitle(
+        lineId ? target.name : discountText.wholeBill,
+        format.money(baseCents),
+      )}
+      size="small"
+      onClose={onClose}>
+      {refusal && <Banner tone="red" message={refusal.message} />}
+      {target.discount && (
+        <CurrentDiscount
+          discount={target.discount}
+          onRemove={() => give(null)}
+        />
+      )}
+      {isAllowed && <QuickDiscounts baseCents={baseCents} onChoose={give} />}
+      {Boolean(lineId) && settings['discount.comps'] && (
+        <Button
+          title={discountText.onTheHouse}
+          onPress={() => give(ON_THE_HOUSE)}
+        />
+      )}
+      {isAllowed && settings['discount.custom'] && (
+        <TypedDiscount order={order} lineId={lineId} onApply={give} />
+      )}
+    </Sheet>
+  );
+}
+
+function CurrentDiscount({discount: {type, value, reason}, onRemove}) {
+  const format = useFormat();
+  const size = type === 'pct' ? format.percent(value) : format.money(value);
+  return (
+    <Banner
+      tone="green"
+      icon="tag"
+      message={discountText.current(size, reason)}>
+      <Button title={discountText.remove} onPress={onRemove} />
+    </Banner>
+  );
+}

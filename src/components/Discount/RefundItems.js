@@ -1,0 +1,43 @@
+import {View} from 'react-native';
+import Badge from 'common/Badge';
+import Button from 'common/Button';
+import ListRow from 'common/ListRow';
+import Stepper from 'common/Stepper';
+import {refundableQty} from 'domain/refunds/remaining';
+import {quantityText} from 'domain/totalRows';
+import {billedLines} from 'domain/totals';
+import {refundText} from 'localization/refund';
+
+/** `chosen` is how many of each line go back, by its id. */
+export default function RefundItems({order, chosen, onChange}) {
+  const lines = billedLines(order);
+  const most = Object.fromEntries(
+    lines.map(line => [line.id, refundableQty(order, line)]),
+  );
+  return (
+    <>
+      <View>
+        {lines.map(line => (
+          <ListRow
+            key={line.id}
+            title={`${quantityText(line)} ${line.name}`}
+            subtitle={line.modifiers.map(({name}) => name).join(', ')}
+            actions={
+              most[line.id] > 0 ? (
+                <Stepper
+                  label={line.name}
+                  value={chosen[line.id] ?? 0}
+                  max={most[line.id]}
+                  onChange={qty => onChange({...chosen, [line.id]: qty})}
+                />
+              ) : (
+                <Badge title={refundText.refundedAlready} />
+              )
+            }
+          />
+        ))}
+      </View>
+      <Button title={refundText.everything} onPress={() => onChange(most)} />
+    </>
+  );
+}
