@@ -6,4 +6,5 @@ export {
   billTime,
   matchesBillFilter,
 } from './filter.js';
+export {listBills} from './list.js';
 export {keysOfSearch} from './searchKeys.js';

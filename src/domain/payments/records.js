@@ -1,7 +1,10 @@
+import filter from 'lodash/filter.js';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import {payingText} from '../../localization/paying.js';
 import {daysBetween} from '../calendar.js';
+import {paidCents} from '../orders/status.js';
+import {payoutsAsPaid} from '../refunds/methods.js';
 
 /** A payment is cancelled by editing its amount to 0. */
 export const isCancelled = payment =>
@@ -23,22 +26,14 @@ export const isPastCorrecting = (order, editDays, today) =>
  * and the tips that came with them.
  */
 export function handBack(order) {
-  const sumOf = (records, methodId, field) =>
-    sumBy(records, record =>
-      record.methodId === methodId ? record[field] : 0,
-    );
-  // A refund may have gone out by another method than the money came in.
-  let owedCents = sumBy(order.payments, 'amountCents') - refundedCents(order);
+  const payouts = payoutsAsPaid(order, paidCents(order) - refundedCents(order));
   return uniqBy(order.payments, 'methodId')
-    .map(({methodId, methodName}) => {
-      const keptCents =
-        sumOf(order.payments, methodId, 'amountCents') -
-        sumOf(order.refunds, methodId, 'amountCents');
-      const amountCents = Math.min(Math.max(keptCents, 0), owedCents);
-      owedCents -= amountCents;
-      const tipCents = sumOf(order.payments, methodId, 'tipCents');
-      return {methodId, methodName, amountCents, tipCents};
-    })
+    .map(({methodId, methodName}) => ({
+      methodId,
+      methodName,
+      amountCents: sumBy(filter(payouts, {methodId}), 'amountCents'),
+      tipCents: sumBy(filter(order.payments, {methodId}), 'tipCents'),
+    }))
     .filter(row => row.amountCents + row.tipCents > 0);
 }
 

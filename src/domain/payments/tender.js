@@ -1,5 +1,5 @@
 import {balanceCents} from '../orders/status.js';
-import {billRounding} from '../totals.js';
+import {billStep} from '../totals.js';
 import {dueBy} from './cashRounding.js';
 
 /** What this payer is asked for: their portion when the rest is divided, else the balance. */
@@ -36,7 +36,7 @@ export function divideTender(order, method, tender) {
 
 /** The next payer's portion when `ways` people share the balance. Earlier payers take the odd cents. */
 export function nextPortionCents(order, ways) {
-  const step = billRounding(order)?.stepCents ?? 1;
+  const step = billStep(order);
   const balance = balanceCents(order);
   return Math.min(Math.ceil(balance / (ways * step)) * step, balance);
 }

@@ -8,15 +8,20 @@ import {
   paidCents,
 } from '../../orders/status.js';
 import {roundedTo} from '../../totals.js';
-import {prepareToSettle} from '../ordering/index.js';
+import {prepareToSettle, SEND_FIELDS} from '../ordering/index.js';
 import {payableOrder} from './guards.js';
 
-const schema = v.object({orderId: Id});
+const schema = v.object({orderId: Id, ...SEND_FIELDS});
 
-function checkHasItems(tx, order) {
-  if (isEditable(order) && order.lines.length === 0) {
+/** Every step of paying does this, as another device may add items while Pay is open. */
+export function readyToPay(tx, order) {
+  if (!isEditable(order)) {
+    return order;
+  }
+  if (tx.isFresh && order.lines.length === 0) {
     tx.refuse('emptyOrder', payingText.emptyOrder);
   }
+  return prepareToSettle(tx, order);
 }
 
 /** Closes a settled bill. What its payments differ from its total by is the cash rounding. */
@@ -30,14 +35,19 @@ export const beginSettling = {
   apply(tx, {orderId}) {
     const order = tx.isFresh ? payableOrder(tx, orderId) : tx.heirOf(orderId);
     if (isEditable(order)) {
-      checkHasItems(tx, order);
-      tx.save({...prepareToSettle(tx, order), isSettling: true});
+      tx.save({
+        ...readyToPay(tx, order),
+        isSettling: true,
+        settlingDeviceId: tx.change.deviceId ?? null,
+      });
     }
   },
 };
 
 export const endSettling = {
-  schema,
+  schema: v.object({orderId: Id}),
+  // Locking or restarting the till is a way of leaving too.
+  needsNoStaff: true,
   apply(tx, {orderId}) {
     const order = tx.heirOf(orderId);
     if (isEditable(order) && order.isSettling) {
@@ -50,8 +60,7 @@ export const closeBill = {
   schema,
   storeFirst: true,
   apply(tx, {orderId}) {
-    const order = payableOrder(tx, orderId);
-    checkHasItems(tx, order);
+    const order = readyToPay(tx, payableOrder(tx, orderId));
     if (balanceCents(order) > 0) {
       const due = tx.format.amount(balanceCents(order));
       tx.refuse('balanceDue', payingText.stillDue(due));

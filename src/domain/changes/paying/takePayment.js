@@ -5,8 +5,9 @@ import {Cents, Id, LIMITS, textUpTo} from '../../limits.js';
 import {paidBy} from '../../payments/edits.js';
 import {standingOf} from '../../payments/standing.js';
 import {divideTender} from '../../payments/tender.js';
+import {SEND_FIELDS} from '../ordering/index.js';
 import {activeMethod, payableOrder} from './guards.js';
-import {closeSettled} from './settling.js';
+import {closeSettled, readyToPay} from './settling.js';
 import {askAboutTender, checkFits, checkTender} from './tenderChecks.js';
 
 const FIGURES = ['amountCents', 'tipCents', 'tenderedCents', 'changeCents'];
@@ -55,13 +56,14 @@ export const takePayment = {
     isCashless: v.optional(v.boolean()),
     reference: v.optional(textUpTo(LIMITS.nameLength)),
     payment: v.optional(Figures),
+    ...SEND_FIELDS,
   }),
   storeFirst: true,
   apply(tx, tender) {
     if (holdsPayment(tx.heirOf(tender.orderId), tender.paymentId)) {
       return;
     }
-    const before = payableOrder(tx, tender.orderId);
+    const before = readyToPay(tx, payableOrder(tx, tender.orderId));
     const method = activeMethod(tx, tender.methodId);
     tx.pin('payment', () => divideTender(before, method, tender));
     const payment = takenPayment(tx);
