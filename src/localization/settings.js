@@ -22,7 +22,7 @@ export const settingsText = {
   changedCount: count => `Changed (${count})`,
   nothingChanged: 'Every setting is at its default',
   nothingChangedHint: 'Those that you change will be listed here.',
-  noMatch: query => `No setting matches “${query}”`,
+  noMatch: 'No setting matches that',
   noMatchHint: 'Try another word, or look through a group.',
   inManage: 'In Manage',
   thisDevice: 'This device',

@@ -1,3 +1,5 @@
+export const wordList = words => words.replace(/\s+/g, ' ').split(', ');
+
 /**
  * The parts from which a group's file declares its settings. Beside its key,
  * label, help, type, limits and default, an entry may have:
@@ -15,7 +17,7 @@ export const defineGroup = (name, settings) => ({
     needsManager: true,
     needs: [],
     ...setting,
-    words: setting.words.split(/,\s+/).map(word => word.replace(/\s+/g, ' ')),
+    words: wordList(setting.words),
   })),
 });
 

@@ -1,9 +1,17 @@
 import once from 'lodash/once.js';
+import {ADMIN_SECTIONS} from './adminSections.js';
 import {SETTINGS} from './registry.js';
 import {createSearch} from './search/createSearch.js';
 
-export {GROUPS, SETTINGS, settingOf} from './registry.js';
+export {SETTINGS};
 
-const search = once(() => createSearch(SETTINGS));
+/** Builds the index, once. A screen can call this ahead of the first key press. */
+export const prepareSearch = once(() =>
+  createSearch([...SETTINGS, ...ADMIN_SECTIONS]),
+);
 
-export const searchSettings = query => search()(query);
+/** Settings and sections of Manage, best first. */
+export const searchSettingsAndAdmin = query => prepareSearch()(query);
+
+export const searchSettings = query =>
+  searchSettingsAndAdmin(query).filter(entry => !entry.section);

@@ -10,6 +10,7 @@ import {settingsText} from 'localization/settings';
 import {requireManager} from 'store/prompts/sagas';
 import {saveDeviceSetting, saveRecords} from 'store/records/sagas';
 import {selectList, selectOutlet, selectSetting} from 'store/records/selectors';
+import {selectStaff} from 'store/session/selectors';
 import {selectOnline} from 'store/sync/selectors';
 import {toast} from 'store/toasts/sagas';
 import {deviceRenamed} from './deviceName';
@@ -26,6 +27,13 @@ export function* readDefaults() {
   return resolveSettings(firstValues, yield select(selectOutlet));
 }
 
+function* approverOf(label) {
+  // A field that is left because the till locked must not ask over the PIN screen.
+  return (yield select(selectStaff))
+    ? yield call(requireManager, settingsText.approveChange(label))
+    : undefined;
+}
+
 /** Checks, has approved and stores a value: `{ok: true}` or `{ok: false, message}`. */
 export function* saveSetting(key, input) {
   const {value, error} = checkSetting(key, input, yield select(selectOutlet));
@@ -36,9 +44,7 @@ export function* saveSetting(key, input) {
   if (scope === 'outlet' && !(yield select(selectOnline))) {
     return {ok: false, message: settingsText.needsConnection};
   }
-  const managerId =
-    needsManager &&
-    (yield call(requireManager, settingsText.approveChange(label)));
+  const managerId = needsManager && (yield call(approverOf, label));
   if (needsManager && !managerId) {
     return {ok: false, message: settingsText.notApproved};
   }

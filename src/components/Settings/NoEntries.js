@@ -1,0 +1,38 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import ChipRow from 'common/ChipRow';
+import EmptyState from 'common/EmptyState';
+import {GROUPS} from 'domain/settings/registry';
+import {settingsText} from 'localization/settings';
+
+const GROUP_OPTIONS = GROUPS.map(({name}) => ({value: name, label: name}));
+
+/** A search with no match, or the list of changed settings when there are none. */
+export default function NoEntries({query, onShow}) {
+  if (!query) {
+    return (
+      <EmptyState
+        icon="settings"
+        title={settingsText.nothingChanged}
+        message={settingsText.nothingChangedHint}
+      />
+    );
+  }
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <EmptyState
+        icon="search"
+        title={settingsText.noMatch}
+        message={settingsText.noMatchHint}
+      />
+      <ChipRow
+        layout="wrap"
+        label={settingsText.allGroups}
+        options={GROUP_OPTIONS}
+        onChange={group => onShow({group})}
+        style={styles.groups}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({groups: {justifyContent: 'center'}});

@@ -1,0 +1,71 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import IconButton from 'common/IconButton';
+import Row from 'common/Row';
+import Text from 'common/Text';
+import {useTextScale} from 'common/textSize';
+import {useLayout} from 'common/useLayout';
+import {settingsText} from 'localization/settings';
+import {selectOnline} from 'store/sync/selectors';
+import {colors, spacing} from 'theme';
+import {editorFor} from './editors';
+import SettingWords from './SettingWords';
+import UnmetNeed from './UnmetNeed';
+import {useSettingEdit} from './useSettingEdit';
+
+const WIDEST_BESIDE_ON_A_PHONE = 100;
+
+function SettingRow({setting, isChanged, isMarked, onShow, onChange}) {
+  const edit = useSettingEdit(setting, onChange);
+  const disabled = useSelector(
+    state => setting.scope === 'outlet' && !selectOnline(state),
+  );
+  const {isPhone} = useLayout();
+  const scale = useTextScale();
+  const {Editor, width = 0, isWide} = editorFor(setting);
+  const isBelow =
+    isWide || (isPhone && width * scale > WIDEST_BESIDE_ON_A_PHONE);
+  const editor = <Editor setting={setting} edit={edit} disabled={disabled} />;
+
+  return (
+    <View
+      role="group"
+      aria-label={setting.label}
+      style={[styles.row, isMarked && styles.marked]}>
+      <Row>
+        <SettingWords setting={setting} isChanged={isChanged} />
+        {isChanged ? (
+          <IconButton
+            icon="rotate-ccw"
+            variant="plain"
+            label={settingsText.reset(setting.label)}
+            disabled={disabled}
+            onPress={edit.reset}
+          />
+        ) : null}
+        {isBelow ? null : (
+          <View style={width > 0 && {width: width * scale}}>{editor}</View>
+        )}
+      </Row>
+      {isBelow ? editor : null}
+      {edit.error ? (
+        <Text role="alert" variant="small" tone="red">
+          {edit.error}
+        </Text>
+      ) : null}
+      <UnmetNeed setting={setting} onShow={onShow} />
+    </View>
+  );
+}
+
+export default memo(SettingRow);
+
+const styles = StyleSheet.create({
+  row: {
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  marked: {backgroundColor: colors.accentWash},
+});

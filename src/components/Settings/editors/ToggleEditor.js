@@ -1,0 +1,13 @@
+import Toggle from 'common/Toggle';
+
+export default function ToggleEditor({setting, edit, disabled}) {
+  return (
+    <Toggle
+      hideLabel
+      label={setting.label}
+      value={edit.value}
+      onChange={edit.save}
+      disabled={disabled}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import {useCallback, useEffect, useMemo, useState} from 'react';
+import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
+import {useLayout} from 'common/useLayout';
+import {SETTINGS, searchSettingsAndAdmin} from 'domain/settings';
+import {GROUPS, settingOf} from 'domain/settings/registry';
+
+const BEST_MATCHES = 3;
+
+const gathered = entries => Object.values(groupBy(entries, 'group')).flat();
+
+/** Results stand with their group, but no weak one above one of the best. */
+function searchResults(query) {
+  const found = searchSettingsAndAdmin(query);
+  const best = gathered(found.slice(0, BEST_MATCHES));
+  return [
+    ...best.slice(0, -1),
+    ...gathered([...best.slice(-1), ...found.slice(BEST_MATCHES)]),
+  ];
+}
+
+function settingsIn({group, key, keys}) {
+  const settings = SETTINGS.filter(setting =>
+    keys ? keys.includes(setting.key) : setting.group === group,
+  );
+  return sortBy(settings, setting => setting.key !== key);
+}
+
+/**
+ * What the screen lists: the results of a search, or else a view. That is a `{group}`, a
+ * `{key}` at the top of its group, some `{keys}` under a name, or `{}` for the start.
+ */
+export function useSettingsView(params) {
+  const {isPhone} = useLayout();
+  const [wanted, setWanted] = useState(params);
+  const [query, search] = useState('');
+
+  const show = useCallback(next => {
+    setWanted(next);
+    search('');
+  }, []);
+  useEffect(() => show(params), [params, show]);
+
+  const view = useMemo(() => {
+    const start = isPhone ? undefined : GROUPS[0].name;
+    const group = settingOf(wanted?.key)?.group ?? wanted?.group ?? start;
+    return {...wanted, group};
+  }, [wanted, isPhone]);
+  const entries = useMemo(
+    () => (query ? searchResults(query) : settingsIn(view)),
+    [query, view],
+  );
+  return {view, query, entries, show, search};
+}
