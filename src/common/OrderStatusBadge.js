@@ -1,4 +1,4 @@
-import {orderText} from 'localization/common';
+import {orderStatusText} from 'localization/common';
 import Badge from './Badge';
 
 const TONES = {
@@ -11,5 +11,5 @@ const TONES = {
 };
 
 export default function OrderStatusBadge({status}) {
-  return <Badge title={orderText.statuses[status]} tone={TONES[status]} />;
+  return <Badge title={orderStatusText[status]} tone={TONES[status]} />;
 }

@@ -1,3 +1,4 @@
+import {useContext} from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -14,6 +15,7 @@ import IconButton from './IconButton';
 import {LayerContext, useNewLayer} from './layers';
 import Overlays from './Overlays';
 import Row from './Row';
+import {InSightContext} from './shellContexts';
 import {useHardwareKeys} from './useHardwareKeys';
 import {useLayout} from './useLayout';
 
@@ -24,6 +26,10 @@ const AT_ONCE = {from: {opacity: 1}, to: {opacity: 1}};
  * must be among that sheet's children, or iOS will not show it.
  */
 export default function Sheet(props) {
+  return useContext(InSightContext) ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet(props) {
   const layer = useNewLayer();
   return (
     <Modal

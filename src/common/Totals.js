@@ -10,8 +10,8 @@ export default function Totals({order, hideTotal, style}) {
   const format = useFormat();
   return (
     <View testID="totals" style={[styles.totals, style]}>
-      {totalRows(order, format).map((row, index) => (
-        <Row key={index} spread>
+      {totalRows(order, format).map(row => (
+        <Row key={row.key} spread>
           <Text variant="small" tone="muted" style={styles.label}>
             {row.label}
           </Text>

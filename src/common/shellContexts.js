@@ -5,3 +5,6 @@ export const OpenDrawerContext = createContext(null);
 
 /** The printer's badge, handed in so that shared parts import no screen. */
 export const PrinterBadgeContext = createContext(null);
+
+/** False inside a screen that is kept out of sight. */
+export const InSightContext = createContext(true);

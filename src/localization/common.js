@@ -32,16 +32,11 @@ export const commonText = {
   otherDates: 'Other dates',
 };
 
-export const orderText = {
-  table: label => `Table ${label}`,
-  part: part => `Bill ${part}`,
-  dineIn: 'Dine-in',
-  statuses: {
-    open: 'Open',
-    sent: 'Sent',
-    billing: 'Billing',
-    split: 'Split',
-    paid: 'Paid',
-    voided: 'Voided',
-  },
+export const orderStatusText = {
+  open: 'Open',
+  sent: 'Sent',
+  billing: 'Billing',
+  split: 'Split',
+  paid: 'Paid',
+  voided: 'Voided',
 };

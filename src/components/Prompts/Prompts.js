@@ -1,0 +1,88 @@
+import {useDispatch, useSelector} from 'react-redux';
+import Button from 'common/Button';
+import Row from 'common/Row';
+import Sheet from 'common/Sheet';
+import Text from 'common/Text';
+import ManagerApproval from 'components/StaffPin/ManagerApproval';
+import {commonText} from 'localization/common';
+import {promptText} from 'localization/prompts';
+import {promptAnswered, selectPrompt} from 'store/prompts/slice';
+import TextPrompt from './TextPrompt';
+
+const KINDS = {
+  manager: ManagerPrompt,
+  confirm: ConfirmPrompt,
+  choice: ChoicePrompt,
+  text: TextPrompt,
+};
+
+/** Draws the question that a flow is waiting on. */
+export default function Prompts() {
+  const prompt = useSelector(selectPrompt);
+  const dispatch = useDispatch();
+  if (!prompt) {
+    return null;
+  }
+  const Prompt = KINDS[prompt.kind];
+  return (
+    <Prompt
+      key={prompt.title}
+      {...prompt}
+      onAnswer={answer => dispatch(promptAnswered(answer))}
+      onClose={() => dispatch(promptAnswered())}
+    />
+  );
+}
+
+function ManagerPrompt({title, onAnswer, onClose}) {
+  return (
+    <Sheet
+      size="small"
+      title={title}
+      subtitle={promptText.needsManager}
+      onClose={onClose}>
+      <ManagerApproval onApproved={onAnswer} />
+    </Sheet>
+  );
+}
+
+function ConfirmPrompt({
+  title,
+  message,
+  action = commonText.confirm,
+  onAnswer,
+  onClose,
+}) {
+  const confirm = () => onAnswer(true);
+  return (
+    <Sheet
+      size="small"
+      title={title}
+      onClose={onClose}
+      onSubmit={confirm}
+      footer={
+        <Row>
+          <Button grow title={commonText.cancel} onPress={onClose} />
+          <Button grow variant="accent" title={action} onPress={confirm} />
+        </Row>
+      }>
+      {message ? <Text>{message}</Text> : null}
+    </Sheet>
+  );
+}
+
+function ChoicePrompt({title, message, choices, onAnswer, onClose}) {
+  return (
+    <Sheet size="small" title={title} onClose={onClose}>
+      {message ? <Text>{message}</Text> : null}
+      {choices.map(({value, label}) => (
+        <Button
+          key={String(value)}
+          large
+          title={label}
+          onPress={() => onAnswer(value)}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,97 @@
+import {useCallback} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useDispatch, useSelector} from 'react-redux';
+import {getDrawerStatusFromState} from '@react-navigation/drawer';
+import Text from 'common/Text';
+import {useLayout} from 'common/useLayout';
+import {navigationText} from 'localization/navigation';
+import {selectStaff} from 'store/session/selectors';
+import {staffLeft} from 'store/session/slice';
+import {selectOpenAttention} from 'store/sync/selectors';
+import {colors, spacing} from 'theme';
+import {version} from '../../package.json';
+import RailItem from './RailItem';
+import {ROUTES} from './routes';
+
+const selectAttentionCount = state => selectOpenAttention(state).length;
+
+export default function Rail({state, navigation}) {
+  const {isPhone} = useLayout();
+  const {top, bottom, left} = useSafeAreaInsets();
+  const attentionCount = useSelector(selectAttentionCount);
+  const open = useCallback(
+    name => {
+      navigation.navigate(name);
+      navigation.closeDrawer();
+    },
+    [navigation],
+  );
+
+  // A closed drawer is only off the screen, where a keyboard would still reach it.
+  if (isPhone && getDrawerStatusFromState(state) === 'closed') {
+    return null;
+  }
+  const shown = state.routes[state.index].name;
+  const names = state.routeNames.filter(name =>
+    name === 'Attention'
+      ? attentionCount > 0 || name === shown
+      : ROUTES[name].icon,
+  );
+  return (
+    <View
+      role="navigation"
+      aria-label={navigationText.rail}
+      style={[
+        styles.rail,
+        {marginTop: top, marginBottom: bottom, marginLeft: left},
+      ]}>
+      <ScrollView
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.items}>
+        {names.map(name => (
+          <RailItem
+            key={name}
+            name={name}
+            icon={ROUTES[name].icon}
+            title={navigationText.screens[name]}
+            count={name === 'Attention' ? attentionCount : 0}
+            isCurrent={name === (ROUTES[shown].under ?? shown)}
+            onPress={open}
+          />
+        ))}
+      </ScrollView>
+      <LockItem />
+      <Text
+        variant="caption"
+        align={isPhone ? 'left' : 'center'}
+        style={styles.version}>
+        {navigationText.version(version)}
+      </Text>
+    </View>
+  );
+}
+
+function LockItem() {
+  const dispatch = useDispatch();
+  const name = useSelector(state => selectStaff(state)?.name);
+  return (
+    <RailItem
+      icon="lock"
+      title={name}
+      label={navigationText.lock(name)}
+      onPress={() => dispatch(staffLeft())}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: {
+    flex: 1,
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.lg,
+  },
+  items: {gap: 6},
+  version: {color: colors.railText, paddingHorizontal: spacing.lg},
+});

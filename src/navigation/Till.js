@@ -1,0 +1,75 @@
+import {useContext, useLayoutEffect, useState} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createDrawerNavigator} from '@react-navigation/drawer';
+import {PrinterBadgeContext} from 'common/shellContexts';
+import {useTextScale} from 'common/textSize';
+import {useLayout} from 'common/useLayout';
+import PrinterBadge from 'components/Printing/PrinterBadge';
+import {navigationText} from 'localization/navigation';
+import {useSetting} from 'store/hooks';
+import {colors, sizes} from 'theme';
+import {NavigatorContext} from './navigator';
+import Rail from './Rail';
+import {ROUTES} from './routes';
+import ScreenFrame from './ScreenFrame';
+
+const Drawer = createDrawerNavigator();
+const PRINTER_BADGE = <PrinterBadge />;
+const SLIDING_WIDTH = 264;
+
+const drawRail = props => <Rail {...props} />;
+const frameScreen = props => <ScreenFrame {...props} />;
+const attachToSagas = props => <Attached {...props} />;
+
+/** The selling screens, beside the rail or behind a phone's drawer. */
+export default function Till() {
+  const [first] = useState(useContext(NavigatorContext).waiting);
+  const hasFloor = useSetting('floor.enabled');
+  const names = Object.keys(ROUTES).filter(
+    name => hasFloor || name !== 'Floor',
+  );
+  return (
+    <PrinterBadgeContext value={PRINTER_BADGE}>
+      <Drawer.Navigator
+        initialRouteName={names.find(name => name === first?.name)}
+        drawerContent={drawRail}
+        layout={attachToSagas}
+        screenLayout={frameScreen}
+        screenOptions={useDrawerOptions()}>
+        {names.map(name => (
+          <Drawer.Screen
+            key={name}
+            name={name}
+            component={ROUTES[name].component}
+            initialParams={name === first?.name ? first.params : undefined}
+          />
+        ))}
+      </Drawer.Navigator>
+    </PrinterBadgeContext>
+  );
+}
+
+function Attached({navigation, children}) {
+  const navigator = useContext(NavigatorContext);
+  useLayoutEffect(() => navigator.attach(navigation), [navigator, navigation]);
+  return children;
+}
+
+function useDrawerOptions() {
+  const {isPhone} = useLayout();
+  const {left} = useSafeAreaInsets();
+  const railWidth = Math.round(sizes.rail * Math.sqrt(useTextScale()));
+  return {
+    headerShown: false,
+    drawerType: isPhone ? 'front' : 'permanent',
+    swipeEnabled: false,
+    overlayColor: colors.backdrop,
+    overlayAccessibilityLabel: navigationText.closeDrawer,
+    drawerStyle: {
+      width: left + (isPhone ? SLIDING_WIDTH : railWidth),
+      backgroundColor: colors.navy,
+      borderRightWidth: 0,
+      borderEndWidth: 0,
+    },
+  };
+}

@@ -1,0 +1,4 @@
+import {lazyScreen} from './lazyScreen.web';
+
+export const Setup = lazyScreen(() => import('components/Setup/Setup'));
+export const Till = lazyScreen(() => import('./Till'));
