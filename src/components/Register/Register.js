@@ -1,1 +1,7 @@
-export {default} from 'common/ScreenHeader';
+import {useLayout} from 'common/useLayout';
+import PhoneRegister from './PhoneRegister';
+import TabletRegister from './TabletRegister';
+
+export default function Register() {
+  return useLayout().isPhone ? <PhoneRegister /> : <TabletRegister />;
+}

@@ -58,6 +58,10 @@ export const chosenModifiers = (groups, optionIds) =>
     ),
   );
 
+/** The menu can lose an option while a sheet or a line still has it. */
+export const stillOffered = (groups, optionIds) =>
+  groups.flatMap(group => picksIn(group, optionIds));
+
 /** Why a selection cannot be ordered, if it cannot. */
 export function selectionProblem(groups, optionIds) {
   const short = groups.find(group => !isMet(group, optionIds));

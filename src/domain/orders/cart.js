@@ -19,7 +19,7 @@ const GROUPINGS = {
   },
 };
 
-const lineRow = line => ({key: line.id, line});
+const lineRow = line => ({key: line.id});
 
 function groupedRows(lines, {place, heading}) {
   return sortBy(lines, place).flatMap((line, index, sorted) =>
@@ -32,7 +32,7 @@ function groupedRows(lines, {place, heading}) {
   );
 }
 
-/** The cart from top to bottom: `{key, line}` and `{key, heading}` rows. */
+/** The cart from top to bottom: `{key, heading}` rows, and `{key}` with the id of a line. */
 export function cartRows(allLines, settings) {
   const lines = allLines.filter(
     line => settings['void.showLines'] || !line.voided,

@@ -80,11 +80,3 @@ export function withLinesAdded(tx, order, lines) {
   );
   return {...order, lines: [...order.lines, ...added]};
 }
-
-/** What the waiter chose for a line, as `line.edit` takes it. */
-export const choicesOf = ({modifiers, note, seat, course}) => ({
-  optionIds: modifiers.map(modifier => modifier.optionId),
-  note,
-  seat,
-  course,
-});

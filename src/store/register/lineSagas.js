@@ -1,7 +1,5 @@
-import isEqual from 'lodash/isEqual';
-import pickBy from 'lodash/pickBy';
 import {call, fork, join, put, select} from 'redux-saga/effects';
-import {choicesOf, lastRound} from 'domain/orders/lines';
+import {lastRound} from 'domain/orders/lines';
 import {isEditable} from 'domain/orders/status';
 import {registerText} from 'localization/register';
 import {perform} from 'store/changes/sagas';
@@ -12,14 +10,16 @@ import {
 } from 'store/records/selectors';
 import {newId} from 'store/session/device';
 import {toast} from 'store/toasts/sagas';
+import {selectModifierGroups} from './menuSelectors';
 import {
   selectCourse,
   selectCurrentOrder,
   selectCurrentOrderId,
   selectLine,
   selectSeat,
+  selectSelectedLineId,
 } from './selectors';
-import {lineSelected, orderShown} from './slice';
+import {lineSelected, orderShown, sheetOpened} from './slice';
 
 /** Goes on as soon as the order shows, so that items tapped while it is stored keep their turn. */
 function* openWithoutWaiting(payload) {
@@ -117,20 +117,26 @@ export function* changeQty(lineId, step) {
     : call(removeLine, lineId);
 }
 
-/** Saves only what differs from `line` as the sheet showed it, so that others' edits stand. */
-export function* editLine(line, {qty = line.qty, ...choices}) {
-  const before = choicesOf(line);
-  const changed = pickBy(
-    choices,
-    (value, field) => !isEqual(value, before[field]),
-  );
-  if (Object.keys(changed).length > 0) {
-    const result = yield call(changeLine, 'line.edit', line.id, changed);
+export function* editLine(lineId, {qty, ...choices}) {
+  const line = yield select(selectLine, lineId);
+  if (Object.keys(choices).length > 0) {
+    const result = yield call(changeLine, 'line.edit', lineId, choices);
     if (!result.ok) {
       return result;
     }
   }
-  return yield call(changeQty, line.id, qty - line.qty);
+  return yield call(changeQty, lineId, (qty ?? line.qty) - line.qty);
+}
+
+/** A tap on a line in the cart: it reopens the line's modifiers, or shows or hides its buttons. */
+export function* pickLine({id: lineId, productId, sentToKitchen}) {
+  const groups = yield select(selectModifierGroups, productId);
+  const hasChoices = groups.length > 0 && !sentToKitchen;
+  const wasSelected = (yield select(selectSelectedLineId)) === lineId;
+  yield put(lineSelected(wasSelected && !hasChoices ? null : lineId));
+  if (hasChoices) {
+    yield put(sheetOpened({name: 'editLine', lineId}));
+  }
 }
 
 /** "Same again". What has sold out since is left out, with a message. */

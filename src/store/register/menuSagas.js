@@ -1,4 +1,4 @@
-import {call, put, select} from 'redux-saga/effects';
+import {call, getContext, put, select} from 'redux-saga/effects';
 import {bestSellerIds, POPULAR_DAYS} from 'domain/menu/listing';
 import {opensSheet} from 'domain/menu/modifiers';
 import {registerText} from 'localization/register';
@@ -35,6 +35,10 @@ export function* pickProduct(product) {
   } else {
     yield call(addItem, {productId: product.id});
   }
+}
+
+export function* goToProducts() {
+  (yield getContext('navigator')).go('Manage', {section: 'products'});
 }
 
 export function* findPopular() {

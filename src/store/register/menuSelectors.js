@@ -60,7 +60,7 @@ export const selectMenuTabs = createSelector(
         ? [{id: POPULAR, name: registerText.popular}]
         : []),
       ...categories.filter(({id}) => usedIds.has(id)),
-    ];
+    ].map(({id, name}) => ({value: id, label: name}));
   },
 );
 

@@ -9,8 +9,8 @@ import {
 import {minutesBetween} from 'domain/calendar';
 import {planSend} from 'domain/orders/courses';
 import {isEmptyOrder, unitCount} from 'domain/orders/lines';
-import {orderName} from 'domain/orders/names';
 import {isEditable} from 'domain/orders/status';
+import {orderTitle} from 'domain/orderTitle';
 import {rootOf} from 'domain/splits/family';
 import {registerText} from 'localization/register';
 import {perform} from 'store/changes/sagas';
@@ -62,7 +62,7 @@ function* sendIfWanted(order) {
   if (rule === 'keep' || count === 0) {
     return;
   }
-  const name = orderName(order, settings['order.takeawayLabel']);
+  const name = orderTitle(order, settings);
   const prompt = {kind: 'choice', ...registerText.unsentPrompt(name, count)};
   if (rule === 'send' || (yield call(ask, prompt)) === 'send') {
     yield call(send, 'kitchen.send', order.id);

@@ -1,10 +1,13 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
+import keyBy from 'lodash/keyBy';
 import uniq from 'lodash/uniq';
 import {cartRows} from 'domain/orders/cart';
-import {orderedCounts} from 'domain/orders/lines';
+import {isNew} from 'domain/orders/courses';
+import {lastRound, orderedCounts, unitCount} from 'domain/orders/lines';
+import {isEditable, isOpen} from 'domain/orders/status';
 import {offersTakeaway} from 'domain/orders/tables';
-import {rootOf} from 'domain/splits/family';
+import {descendantsOf, rootOf} from 'domain/splits/family';
 import {
   selectAll,
   selectOpenOrders,
@@ -30,13 +33,32 @@ export const selectCurrentOrder = state =>
 export const selectIsAtTable = state =>
   Boolean(selectCurrentOrder(state)?.tableId);
 
+export function selectIsEditable(state) {
+  const order = selectCurrentOrder(state);
+  return Boolean(order) && isEditable(order);
+}
+
+export const selectSeatCount = state =>
+  selectIsAtTable(state) ? selectCurrentOrder(state).guestCount : 0;
+
 export const selectOffersTakeaway = state =>
   offersTakeaway(key => selectSetting(state, key));
 
 const selectLines = state => selectCurrentOrder(state)?.lines ?? NO_LINES;
 
-export const selectLine = (state, lineId) =>
-  selectLines(state).find(line => line.id === lineId);
+const selectLinesById = createSelector([selectLines], lines =>
+  keyBy(lines, 'id'),
+);
+
+const selectFiguresById = createSelector(
+  [state => selectCurrentOrder(state)?.totals.lines],
+  lines => keyBy(lines, 'id'),
+);
+
+export const selectLine = (state, lineId) => selectLinesById(state)[lineId];
+
+export const selectItemCount = state =>
+  unitCount(selectLines(state).filter(line => !line.voided));
 
 export const selectSheet = state => state.register.sheet;
 
@@ -45,9 +67,7 @@ export const selectSelectedLineId = state => state.register.lineId;
 /** The seat that new items go to. It lapses if that guest has left. */
 export function selectSeat(state) {
   const {seat} = state.register;
-  return selectIsAtTable(state) && seat <= selectCurrentOrder(state).guestCount
-    ? seat
-    : null;
+  return seat <= selectSeatCount(state) ? seat : null;
 }
 
 export const selectCourse = state =>
@@ -56,7 +76,38 @@ export const selectCourse = state =>
 export const selectCartRows = createSelector(
   [selectLines, selectSettings],
   cartRows,
+  STEADY,
 );
+
+export function selectCartLine(state, lineId) {
+  const line = selectLine(state, lineId);
+  const canChange = selectIsEditable(state) && !line?.voided;
+  return {
+    line,
+    canChange,
+    grossCents: selectFiguresById(state)[lineId]?.grossCents,
+    isSelected: canChange && selectSelectedLineId(state) === lineId,
+  };
+}
+
+/** Only while nothing new waits to be sent, so that a double tap adds one round. */
+export const selectOffersSameAgain = state =>
+  selectIsEditable(state) &&
+  !selectLines(state).some(isNew) &&
+  lastRound(selectCurrentOrder(state), selectSettings(state)).length > 0;
+
+export const selectOffersNotes = state =>
+  selectSetting(state, 'order.lineNotes') ||
+  selectSetting(state, 'order.quickNotes').length > 0;
+
+/** The order itself, or after a split its first bill that is still open. */
+export function selectBillToPay(state) {
+  const order = selectCurrentOrder(state);
+  return (
+    order &&
+    [order, ...descendantsOf(order, id => selectOrder(state, id))].find(isOpen)
+  );
+}
 
 export const selectOrderedCounts = createSelector([selectLines], orderedCounts);
 

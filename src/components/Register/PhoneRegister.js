@@ -1,0 +1,120 @@
+import {useEffect, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import Button from 'common/Button';
+import IconButton from 'common/IconButton';
+import Row from 'common/Row';
+import Screen from 'common/Screen';
+import ScreenHeader from 'common/ScreenHeader';
+import SearchField from 'common/SearchField';
+import Sheet from 'common/Sheet';
+import {useLayout} from 'common/useLayout';
+import {orderText} from 'localization/ordering';
+import {registerText} from 'localization/register';
+import {selectItemCount} from 'store/register/selectors';
+import {spacing} from 'theme';
+import CartFooter from './cart/CartFooter';
+import CartLines from './cart/CartLines';
+import OrderMenuButton from './cart/OrderMenuButton';
+import SendAndPay from './cart/SendAndPay';
+import Menu from './menu/Menu';
+import OrderStrip from './OrderStrip';
+import PlacementBar from './PlacementBar';
+import RegisterSheets from './sheets/RegisterSheets';
+import {useOrderHeading} from './useOrderHeading';
+
+export default function PhoneRegister() {
+  const [showsCart, setShowsCart] = useState(false);
+  useEffect(() => () => setShowsCart(false), []);
+  return (
+    <Screen style={styles.screen}>
+      <SearchableMenu />
+      <PlacementBar />
+      <OrderStrip onlyWithOthers />
+      <Row>
+        <CartButton onPress={() => setShowsCart(true)} />
+        <SendAndPay isCompact />
+      </Row>
+      {showsCart ? (
+        <CartSheet onClose={() => setShowsCart(false)} />
+      ) : (
+        <RegisterSheets />
+      )}
+    </Screen>
+  );
+}
+
+function SearchableMenu() {
+  const {width, gutter} = useLayout();
+  const heading = useOrderHeading();
+  const [query, setQuery] = useState(null);
+  return (
+    <>
+      {query === null ? (
+        <ScreenHeader {...heading}>
+          <IconButton
+            icon="search"
+            label={registerText.search}
+            onPress={() => setQuery('')}
+          />
+        </ScreenHeader>
+      ) : (
+        <Row>
+          <IconButton
+            icon="arrow-left"
+            label={registerText.closeSearch}
+            onPress={() => setQuery(null)}
+          />
+          <SearchField
+            autoFocus
+            label={registerText.search}
+            value={query}
+            onChangeText={setQuery}
+            style={styles.search}
+          />
+        </Row>
+      )}
+      <Menu width={width - 2 * gutter} query={query} onQuery={setQuery} />
+    </>
+  );
+}
+
+function CartButton({onPress}) {
+  const items = orderText.items(useSelector(selectItemCount));
+  return (
+    <Button
+      large
+      icon="chevron-up"
+      title={items}
+      label={registerText.showCart(items)}
+      onPress={onPress}
+      style={styles.cartButton}
+    />
+  );
+}
+
+function CartSheet({onClose}) {
+  return (
+    <Sheet
+      {...useOrderHeading()}
+      tall
+      scroll={false}
+      headerRight={<OrderMenuButton />}
+      footer={<CartFooter />}
+      onClose={onClose}>
+      <CartLines />
+      <RegisterSheets />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {gap: spacing.sm},
+  search: {flex: 1},
+  cartButton: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
+});

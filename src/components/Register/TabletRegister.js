@@ -1,0 +1,78 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import Heading from 'common/Heading';
+import Row from 'common/Row';
+import Screen from 'common/Screen';
+import SearchField from 'common/SearchField';
+import StatusBadges from 'common/StatusBadges';
+import {useLayout} from 'common/useLayout';
+import {registerText} from 'localization/register';
+import {useSetting} from 'store/hooks';
+import {sizes} from 'theme';
+import CartFooter from './cart/CartFooter';
+import CartLines from './cart/CartLines';
+import OrderMenuButton from './cart/OrderMenuButton';
+import Menu from './menu/Menu';
+import OrderStrip from './OrderStrip';
+import PlacementBar from './PlacementBar';
+import RegisterSheets from './sheets/RegisterSheets';
+import {useOrderHeading} from './useOrderHeading';
+
+const LARGEST_CART_SHARE = 0.42;
+
+export default function TabletRegister() {
+  const {width, gutter} = useLayout();
+  const cartSide = useSetting('device.cartSide');
+  const cartWidth = Math.min(sizes.cart, width * LARGEST_CART_SHARE);
+  return (
+    <Screen
+      side={<CartColumn />}
+      sideWidth={cartWidth}
+      sideFirst={cartSide === 'left'}>
+      <SearchableMenu width={width - sizes.rail - cartWidth - 2 * gutter} />
+      <OrderStrip />
+      <RegisterSheets />
+    </Screen>
+  );
+}
+
+function SearchableMenu({width}) {
+  const [query, setQuery] = useState(null);
+  return (
+    <>
+      <Row>
+        <SearchField
+          label={registerText.search}
+          value={query ?? ''}
+          onChangeText={setQuery}
+          selectTextOnFocus
+          style={styles.search}
+        />
+        <StatusBadges />
+      </Row>
+      <Menu width={width} query={query} onQuery={setQuery} />
+    </>
+  );
+}
+
+function CartColumn() {
+  return (
+    <>
+      <CartHeader />
+      <PlacementBar />
+      <CartLines />
+      <CartFooter />
+    </>
+  );
+}
+
+function CartHeader() {
+  return (
+    <Row>
+      <Heading {...useOrderHeading()} />
+      <OrderMenuButton />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({search: {flex: 1}});

@@ -1,0 +1,45 @@
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import Button from 'common/Button';
+import Row from 'common/Row';
+import {splitModes} from 'domain/splits';
+import {registerText} from 'localization/register';
+import {useFlow} from 'store/hooks';
+import {selectSettings} from 'store/records/selectors';
+import {
+  selectBillToPay,
+  selectCurrentOrderId,
+  selectIsEditable,
+  selectItemCount,
+} from 'store/register/selectors';
+import {spacing} from 'theme';
+import {useOpenSheet} from '../sheets/useOpenSheet';
+
+const selectHasBill = state =>
+  Boolean(selectBillToPay(state)) && selectItemCount(state) > 0;
+
+export default function BillButtons() {
+  const run = useFlow();
+  const openSheet = useOpenSheet();
+  const settings = useSelector(selectSettings);
+  const orderId = useSelector(selectCurrentOrderId);
+  const isEditable = useSelector(selectIsEditable);
+  const hasBill = useSelector(selectHasBill);
+  return (
+    <Row wrap>
+      {settings['discount.onOrder'] && (
+        <Button
+          icon="percent"
+          title={registerText.discount}
+          disabled={!hasBill || !isEditable}
+          onPress={() => openSheet('discount')}
+          style={styles.button}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {flexGrow: 1, paddingHorizontal: spacing.sm},
+});

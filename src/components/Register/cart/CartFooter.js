@@ -1,0 +1,58 @@
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import Banner from 'common/Banner';
+import Row from 'common/Row';
+import Text from 'common/Text';
+import Totals from 'common/Totals';
+import {isEditable, isOpen, lockReason, paidCents} from 'domain/orders/status';
+import {registerText} from 'localization/register';
+import {useFormat} from 'store/hooks';
+import {selectCurrentOrder} from 'store/register/selectors';
+import {spacing} from 'theme';
+import BillButtons from './BillButtons';
+import SendAndPay from './SendAndPay';
+
+function Standing() {
+  const format = useFormat();
+  const order = useSelector(selectCurrentOrder);
+  if (!order) {
+    return null;
+  }
+  const paid = isOpen(order) ? paidCents(order) : 0;
+  return (
+    <>
+      {!isEditable(order) && (
+        <Banner
+          tone="blue"
+          icon="info"
+          message={registerText.locked[lockReason(order)]}
+        />
+      )}
+      <Totals order={order} />
+      {paid > 0 && (
+        <Row spread>
+          <Text variant="label" tone="green">
+            {registerText.paidSoFar}
+          </Text>
+          <Text variant="label" tone="green">
+            {format.amount(paid)}
+          </Text>
+        </Row>
+      )}
+    </>
+  );
+}
+
+export default function CartFooter() {
+  return (
+    <View style={styles.footer}>
+      <Standing />
+      <BillButtons />
+      <Row>
+        <SendAndPay />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({footer: {gap: spacing.sm}});

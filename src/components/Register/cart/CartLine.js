@@ -1,0 +1,107 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {shallowEqual, useSelector} from 'react-redux';
+import Badge from 'common/Badge';
+import Text from 'common/Text';
+import Touchable from 'common/Touchable';
+import {quantityText} from 'domain/totalRows';
+import {useFlow, useFormat, useSetting} from 'store/hooks';
+import {pickLine} from 'store/register/lineSagas';
+import {selectCartLine} from 'store/register/selectors';
+import {colors, radii, sizes, spacing} from 'theme';
+import LineControls from './LineControls';
+import {lineBadge, lineDetails} from './lineWords';
+
+function LineSummary({line, grossCents}) {
+  const format = useFormat();
+  const badge = lineBadge(line, useSetting('kitchen.enabled'));
+  const details = lineDetails(line, format).join(' · ');
+  const struck = line.voided && {tone: 'muted', style: styles.struck};
+  return (
+    <>
+      <View style={styles.head}>
+        <View style={styles.qty}>
+          <Text variant="strong" {...struck}>
+            {quantityText(line)}
+          </Text>
+        </View>
+        <View style={styles.name}>
+          <Text variant="label" {...struck}>
+            {line.name}
+          </Text>
+        </View>
+        {badge && <Badge {...badge} />}
+        {!line.voided && (
+          <Text variant="strong" align="right" style={styles.amount}>
+            {format.amount(grossCents)}
+          </Text>
+        )}
+      </View>
+      {details || line.note ? (
+        <Text variant="small" tone="muted" style={styles.details}>
+          {details && line.note ? `${details} · ` : details}
+          <Text variant="small" tone="muted" style={styles.note}>
+            {line.note}
+          </Text>
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+function CartLine({lineId}) {
+  const run = useFlow();
+  const {line, grossCents, canChange, isSelected} = useSelector(
+    state => selectCartLine(state, lineId),
+    shallowEqual,
+  );
+  if (!line) {
+    return null;
+  }
+  const summary = <LineSummary line={line} grossCents={grossCents} />;
+  return (
+    <View
+      testID="cart-line"
+      style={[styles.line, isSelected && styles.selected]}>
+      {canChange ? (
+        <Touchable
+          aria-expanded={isSelected}
+          onPress={() => run(pickLine, line)}
+          style={styles.summary}>
+          {summary}
+        </Touchable>
+      ) : (
+        <View tabIndex={0} style={styles.summary}>
+          {summary}
+        </View>
+      )}
+      {isSelected && <LineControls line={line} />}
+    </View>
+  );
+}
+
+export default memo(CartLine);
+
+const QTY_WIDTH = 24;
+
+const styles = StyleSheet.create({
+  line: {borderBottomWidth: 1, borderBottomColor: colors.hairline},
+  selected: {
+    borderRadius: radii.md,
+    borderBottomColor: colors.transparent,
+    backgroundColor: colors.accentWash,
+  },
+  summary: {
+    minHeight: sizes.touch,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 10,
+  },
+  head: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm},
+  qty: {minWidth: QTY_WIDTH},
+  name: {flex: 1},
+  amount: {minWidth: 48},
+  details: {marginLeft: QTY_WIDTH + spacing.sm},
+  note: {fontStyle: 'italic'},
+  struck: {textDecorationLine: 'line-through'},
+});

@@ -1,0 +1,78 @@
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import Button from 'common/Button';
+import IconButton from 'common/IconButton';
+import Row from 'common/Row';
+import Stepper from 'common/Stepper';
+import {LIMITS} from 'domain/limits';
+import {registerText} from 'localization/register';
+import {useFlow} from 'store/hooks';
+import {changeLine, changeQty, removeLine} from 'store/register/lineSagas';
+import {selectOffersNotes} from 'store/register/selectors';
+import {spacing} from 'theme';
+import {useOpenSheet} from '../sheets/useOpenSheet';
+
+export default function LineControls({line}) {
+  const openSheet = useOpenSheet();
+  const open = name => openSheet(name, {lineId: line.id});
+  const Controls = line.sentToKitchen ? SentControls : UnsentControls;
+  return (
+    <Row spread wrap style={styles.controls}>
+      <Controls line={line} open={open} />
+    </Row>
+  );
+}
+
+function UnsentControls({line, open}) {
+  const run = useFlow();
+  const offersNotes = useSelector(selectOffersNotes);
+  return (
+    <>
+      <Stepper
+        label={registerText.quantity}
+        value={line.qty}
+        max={LIMITS.qty}
+        onChange={(_, step) => run(changeQty, line.id, step)}
+        onPressValue={() => open('quantity')}
+      />
+      <Row>
+        {offersNotes && (
+          <Button title={registerText.note} onPress={() => open('note')} />
+        )}
+        <Button title={registerText.edit} onPress={() => open('editLine')} />
+        <IconButton
+          icon="trash"
+          label={registerText.remove(line.name)}
+          onPress={() => run(removeLine, line.id)}
+        />
+      </Row>
+    </>
+  );
+}
+
+function SentControls({line, open}) {
+  const run = useFlow();
+  const startVoid = () =>
+    line.qty > 1 ? open('void') : run(changeLine, 'line.void', line.id);
+  return (
+    <>
+      <Button
+        icon="plus"
+        title={registerText.oneMore}
+        onPress={() => run(changeQty, line.id, 1)}
+      />
+      <Row>
+        <Button title={registerText.edit} onPress={() => open('editLine')} />
+        <Button
+          variant="danger"
+          title={registerText.void}
+          onPress={startVoid}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {padding: spacing.sm, paddingTop: 0},
+});

@@ -1,0 +1,57 @@
+import groupBy from 'lodash/groupBy';
+import {isOnTheHouse} from 'domain/discounts';
+import {isHeld} from 'domain/orders/courses';
+import {orderText} from 'localization/ordering';
+import {registerText} from 'localization/register';
+
+export const priceDeltaText = (cents, format) =>
+  `${cents < 0 ? '−' : '+'}${format.amount(Math.abs(cents))}`;
+
+function modifierWords(picks, format) {
+  const [{name, priceDeltaCents}] = picks;
+  return [
+    picks.length > 1 && `${picks.length}×`,
+    name,
+    priceDeltaCents && priceDeltaText(priceDeltaCents * picks.length, format),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function discountWords(discount, format) {
+  if (isOnTheHouse(discount)) {
+    return registerText.onTheHouse;
+  }
+  const {type, value} = discount;
+  return registerText.off(
+    type === 'pct' ? format.percent(value) : format.amount(value),
+  );
+}
+
+/** What stands under a line's name, apart from its note. */
+export const lineDetails = (line, format) =>
+  [
+    line.seat && orderText.seat(line.seat),
+    line.courseName,
+    ...Object.values(groupBy(line.modifiers, 'optionId')).map(picks =>
+      modifierWords(picks, format),
+    ),
+    line.unitPriceCents !== line.menuPriceCents &&
+      registerText.menuPrice(format.amount(line.menuPriceCents)),
+    line.discount && discountWords(line.discount, format),
+    line.voidReason,
+  ].filter(Boolean);
+
+export function lineBadge(line, usesKitchen) {
+  const {lineStates} = registerText;
+  if (line.voided) {
+    return {title: lineStates.voided, tone: 'red'};
+  }
+  if (line.sentToKitchen) {
+    return {title: lineStates.sent, tone: 'green'};
+  }
+  const unsent = isHeld(line)
+    ? {title: lineStates.held, tone: 'blue'}
+    : {title: lineStates.new, tone: 'amber'};
+  return usesKitchen ? unsent : null;
+}

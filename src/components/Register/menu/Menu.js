@@ -1,0 +1,79 @@
+import {useDeferredValue, useEffect, useMemo, useState} from 'react';
+import {useSelector} from 'react-redux';
+import ChipRow from 'common/ChipRow';
+import {ALL, productsIn} from 'domain/menu/listing';
+import {searchMenu} from 'domain/menu/search';
+import {registerText} from 'localization/register';
+import {useFlow, useSetting} from 'store/hooks';
+import {findPopular} from 'store/register/menuSagas';
+import {
+  selectHiddenIds,
+  selectMenu,
+  selectMenuIndex,
+  selectMenuTabs,
+  selectPopularIds,
+} from 'store/register/menuSelectors';
+import EmptyMenu from './EmptyMenu';
+import ProductGrid from './ProductGrid';
+
+function useProducts(categoryId, query) {
+  const menu = useSelector(selectMenu);
+  const index = useSelector(selectMenuIndex);
+  const popularIds = useSelector(selectPopularIds);
+  const hiddenIds = useSelector(selectHiddenIds);
+  // A search finds hidden products too, or one that is sold out could never be put back on sale.
+  return useMemo(
+    () =>
+      query
+        ? searchMenu(index, query)
+        : productsIn(menu, categoryId, popularIds).filter(
+            ({id}) => !hiddenIds.includes(id),
+          ),
+    [menu, index, popularIds, hiddenIds, categoryId, query],
+  );
+}
+
+/** Category chips over the products. It ends a search by `onQuery(null)`. */
+export default function Menu({width, query, onQuery}) {
+  const run = useFlow();
+  const tabs = useSelector(selectMenuTabs);
+  const isEmpty = useSelector(state => selectMenu(state).length === 0);
+  const startId = useSetting('menu.startCategory');
+  const [chosenId, setChosenId] = useState(null);
+  const categoryId =
+    [chosenId, startId].find(id => tabs.some(tab => tab.value === id)) ?? ALL;
+  const typed = useDeferredValue(query?.trim() ?? '');
+  const products = useProducts(categoryId, typed);
+
+  useEffect(() => {
+    run(findPopular);
+    return () => {
+      setChosenId(null);
+      onQuery(null);
+    };
+  }, [run, onQuery]);
+
+  const choose = id => {
+    setChosenId(id);
+    onQuery(null);
+  };
+
+  return isEmpty ? (
+    <EmptyMenu />
+  ) : (
+    <>
+      <ChipRow
+        label={registerText.categories}
+        options={tabs}
+        value={typed ? null : categoryId}
+        onChange={choose}
+      />
+      <ProductGrid
+        products={products}
+        listKey={typed || categoryId}
+        isSearch={Boolean(typed)}
+        width={width}
+      />
+    </>
+  );
+}

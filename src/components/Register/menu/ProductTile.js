@@ -1,0 +1,112 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {shallowEqual, useSelector} from 'react-redux';
+import Badge from 'common/Badge';
+import Text from 'common/Text';
+import Touchable from 'common/Touchable';
+import {registerText} from 'localization/register';
+import {useFlow} from 'store/hooks';
+import {pickProduct, toggleSoldOut} from 'store/register/menuSagas';
+import {selectTile} from 'store/register/menuSelectors';
+import {colors, radii, spacing} from 'theme';
+
+// About how much of a tile's width each letter takes, when the name runs over two lines.
+const WIDTH_PER_LETTER = 8;
+
+function stockBadge({isSoldOut, leftCount}) {
+  if (isSoldOut) {
+    return {title: registerText.soldOut, tone: 'red'};
+  }
+  return leftCount === null
+    ? null
+    : {title: registerText.left(leftCount), tone: 'amber'};
+}
+
+function ProductTile({product, size, isRow}) {
+  const run = useFlow();
+  const tile = useSelector(state => selectTile(state, product), shallowEqual);
+  const {price, orderedCount} = tile;
+  const badge = stockBadge(tile);
+  const isLong = product.name.length * WIDTH_PER_LETTER > size.width;
+  const spoken = [
+    product.name,
+    price,
+    badge?.title,
+    orderedCount && registerText.ordered(orderedCount),
+  ];
+  return (
+    <Touchable
+      label={spoken.filter(Boolean).join(', ')}
+      onPress={() => run(pickProduct, product)}
+      onLongPress={() => run(toggleSoldOut, product)}
+      style={[
+        styles.tile,
+        isRow && styles.asRow,
+        orderedCount > 0 && styles.ordered,
+        size,
+      ]}>
+      <View style={[styles.top, isRow && styles.rowStart]}>
+        <Text
+          variant={isLong ? 'caption' : 'name'}
+          weight="medium"
+          tone={tile.isSoldOut ? 'muted' : 'default'}
+          numberOfLines={isLong && !isRow ? 3 : 2}
+          style={styles.name}>
+          {product.name}
+        </Text>
+        {orderedCount > 0 && (
+          <View style={styles.count}>
+            <Text variant="strong" tone="inverse">
+              {orderedCount}
+            </Text>
+          </View>
+        )}
+      </View>
+      <View style={styles.bottom}>
+        {badge && <Badge {...badge} />}
+        <Text
+          variant="strong"
+          tone="accent"
+          numberOfLines={1}
+          style={styles.price}>
+          {price}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export default memo(ProductTile);
+
+const styles = StyleSheet.create({
+  tile: {
+    justifyContent: 'space-between',
+    padding: spacing.md,
+    borderWidth: 1.5,
+    borderColor: colors.surface,
+    borderRadius: radii.md,
+    backgroundColor: colors.surface,
+    userSelect: 'none',
+  },
+  asRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 0,
+  },
+  ordered: {borderColor: colors.accent},
+  top: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs},
+  rowStart: {flex: 1, alignItems: 'center'},
+  name: {flex: 1},
+  count: {
+    minWidth: 26,
+    minHeight: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.accentFill,
+  },
+  bottom: {flexDirection: 'row-reverse', alignItems: 'center', gap: spacing.sm},
+  price: {flexGrow: 1, flexShrink: 1},
+});

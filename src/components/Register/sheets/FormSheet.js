@@ -1,0 +1,21 @@
+import Button from 'common/Button';
+import Sheet from 'common/Sheet';
+import {commonText} from 'localization/common';
+
+/** A small sheet with one main button. */
+export default function FormSheet({action = commonText.save, ...sheet}) {
+  return (
+    <Sheet
+      size="small"
+      footer={
+        <Button
+          large
+          variant="accent"
+          title={action}
+          onPress={sheet.onSubmit}
+        />
+      }
+      {...sheet}
+    />
+  );
+}

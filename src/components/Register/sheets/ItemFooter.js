@@ -1,0 +1,41 @@
+import Button from 'common/Button';
+import Row from 'common/Row';
+import Stepper from 'common/Stepper';
+import Text from 'common/Text';
+import {LIMITS} from 'domain/limits';
+import {unitCents} from 'domain/pricing';
+import {registerText} from 'localization/register';
+import {useFormat} from 'store/hooks';
+
+/** The quantity, and a button with the live price that waits until there is no `problem`. */
+export default function ItemFooter({item, action, problem, onQty, onSubmit}) {
+  const price = useFormat().money(unitCents(item) * item.qty);
+  return (
+    <>
+      {problem ? (
+        <Text role="status" variant="small" tone="amber">
+          {problem}
+        </Text>
+      ) : null}
+      <Row>
+        {onQty && (
+          <Stepper
+            label={registerText.quantity}
+            value={item.qty}
+            min={1}
+            max={LIMITS.qty}
+            onChange={qty => onQty(qty)}
+          />
+        )}
+        <Button
+          large
+          grow
+          variant="accent"
+          title={`${action} · ${price}`}
+          disabled={Boolean(problem)}
+          onPress={onSubmit}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import Button from 'common/Button';
+import Row from 'common/Row';
+import {registerText} from 'localization/register';
+import {useFlow, useRecord} from 'store/hooks';
+import {selectSettings} from 'store/records/selectors';
+import {toggleSoldOut} from 'store/register/menuSagas';
+import {colors, spacing} from 'theme';
+import {useOpenSheet} from './useOpenSheet';
+
+export default function LineActions({line, saveFirst, onRemove}) {
+  const run = useFlow();
+  const openSheet = useOpenSheet();
+  const settings = useSelector(selectSettings);
+  const product = useRecord('product', line.productId);
+  const goOnTo = name => async () => {
+    if (await saveFirst()) {
+      openSheet(name, {lineId: line.id});
+    }
+  };
+  return (
+    <Row wrap style={styles.actions}>
+      {settings['order.priceOverride'] !== 'nobody' && (
+        <Button
+          icon="tag"
+          title={registerText.price}
+          onPress={goOnTo('price')}
+        />
+      )}
+      {(settings['discount.onLine'] || settings['discount.comps']) && (
+        <Button
+          icon="percent"
+          title={
+            settings['discount.onLine']
+              ? registerText.discount
+              : registerText.onTheHouse
+          }
+          onPress={goOnTo('discount')}
+        />
+      )}
+      {product?.available && !product.deleted && (
+        <Button
+          icon="ban"
+          title={registerText.markSoldOut}
+          onPress={() => run(toggleSoldOut, product)}
+        />
+      )}
+      {!line.sentToKitchen && (
+        <Button
+          icon="trash"
+          title={registerText.removeLine}
+          onPress={onRemove}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+});

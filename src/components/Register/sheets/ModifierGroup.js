@@ -1,0 +1,64 @@
+import without from 'lodash/without';
+import {StyleSheet, View} from 'react-native';
+import Badge from 'common/Badge';
+import Row from 'common/Row';
+import Text from 'common/Text';
+import {
+  isFull,
+  isMet,
+  ruleText,
+  withoutPick,
+  withPick,
+} from 'domain/menu/modifiers';
+import {spacing} from 'theme';
+import ModifierOption from './ModifierOption';
+
+function ruleTone(group, optionIds) {
+  if (group.min === 0) {
+    return 'muted';
+  }
+  return isMet(group, optionIds) ? 'green' : 'amber';
+}
+
+export default function ModifierGroup({group, optionIds, onChange}) {
+  const takesSeveral = group.max > 1;
+  const isBlocked = takesSeveral && isFull(group, optionIds);
+  const add = id => onChange(withPick(group, optionIds, id));
+  const toggle = id =>
+    takesSeveral && optionIds.includes(id)
+      ? onChange(without(optionIds, id))
+      : add(id);
+  return (
+    <View role="group" aria-label={group.name} style={styles.group}>
+      <Row spread>
+        <Text variant="price" style={styles.name}>
+          {group.name}
+        </Text>
+        <Badge title={ruleText(group)} tone={ruleTone(group, optionIds)} />
+      </Row>
+      <View style={styles.options}>
+        {group.options.map(option => (
+          <ModifierOption
+            key={option.id}
+            option={option}
+            count={optionIds.filter(id => id === option.id).length}
+            canRepeat={takesSeveral}
+            isBlocked={isBlocked}
+            onToggle={() => toggle(option.id)}
+            onStep={step =>
+              step > 0
+                ? add(option.id)
+                : onChange(withoutPick(optionIds, option.id))
+            }
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {gap: spacing.sm},
+  name: {flex: 1},
+  options: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+});

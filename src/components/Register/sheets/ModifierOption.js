@@ -1,0 +1,101 @@
+import {StyleSheet, View} from 'react-native';
+import Icon from 'common/Icon';
+import Stepper from 'common/Stepper';
+import Text from 'common/Text';
+import Touchable from 'common/Touchable';
+import {useLayout} from 'common/useLayout';
+import {useFormat, useSetting} from 'store/hooks';
+import {colors, radii, sizes, spacing} from 'theme';
+import {priceDeltaText} from '../cart/lineWords';
+
+/** A tap picks it or drops it. Once picked, a stepper repeats it where the group allows. */
+export default function ModifierOption({
+  option,
+  count,
+  canRepeat,
+  isBlocked,
+  onToggle,
+  onStep,
+}) {
+  const format = useFormat();
+  const {isPhone} = useLayout();
+  const showsPrice =
+    useSetting('modifier.showPrices') && option.priceDeltaCents !== 0;
+  const isPicked = count > 0;
+  return (
+    <View
+      style={[
+        styles.option,
+        isPhone && canRepeat && styles.wide,
+        isPicked && styles.picked,
+      ]}>
+      <Touchable
+        selected={isPicked}
+        disabled={isBlocked && !isPicked}
+        onPress={onToggle}
+        style={styles.body}>
+        <View
+          style={[
+            styles.mark,
+            !canRepeat && styles.round,
+            isPicked && styles.marked,
+          ]}>
+          {isPicked && <Icon name="check" size={14} tone="inverse" />}
+        </View>
+        <View style={styles.words}>
+          <Text variant="label">{option.name}</Text>
+          {showsPrice && (
+            <Text variant="small" tone="muted">
+              {priceDeltaText(option.priceDeltaCents, format)}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      {isPicked && canRepeat && (
+        <Stepper
+          label={option.name}
+          value={count}
+          max={isBlocked ? count : undefined}
+          onChange={(_, step) => onStep(step)}
+          style={styles.stepper}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flexBasis: '40%',
+    flexGrow: 1,
+    maxWidth: '49.4%',
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radii.md,
+  },
+  wide: {flexBasis: '100%', maxWidth: '100%'},
+  picked: {borderColor: colors.accent, backgroundColor: colors.accentWash},
+  body: {
+    flex: 1,
+    minHeight: sizes.touchLarge,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  mark: {
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.control,
+    borderRadius: spacing.xs,
+  },
+  round: {borderRadius: radii.round},
+  marked: {borderColor: colors.accentFill, backgroundColor: colors.accentFill},
+  words: {flex: 1},
+  stepper: {marginRight: spacing.xs},
+});

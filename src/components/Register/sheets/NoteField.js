@@ -1,0 +1,37 @@
+import Chip from 'common/Chip';
+import Field from 'common/Field';
+import Row from 'common/Row';
+import {LIMITS} from 'domain/limits';
+import {hasQuickNote, toggleQuickNote} from 'domain/orders/notes';
+import {registerText} from 'localization/register';
+import {useSetting} from 'store/hooks';
+
+export default function NoteField({note, onChange, onSubmit}) {
+  const canType = useSetting('order.lineNotes');
+  const quickNotes = useSetting('order.quickNotes');
+  return (
+    <>
+      {canType && (
+        <Field
+          label={registerText.note}
+          value={note}
+          onChangeText={onChange}
+          onSubmitEditing={onSubmit}
+          maxLength={LIMITS.noteLength}
+          enterKeyHint="done"
+        />
+      )}
+      <Row wrap>
+        {quickNotes.map(quickNote => (
+          <Chip
+            soft
+            key={quickNote}
+            title={quickNote}
+            selected={hasQuickNote(note, quickNote)}
+            onPress={() => onChange(toggleQuickNote(note, quickNote))}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import {useState} from 'react';
+import {editLine} from 'store/register/lineSagas';
+import FormSheet from './FormSheet';
+import NoteField from './NoteField';
+import {useSubmit} from './useSubmit';
+
+export default function NoteSheet({line, onClose}) {
+  const submit = useSubmit(onClose);
+  const [note, setNote] = useState(line.note);
+  const save = () => submit(editLine, line.id, {note});
+  return (
+    <FormSheet title={line.name} onClose={onClose} onSubmit={save}>
+      <NoteField note={note} onChange={setNote} onSubmit={save} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,75 @@
+import xor from 'lodash/xor';
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import Chip from 'common/Chip';
+import Field from 'common/Field';
+import Labelled from 'common/Labelled';
+import Row from 'common/Row';
+import {startingTaxIds} from 'domain/catalogue/records';
+import {readOffMenuItem} from 'domain/orders/typed';
+import {registerText} from 'localization/register';
+import {useFormat, useList} from 'store/hooks';
+import {selectSettings} from 'store/records/selectors';
+import {addItem} from 'store/register/lineSagas';
+import FormSheet from './FormSheet';
+import {useSubmit} from './useSubmit';
+
+export default function OffMenuSheet({onClose}) {
+  const submit = useSubmit(onClose);
+  const format = useFormat();
+  const settings = useSelector(selectSettings);
+  const taxes = useList('tax').filter(tax => tax.active);
+  const [form, setForm] = useState({
+    name: '',
+    price: '',
+    taxIds: startingTaxIds(settings, taxes),
+  });
+  const [errors, setErrors] = useState({});
+
+  const add = () => {
+    const {item, fields = {}} = readOffMenuItem(form, format);
+    setErrors(fields);
+    if (item) {
+      submit(addItem, {item});
+    }
+  };
+  const fieldProps = field => ({
+    value: form[field],
+    error: errors[field],
+    onChangeText: text => setForm({...form, [field]: text}),
+    onSubmitEditing: add,
+  });
+
+  return (
+    <FormSheet
+      title={registerText.offMenuItem}
+      action={registerText.addToOrder}
+      onClose={onClose}
+      onSubmit={add}>
+      <Field autoFocus label={registerText.name} {...fieldProps('name')} />
+      <Field
+        label={registerText.price}
+        inputMode="decimal"
+        suffix={format.sign}
+        {...fieldProps('price')}
+      />
+      {taxes.length > 0 && (
+        <Labelled label={registerText.taxes}>
+          <Row wrap>
+            {taxes.map(({id, name, ratePct}) => (
+              <Chip
+                soft
+                key={id}
+                title={`${name} ${format.percent(ratePct)}`}
+                selected={form.taxIds.includes(id)}
+                onPress={() =>
+                  setForm({...form, taxIds: xor(form.taxIds, [id])})
+                }
+              />
+            ))}
+          </Row>
+        </Labelled>
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,21 @@
+import {readQuantity} from 'domain/orders/typed';
+import {registerText} from 'localization/register';
+import {useFormat} from 'store/hooks';
+import {editLine} from 'store/register/lineSagas';
+import KeypadSheet from './KeypadSheet';
+import {useSubmit} from './useSubmit';
+
+export default function QuantitySheet({line, onClose}) {
+  const submit = useSubmit(onClose);
+  const format = useFormat();
+  return (
+    <KeypadSheet
+      title={line.name}
+      label={registerText.howMany}
+      current={String(line.qty)}
+      read={text => readQuantity(text, format)}
+      onValue={qty => submit(editLine, line.id, {qty})}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import {useState} from 'react';
+import Chip from 'common/Chip';
+import Row from 'common/Row';
+import Stepper from 'common/Stepper';
+import Text from 'common/Text';
+import {registerText} from 'localization/register';
+import {changeLine} from 'store/register/lineSagas';
+import FormSheet from './FormSheet';
+import {useSubmit} from './useSubmit';
+
+/** Asks how many of a line to void. It starts at one, as a void cannot be undone. */
+export default function VoidSheet({line, onClose}) {
+  const submit = useSubmit(onClose);
+  const [qty, setQty] = useState(1);
+  return (
+    <FormSheet
+      title={line.name}
+      action={registerText.voidSome(qty, line.qty)}
+      onClose={onClose}
+      onSubmit={() => submit(changeLine, 'line.void', line.id, {qty})}>
+      <Text variant="label">{registerText.howMany}</Text>
+      <Row spread>
+        <Stepper
+          label={registerText.quantity}
+          value={qty}
+          min={1}
+          max={line.qty}
+          onChange={next => setQty(next)}
+        />
+        <Chip
+          soft
+          title={registerText.allOf(line.qty)}
+          selected={qty === line.qty}
+          onPress={() => setQty(line.qty)}
+        />
+      </Row>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,39 @@
+import {shallowEqual, useSelector} from 'react-redux';
+import {useNow} from 'common/useNow';
+import {minutesBetween} from 'domain/calendar';
+import {orderTitle} from 'domain/orderTitle';
+import {commonText} from 'localization/common';
+import {registerText} from 'localization/register';
+import {selectSettings} from 'store/records/selectors';
+import {
+  selectCurrentOrder,
+  selectOffersTakeaway,
+} from 'store/register/selectors';
+
+function selectHeading(state, now) {
+  const order = selectCurrentOrder(state);
+  const settings = selectSettings(state);
+  if (!order) {
+    return selectOffersTakeaway(state)
+      ? {
+          title: settings['order.takeawayLabel'],
+          subtitle: registerText.newOrder,
+        }
+      : {title: registerText.noTable};
+  }
+  const minutes = commonText.minutes(
+    Math.max(minutesBetween(order.openedAt, now), 0),
+  );
+  return {
+    title: orderTitle(order, settings),
+    subtitle: order.tableId
+      ? `${commonText.guests(order.guestCount)} · ${minutes}`
+      : minutes,
+  };
+}
+
+/** `{title, subtitle}` for the order on the Register. */
+export function useOrderHeading() {
+  const now = useNow();
+  return useSelector(state => selectHeading(state, now), shallowEqual);
+}
