@@ -1,6 +1,9 @@
 import {catalogueText} from './catalogue.js';
+import {counted} from './common.js';
 
 const {countOf} = catalogueText;
+
+const deviceName = ({name, letter}) => `${name} (${letter})`;
 
 const SIDE_EFFECTS = {
   category: n => `This also deletes the ${countOf('product', n)} in it.`,
@@ -13,6 +16,8 @@ export const manageText = {
   title: 'Manage',
   offline:
     'Changes here need the server, which cannot be reached now. Selling still works.',
+  section: 'Section',
+  details: (...parts) => parts.filter(Boolean).join(' · '),
   name: 'Name',
   active: 'In use',
   inactive: 'Not in use',
@@ -22,16 +27,12 @@ export const manageText = {
   deleteTitle: name => `Delete “${name}”?`,
   deleteMessage: (kind, affected) =>
     `${affected > 0 ? `${SIDE_EFFECTS[kind](affected)} ` : ''}Past bills and reports stay as they are.`,
-  remove: what => `Remove ${what}`,
   arrange: 'Arrange',
-  arranged: 'Done',
   move: {
     top: name => `Move ${name} to the top`,
     up: name => `Move ${name} up`,
     down: name => `Move ${name} down`,
   },
-  noMatch: query => `Nothing matches “${query}”`,
-  noMatchHint: 'Check the spelling, or type less of the name.',
 
   products: {
     title: 'Products',
@@ -44,9 +45,12 @@ export const manageText = {
     tax: 'Tax',
     furtherTax: n => `Tax ${n}`,
     noTax: 'No tax',
+    noTaxesHint: 'Rates are added under Taxes.',
+    taxOption: ({name, active}, rate) =>
+      `${name} ${rate}${active ? '' : ' (not in use)'}`,
     addTax: 'Add another tax',
     groups: 'Modifier groups',
-    addGroup: 'Add a modifier group',
+    noGroups: 'None',
     available: 'Available',
     availableHint: 'When off, it shows as sold out.',
     soldOut: 'Sold out',
@@ -75,13 +79,11 @@ export const manageText = {
     min: 'Fewest choices',
     minHint: '0 makes it optional.',
     max: 'Most choices',
+    options: 'Options, and what each adds to the price',
     option: n => `Option ${n}`,
     optionPrice: n => `Extra price ${n}`,
     addOption: 'Add an option',
-    rule: (min, max) =>
-      min === max
-        ? `Choose ${min}`
-        : `Choose ${min === 0 ? 'up' : min} to ${max}`,
+    removeOption: n => `Remove option ${n}`,
   },
   taxes: {
     title: 'Taxes',
@@ -104,7 +106,7 @@ export const manageText = {
     emptyHint: 'Add them one at a time, or a numbered run at once.',
     label: 'Name or number',
     seats: 'Seats',
-    seatCount: n => `${n} ${n === 1 ? 'seat' : 'seats'}`,
+    seatCount: n => counted(n, 'seat'),
     addRun: (from, to) => `Add tables ${from}–${to}`,
     runTitle: 'Add numbered tables',
     runHint: 'Numbers that are already in use are left as they are.',
@@ -136,6 +138,7 @@ export const manageText = {
     keepPin: 'Leave it empty to keep the current PIN.',
     active: 'Can sign in',
     inactive: 'Cannot sign in',
+    locked: 'Locked after too many wrong PINs.',
     unlock: 'Unlock now',
   },
   methods: {
@@ -151,23 +154,26 @@ export const manageText = {
   },
   outlet: {
     title: 'Outlet',
+    edit: 'Edit outlet',
+    notSet: 'Not set',
     name: 'Outlet name',
     currency: 'Currency',
     currencyHint: 'It cannot change once there are bills.',
-    header: 'Receipt header',
+    receiptHeader: 'Receipt header',
     headerHint: 'Printed under the name: an address or a phone number.',
-    footer: 'Receipt footer',
+    receiptFooter: 'Receipt footer',
     footerHint: 'Printed last: a thank-you or your opening hours.',
   },
   devices: {
     title: 'Devices',
     intro:
-      'Sign a lost device out here. Sales that it has not sent stay on it until it signs in again.',
-    detail: (letter, seen) => `Receipts ${letter}-… · last seen ${seen}`,
+      'Each device’s letter starts its receipt numbers. Sign a lost one out here: sales that it has not sent stay on it until it signs in again.',
+    named: deviceName,
+    lastSeen: when => `Last seen ${when}`,
     current: 'This device',
     signedOut: 'Signed out',
     signOut: 'Sign out',
-    signOutNamed: (name, letter) => `Sign out ${name} (${letter})`,
+    signOutNamed: device => `Sign out ${deviceName(device)}`,
     failed: 'The devices could not be loaded',
   },
   password: {
@@ -175,11 +181,11 @@ export const manageText = {
     intro: 'Changing the owner’s password signs every other device out.',
     current: 'Current password',
     next: 'New password',
-    submit: 'Change password',
+    edit: 'Change password',
     changed: 'Password changed. The other devices are signed out.',
   },
   sample: {
-    badge: 'Sample',
+    mark: 'Sample',
     add: 'Add a sample menu',
     added: 'Sample menu added. You can remove it in Manage.',
     remove: 'Remove sample menu',

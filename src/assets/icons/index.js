@@ -4,6 +4,7 @@ import ArrowLeft from './arrow-left.svg';
 import ArrowLeftRight from './arrow-left-right.svg';
 import ArrowRight from './arrow-right.svg';
 import ArrowUp from './arrow-up.svg';
+import ArrowUpToLine from './arrow-up-to-line.svg';
 import Ban from './ban.svg';
 import Banknote from './banknote.svg';
 import BookOpen from './book-open.svg';
@@ -81,6 +82,7 @@ export const icons = {
   'arrow-left-right': ArrowLeftRight,
   'arrow-right': ArrowRight,
   'arrow-up': ArrowUp,
+  'arrow-up-to-line': ArrowUpToLine,
   ban: Ban,
   banknote: Banknote,
   'book-open': BookOpen,

@@ -10,14 +10,14 @@ export default function ReceiptTextFields({form}) {
         multiline
         form={form}
         name="receiptHeader"
-        label={text.header}
+        label={text.receiptHeader}
         hint={text.headerHint}
       />
       <FormField
         multiline
         form={form}
         name="receiptFooter"
-        label={text.footer}
+        label={text.receiptFooter}
         hint={text.footerHint}
       />
     </>

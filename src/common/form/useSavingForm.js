@@ -1,4 +1,4 @@
-import has from 'lodash/has';
+import has from 'lodash/has.js';
 import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 
@@ -14,14 +14,15 @@ export function showFailure(form, {message, fields = {}}) {
 }
 
 /**
- * A form whose `save(values, option)` resolves `{ok: true}` or `{message, fields}`.
- * `submit(option)` runs it once at a time, and a failure leaves what was typed.
+ * A form whose `save(values)` resolves `{ok: true}` or `{message, fields}`.
+ * `submit()` runs one save at a time, and calls `onSaved`, or the function that
+ * it is given, with a result that is ok. A failure leaves what was typed.
  */
-export function useSavingForm(defaultValues, save) {
+export function useSavingForm(defaultValues, save, onSaved) {
   const form = useForm({defaultValues});
   const isSaving = useRef(false);
 
-  async function submit(option) {
+  async function submit(afterwards = onSaved) {
     if (isSaving.current) {
       return;
     }
@@ -29,8 +30,10 @@ export function useSavingForm(defaultValues, save) {
     form.clearErrors();
     try {
       await form.handleSubmit(async values => {
-        const result = await save(values, option);
-        if (!result.ok) {
+        const result = await save(values);
+        if (result.ok) {
+          await afterwards?.(result);
+        } else {
           showFailure(form, result);
         }
       })();

@@ -1,1 +1,69 @@
-export {default} from 'common/ScreenHeader';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import Banner from 'common/Banner';
+import Screen from 'common/Screen';
+import {useLayout} from 'common/useLayout';
+import {manageText} from 'localization/manage';
+import {selectOnline} from 'store/sync/selectors';
+import {spacing} from 'theme';
+import Devices from './Devices';
+import Outlet from './Outlet';
+import Password from './Password';
+import RecordSection from './RecordSection';
+import SectionLinks from './SectionLinks';
+import {areas, categories} from './sections/containers';
+import {methods} from './sections/methods';
+import {modifiers} from './sections/modifiers';
+import {products} from './sections/products';
+import {staff} from './sections/staff';
+import {tables} from './sections/tables';
+import {taxes} from './sections/taxes';
+
+const LISTS = {
+  products,
+  categories,
+  modifiers,
+  taxes,
+  tables,
+  areas,
+  staff,
+  methods,
+};
+const PAGES = {outlet: Outlet, devices: Devices, password: Password};
+const SECTION_IDS = Object.keys({...LISTS, ...PAGES});
+
+export default function Manage({route, navigation}) {
+  const {isPhone} = useLayout();
+  const isOnline = useSelector(selectOnline);
+  const current =
+    SECTION_IDS.find(id => id === route.params?.section) ?? SECTION_IDS[0];
+  const Page = PAGES[current];
+  return (
+    <Screen style={!isPhone && styles.columns}>
+      <SectionLinks
+        ids={SECTION_IDS}
+        current={current}
+        onShow={section => navigation.setParams({section})}
+      />
+      <View style={styles.main}>
+        {isOnline ? null : (
+          <Banner icon="cloud-off" message={manageText.offline} />
+        )}
+        {Page ? (
+          <Page disabled={!isOnline} />
+        ) : (
+          <RecordSection
+            key={current}
+            section={LISTS[current]}
+            disabled={!isOnline}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: {flexDirection: 'row'},
+  main: {flex: 1, gap: spacing.md},
+});

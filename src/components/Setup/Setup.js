@@ -1,5 +1,5 @@
-import isEmpty from 'lodash/isEmpty';
-import pickBy from 'lodash/pickBy';
+import isEmpty from 'lodash/isEmpty.js';
+import pickBy from 'lodash/pickBy.js';
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Button from 'common/Button';

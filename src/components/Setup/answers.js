@@ -1,8 +1,8 @@
-import isEmpty from 'lodash/isEmpty';
-import mapKeys from 'lodash/mapKeys';
+import isEmpty from 'lodash/isEmpty.js';
+import mapKeys from 'lodash/mapKeys.js';
 import {tableCountProblem} from 'domain/catalogue/numberedTables';
 import {SETUP_IDS} from 'domain/catalogue/setupPlan';
-import {readTypedRecord} from 'domain/catalogue/typedRecord';
+import {orBlank, readTypedRecord} from 'domain/catalogue/typedRecord';
 import {createFormat} from 'domain/format';
 import {setupText} from 'localization/setup';
 
@@ -20,7 +20,7 @@ const within = (group, fields) =>
   mapKeys(fields, (_, name) => `${group}.${name}`);
 
 function readTableCount(typed, format) {
-  const {value, error} = format.parseCount(typed.trim() || '0');
+  const {value, error} = orBlank(format.parseCount, 0)(typed);
   return {value, error: error ?? tableCountProblem(value)};
 }
 

@@ -1,4 +1,4 @@
-import times from 'lodash/times';
+import times from 'lodash/times.js';
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Keypad from 'common/Keypad';

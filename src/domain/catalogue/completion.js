@@ -1,10 +1,9 @@
-import * as v from 'valibot';
 import {catalogueText as text} from '../../localization/catalogue.js';
 import {settingValue} from '../settings/values.js';
 import {describePinHash, hashPin} from '../staff/pin.js';
 import {CATALOGUE_LIMITS as LIMITS} from './limits.js';
 import {liveIds, problem} from './rules.js';
-import {pinOfAtLeast} from './schemas.js';
+import {readPin} from './schemas.js';
 
 // What some kinds need after their schema, before they can be stored.
 // Each step takes (records, storedById, world) and returns {records} or a problem.
@@ -37,10 +36,10 @@ function withPinHash({pin, ...staff}, stored, world) {
       describePinHash(staff.pinHash)?.salt === world.outletId;
     return isOurs ? {record: staff} : problem('pinHash', text.pinHash);
   }
-  const parsed = v.safeParse(pinOfAtLeast(shortestPin(world)), pin);
-  return parsed.success
-    ? {record: {...staff, pinHash: hashPin(parsed.output, world.outletId)}}
-    : problem('pin', parsed.issues[0].message);
+  const {value, error} = readPin(pin, shortestPin(world));
+  return error
+    ? problem('pin', error)
+    : {record: {...staff, pinHash: hashPin(value, world.outletId)}};
 }
 
 /** Swaps each plain PIN for its hash. */

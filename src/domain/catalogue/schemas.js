@@ -9,6 +9,8 @@ import {ROLES} from '../staff/roles.js';
 import {Name, Price, PriceDelta, Rate, ReceiptText, flag} from './fields.js';
 import {CATALOGUE_LIMITS as LIMITS} from './limits.js';
 
+export const DEFAULT_SEATS = 4;
+
 const Sort = v.optional(Counter, 0);
 
 const deletable = fields =>
@@ -27,7 +29,7 @@ const idsOf = (kind, max) =>
 export const hasUniqueIds = items =>
   uniqBy(items, 'id').length === items.length;
 
-export const pinOfAtLeast = length =>
+const pinOfAtLeast = length =>
   v.message(
     v.pipe(
       v.string(),
@@ -38,6 +40,12 @@ export const pinOfAtLeast = length =>
     ),
     text.pinDigits(length, MAX_PIN_LENGTH),
   );
+
+/** A new PIN as `{value}` or `{error}`. */
+export function readPin(typed, shortest) {
+  const {success, output, issues} = v.safeParse(pinOfAtLeast(shortest), typed);
+  return success ? {value: output} : {error: issues[0].message};
+}
 
 const Currency = v.message(
   v.pipe(
@@ -121,7 +129,7 @@ export const CATALOGUE_SCHEMAS = {
   table: deletable({
     label: Name,
     areaId: Id,
-    seats: v.optional(wholeNumber(1, LIMITS.seats), 4),
+    seats: v.optional(wholeNumber(1, LIMITS.seats), DEFAULT_SEATS),
     sort: Sort,
   }),
   paymentMethod: deletable({

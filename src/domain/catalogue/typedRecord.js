@@ -10,7 +10,8 @@ import {parseRecord} from './schemas.js';
  * text where the record has a number, each with a parser from the format.
  */
 export function readTypedRecord(kind, typed, readers = {}) {
-  const record = cloneDeep(typed);
+  // Whatever the owner has edited is theirs, and outlives the sample menu.
+  const record = {...cloneDeep(typed), sample: false};
   const unreadable = {};
   for (const [path, read] of Object.entries(readers)) {
     const {value, error} = read(get(typed, path));
@@ -22,3 +23,7 @@ export function readTypedRecord(kind, typed, readers = {}) {
   const fields = {...parseRecord(kind, record).fields, ...unreadable};
   return isEmpty(fields) ? {record} : {fields};
 }
+
+/** A reader for which an empty field means `blank`. */
+export const orBlank = (read, blank) => typed =>
+  typed.trim() === '' ? {value: blank} : read(typed);

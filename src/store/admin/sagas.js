@@ -6,6 +6,7 @@ import {
   sampleMenuWrites,
   sampleRemovalWrites,
 } from 'domain/catalogue/sampleMenu';
+import {UNLOCKED} from 'domain/staff/lockout';
 import {manageText} from 'localization/manage';
 import {ask, requireManager} from 'store/prompts/sagas';
 import {saveRecords} from 'store/records/sagas';
@@ -55,6 +56,10 @@ export function* deleteRecord(kind, record) {
 export function* moveRecord(kind, id, move) {
   const list = yield select(selectLists);
   yield call(saveAndTell, [[kind, sortsAfterMove(kind, id, move, list)]]);
+}
+
+export function* unlockStaff(id) {
+  yield call(saveAndTell, [['staff', [{id, ...UNLOCKED}]]]);
 }
 
 export function* addSampleMenu() {

@@ -1,14 +1,18 @@
-import {createSelector, createStructuredSelector} from '@reduxjs/toolkit';
-import mapValues from 'lodash/mapValues';
+import {createSelector} from '@reduxjs/toolkit';
+import {sampleRemovalWrites} from 'domain/catalogue/sampleMenu';
 import {CATALOGUE_SCHEMAS} from 'domain/catalogue/schemas';
 import {selectList} from 'store/records/selectors';
 
-const selectListsByKind = createStructuredSelector(
-  mapValues(CATALOGUE_SCHEMAS, (_, kind) => state => selectList(state, kind)),
-);
+const KINDS = Object.keys(CATALOGUE_SCHEMAS);
 
 /** `list(kind)`, as the catalogue's rules take it. It changes only when the catalogue does. */
 export const selectLists = createSelector(
-  [selectListsByKind],
-  byKind => kind => byKind[kind],
+  KINDS.map(kind => state => selectList(state, kind)),
+  (...lists) =>
+    kind =>
+      lists[KINDS.indexOf(kind)],
+);
+
+export const selectHasSamples = createSelector([selectLists], list =>
+  sampleRemovalWrites(list).some(([, records]) => records.length > 0),
 );

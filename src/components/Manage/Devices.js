@@ -1,0 +1,112 @@
+import {useCallback, useEffect, useState} from 'react';
+import {ScrollView} from 'react-native';
+import {useSelector} from 'react-redux';
+import Badge from 'common/Badge';
+import Button from 'common/Button';
+import Card from 'common/Card';
+import EmptyState from 'common/EmptyState';
+import FormSecret from 'common/form/FormSecret';
+import FormSheet from 'common/form/FormSheet';
+import {useSavingForm} from 'common/form/useSavingForm';
+import ListRow from 'common/ListRow';
+import Loading from 'common/Loading';
+import Text from 'common/Text';
+import {commonText} from 'localization/common';
+import {manageText} from 'localization/manage';
+import {signInText} from 'localization/signIn';
+import {loadDevices, signDeviceOut} from 'store/admin/account';
+import {useFlow, useFormat} from 'store/hooks';
+import {selectDevice} from 'store/session/selectors';
+
+const text = manageText.devices;
+
+export default function Devices({disabled}) {
+  const run = useFlow();
+  const [answer, setAnswer] = useState();
+  const [leaving, setLeaving] = useState();
+  const load = useCallback(() => run(loadDevices).then(setAnswer), [run]);
+  useEffect(() => {
+    load();
+  }, [load]);
+
+  function closeSheet() {
+    setLeaving();
+    load();
+  }
+
+  if (!answer) {
+    return <Loading />;
+  }
+  if (!answer.ok) {
+    return (
+      <EmptyState icon="cloud-off" title={text.failed} message={answer.message}>
+        <Button title={commonText.retry} onPress={load} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <ScrollView>
+        <Card title={text.title}>
+          <Text tone="muted">{text.intro}</Text>
+          {answer.data.devices.map(device => (
+            <DeviceRow
+              key={device.id}
+              device={device}
+              disabled={disabled}
+              onSignOut={() => setLeaving(device)}
+            />
+          ))}
+        </Card>
+      </ScrollView>
+      {leaving && <SignOutSheet device={leaving} onClose={closeSheet} />}
+    </>
+  );
+}
+
+function DeviceRow({device, disabled, onSignOut}) {
+  const format = useFormat();
+  const isThisOne = useSelector(selectDevice).id === device.id;
+  const signOutButton = device.signedIn && !isThisOne && (
+    <Button
+      variant="danger"
+      title={text.signOut}
+      label={text.signOutNamed(device)}
+      disabled={disabled}
+      onPress={onSignOut}
+    />
+  );
+  return (
+    <ListRow
+      title={text.named(device)}
+      subtitle={text.lastSeen(format.dateTime(device.lastSeenAt))}
+      actions={signOutButton}>
+      {isThisOne && <Badge tone="blue" title={text.current} />}
+      {device.signedIn ? null : <Badge title={text.signedOut} />}
+    </ListRow>
+  );
+}
+
+function SignOutSheet({device, onClose}) {
+  const run = useFlow();
+  const form = useSavingForm(
+    {password: ''},
+    ({password}) => run(signDeviceOut, device.id, password),
+    onClose,
+  );
+  return (
+    <FormSheet
+      form={form}
+      size="small"
+      title={text.signOutNamed(device)}
+      submitTitle={text.signOut}
+      onClose={onClose}>
+      <FormSecret
+        autoFocus
+        form={form}
+        name="password"
+        label={signInText.ownerPassword}
+      />
+    </FormSheet>
+  );
+}

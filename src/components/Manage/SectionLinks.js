@@ -1,0 +1,56 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import ListRow from 'common/ListRow';
+import Picker from 'common/Picker';
+import ScreenHeader from 'common/ScreenHeader';
+import {useLayout} from 'common/useLayout';
+import {manageText} from 'localization/manage';
+import {colors, radii, spacing} from 'theme';
+
+/** The screen's title and its sections: a column on a tablet, a picker on a phone. */
+export default function SectionLinks({ids, current, onShow}) {
+  const {isPhone} = useLayout();
+  const options = ids.map(id => ({value: id, label: manageText[id].title}));
+  if (isPhone) {
+    return (
+      <ScreenHeader title={manageText.title}>
+        <Picker
+          hideLabel
+          label={manageText.section}
+          options={options}
+          searchable={false}
+          value={current}
+          onChange={onShow}
+          style={styles.picker}
+        />
+      </ScreenHeader>
+    );
+  }
+  return (
+    <ScrollView
+      role="navigation"
+      aria-label={manageText.section}
+      style={styles.column}>
+      <View style={styles.title}>
+        <ScreenHeader title={manageText.title} />
+      </View>
+      {options.map(({value, label}) => (
+        <ListRow
+          key={value}
+          title={label}
+          tone={value === current ? 'accent' : 'default'}
+          selected={value === current}
+          onPress={() => onShow(value)}
+          style={[styles.link, value === current && styles.current]}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: {width: 180},
+  column: {width: 200, flexGrow: 0},
+  title: {paddingLeft: spacing.md},
+  link: {paddingLeft: spacing.xs, borderBottomWidth: 0, borderRadius: radii.md},
+  current: {backgroundColor: colors.surface},
+});

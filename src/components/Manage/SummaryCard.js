@@ -1,0 +1,29 @@
+import {useState} from 'react';
+import {ScrollView} from 'react-native';
+import Button from 'common/Button';
+import Card from 'common/Card';
+import Row from 'common/Row';
+
+/** A section with one thing to edit: what it is now, and a button that opens its `Editor`. */
+export default function SummaryCard({text, Editor, disabled, children}) {
+  const [isEditing, setEditing] = useState(false);
+  return (
+    <>
+      <ScrollView>
+        <Card title={text.title}>
+          {children}
+          <Row>
+            <Button
+              variant="accent"
+              icon="pencil"
+              title={text.edit}
+              disabled={disabled}
+              onPress={() => setEditing(true)}
+            />
+          </Row>
+        </Card>
+      </ScrollView>
+      {isEditing && <Editor onClose={() => setEditing(false)} />}
+    </>
+  );
+}

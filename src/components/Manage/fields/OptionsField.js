@@ -1,0 +1,80 @@
+import {useFieldArray} from 'react-hook-form';
+import {Platform, StyleSheet} from 'react-native';
+import Button from 'common/Button';
+import FormField from 'common/form/FormField';
+import IconButton from 'common/IconButton';
+import Labelled from 'common/Labelled';
+import Row from 'common/Row';
+import {CATALOGUE_LIMITS} from 'domain/catalogue/limits';
+import {manageText} from 'localization/manage';
+import {useFlow, useFormat} from 'store/hooks';
+import {newId} from 'store/session/device';
+import {spacing} from 'theme';
+
+const text = manageText.modifiers;
+
+// An option can lower the price, and the plain decimal pads have no minus.
+const SIGNED_KEYBOARD = Platform.select({
+  ios: 'numbers-and-punctuation',
+  android: 'numeric',
+});
+
+export const blankOption = id => ({id, name: '', priceDeltaCents: ''});
+
+export default function OptionsField({form}) {
+  const run = useFlow();
+  const format = useFormat();
+  const {
+    fields: options,
+    append,
+    remove,
+  } = useFieldArray({control: form.control, name: 'options', keyName: 'key'});
+  const add = async () =>
+    append(blankOption(await run(newId)), {
+      focusName: `options.${options.length}.name`,
+    });
+
+  return (
+    <Labelled label={text.options}>
+      {options.map(({key}, index) => (
+        <Row key={key} style={styles.option}>
+          <FormField
+            hideLabel
+            form={form}
+            name={`options.${index}.name`}
+            label={text.option(index + 1)}
+            placeholder={text.option(index + 1)}
+            style={styles.name}
+          />
+          <FormField
+            hideLabel
+            form={form}
+            name={`options.${index}.priceDeltaCents`}
+            label={text.optionPrice(index + 1)}
+            placeholder={`+${format.typed(0)}`}
+            keyboardType={SIGNED_KEYBOARD}
+            style={styles.price}
+          />
+          <IconButton
+            icon="trash"
+            label={text.removeOption(index + 1)}
+            disabled={options.length === 1}
+            onPress={() => remove(index)}
+          />
+        </Row>
+      ))}
+      <Button
+        icon="plus"
+        title={text.addOption}
+        disabled={options.length >= CATALOGUE_LIMITS.optionsPerGroup}
+        onPress={add}
+      />
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {alignItems: 'flex-start', marginBottom: spacing.xs},
+  name: {flex: 3},
+  price: {flex: 2},
+});

@@ -1,0 +1,80 @@
+import truncate from 'lodash/truncate.js';
+import {orBlank, readTypedRecord} from 'domain/catalogue/typedRecord';
+import {ruleText} from 'domain/menu/modifiers';
+import {manageText} from 'localization/manage';
+import CountField from '../fields/CountField';
+import NameField from '../fields/NameField';
+import OptionsField, {blankOption} from '../fields/OptionsField';
+import SideBySide from '../fields/SideBySide';
+
+const text = manageText.modifiers;
+const OPTION_SUMMARY = {length: 80, separator: ', ', omission: '…'};
+
+function Fields({form, isNew}) {
+  return (
+    <>
+      <NameField form={form} isNew={isNew} />
+      <SideBySide>
+        <CountField
+          form={form}
+          name="min"
+          label={text.min}
+          hint={text.minHint}
+        />
+        <CountField form={form} name="max" label={text.max} />
+      </SideBySide>
+      <OptionsField form={form} />
+    </>
+  );
+}
+
+function describe(group) {
+  const names = group.options.map(option => option.name).join(', ');
+  return {
+    subtitle: manageText.details(
+      ruleText(group),
+      truncate(names, OPTION_SUMMARY),
+    ),
+  };
+}
+
+function valuesOf({id, name = '', min = 0, max = 1, options}, {format}) {
+  const typed = options?.map(option => ({
+    ...option,
+    priceDeltaCents: option.priceDeltaCents
+      ? format.typed(option.priceDeltaCents)
+      : '',
+  }));
+  return {
+    name,
+    min: String(min),
+    max: String(max),
+    options: typed ?? [blankOption(`${id}.1`)],
+  };
+}
+
+function read(values, {format}) {
+  const readExtra = orBlank(
+    typed => format.parseAmount(typed, {allowNegative: true}),
+    0,
+  );
+  const extras = values.options.map((_, index) => [
+    `options.${index}.priceDeltaCents`,
+    readExtra,
+  ]);
+  return readTypedRecord('modifierGroup', values, {
+    min: orBlank(format.parseCount, 0),
+    max: format.parseCount,
+    ...Object.fromEntries(extras),
+  });
+}
+
+export const modifiers = {
+  kind: 'modifierGroup',
+  text,
+  icon: 'list-filter',
+  Fields,
+  describe,
+  valuesOf,
+  read,
+};

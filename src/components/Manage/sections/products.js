@@ -1,0 +1,136 @@
+import intersection from 'lodash/intersection.js';
+import isEmpty from 'lodash/isEmpty.js';
+import FormField from 'common/form/FormField';
+import FormPicker from 'common/form/FormPicker';
+import FormToggle from 'common/form/FormToggle';
+import {startingTaxIds} from 'domain/catalogue/records';
+import {orBlank, readTypedRecord} from 'domain/catalogue/typedRecord';
+import {manageText} from 'localization/manage';
+import {useFormat, useList, useSetting} from 'store/hooks';
+import {containerValues, readContainer} from '../fields/container';
+import ContainerField from '../fields/ContainerField';
+import CountField from '../fields/CountField';
+import NameField from '../fields/NameField';
+import TaxesField from '../fields/TaxesField';
+import SampleMenuButton from '../SampleMenuButton';
+
+const text = manageText.products;
+
+function Fields({form, isNew}) {
+  const {sign} = useFormat();
+  const countsStock = useSetting('stock.track');
+  const groups = useList('modifierGroup').map(({id, name}) => ({
+    value: id,
+    label: name,
+  }));
+  return (
+    <>
+      <NameField form={form} isNew={isNew} />
+      <FormField
+        form={form}
+        name="priceCents"
+        label={text.price}
+        suffix={sign}
+        inputMode="decimal"
+        selectTextOnFocus
+      />
+      <ContainerField form={form} kind="product" />
+      <TaxesField form={form} />
+      {groups.length > 0 && (
+        <FormPicker
+          multiple
+          form={form}
+          name="modifierGroupIds"
+          label={text.groups}
+          placeholder={text.noGroups}
+          options={groups}
+        />
+      )}
+      {countsStock && (
+        <CountField
+          form={form}
+          name="count"
+          label={text.stock}
+          hint={text.stockHint}
+        />
+      )}
+      <FormToggle
+        form={form}
+        name="available"
+        label={text.available}
+        hint={text.availableHint}
+      />
+    </>
+  );
+}
+
+function describe(product, {list, stock, settings, format}) {
+  const category = list('category').find(({id}) => id === product.categoryId);
+  const count = settings['stock.track'] ? stock[product.id]?.count : null;
+  return {
+    subtitle: manageText.details(
+      category?.name,
+      Number.isInteger(count) && text.inStock(count),
+      product.sample && manageText.sample.mark,
+    ),
+    value: format.money(product.priceCents),
+    badge: !product.available && text.soldOut,
+  };
+}
+
+function valuesOf(product, {list, stock, settings, format}) {
+  const {name = '', priceCents, available = true} = product;
+  const stillThere = (kind, ids) =>
+    intersection(
+      ids,
+      list(kind).map(({id}) => id),
+    );
+  return {
+    name,
+    priceCents: priceCents === undefined ? '' : format.typed(priceCents),
+    ...containerValues('product', product, list),
+    taxIds: stillThere(
+      'tax',
+      product.taxIds ?? startingTaxIds(settings, list('tax')),
+    ),
+    modifierGroupIds: stillThere('modifierGroup', product.modifierGroupIds),
+    count: String(stock[product.id]?.count ?? ''),
+    available,
+  };
+}
+
+function read({count, ...values}, {list, format}, startValues) {
+  const category = readContainer('product', values, list);
+  const {record, ...product} = readTypedRecord('product', category.values, {
+    priceCents: format.parseAmount,
+  });
+  // A count that was left alone is not written back over what has been sold meanwhile.
+  const stock =
+    count === startValues.count
+      ? {}
+      : readTypedRecord(
+          'stock',
+          {id: values.id, count},
+          {count: orBlank(format.parseCount, null)},
+        );
+  const fields = {...product.fields, ...category.fields, ...stock.fields};
+  const writes = [
+    category.write,
+    ['product', [record]],
+    ['stock', stock.record ? [stock.record] : []],
+  ];
+  return isEmpty(fields) ? {record, writes} : {fields};
+}
+
+export const products = {
+  kind: 'product',
+  text,
+  icon: 'utensils',
+  canArrange: true,
+  keptForNext: ['categoryId', 'taxIds'],
+  Action: SampleMenuButton,
+  Fields,
+  describe,
+  valuesOf,
+  read,
+};

@@ -1,0 +1,41 @@
+import {manageText} from 'localization/manage';
+import NameField from '../fields/NameField';
+import SeatingFields, {readTable, seatingValues} from '../fields/SeatingFields';
+import NumberedTables from '../NumberedTables';
+
+const text = manageText.tables;
+
+function Fields({form, isNew}) {
+  return (
+    <>
+      <NameField form={form} isNew={isNew} name="label" label={text.label} />
+      <SeatingFields form={form} />
+    </>
+  );
+}
+
+export const tables = {
+  kind: 'table',
+  text,
+  icon: 'armchair',
+  canArrange: true,
+  keptForNext: ['areaId', 'seats'],
+  Action: NumberedTables,
+  Fields,
+  describe: ({areaId, seats}, {list}) => ({
+    subtitle: manageText.details(
+      list('area').find(({id}) => id === areaId).name,
+      text.seatCount(seats),
+    ),
+  }),
+  valuesOf: (table, {list}) => ({
+    label: table.label ?? '',
+    ...seatingValues(table, list),
+  }),
+  read(values, catalogue) {
+    const {record, areaWrite, fields} = readTable(values, catalogue);
+    return record
+      ? {record, writes: [areaWrite, ['table', [record]]]}
+      : {fields};
+  },
+};
