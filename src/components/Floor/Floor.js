@@ -1,1 +1,119 @@
-export {default} from 'common/ScreenHeader';
+import {useCallback, useEffect, useState} from 'react';
+import {useSelector} from 'react-redux';
+import Banner from 'common/Banner';
+import Button from 'common/Button';
+import Chip from 'common/Chip';
+import EmptyState from 'common/EmptyState';
+import Screen from 'common/Screen';
+import ScreenHeader from 'common/ScreenHeader';
+import StatusBadges from 'common/StatusBadges';
+import {useLayout} from 'common/useLayout';
+import {commonText} from 'localization/common';
+import {floorText, rearrangeText} from 'localization/floor';
+import {enterTable} from 'store/floor/sagas';
+import {selectAreas} from 'store/floor/selectors';
+import {useFlow, useSetting} from 'store/hooks';
+import {leaveOrder} from 'store/register/sagas';
+import {sizes} from 'theme';
+import GuestSheet from './GuestSheet';
+import TableGrid from './TableGrid';
+import {useRearranging} from './useRearranging';
+import WithoutTable from './WithoutTable';
+
+export default function Floor({navigation}) {
+  const run = useFlow();
+  const {isPhone, width, gutter} = useLayout();
+  const hasTables = useSelector(state => selectAreas(state).length > 0);
+  const startArea = useSetting('floor.startArea');
+  const rearranging = useRearranging();
+  const {enter, guestSheet} = useSeating();
+  useEffect(() => {
+    run(leaveOrder);
+  }, [run]);
+
+  const gridWidth =
+    width - 2 * gutter - (isPhone ? 0 : sizes.rail + sizes.sidePanel);
+  return (
+    <Screen side={!isPhone && <WithoutTable />}>
+      <ScreenHeader title={floorText.title}>
+        {!isPhone && <StatusBadges />}
+        <RearrangeChip
+          kind="move"
+          icon="arrow-right"
+          rearranging={rearranging}
+        />
+        <RearrangeChip kind="merge" icon="merge" rearranging={rearranging} />
+      </ScreenHeader>
+      {hasTables ? (
+        <TableGrid
+          key={startArea}
+          width={gridWidth}
+          firstAreaId={startArea}
+          chosenId={rearranging.table?.id}
+          accepts={rearranging.accepts}
+          onPress={rearranging.kind ? rearranging.pick : enter}
+        />
+      ) : (
+        <EmptyState
+          icon="layout-grid"
+          title={floorText.noTables}
+          message={floorText.noTablesHint}>
+          <Button
+            variant="navy"
+            icon="plus"
+            title={floorText.addTables}
+            onPress={() => navigation.navigate('Manage', {section: 'tables'})}
+          />
+        </EmptyState>
+      )}
+      {rearranging.kind ? (
+        <Banner tone="inverse" message={rearranging.instruction}>
+          <Button title={commonText.cancel} onPress={rearranging.stop} />
+        </Banner>
+      ) : (
+        isPhone && <WithoutTable />
+      )}
+      {guestSheet}
+    </Screen>
+  );
+}
+
+function RearrangeChip({kind, icon, rearranging}) {
+  const isOn = rearranging.kind === kind;
+  return (
+    <Chip
+      icon={icon}
+      title={rearrangeText[kind].action}
+      selected={isOn}
+      onPress={isOn ? rearranging.stop : () => rearranging.start(kind)}
+    />
+  );
+}
+
+function useSeating() {
+  const run = useFlow();
+  const rule = useSetting('floor.guestCount');
+  const usual = useSetting('floor.defaultGuests');
+  const [table, setTable] = useState(null);
+  const enter = useCallback(
+    (tapped, {status}) =>
+      status === 'free' && rule !== 'never'
+        ? setTable(tapped)
+        : run(enterTable, tapped),
+    [rule, run],
+  );
+  const seat = guestCount => {
+    setTable(null);
+    run(enterTable, table, guestCount);
+  };
+  const guestSheet = table && (
+    <GuestSheet
+      table={table}
+      suggested={usual}
+      canSkip={rule === 'optional'}
+      onChoose={seat}
+      onClose={() => setTable(null)}
+    />
+  );
+  return {enter, guestSheet};
+}

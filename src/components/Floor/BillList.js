@@ -1,0 +1,44 @@
+import {FlatList} from 'react-native';
+import {useSelector} from 'react-redux';
+import ListRow from 'common/ListRow';
+import OrderStatusBadge from 'common/OrderStatusBadge';
+import Text from 'common/Text';
+import {useNow} from 'common/useNow';
+import {minutesBetween} from 'domain/calendar';
+import {balanceCents} from 'domain/orders/status';
+import {orderTitle} from 'domain/orderTitle';
+import {commonText} from 'localization/common';
+import {floorText} from 'localization/floor';
+import {useFormat} from 'store/hooks';
+import {selectSettings} from 'store/records/selectors';
+
+export default function BillList({bills, onPress}) {
+  const settings = useSelector(selectSettings);
+  const format = useFormat();
+  const now = useNow();
+  const drawBill = ({item: bill}) => {
+    const name = orderTitle(bill, settings);
+    const age = commonText.minutes(minutesBetween(bill.openedAt, now));
+    return (
+      <ListRow
+        title={bill.receiptNumber ?? name}
+        subtitle={bill.closed ? floorText.balanceDue(name) : age}
+        value={format.amount(balanceCents(bill))}
+        onPress={() => onPress(bill)}>
+        <OrderStatusBadge status={bill.status} />
+      </ListRow>
+    );
+  };
+  return (
+    <FlatList
+      data={bills}
+      renderItem={drawBill}
+      windowSize={3}
+      ListEmptyComponent={
+        <Text variant="small" tone="muted">
+          {floorText.noneWithoutTable}
+        </Text>
+      }
+    />
+  );
+}

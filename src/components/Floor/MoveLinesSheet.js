@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {FlatList} from 'react-native';
+import Button from 'common/Button';
+import ListRow from 'common/ListRow';
+import Sheet from 'common/Sheet';
+import Stepper from 'common/Stepper';
+import {quantityText} from 'domain/totalRows';
+import {billedLines} from 'domain/totals';
+import {orderActionsText} from 'localization/floor';
+import {orderText} from 'localization/ordering';
+import TargetSheet from './TargetSheet';
+
+const detailsOf = ({seat, modifiers, note}) =>
+  [seat && orderText.seat(seat), ...modifiers.map(({name}) => name), note]
+    .filter(Boolean)
+    .join(' · ');
+
+/** Picks how many of each line go to another table, and then the table. */
+export default function MoveLinesSheet({order, onDone, onClose}) {
+  const [counts, setCounts] = useState({});
+  const [isPickingTable, setPickingTable] = useState(false);
+  const lines = billedLines(order);
+  const countOf = line => Math.min(counts[line.id] ?? 0, line.qty);
+  const chosen = lines
+    .filter(countOf)
+    .map(line => ({lineId: line.id, qty: countOf(line)}));
+  const drawLine = ({item: line}) => (
+    <ListRow
+      title={`${quantityText(line)} ${line.name}`}
+      subtitle={detailsOf(line)}
+      actions={
+        <Stepper
+          label={line.name}
+          value={countOf(line)}
+          max={line.qty}
+          onChange={count => setCounts({...counts, [line.id]: count})}
+        />
+      }
+    />
+  );
+  return (
+    <Sheet
+      scroll={false}
+      title={orderActionsText.moveLines}
+      onClose={onClose}
+      footer={
+        <Button
+          large
+          variant="accent"
+          title={orderActionsText.chooseTable}
+          disabled={chosen.length === 0}
+          onPress={() => setPickingTable(true)}
+        />
+      }>
+      <FlatList data={lines} renderItem={drawLine} />
+      {isPickingTable && (
+        <TargetSheet
+          kind="moveLines"
+          order={order}
+          lines={chosen}
+          onDone={onDone}
+          onClose={() => setPickingTable(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,103 @@
+import {memo, useMemo, useState} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import ChipRow from 'common/ChipRow';
+import Text from 'common/Text';
+import {useTextScale} from 'common/textSize';
+import {useLayout} from 'common/useLayout';
+import {useNow} from 'common/useNow';
+import {floorText} from 'localization/floor';
+import {selectAreas} from 'store/floor/selectors';
+import {useSetting} from 'store/hooks';
+import {gridRows, TILE_GAP, tileShape} from './gridRows';
+import TableTile from './TableTile';
+
+const ALL = {value: 'all', label: floorText.allAreas};
+const placeOf = (rows, index) => rows[index];
+
+/** The tables by area. With `accepts`, only those whose summary passes it can be tapped. */
+function TableGrid({width, firstAreaId, chosenId, accepts, onPress}) {
+  const areas = useSelector(selectAreas);
+  const [areaId, setAreaId] = useState(firstAreaId);
+  const area = areas.find(({id}) => id === areaId);
+  const shape = useTileShape(width);
+  const rows = useMemo(
+    () => gridRows(area ? [area] : areas, shape),
+    [area, areas, shape],
+  );
+  const {height} = useLayout();
+  const now = useNow();
+
+  const drawTable = table => (
+    <View
+      key={table.id}
+      style={[styles.cell, {width: `${100 / shape.columns}%`}]}>
+      <TableTile
+        table={table}
+        now={now}
+        isNarrow={shape.isNarrow}
+        isChosen={table.id === chosenId}
+        accepts={accepts}
+        onPress={onPress}
+      />
+    </View>
+  );
+  const drawRow = ({item: {heading, tables, length}}) =>
+    tables ? (
+      <View style={[styles.row, {height: length}]}>
+        {tables.map(drawTable)}
+      </View>
+    ) : (
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="strong"
+        numberOfLines={1}
+        style={[styles.cell, {height: length}]}>
+        {heading}
+      </Text>
+    );
+
+  return (
+    <>
+      {areas.length > 1 && (
+        <ChipRow
+          label={floorText.areas}
+          options={[
+            ALL,
+            ...areas.map(({id, name}) => ({value: id, label: name})),
+          ]}
+          value={area?.id ?? ALL.value}
+          onChange={setAreaId}
+        />
+      )}
+      <FlatList
+        key={area?.id}
+        data={rows}
+        renderItem={drawRow}
+        getItemLayout={placeOf}
+        initialNumToRender={Math.ceil(height / shape.rowHeight) + 1}
+        maxToRenderPerBatch={3}
+        windowSize={3}
+        style={styles.list}
+      />
+    </>
+  );
+}
+
+export default memo(TableGrid);
+
+function useTileShape(width) {
+  const size = useSetting('floor.tileSize');
+  const textScale = useTextScale();
+  return useMemo(
+    () => tileShape(size, width, textScale),
+    [size, width, textScale],
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {flex: 1, marginHorizontal: -TILE_GAP / 2},
+  row: {flexDirection: 'row', paddingBottom: TILE_GAP},
+  cell: {paddingHorizontal: TILE_GAP / 2},
+});

@@ -1,0 +1,144 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {shallowEqual, useSelector} from 'react-redux';
+import Badge from 'common/Badge';
+import Icon from 'common/Icon';
+import Text from 'common/Text';
+import Touchable from 'common/Touchable';
+import {selectTableSummary} from 'store/floor/selectors';
+import {useFormat} from 'store/hooks';
+import {selectSettings} from 'store/records/selectors';
+import {colors, radii, spacing} from 'theme';
+import {tileFacts} from './tileFacts';
+
+const TONES = {free: 'green', occupied: 'blue', billing: 'amber'};
+const SHORT_LABEL = 5;
+
+function TableTile({
+  table,
+  now,
+  isNarrow,
+  isChosen,
+  accepts = Boolean,
+  onPress,
+}) {
+  const summary = useSelector(
+    state => selectTableSummary(state, table.id),
+    shallowEqual,
+  );
+  const settings = useSelector(selectSettings);
+  const facts = tileFacts(table, summary, {settings, format: useFormat(), now});
+  const tone = TONES[summary.status];
+  // Where the label needs the whole first line, the status goes below it.
+  const isStacked = isNarrow || table.label.length > SHORT_LABEL;
+  const note = [isStacked && facts.status, facts.split, facts.waiter]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Touchable
+      label={[table.label, ...Object.values(facts)].filter(Boolean).join(', ')}
+      disabled={!isChosen && !accepts(summary)}
+      onPress={() => onPress(table, summary)}
+      style={[
+        styles.tile,
+        grounds[summary.status],
+        isNarrow && styles.narrow,
+        isChosen && styles.chosen,
+      ]}>
+      <View>
+        <View style={styles.line}>
+          <Text
+            variant={isStacked ? 'price' : 'heading'}
+            numberOfLines={summary.status === 'free' ? 2 : 1}
+            style={styles.first}>
+            {table.label}
+          </Text>
+          {!isStacked && <Badge title={facts.status} tone={tone} />}
+        </View>
+        {note ? (
+          <Text
+            variant="caption"
+            weight="medium"
+            tone={tone}
+            numberOfLines={isNarrow ? 2 : 1}>
+            {note}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.line}>
+        <Text
+          variant={isNarrow ? 'strong' : 'price'}
+          numberOfLines={1}
+          style={styles.first}>
+          {facts.total}
+        </Text>
+        {facts.unsent && (
+          <Badge
+            tone="inverse"
+            icon={isNarrow && 'send'}
+            title={isNarrow ? summary.unsentCount : facts.unsent}
+            style={[styles.unsent, isNarrow && styles.tight]}
+          />
+        )}
+      </View>
+      <Foot facts={facts} guestCount={summary.guestCount} isNarrow={isNarrow} />
+    </Touchable>
+  );
+}
+
+export default memo(TableTile);
+
+function Foot({facts: {people, timer, late}, guestCount, isNarrow}) {
+  const timerTone = late ? 'inverse' : 'muted';
+  const variant = isNarrow ? 'caption' : 'small';
+  return (
+    <View style={styles.line}>
+      <Icon name="users" size={15} tone="muted" />
+      <Text
+        variant={variant}
+        tone="muted"
+        numberOfLines={1}
+        style={styles.first}>
+        {guestCount || people}
+      </Text>
+      {timer && (
+        <View style={[styles.line, late && styles.late]}>
+          {!isNarrow && <Icon name="clock" size={15} tone={timerTone} />}
+          <Text variant={variant} tone={timerTone}>
+            {timer}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const grounds = StyleSheet.create({
+  free: {backgroundColor: colors.surface, borderColor: colors.surface},
+  occupied: {backgroundColor: colors.blueTint, borderColor: colors.blue},
+  billing: {backgroundColor: colors.amberTint, borderColor: colors.amber},
+});
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    justifyContent: 'space-between',
+    padding: spacing.md,
+    borderWidth: 1.5,
+    borderRadius: radii.md,
+  },
+  narrow: {padding: spacing.sm},
+  chosen: {
+    borderColor: colors.accent,
+    boxShadow: `inset 0 0 0 2px ${colors.accent}`,
+  },
+  line: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  first: {flex: 1},
+  unsent: {paddingVertical: 1},
+  tight: {paddingHorizontal: spacing.xs},
+  late: {
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.sm,
+    backgroundColor: colors.red,
+  },
+});

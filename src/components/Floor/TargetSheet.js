@@ -1,0 +1,57 @@
+import {useRef} from 'react';
+import {useSelector} from 'react-redux';
+import Banner from 'common/Banner';
+import Sheet from 'common/Sheet';
+import {useLayout} from 'common/useLayout';
+import {orderTitle} from 'domain/orderTitle';
+import {rearrangeText} from 'localization/floor';
+import {rearrange} from 'store/floor/sagas';
+import {selectTableSummary} from 'store/floor/selectors';
+import {useFlow} from 'store/hooks';
+import {selectList, selectSettings} from 'store/records/selectors';
+import {sizes, spacing} from 'theme';
+import TableGrid from './TableGrid';
+import {TARGETS} from './targets';
+
+/** Picks the table that an order, or some `lines` of it, goes to. */
+export default function TargetSheet({kind, order, lines, onDone, onClose}) {
+  const run = useFlow();
+  const {width} = useLayout();
+  const settings = useSelector(selectSettings);
+  const isMoving = useRef(false);
+  const accepts = TARGETS[kind];
+  const hasTarget = useSelector(state =>
+    selectList(state, 'table').some(
+      ({id}) => id !== order.tableId && accepts(selectTableSummary(state, id)),
+    ),
+  );
+  const pick = async table => {
+    // A double tap must not move the same quantities twice.
+    if (table.id === order.tableId || isMoving.current) {
+      return;
+    }
+    isMoving.current = true;
+    if (await run(rearrange, {kind, orderId: order.id, lines}, table)) {
+      onDone();
+    } else {
+      isMoving.current = false;
+    }
+  };
+  const text = rearrangeText[kind];
+  return (
+    <Sheet
+      tall
+      size="large"
+      scroll={false}
+      title={text.pickTarget(orderTitle(order, settings))}
+      onClose={onClose}>
+      {!hasTarget && <Banner icon="info" message={text.noTarget} />}
+      <TableGrid
+        width={Math.min(width, sizes.tabletFrom) - 2 * spacing.lg}
+        chosenId={order.tableId}
+        accepts={accepts}
+        onPress={pick}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,78 @@
+import {isEmptyOrder} from 'domain/orders/lines';
+import {isEditable, isOpen} from 'domain/orders/status';
+import {offersTakeaway} from 'domain/orders/tables';
+import {billedLines} from 'domain/totals';
+import {orderActionsText as text} from 'localization/floor';
+import {orderText} from 'localization/ordering';
+
+function placeActions(order, settings) {
+  const {tableId, guestCount} = order;
+  const hasFloor = settings['floor.enabled'];
+  return [
+    tableId && {
+      icon: 'users',
+      title: text.guests,
+      subtitle: orderText.guests(guestCount),
+      step: 'guests',
+    },
+    hasFloor && {
+      icon: 'arrow-right',
+      title: tableId ? text.move : text.seat,
+      step: 'move',
+    },
+    hasFloor && {icon: 'merge', title: text.merge, step: 'merge'},
+    hasFloor &&
+      billedLines(order).length > 0 && {
+        icon: 'arrow-left-right',
+        title: text.moveLines,
+        step: 'moveLines',
+      },
+    tableId &&
+      offersTakeaway(key => settings[key]) && {
+        icon: 'shopping-bag',
+        title: text.makeTakeaway(settings['order.takeawayLabel']),
+        change: ['order.move', {tableId: null}],
+      },
+  ];
+}
+
+function chargeActions({serviceWaived, serviceChargePct, taxExempt}, settings) {
+  const canWaive = settings['service.removable'] && serviceChargePct > 0;
+  return [
+    (serviceWaived || canWaive) && {
+      icon: 'hand-coins',
+      title: serviceWaived ? text.restoreService : text.waiveService,
+      change: ['service.waive', {waived: !serviceWaived}],
+    },
+    (taxExempt || settings['tax.allowExempt']) && {
+      icon: 'percent',
+      title: taxExempt ? text.endExemption : text.exempt,
+      subtitle: taxExempt?.reference,
+      change: ['tax.exempt', {exempt: !taxExempt}],
+    },
+  ];
+}
+
+/** What can be done to the order now. Each action makes a `change` at once, or leads to a `step`. */
+export function orderActions(order, settings, hasColleagues) {
+  const edits = [
+    ...placeActions(order, settings),
+    hasColleagues && {
+      icon: 'user',
+      title: text.handOver,
+      subtitle: order.waiterName,
+      step: 'handOver',
+    },
+    ...chargeActions(order, settings),
+  ];
+  return [
+    ...(isEditable(order) ? edits : []),
+    isOpen(order) &&
+      !isEmptyOrder(order) && {
+        icon: 'ban',
+        tone: 'red',
+        title: text.voidBill,
+        change: ['bill.void', {}],
+      },
+  ].filter(Boolean);
+}

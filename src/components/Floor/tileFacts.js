@@ -1,0 +1,30 @@
+import {minutesBetween} from 'domain/calendar';
+import {commonText} from 'localization/common';
+import {floorText} from 'localization/floor';
+import {orderText} from 'localization/ordering';
+
+/** What a tile says of its table, in the order that it is read out. Settings leave some out. */
+export function tileFacts(table, summary, {settings, format, now}) {
+  const status = floorText.statuses[summary.status];
+  if (summary.status === 'free') {
+    return {status, people: floorText.seats(table.seats)};
+  }
+  const {totalCents, guestCount, unsentCount, partsLeft, partCount} = summary;
+  const minutes = minutesBetween(summary.openedAt, now);
+  const lateAfter = settings['floor.lateMinutes'];
+  const hasTimer = settings['floor.showMinutes'];
+  return {
+    status,
+    total: settings['floor.showTotal'] && format.money(totalCents),
+    people: orderText.guests(guestCount),
+    timer: hasTimer && commonText.minutes(minutes),
+    late: hasTimer && lateAfter > 0 && minutes > lateAfter && floorText.late,
+    split: partCount > 0 && floorText.billsLeft(partsLeft, partCount),
+    unsent:
+      settings['floor.flagUnsent'] &&
+      settings['kitchen.enabled'] &&
+      unsentCount > 0 &&
+      floorText.unsent(unsentCount),
+    waiter: settings['floor.showWaiter'] && summary.waiterName,
+  };
+}

@@ -1,0 +1,46 @@
+import {useCallback, useEffect, useState} from 'react';
+import {useHardwareKeys} from 'common/useHardwareKeys';
+import {tableName} from 'domain/orders/names';
+import {rearrangeText} from 'localization/floor';
+import {chooseMovableOrder, rearrange} from 'store/floor/sagas';
+import {useFlow} from 'store/hooks';
+import {isMovable, TARGETS} from './targets';
+
+const IDLE = {};
+
+/** Move and Merge on the Floor: a tap on the table that goes, then one on where it goes. */
+export function useRearranging() {
+  const run = useFlow();
+  const [{kind, table, orderId}, setStep] = useState(IDLE);
+  const start = chosen => setStep({kind: chosen});
+  const stop = useCallback(() => setStep(IDLE), []);
+  useEffect(() => stop, [stop]);
+  useHardwareKeys({Escape: kind && stop});
+
+  async function pick(tapped) {
+    if (!table) {
+      const id = await run(chooseMovableOrder, tapped);
+      setStep(id ? {kind, table: tapped, orderId: id} : {kind});
+    } else if (tapped.id === table.id) {
+      start(kind);
+    } else if (await run(rearrange, {kind, orderId}, tapped)) {
+      stop();
+    }
+  }
+
+  if (!kind) {
+    return {start};
+  }
+  const text = rearrangeText[kind];
+  return {
+    kind,
+    table,
+    start,
+    stop,
+    pick,
+    accepts: table ? TARGETS[kind] : isMovable,
+    instruction: table
+      ? text.pickTarget(tableName(table.label))
+      : text.pickSource,
+  };
+}

@@ -1,0 +1,68 @@
+import {createSelector} from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
+import uniq from 'lodash/uniq';
+import {isEditable, isOpen} from 'domain/orders/status';
+import {billsByTable, holdsTable, tableSummary} from 'domain/orders/tables';
+import {payableBillsOf, rootOf} from 'domain/splits/family';
+import {selectAll, selectList, selectOpenOrders} from 'store/records/selectors';
+
+const selectTables = state => selectList(state, 'table');
+
+/** The areas that have tables, each with its `tables`. */
+export const selectAreas = createSelector(
+  [state => selectList(state, 'area'), selectTables],
+  (areas, tables) => {
+    const byArea = groupBy(tables, 'areaId');
+    return areas
+      .filter(area => byArea[area.id])
+      .map(area => ({...area, tables: byArea[area.id]}));
+  },
+);
+
+function seatingOf(bills, getOrder) {
+  const orders = uniq(bills.map(bill => rootOf(bill, getOrder))).map(order => ({
+    order,
+    parts: payableBillsOf(order, getOrder),
+  }));
+  const parts = orders.flatMap(each => each.parts);
+  const summary = {
+    ...tableSummary(bills),
+    partCount: parts.length,
+    partsLeft: parts.filter(isOpen).length,
+    isMovable: bills.some(isEditable),
+  };
+  return {orders, summary};
+}
+
+const FREE = seatingOf([]);
+
+const selectSeatings = createSelector(
+  [selectOpenOrders, state => selectAll(state, 'order')],
+  (open, byId) =>
+    mapValues(billsByTable(open), bills => seatingOf(bills, id => byId[id])),
+);
+
+const selectSeating = (state, tableId) =>
+  selectSeatings(state)[tableId] ?? FREE;
+
+/** Flat values, so that a tile can compare them and draw only when its own table changes. */
+export const selectTableSummary = (state, tableId) =>
+  selectSeating(state, tableId).summary;
+
+/** `[{order, parts}]`: a split counts as one order, with the bills that it became. */
+export const selectOrdersAt = (state, tableId) =>
+  selectSeating(state, tableId).orders;
+
+/** Takeaways, reopened bills, and bills whose table was deleted on another device. */
+export const selectBillsWithoutTable = createSelector(
+  [selectOpenOrders, selectAreas],
+  (orders, areas) => {
+    const shown = new Set(
+      areas.flatMap(area => area.tables.map(table => table.id)),
+    );
+    return orders.filter(
+      order => !(holdsTable(order) && shown.has(order.tableId)),
+    );
+  },
+);
