@@ -1,0 +1,42 @@
+import {StyleSheet, View} from 'react-native';
+import Text from 'common/Text';
+import {quantityText} from 'domain/totalRows';
+import {useFormat} from 'store/hooks';
+import {colors, spacing} from 'theme';
+
+/** A line that is read, not edited. A voided one has no `figures`; `remarks` go under its name. */
+export default function BillLine({line, figures, remarks = []}) {
+  const format = useFormat();
+  const options = line.modifiers.map(({name}) => name).join(' · ');
+  return (
+    <View testID="bill-line" style={styles.line}>
+      <Text variant="strong" style={styles.quantity}>
+        {quantityText(line)}
+      </Text>
+      <View style={styles.words}>
+        <Text variant="label" style={line.voided && styles.struck}>
+          {line.name}
+        </Text>
+        {[options, line.note, ...remarks].filter(Boolean).map((text, index) => (
+          <Text key={index} variant="small" tone="muted">
+            {text}
+          </Text>
+        ))}
+      </View>
+      {figures && <Text variant="strong">{format.amount(figures.grossCents)}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  quantity: {minWidth: spacing.xl},
+  words: {flex: 1, minWidth: 0},
+  struck: {textDecorationLine: 'line-through'},
+});

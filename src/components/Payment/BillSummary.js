@@ -1,0 +1,98 @@
+import {memo, useRef, useState} from 'react';
+import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
+import IconButton from 'common/IconButton';
+import Row from 'common/Row';
+import Text from 'common/Text';
+import Totals from 'common/Totals';
+import {balanceCents, paidCents} from 'domain/orders/status';
+import {standingPayments} from 'domain/payments/records';
+import {billedLines} from 'domain/totals';
+import {editText, paymentText} from 'localization/payment';
+import {useFormat} from 'store/hooks';
+import {correctTenders} from 'store/payment/sagas';
+import {colors, radii, spacing} from 'theme';
+import BillLine from './BillLine';
+import EditPaymentsSheet from './EditPaymentsSheet';
+import PaymentRow from './PaymentRow';
+
+/** What is being paid for, and what has been paid so far. */
+function BillSummary({order}) {
+  return (
+    <>
+      <FlatList
+        tabIndex={0}
+        data={billedLines(order)}
+        renderItem={({item, index}) => <BillLine line={item} figures={order.totals.lines[index]} />}
+      />
+      <Totals order={order} />
+      {standingPayments(order).length > 0 && <Payments order={order} />}
+    </>
+  );
+}
+
+function Payments({order}) {
+  const {amount} = useFormat();
+  const list = useRef(null);
+  const [isEditing, setEditing] = useState(false);
+  return (
+    <View style={styles.payments}>
+      <Text role="heading" aria-level={3} variant="strong">
+        {paymentText.payments}
+      </Text>
+      <ScrollView
+        ref={list}
+        onContentSizeChange={() => list.current?.scrollToEnd({animated: false})}
+        style={styles.list}
+        contentContainerStyle={styles.payments}>
+        {standingPayments(order).map(payment => (
+          <PaymentRow key={payment.id} payment={payment}
+            action={<IconButton
+              icon="pencil"
+              variant="plain"
+              label={editText.edit(payment.methodName, amount(payment.amountCents))}
+              onPress={() => setEditing(true)}
+            />} />
+        ))}
+      </ScrollView>
+      <Progress order={order} />
+      {isEditing && <EditPaymentsSheet order={order} saveFlow={correctTenders} onClose={() => setEditing(false)} />}
+    </View>
+  );
+}
+
+function Progress({order}) {
+  const {amount} = useFormat();
+  const paid = paidCents(order);
+  const left = balanceCents(order);
+  return (
+    <>
+      <View aria-hidden style={styles.track}>
+        <View style={[styles.filled, {flexGrow: paid}]} />
+        <View style={{flexGrow: left}} />
+      </View>
+      <Row spread>
+        <Text variant="small" tone="muted">
+          {paymentText.paid(amount(paid))}
+        </Text>
+        <Text variant="strong" tone="accent">
+          {paymentText.toGo(amount(left))}
+        </Text>
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  payments: {gap: spacing.sm},
+  list: {flexGrow: 0, maxHeight: 190},
+  track: {
+    flexDirection: 'row',
+    height: spacing.sm,
+    overflow: 'hidden',
+    borderRadius: radii.round,
+    backgroundColor: colors.hairline,
+  },
+  filled: {backgroundColor: colors.green},
+});
+
+export default memo(BillSummary);

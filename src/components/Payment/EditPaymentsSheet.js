@@ -1,0 +1,67 @@
+import {StyleSheet, View} from 'react-native';
+import Banner from 'common/Banner';
+import Button from 'common/Button';
+import ChipRow from 'common/ChipRow';
+import Field from 'common/Field';
+import Sheet from 'common/Sheet';
+import {LIMITS} from 'domain/limits';
+import {editText} from 'localization/payment';
+import {useFormat, useSetting} from 'store/hooks';
+import {radii, spacing} from 'theme';
+import PaymentFields from './PaymentFields';
+import {usePaymentEdits} from './usePaymentEdits';
+
+/** Corrects any of a bill's payments in one step. `saveFlow` is the saga that makes the change. */
+export default function EditPaymentsSheet({order, saveFlow, onClose}) {
+  const form = usePaymentEdits(order, saveFlow, onClose);
+  const reasons = useSetting('pay.editReasons');
+  const footer = (
+    <View style={styles.footer}>
+      <Outcome order={order} form={form} />
+      <Button large variant="accent" title={editText.save} busy={form.isSaving} onPress={form.save} />
+    </View>
+  );
+  return (
+    <Sheet title={editText.title} footer={footer} onClose={form.close}>
+      {order.payments.map((payment, index) => (
+        <PaymentFields
+          key={payment.id}
+          number={index + 1}
+          payment={payment}
+          values={form.valuesOf(payment)}
+          errors={form.errors[payment.id]}
+          onChange={fields => form.change(payment, fields)}
+        />
+      ))}
+      <Field
+        label={editText.reason}
+        maxLength={LIMITS.noteLength}
+        value={form.reason}
+        error={form.errors.reason}
+        onChangeText={form.setReason}
+        onSubmitEditing={form.save}
+      />
+      <ChipRow
+        soft
+        layout="wrap"
+        options={reasons.map(reason => ({value: reason, label: reason}))}
+        value={form.reason}
+        onChange={form.setReason}
+      />
+    </Sheet>
+  );
+}
+
+function Outcome({order, form: {errors, shortCents}}) {
+  const format = useFormat();
+  if (errors.whole) {
+    return <Banner tone="red" message={errors.whole} style={styles.banner} />;
+  }
+  const warning = order.status === 'paid' ? editText.reopens : editText.leavesDue;
+  return shortCents > 0 && <Banner message={warning(format.amount(shortCents))} style={styles.banner} />;
+}
+
+const styles = StyleSheet.create({
+  footer: {flexGrow: 1, flexShrink: 1, gap: spacing.sm},
+  banner: {borderRadius: radii.sm},
+});

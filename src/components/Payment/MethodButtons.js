@@ -1,0 +1,62 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import Banner from 'common/Banner';
+import Button from 'common/Button';
+import Text from 'common/Text';
+import {paymentText} from 'localization/payment';
+import {useFormat} from 'store/hooks';
+import {selectAreTendersHeld, selectTenderMethods} from 'store/payment/selectors';
+import {spacing} from 'theme';
+import {methodIcon} from './methodIcon';
+
+const BUTTON_HEIGHT = 64;
+
+/** One tap records the tender. A button names its sum when a tip or cash rounding changes it. */
+export default function MethodButtons({tender}) {
+  const format = useFormat();
+  const methods = useSelector(selectTenderMethods);
+  const isHeld = useSelector(selectAreTendersHeld);
+  if (methods.length === 0) {
+    return <Banner icon="triangle-alert" message={paymentText.noMethods} />;
+  }
+  const shownCents = tender.enteredCents ?? tender.offeredCents;
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={styles.methods}>
+      {methods.map((method, index) => {
+        const cents = tender.takenBy(method);
+        return (
+          <Button
+            key={method.id}
+            large
+            variant={index === 0 ? 'accent' : 'navy'}
+            icon={methodIcon(method)}
+            title={method.name}
+            disabled={isHeld}
+            onPress={() => tender.payBy(method)}
+            style={styles.method}>
+            {cents !== shownCents && (
+              <Text variant="strong" tone="inverse">
+                {format.amount(cents)}
+              </Text>
+            )}
+          </Button>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Half of a third row shows that there are more.
+  scroller: {flexGrow: 0, flexShrink: 0, maxHeight: BUTTON_HEIGHT * 2.75},
+  methods: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  method: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: 0,
+    minHeight: BUTTON_HEIGHT,
+    paddingHorizontal: spacing.sm,
+  },
+});

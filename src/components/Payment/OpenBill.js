@@ -1,0 +1,102 @@
+import {useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import IconButton from 'common/IconButton';
+import Keypad from 'common/Keypad';
+import Screen from 'common/Screen';
+import ScreenHeader from 'common/ScreenHeader';
+import Sheet from 'common/Sheet';
+import StatusBadges from 'common/StatusBadges';
+import Text from 'common/Text';
+import {useLayout} from 'common/useLayout';
+import {orderName} from 'domain/orders/names';
+import {balanceCents, hasPayments, isEditable} from 'domain/orders/status';
+import {paymentText} from 'localization/payment';
+import {useFlow, useFormat, useSetting} from 'store/hooks';
+import {backFromPayment} from 'store/payment/sagas';
+import {sizes, spacing} from 'theme';
+import BillSummary from './BillSummary';
+import Figures from './Figures';
+import MethodButtons from './MethodButtons';
+import NothingDue from './NothingDue';
+import PaidSoFar from './PaidSoFar';
+import PartChips from './PartChips';
+import QuickCash from './QuickCash';
+import TenderOptions from './TenderOptions';
+import {useTender} from './useTender';
+
+export default function OpenBill({order}) {
+  const {isPhone, width} = useLayout();
+  const [isBillShown, setBillShown] = useState(false);
+  const tender = useTender(order);
+  const isDue = balanceCents(order) > 0;
+  const options = isDue && <TenderOptions order={order} tender={tender} />;
+  const showBill = () => setBillShown(true);
+  const side = (
+    <>
+      <Text role="heading" aria-level={2} variant="heading">
+        {paymentText.bill}
+      </Text>
+      <BillSummary order={order} />
+      {options}
+    </>
+  );
+
+  return (
+    <Screen side={!isPhone && side} sideWidth={Math.min(sizes.cart, width / 3)} style={isPhone && styles.close}>
+      <Header order={order} onShowBill={showBill} />
+      <PartChips order={order} />
+      {isPhone && hasPayments(order) && <PaidSoFar order={order} onPress={showBill} />}
+      {isDue ? (
+        <Entry order={order} tender={tender}>
+          {isPhone && options}
+        </Entry>
+      ) : (
+        <NothingDue order={order} />
+      )}
+      {isPhone && isBillShown && (
+        <Sheet title={paymentText.bill} scroll={false} onClose={() => setBillShown(false)}>
+          <BillSummary order={order} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+function Header({order, onShowBill}) {
+  const {isPhone} = useLayout();
+  const run = useFlow();
+  const name = orderName(order, useSetting('order.takeawayLabel'));
+  return (
+    <ScreenHeader
+      title={paymentText.title(name)}
+      backTitle={isEditable(order) ? paymentText.order : undefined}
+      onBack={() => run(backFromPayment, order.id)}>
+      {isPhone ? (
+        <IconButton icon="receipt-text" label={paymentText.showBill} onPress={onShowBill} />
+      ) : (
+        <StatusBadges />
+      )}
+    </ScreenHeader>
+  );
+}
+
+function Entry({order, tender, children}) {
+  const {isPhone} = useLayout();
+  const {decimals, decimalMark} = useFormat();
+  return (
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.entry, isPhone && styles.close]}>
+        <Figures order={order} tender={tender} />
+        <QuickCash tender={tender} />
+        <Keypad grow decimalMark={decimals > 0 ? decimalMark : undefined} onKey={tender.press} />
+        {children}
+      </ScrollView>
+      <MethodButtons tender={tender} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: {flexGrow: 1, gap: spacing.md},
+  close: {gap: spacing.sm},
+});

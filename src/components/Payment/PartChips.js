@@ -1,0 +1,29 @@
+import {shallowEqual, useSelector} from 'react-redux';
+import ChipRow from 'common/ChipRow';
+import {balanceCents, isOpen} from 'domain/orders/status';
+import {orderText} from 'localization/ordering';
+import {paymentText} from 'localization/payment';
+import {useFlow, useFormat} from 'store/hooks';
+import {showReceipt, startPayment} from 'store/payment/sagas';
+import {selectParts} from 'store/payment/selectors';
+
+/** The parts of a split: a tap pays an open one, or shows the receipt of a paid one. */
+export default function PartChips({order}) {
+  const run = useFlow();
+  const format = useFormat();
+  const parts = useSelector(state => selectParts(state, order.id), shallowEqual);
+  if (parts.length === 0) {
+    return null;
+  }
+  const options = parts.map(part => ({
+    value: part.id,
+    label: paymentText.part(
+      part.part,
+      isOpen(part) ? format.amount(balanceCents(part)) : orderText.statuses[part.status],
+    ),
+    icon: part.status === 'paid' ? 'receipt-text' : undefined,
+    disabled: part.status === 'voided',
+  }));
+  const open = id => run(isOpen(parts.find(part => part.id === id)) ? startPayment : showReceipt, id);
+  return <ChipRow label={paymentText.parts} options={options} value={order.id} onChange={open} />;
+}

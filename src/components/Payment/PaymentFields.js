@@ -1,0 +1,56 @@
+import unionBy from 'lodash/unionBy';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import ChipRow from 'common/ChipRow';
+import Field from 'common/Field';
+import Row from 'common/Row';
+import Text from 'common/Text';
+import {methodOf} from 'domain/payments/edits';
+import {editText} from 'localization/payment';
+import {useFormat, useSetting} from 'store/hooks';
+import {selectTenderMethods} from 'store/payment/selectors';
+import {colors, spacing} from 'theme';
+
+export default function PaymentFields({number, payment, values, errors = {}, onChange}) {
+  const format = useFormat();
+  const hasTip = useSetting('tip.enabled') || payment.tipCents > 0;
+  const methods = unionBy(useSelector(selectTenderMethods), [methodOf(payment)], 'id');
+  const moneyField = name => ({
+    label: editText[name],
+    inputMode: 'decimal',
+    selectTextOnFocus: true,
+    value: values[name],
+    error: errors[name],
+    onChangeText: text => onChange({[name]: text}),
+    style: styles.field,
+  });
+  return (
+    <View role="group" aria-label={editText.payment(number)} style={styles.payment}>
+      <Text variant="strong">
+        {editText.recordedAs(number, payment.methodName, format.amount(payment.amountCents))}
+      </Text>
+      <ChipRow
+        label={editText.method}
+        layout="wrap"
+        options={methods.map(({id, name}) => ({value: id, label: name}))}
+        value={values.method.id}
+        onChange={id => onChange({method: methods.find(method => method.id === id)})}
+      />
+      <Row style={styles.fields}>
+        <Field {...moneyField('amount')} hint={editText.amountHint} />
+        {hasTip && <Field {...moneyField('tip')} />}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  payment: {
+    gap: spacing.sm,
+    paddingBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  fields: {alignItems: 'flex-start'},
+  field: {flex: 1},
+});

@@ -1,0 +1,1 @@
+export const methodIcon = ({isCash}) => (isCash ? 'banknote' : 'credit-card');

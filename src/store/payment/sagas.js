@@ -1,0 +1,190 @@
+import {
+  call,
+  delay,
+  getContext,
+  put,
+  select,
+  spawn,
+  takeEvery,
+} from 'redux-saga/effects';
+import {nextOpenPart} from 'domain/payments/parts';
+import {paymentText} from 'localization/payment';
+import {perform} from 'store/changes/sagas';
+import {
+  selectOpenOrders,
+  selectOrder,
+  selectSetting,
+} from 'store/records/selectors';
+import {goHome, showOrder, startTakeaway} from 'store/register/sagas';
+import {newId} from 'store/session/device';
+import {selectDevice} from 'store/session/selectors';
+import {phaseReached, staffLeft} from 'store/session/slice';
+import {toast} from 'store/toasts/sagas';
+import {
+  selectAreTendersHeld,
+  selectIsFromHistory,
+  selectParts,
+  selectTenderMethods,
+} from './selectors';
+import {
+  cameFromHistory,
+  changeGiven,
+  changeOwed,
+  tendersHeld,
+  tendersReleased,
+} from './slice';
+
+const DOUBLE_TAP_MS = 500;
+const QUIET = {quiet: true};
+
+function* go(route, orderId) {
+  (yield getContext('navigator')).go(route, {orderId});
+}
+
+function* releaseSoon() {
+  yield delay(DOUBLE_TAP_MS);
+  yield put(tendersReleased());
+}
+
+/** The second half of a double tap must not pay the rest, the next part, or a bill just opened. */
+function* holdingTenders(flow, ...args) {
+  yield put(tendersHeld());
+  try {
+    return yield call(flow, ...args);
+  } finally {
+    yield spawn(releaseSoon);
+  }
+}
+
+export function* startPayment(orderId) {
+  const {ok} = yield call(perform, 'bill.beginSettling', {orderId});
+  if (ok) {
+    yield put(changeGiven());
+    yield put(cameFromHistory(null));
+    yield call(holdingTenders, go, 'Payment', orderId);
+  }
+}
+
+export function* showReceipt(orderId) {
+  yield call(go, 'Receipt', orderId);
+}
+
+function* nextPartId(orderId) {
+  return nextOpenPart(yield select(selectParts, orderId), orderId)?.id;
+}
+
+function* lockTill() {
+  yield call(goHome);
+  yield put(staffLeft());
+}
+
+const AFTER_CLOSE = {
+  floor: goHome,
+  'new takeaway': startTakeaway,
+  lock: lockTill,
+};
+
+function* keepChangeInSight(orderId, changeCents) {
+  yield put(changeCents ? changeOwed({orderId, changeCents}) : changeGiven());
+}
+
+/** Leads on from a bill that has just closed: to its next part, or where pay.afterClose says. */
+export function* afterClosing(order, changeCents) {
+  const nextId = yield call(nextPartId, order.id);
+  const onward = AFTER_CLOSE[yield select(selectSetting, 'pay.afterClose')];
+  if (!nextId && !onward) {
+    // The receipt shows the change itself.
+    yield put(changeGiven());
+    yield call(showReceipt, order.id);
+    return;
+  }
+  yield call(keepChangeInSight, order.id, changeCents);
+  if (nextId) {
+    yield call(go, 'Payment', nextId);
+    return;
+  }
+  if (!changeCents) {
+    const message = paymentText.billPaid(order.receiptNumber);
+    yield call(toast, {tone: 'success', message});
+  }
+  yield call(onward);
+}
+
+function* settle(type, payload, options) {
+  const result = yield call(perform, type, payload, options);
+  if (result.ok) {
+    const changeCents = result.change.payload.payment?.changeCents;
+    yield result.order.status === 'paid'
+      ? call(afterClosing, result.order, changeCents)
+      : call(keepChangeInSight, payload.orderId, changeCents);
+  }
+  return result;
+}
+
+function* settleOnce(...change) {
+  return (yield select(selectAreTendersHeld))
+    ? {ok: false}
+    : yield call(holdingTenders, settle, ...change);
+}
+
+/** Records a tender and leads on. A refusal is returned, for the screen to show by the amount. */
+export function* takePayment(tender) {
+  const methods = yield select(selectTenderMethods);
+  return yield call(settleOnce, 'payment.take', {
+    ...tender,
+    paymentId: yield call(newId),
+    isCashless: !methods.some(method => method.isCash),
+  }, QUIET);
+}
+
+export function* closeBill(orderId) {
+  yield call(settleOnce, 'bill.close', {orderId});
+}
+
+/** Edits the payments of the bill being paid, which that may close. */
+export function* correctTenders(payload) {
+  return yield call(holdingTenders, settle, 'payment.edit', payload, QUIET);
+}
+
+export function* afterReceipt(orderId) {
+  if (yield select(selectIsFromHistory, orderId)) {
+    yield call(go, 'Bills', orderId);
+    return;
+  }
+  const nextId = yield call(nextPartId, orderId);
+  yield nextId ? call(startPayment, nextId) : call(goHome);
+}
+
+export function* backFromPayment(orderId) {
+  const order = yield select(selectOrder, orderId);
+  if (yield select(selectIsFromHistory, orderId)) {
+    yield call(go, 'Bills', orderId);
+  } else if (order.closed) {
+    yield call(goHome);
+  } else {
+    yield call(showOrder, order.parentOrderId ?? orderId);
+  }
+}
+
+export function* stopSettling(orderId) {
+  if ((yield select(selectOrder, orderId))?.isSettling) {
+    yield call(perform, 'bill.endSettling', {orderId}, QUIET);
+  }
+}
+
+function* stopAbandonedSettling() {
+  const device = yield select(selectDevice);
+  for (const order of yield select(selectOpenOrders)) {
+    if (order.settlingDeviceId === device.id) {
+      yield call(stopSettling, order.id);
+    }
+  }
+}
+
+const hasStarted = action =>
+  phaseReached.match(action) && action.payload === 'signedIn';
+
+/** An app that was closed on Pay or Split never left it, so it does when it starts again. */
+export function* watchSettling() {
+  yield takeEvery(hasStarted, stopAbandonedSettling);
+}

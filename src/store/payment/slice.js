@@ -1,0 +1,39 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {outletOpened} from 'store/records/slice';
+
+const {actions, reducer} = createSlice({
+  name: 'payment',
+  initialState: {holds: 0, changeDue: null, billFromHistory: null},
+  reducers: {
+    tendersHeld(state) {
+      state.holds += 1;
+    },
+    tendersReleased(state) {
+      state.holds -= 1;
+    },
+    /** `{orderId, changeCents}`: it stays in sight, whichever screen follows. */
+    changeOwed(state, {payload}) {
+      state.changeDue = payload;
+    },
+    changeGiven(state) {
+      state.changeDue = null;
+    },
+    /** Names the bill whose payment or receipt leads back to the history, or null. */
+    cameFromHistory(state, {payload}) {
+      state.billFromHistory = payload;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(outletOpened, state => {
+      state.changeDue = null;
+    }),
+});
+
+export const paymentReducer = reducer;
+export const {
+  tendersHeld,
+  tendersReleased,
+  changeOwed,
+  changeGiven,
+  cameFromHistory,
+} = actions;
