@@ -9,6 +9,7 @@ export const paymentText = {
   keptAsTip: 'Kept as a tip',
   quickCash: 'Quick amounts',
   exact: 'Exact',
+  methods: 'Payment methods',
   payments: 'Payments',
   paid: amount => `Paid ${amount}`,
   toGo: amount => `${amount} to go`,
@@ -17,7 +18,8 @@ export const paymentText = {
   parts: 'Bills of this split',
   part: (part, state) => `Bill ${part} · ${state}`,
 
-  changeDue: (change, name) => `Change due ${change}${name ? ` · ${name}` : ''}`,
+  changeDue: (change, name) =>
+    `Change due ${change}${name ? ` · ${name}` : ''}`,
   changeGiven: 'Change given',
 
   tip: amount => `tip ${amount}`,

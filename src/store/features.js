@@ -1,3 +1,5 @@
+import {watchSettling} from './payment/sagas';
+import {paymentReducer} from './payment/slice';
 import {promptReducer} from './prompts/slice';
 import {recordsReducer} from './records/slice';
 import {watchRegister} from './register/sagas';
@@ -16,11 +18,13 @@ export const REDUCERS = {
   prompt: promptReducer,
   staff: staffReducer,
   register: registerReducer,
+  payment: paymentReducer,
 };
 
 // The session starts the app, so it comes after those that listen to it.
 export const WATCHERS = [
   watchRegister,
+  watchSettling,
   watchDeviceName,
   watchSync,
   watchSession,

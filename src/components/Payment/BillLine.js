@@ -23,7 +23,9 @@ export default function BillLine({line, figures, remarks = []}) {
           </Text>
         ))}
       </View>
-      {figures && <Text variant="strong">{format.amount(figures.grossCents)}</Text>}
+      {figures && (
+        <Text variant="strong">{format.amount(figures.grossCents)}</Text>
+      )}
     </View>
   );
 }

@@ -22,7 +22,9 @@ function BillSummary({order}) {
       <FlatList
         tabIndex={0}
         data={billedLines(order)}
-        renderItem={({item, index}) => <BillLine line={item} figures={order.totals.lines[index]} />}
+        renderItem={({item, index}) => (
+          <BillLine line={item} figures={order.totals.lines[index]} />
+        )}
       />
       <Totals order={order} />
       {standingPayments(order).length > 0 && <Payments order={order} />}
@@ -45,17 +47,31 @@ function Payments({order}) {
         style={styles.list}
         contentContainerStyle={styles.payments}>
         {standingPayments(order).map(payment => (
-          <PaymentRow key={payment.id} payment={payment}
-            action={<IconButton
-              icon="pencil"
-              variant="plain"
-              label={editText.edit(payment.methodName, amount(payment.amountCents))}
-              onPress={() => setEditing(true)}
-            />} />
+          <PaymentRow
+            key={payment.id}
+            payment={payment}
+            action={
+              <IconButton
+                icon="pencil"
+                variant="plain"
+                label={editText.edit(
+                  payment.methodName,
+                  amount(payment.amountCents),
+                )}
+                onPress={() => setEditing(true)}
+              />
+            }
+          />
         ))}
       </ScrollView>
       <Progress order={order} />
-      {isEditing && <EditPaymentsSheet order={order} saveFlow={correctTenders} onClose={() => setEditing(false)} />}
+      {isEditing && (
+        <EditPaymentsSheet
+          order={order}
+          saveFlow={correctTenders}
+          onClose={() => setEditing(false)}
+        />
+      )}
     </View>
   );
 }

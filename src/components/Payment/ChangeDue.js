@@ -20,8 +20,15 @@ function Strip({orderId, changeCents, style}) {
   const takeawayLabel = useSetting('order.takeawayLabel');
   const name = order && orderName(order, takeawayLabel);
   return (
-    <Banner tone="green" icon="coins" message={paymentText.changeDue(format.money(changeCents), name)} style={style}>
-      <Button title={paymentText.changeGiven} onPress={() => dispatch(changeGiven())} />
+    <Banner
+      tone="green"
+      icon="coins"
+      message={paymentText.changeDue(format.money(changeCents), name)}
+      style={style}>
+      <Button
+        title={paymentText.changeGiven}
+        onPress={() => dispatch(changeGiven())}
+      />
     </Banner>
   );
 }

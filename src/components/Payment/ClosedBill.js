@@ -20,11 +20,22 @@ export default function ClosedBill({order = {status: 'dropped'}}) {
       <EmptyState
         icon="info"
         title={paymentText.changedElsewhere}
-        message={order.mergedInto ? paymentText.merged : payingText.notPayable[order.status]}>
+        message={
+          order.mergedInto
+            ? paymentText.merged
+            : payingText.notPayable[order.status]
+        }>
         {order.receiptNumber ? (
-          <Button title={paymentText.receipt} onPress={() => run(showReceipt, order.id)} />
+          <Button
+            title={paymentText.receipt}
+            onPress={() => run(showReceipt, order.id)}
+          />
         ) : null}
-        <Button variant="accent" title={paymentText.done} onPress={() => run(afterReceipt, order.id)} />
+        <Button
+          variant="accent"
+          title={paymentText.done}
+          onPress={() => run(afterReceipt, order.id)}
+        />
       </EmptyState>
     </Screen>
   );

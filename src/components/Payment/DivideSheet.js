@@ -27,7 +27,10 @@ export default function DivideSheet({order, tender, onClose}) {
     <Button
       key={count}
       large
-      title={paymentText.ways(count, format.amount(nextPortionCents(order, count)))}
+      title={paymentText.ways(
+        count,
+        format.amount(nextPortionCents(order, count)),
+      )}
       onPress={() => choose(count)}
       style={styles.half}
     />
@@ -40,10 +43,18 @@ export default function DivideSheet({order, tender, onClose}) {
       onClose={onClose}>
       <Row wrap>{range(2, LARGE_PARTY).map(choice)}</Row>
       <Row>
-        <Stepper label={paymentText.people} min={LARGE_PARTY} max={MOST_PEOPLE} value={people} onChange={count => setPeople(count)} />
+        <Stepper
+          label={paymentText.people}
+          min={LARGE_PARTY}
+          max={MOST_PEOPLE}
+          value={people}
+          onChange={count => setPeople(count)}
+        />
         {choice(people)}
       </Row>
-      {tender.sharing && <Button title={paymentText.stopDividing} onPress={() => choose(null)} />}
+      {tender.sharing && (
+        <Button title={paymentText.stopDividing} onPress={() => choose(null)} />
+      )}
     </Sheet>
   );
 }

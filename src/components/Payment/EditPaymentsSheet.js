@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Banner from 'common/Banner';
 import Button from 'common/Button';
 import ChipRow from 'common/ChipRow';
@@ -7,7 +7,7 @@ import Sheet from 'common/Sheet';
 import {LIMITS} from 'domain/limits';
 import {editText} from 'localization/payment';
 import {useFormat, useSetting} from 'store/hooks';
-import {radii, spacing} from 'theme';
+import {radii} from 'theme';
 import PaymentFields from './PaymentFields';
 import {usePaymentEdits} from './usePaymentEdits';
 
@@ -16,10 +16,16 @@ export default function EditPaymentsSheet({order, saveFlow, onClose}) {
   const form = usePaymentEdits(order, saveFlow, onClose);
   const reasons = useSetting('pay.editReasons');
   const footer = (
-    <View style={styles.footer}>
+    <>
       <Outcome order={order} form={form} />
-      <Button large variant="accent" title={editText.save} busy={form.isSaving} onPress={form.save} />
-    </View>
+      <Button
+        large
+        variant="accent"
+        title={editText.save}
+        busy={form.isSaving}
+        onPress={form.save}
+      />
+    </>
   );
   return (
     <Sheet title={editText.title} footer={footer} onClose={form.close}>
@@ -57,11 +63,18 @@ function Outcome({order, form: {errors, shortCents}}) {
   if (errors.whole) {
     return <Banner tone="red" message={errors.whole} style={styles.banner} />;
   }
-  const warning = order.status === 'paid' ? editText.reopens : editText.leavesDue;
-  return shortCents > 0 && <Banner message={warning(format.amount(shortCents))} style={styles.banner} />;
+  const warning =
+    order.status === 'paid' ? editText.reopens : editText.leavesDue;
+  return (
+    shortCents > 0 && (
+      <Banner
+        message={warning(format.amount(shortCents))}
+        style={styles.banner}
+      />
+    )
+  );
 }
 
 const styles = StyleSheet.create({
-  footer: {flexGrow: 1, flexShrink: 1, gap: spacing.sm},
   banner: {borderRadius: radii.sm},
 });

@@ -19,11 +19,19 @@ export default function Figures({order, tender}) {
   return (
     <View style={styles.figures}>
       <View style={[styles.row, isPhone && styles.phoneRow]}>
-        <Figure testID="balance" label={paymentText.balanceDue} text={format.money(balanceCents(order))} />
+        <Figure
+          testID="balance"
+          label={paymentText.balanceDue}
+          text={format.money(balanceCents(order))}
+        />
         {!isPhone && amount}
         <Figure
           testID="change"
-          label={tender.keepsChange ? paymentText.keptAsTip : paymentText.changeIfCash}
+          label={
+            tender.keepsChange
+              ? paymentText.keptAsTip
+              : paymentText.changeIfCash
+          }
           tone={tender.changeCents > 0 ? 'green' : 'muted'}
           text={format.money(tender.changeCents)}
         />
@@ -100,7 +108,12 @@ function Message({tender: {error, sharing, tipCents, offeredCents}}) {
   const {amount} = useFormat();
   const {lineHeight} = useTypeStyle('label');
   const hints = [
-    sharing && paymentText.payerHint(sharing.paid + 1, sharing.count, amount(offeredCents)),
+    sharing &&
+      paymentText.payerHint(
+        sharing.paid + 1,
+        sharing.count,
+        amount(offeredCents),
+      ),
     tipCents > 0 && paymentText.tipHint(amount(tipCents)),
   ];
   return (
@@ -135,6 +148,12 @@ const styles = StyleSheet.create({
   inline: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   entering: {borderColor: colors.accent},
   refused: {borderColor: colors.red, backgroundColor: colors.accentWash},
-  input: {minHeight: sizes.touch, padding: 0, color: colors.text, outlineWidth: 0, outlineStyle: 'solid'},
+  input: {
+    minHeight: sizes.touch,
+    padding: 0,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   inlineInput: {flex: 1, minWidth: 0, textAlign: 'right'},
 });

@@ -5,7 +5,10 @@ import Button from 'common/Button';
 import Text from 'common/Text';
 import {paymentText} from 'localization/payment';
 import {useFormat} from 'store/hooks';
-import {selectAreTendersHeld, selectTenderMethods} from 'store/payment/selectors';
+import {
+  selectAreTendersHeld,
+  selectTenderMethods,
+} from 'store/payment/selectors';
 import {spacing} from 'theme';
 import {methodIcon} from './methodIcon';
 
@@ -21,7 +24,12 @@ export default function MethodButtons({tender}) {
   }
   const shownCents = tender.enteredCents ?? tender.offeredCents;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={styles.methods}>
+    <ScrollView
+      role="group"
+      aria-label={paymentText.methods}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.methods}>
       {methods.map((method, index) => {
         const cents = tender.takenBy(method);
         return (

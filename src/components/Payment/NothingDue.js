@@ -10,8 +10,17 @@ export default function NothingDue({order}) {
   const run = useFlow();
   const isHeld = useSelector(selectAreTendersHeld);
   return (
-    <EmptyState icon="circle-check" title={paymentText.nothingDue} message={paymentText.nothingDueHint}>
-      <Button large variant="accent" title={paymentText.closeBill} disabled={isHeld} onPress={() => run(closeBill, order.id)} />
+    <EmptyState
+      icon="circle-check"
+      title={paymentText.nothingDue}
+      message={paymentText.nothingDueHint}>
+      <Button
+        large
+        variant="accent"
+        title={paymentText.closeBill}
+        disabled={isHeld}
+        onPress={() => run(closeBill, order.id)}
+      />
     </EmptyState>
   );
 }

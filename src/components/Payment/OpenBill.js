@@ -42,10 +42,15 @@ export default function OpenBill({order}) {
   );
 
   return (
-    <Screen side={!isPhone && side} sideWidth={Math.min(sizes.cart, width / 3)} style={isPhone && styles.close}>
+    <Screen
+      side={!isPhone && side}
+      sideWidth={Math.min(sizes.cart, width / 3)}
+      style={isPhone && styles.close}>
       <Header order={order} onShowBill={showBill} />
       <PartChips order={order} />
-      {isPhone && hasPayments(order) && <PaidSoFar order={order} onPress={showBill} />}
+      {isPhone && hasPayments(order) && (
+        <PaidSoFar order={order} onPress={showBill} />
+      )}
       {isDue ? (
         <Entry order={order} tender={tender}>
           {isPhone && options}
@@ -54,7 +59,10 @@ export default function OpenBill({order}) {
         <NothingDue order={order} />
       )}
       {isPhone && isBillShown && (
-        <Sheet title={paymentText.bill} scroll={false} onClose={() => setBillShown(false)}>
+        <Sheet
+          title={paymentText.bill}
+          scroll={false}
+          onClose={() => setBillShown(false)}>
           <BillSummary order={order} />
         </Sheet>
       )}
@@ -72,7 +80,11 @@ function Header({order, onShowBill}) {
       backTitle={isEditable(order) ? paymentText.order : undefined}
       onBack={() => run(backFromPayment, order.id)}>
       {isPhone ? (
-        <IconButton icon="receipt-text" label={paymentText.showBill} onPress={onShowBill} />
+        <IconButton
+          icon="receipt-text"
+          label={paymentText.showBill}
+          onPress={onShowBill}
+        />
       ) : (
         <StatusBadges />
       )}
@@ -85,10 +97,16 @@ function Entry({order, tender, children}) {
   const {decimals, decimalMark} = useFormat();
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.entry, isPhone && styles.close]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.entry, isPhone && styles.close]}>
         <Figures order={order} tender={tender} />
         <QuickCash tender={tender} />
-        <Keypad grow decimalMark={decimals > 0 ? decimalMark : undefined} onKey={tender.press} />
+        <Keypad
+          grow
+          decimalMark={decimals > 0 ? decimalMark : undefined}
+          onKey={tender.press}
+        />
         {children}
       </ScrollView>
       <MethodButtons tender={tender} />

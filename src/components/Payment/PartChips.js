@@ -1,7 +1,7 @@
 import {shallowEqual, useSelector} from 'react-redux';
 import ChipRow from 'common/ChipRow';
 import {balanceCents, isOpen} from 'domain/orders/status';
-import {orderText} from 'localization/ordering';
+import {orderText} from 'localization/common';
 import {paymentText} from 'localization/payment';
 import {useFlow, useFormat} from 'store/hooks';
 import {showReceipt, startPayment} from 'store/payment/sagas';
@@ -11,7 +11,10 @@ import {selectParts} from 'store/payment/selectors';
 export default function PartChips({order}) {
   const run = useFlow();
   const format = useFormat();
-  const parts = useSelector(state => selectParts(state, order.id), shallowEqual);
+  const parts = useSelector(
+    state => selectParts(state, order.id),
+    shallowEqual,
+  );
   if (parts.length === 0) {
     return null;
   }
@@ -19,11 +22,24 @@ export default function PartChips({order}) {
     value: part.id,
     label: paymentText.part(
       part.part,
-      isOpen(part) ? format.amount(balanceCents(part)) : orderText.statuses[part.status],
+      isOpen(part)
+        ? format.amount(balanceCents(part))
+        : orderText.statuses[part.status],
     ),
     icon: part.status === 'paid' ? 'receipt-text' : undefined,
     disabled: part.status === 'voided',
   }));
-  const open = id => run(isOpen(parts.find(part => part.id === id)) ? startPayment : showReceipt, id);
-  return <ChipRow label={paymentText.parts} options={options} value={order.id} onChange={open} />;
+  const open = id =>
+    run(
+      isOpen(parts.find(part => part.id === id)) ? startPayment : showReceipt,
+      id,
+    );
+  return (
+    <ChipRow
+      label={paymentText.parts}
+      options={options}
+      value={order.id}
+      onChange={open}
+    />
+  );
 }

@@ -1,5 +1,4 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useEffect} from 'react';
 import {isOpen} from 'domain/orders/status';
 import {useFlow, useRecord} from 'store/hooks';
 import {stopSettling} from 'store/payment/sagas';
@@ -11,9 +10,8 @@ export default function Payment({route}) {
   const order = useRecord('order', orderId);
   const run = useFlow();
 
-  useFocusEffect(
-    useCallback(() => () => run(stopSettling, orderId), [run, orderId]),
-  );
+  // However the screen is left: Back, the rail, or the till locking.
+  useEffect(() => () => run(stopSettling, orderId), [run, orderId]);
 
   return order && isOpen(order) ? (
     <OpenBill key={orderId} order={order} />

@@ -11,10 +11,20 @@ import {useFormat, useSetting} from 'store/hooks';
 import {selectTenderMethods} from 'store/payment/selectors';
 import {colors, spacing} from 'theme';
 
-export default function PaymentFields({number, payment, values, errors = {}, onChange}) {
+export default function PaymentFields({
+  number,
+  payment,
+  values,
+  errors = {},
+  onChange,
+}) {
   const format = useFormat();
   const hasTip = useSetting('tip.enabled') || payment.tipCents > 0;
-  const methods = unionBy(useSelector(selectTenderMethods), [methodOf(payment)], 'id');
+  const methods = unionBy(
+    useSelector(selectTenderMethods),
+    [methodOf(payment)],
+    'id',
+  );
   const moneyField = name => ({
     label: editText[name],
     inputMode: 'decimal',
@@ -25,16 +35,25 @@ export default function PaymentFields({number, payment, values, errors = {}, onC
     style: styles.field,
   });
   return (
-    <View role="group" aria-label={editText.payment(number)} style={styles.payment}>
+    <View
+      role="group"
+      aria-label={editText.payment(number)}
+      style={styles.payment}>
       <Text variant="strong">
-        {editText.recordedAs(number, payment.methodName, format.amount(payment.amountCents))}
+        {editText.recordedAs(
+          number,
+          payment.methodName,
+          format.amount(payment.amountCents),
+        )}
       </Text>
       <ChipRow
         label={editText.method}
         layout="wrap"
         options={methods.map(({id, name}) => ({value: id, label: name}))}
         value={values.method.id}
-        onChange={id => onChange({method: methods.find(method => method.id === id)})}
+        onChange={id =>
+          onChange({method: methods.find(method => method.id === id)})
+        }
       />
       <Row style={styles.fields}>
         <Field {...moneyField('amount')} hint={editText.amountHint} />

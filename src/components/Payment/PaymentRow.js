@@ -12,9 +12,12 @@ function particulars(payment, {amount}) {
   const {tipCents, tenderedCents, changeCents, reference, returned} = payment;
   return [
     tipCents > 0 && paymentText.tip(amount(tipCents)),
-    changeCents > 0 && paymentText.given(amount(tenderedCents), amount(changeCents)),
+    changeCents > 0 &&
+      paymentText.given(amount(tenderedCents), amount(changeCents)),
     reference && paymentText.slip(reference),
-    isCancelled(payment) ? paymentText.cancelled : returned && paymentText.returned,
+    isCancelled(payment)
+      ? paymentText.cancelled
+      : returned && paymentText.returned,
   ].filter(Boolean);
 }
 

@@ -20,7 +20,11 @@ export default function TenderOptions({order, tender}) {
     <Row style={styles.options}>
       {takesTips && (
         <Option
-          title={tipCents > 0 ? paymentText.tipAdded(format.amount(tipCents)) : paymentText.addTip}
+          title={
+            tipCents > 0
+              ? paymentText.tipAdded(format.amount(tipCents))
+              : paymentText.addTip
+          }
           selected={tipCents > 0}
           onPress={() => setSheet('tip')}
         />
@@ -35,7 +39,11 @@ export default function TenderOptions({order, tender}) {
       )}
       <Option
         icon={offersKeeping ? undefined : 'divide'}
-        title={sharing ? paymentText.payer(sharing.paid + 1, sharing.count) : paymentText.divide}
+        title={
+          sharing
+            ? paymentText.payer(sharing.paid + 1, sharing.count)
+            : paymentText.divide
+        }
         selected={Boolean(sharing)}
         onPress={() => setSheet('divide')}
       />

@@ -14,7 +14,9 @@ export default function TipSheet({order, tender, onClose}) {
   const format = useFormat();
   const settings = useSelector(selectSettings);
   const {tipCents, offeredCents, enteredCents = offeredCents} = tender;
-  const [field, setField] = useState({text: tipCents ? format.typed(tipCents) : ''});
+  const [field, setField] = useState({
+    text: tipCents ? format.typed(tipCents) : '',
+  });
   const payingCents = Math.min(enteredCents, offeredCents);
 
   function choose(cents) {
@@ -34,18 +36,30 @@ export default function TipSheet({order, tender, onClose}) {
   const footer = (
     <Row>
       <Button grow title={paymentText.noTip} onPress={() => choose(0)} />
-      <Button grow variant="accent" title={paymentText.addTip} onPress={submit} />
+      <Button
+        grow
+        variant="accent"
+        title={paymentText.addTip}
+        onPress={submit}
+      />
     </Row>
   );
 
   return (
-    <Sheet title={paymentText.addTip} footer={footer} onSubmit={submit} onClose={onClose}>
+    <Sheet
+      title={paymentText.addTip}
+      footer={footer}
+      onSubmit={submit}
+      onClose={onClose}>
       <Row wrap>
         {tipSuggestions(order, settings, payingCents).map(tip => (
           <Chip
             key={tip.pct}
             soft
-            title={paymentText.suggestedTip(format.percent(tip.pct), format.amount(tip.tipCents))}
+            title={paymentText.suggestedTip(
+              format.percent(tip.pct),
+              format.amount(tip.tipCents),
+            )}
             selected={tipCents > 0 && tip.tipCents === tipCents}
             onPress={() => choose(tip.tipCents)}
           />

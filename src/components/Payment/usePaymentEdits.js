@@ -12,7 +12,11 @@ function readRow(payment, {method, amount, tip}, format) {
   if (amountRead.error || tipRead.error) {
     return {payment, errors: {amount: amountRead.error, tip: tipRead.error}};
   }
-  const values = {method, amountCents: amountRead.value, tipCents: tipRead.value};
+  const values = {
+    method,
+    amountCents: amountRead.value,
+    tipCents: tipRead.value,
+  };
   return {payment, edit: altersPayment(payment, values) && values};
 }
 
@@ -20,7 +24,9 @@ function shortfall(order, rows) {
   if (!rows.some(row => row.edit)) {
     return 0;
   }
-  const payments = rows.map(({payment, edit}) => (edit ? editedPayment(payment, edit) : payment));
+  const payments = rows.map(({payment, edit}) =>
+    edit ? editedPayment(payment, edit) : payment,
+  );
   const {state, cents} = standingOf({...order, payments});
   return state === 'short' ? cents : 0;
 }
@@ -36,7 +42,11 @@ function errorsIn(rows, reason) {
 const editsIn = rows =>
   rows
     .filter(row => row.edit)
-    .map(({payment, edit: {method, ...figures}}) => ({paymentId: payment.id, methodId: method.id, ...figures}));
+    .map(({payment, edit: {method, ...figures}}) => ({
+      paymentId: payment.id,
+      methodId: method.id,
+      ...figures,
+    }));
 
 /** The form behind EditPaymentsSheet. `errors` is by payment id, plus `reason` and `whole`. */
 export function usePaymentEdits(order, saveFlow, onClose) {
@@ -58,7 +68,9 @@ export function usePaymentEdits(order, saveFlow, onClose) {
     };
   }
 
-  const rows = order.payments.map(payment => readRow(payment, valuesOf(payment), format));
+  const rows = order.payments.map(payment =>
+    readRow(payment, valuesOf(payment), format),
+  );
 
   async function save() {
     const found = errorsIn(rows, reason);
@@ -67,7 +79,11 @@ export function usePaymentEdits(order, saveFlow, onClose) {
       return;
     }
     setSaving(true);
-    const {ok, refusal} = await run(saveFlow, {orderId: order.id, edits: editsIn(rows), reason});
+    const {ok, refusal} = await run(saveFlow, {
+      orderId: order.id,
+      edits: editsIn(rows),
+      reason,
+    });
     setSaving(false);
     setErrors({whole: refusal?.message});
     if (ok) {
@@ -77,7 +93,10 @@ export function usePaymentEdits(order, saveFlow, onClose) {
 
   async function close() {
     const isUntouched = !reason && rows.every(row => !row.edit && !row.errors);
-    if (isUntouched || (await run(ask, {kind: 'confirm', ...editText.discard}))) {
+    if (
+      isUntouched ||
+      (await run(ask, {kind: 'confirm', ...editText.discard}))
+    ) {
       onClose();
     }
   }

@@ -1,6 +1,11 @@
 import {useState} from 'react';
 import {balanceCents} from 'domain/orders/status';
-import {askedCents, divideTender, nextPortionCents, tenderedFor} from 'domain/payments/tender';
+import {
+  askedCents,
+  divideTender,
+  nextPortionCents,
+  tenderedFor,
+} from 'domain/payments/tender';
 import {useFlow, useFormat} from 'store/hooks';
 import {takePayment} from 'store/payment/sagas';
 import {buzz} from 'store/toasts/sagas';
@@ -9,7 +14,13 @@ import {afterKey} from './afterKey';
 const CASH = {isCash: true};
 
 // `isPicked`: the text came from a quick amount, so the next key starts afresh.
-const BLANK = {text: '', isPicked: false, tipCents: 0, keepsChange: false, error: null};
+const BLANK = {
+  text: '',
+  isPicked: false,
+  tipCents: 0,
+  keepsChange: false,
+  error: null,
+};
 
 /** The tender being entered for a bill. With nothing entered, it is exactly what is asked for. */
 export function useTender(order) {
@@ -21,10 +32,15 @@ export function useTender(order) {
 
   const {tipCents, keepsChange} = draft;
   const entered = draft.text.trim() ? format.parseAmount(draft.text) : {};
-  const portionCents = sharing ? nextPortionCents(order, sharing.count - sharing.paid) : undefined;
+  const portionCents = sharing
+    ? nextPortionCents(order, sharing.count - sharing.paid)
+    : undefined;
 
   const tenderBy = method => ({
-    tenderedCents: entered.value === undefined ? undefined : tenderedFor(method, entered.value, tipCents),
+    tenderedCents:
+      entered.value === undefined
+        ? undefined
+        : tenderedFor(method, entered.value, tipCents),
     tipCents,
     portionCents,
     keepsChange: keepsChange && method.isCash,
@@ -40,7 +56,11 @@ export function useTender(order) {
       refuse(entered.error);
       return;
     }
-    const tender = {orderId: order.id, methodId: method.id, ...tenderBy(method)};
+    const tender = {
+      orderId: order.id,
+      methodId: method.id,
+      ...tenderBy(method),
+    };
     const {ok, refusal} = await run(takePayment, tender);
     if (ok) {
       setDraft(BLANK);
@@ -56,10 +76,15 @@ export function useTender(order) {
     enteredCents: entered.value,
     offeredCents: portionCents ?? balanceCents(order),
     cashDueCents: askedCents(order, CASH, portionCents) + tipCents,
-    changeCents: divideTender(order, CASH, {...tenderBy(CASH), keepsChange: false}).changeCents,
-    takenBy: method => divideTender(order, method, tenderBy(method)).tenderedCents,
+    changeCents: divideTender(order, CASH, {
+      ...tenderBy(CASH),
+      keepsChange: false,
+    }).changeCents,
+    takenBy: method =>
+      divideTender(order, method, tenderBy(method)).tenderedCents,
     type: text => update({text, isPicked: false}),
-    pick: cents => update({text: cents ? format.typed(cents) : '', isPicked: true}),
+    pick: cents =>
+      update({text: cents ? format.typed(cents) : '', isPicked: true}),
     press: key =>
       setDraft(old => ({
         ...old,
@@ -78,4 +103,6 @@ export function useTender(order) {
 }
 
 const afterOnePaid = sharing =>
-  sharing && sharing.paid + 1 < sharing.count ? {...sharing, paid: sharing.paid + 1} : null;
+  sharing && sharing.paid + 1 < sharing.count
+    ? {...sharing, paid: sharing.paid + 1}
+    : null;

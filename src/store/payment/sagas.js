@@ -130,11 +130,16 @@ function* settleOnce(...change) {
 /** Records a tender and leads on. A refusal is returned, for the screen to show by the amount. */
 export function* takePayment(tender) {
   const methods = yield select(selectTenderMethods);
-  return yield call(settleOnce, 'payment.take', {
-    ...tender,
-    paymentId: yield call(newId),
-    isCashless: !methods.some(method => method.isCash),
-  }, QUIET);
+  return yield call(
+    settleOnce,
+    'payment.take',
+    {
+      ...tender,
+      paymentId: yield call(newId),
+      isCashless: !methods.some(method => method.isCash),
+    },
+    QUIET,
+  );
 }
 
 export function* closeBill(orderId) {
@@ -162,7 +167,7 @@ export function* backFromPayment(orderId) {
   } else if (order.closed) {
     yield call(goHome);
   } else {
-    yield call(showOrder, order.parentOrderId ?? orderId);
+    yield call(showOrder, orderId);
   }
 }
 
