@@ -1,7 +1,7 @@
 import {shallowEqual, useSelector} from 'react-redux';
 import ChipRow from 'common/ChipRow';
 import {balanceCents, isOpen} from 'domain/orders/status';
-import {orderText} from 'localization/common';
+import {orderStatusText} from 'localization/common';
 import {paymentText} from 'localization/payment';
 import {useFlow, useFormat} from 'store/hooks';
 import {showReceipt, startPayment} from 'store/payment/sagas';
@@ -24,7 +24,7 @@ export default function PartChips({order}) {
       part.part,
       isOpen(part)
         ? format.amount(balanceCents(part))
-        : orderText.statuses[part.status],
+        : orderStatusText[part.status],
     ),
     icon: part.status === 'paid' ? 'receipt-text' : undefined,
     disabled: part.status === 'voided',

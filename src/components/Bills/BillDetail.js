@@ -1,0 +1,102 @@
+import keyBy from 'lodash/keyBy';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Text from 'common/Text';
+import Totals from 'common/Totals';
+import BillLine from 'components/Payment/BillLine';
+import {billTime} from 'domain/history';
+import {handBackText} from 'domain/payments/records';
+import {billsText} from 'localization/bills';
+import {useFormat, useRecord} from 'store/hooks';
+import {spacing} from 'theme';
+import BillBadges from './BillBadges';
+import MoneyTrail from './MoneyTrail';
+import SplitParts from './SplitParts';
+import Stamped from './Stamped';
+import {discountText, lineRemarks} from './wording';
+
+function BillDetail({order, onSelect}) {
+  return (
+    <View testID="bill-detail" style={styles.detail}>
+      <BillBadges order={order} />
+      <Circumstances order={order} />
+      {order.voidedBy && <Void order={order} />}
+      <Lines order={order} />
+      <Totals order={order} />
+      <Adjustments order={order} />
+      <MoneyTrail order={order} />
+      {order.parentOrderId || order.childOrderIds.length > 0 ? (
+        <SplitParts order={order} onSelect={onSelect} />
+      ) : null}
+    </View>
+  );
+}
+
+function Circumstances({order}) {
+  const format = useFormat();
+  const device = useRecord('device', order.closed?.deviceId);
+  const facts = [
+    format.dateTime(billTime(order)),
+    order.tableId && order.guestCount > 0 && billsText.guests(order.guestCount),
+    order.waiterName && billsText.servedBy(order.waiterName),
+    device && billsText.closedOn(`${device.name} (${device.letter})`),
+  ];
+  return (
+    <Text variant="small" tone="muted">
+      {facts.filter(Boolean).join(' · ')}
+    </Text>
+  );
+}
+
+function Void({order}) {
+  const sums = handBackText(order, useFormat());
+  return (
+    <Stamped
+      tone="red"
+      text={billsText.voided(order.voidReason)}
+      detail={sums && billsText.handBack(sums)}
+      by={order.voidedBy}
+    />
+  );
+}
+
+function Lines({order}) {
+  const format = useFormat();
+  const figures = keyBy(order.totals.lines, 'id');
+  return (
+    <View>
+      {order.lines.map(line => (
+        <BillLine
+          key={line.id}
+          line={line}
+          figures={figures[line.id]}
+          remarks={lineRemarks(line, format)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function Adjustments({order: {discount, serviceWaived, taxExempt}}) {
+  const format = useFormat();
+  return (
+    <>
+      {discount && (
+        <Stamped text={discountText(discount, format)} by={discount.by} />
+      )}
+      {serviceWaived && (
+        <Stamped text={billsText.serviceWaived} by={serviceWaived.by} />
+      )}
+      {taxExempt && (
+        <Stamped
+          text={billsText.taxExempt(taxExempt.reference)}
+          by={taxExempt.by}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({detail: {gap: spacing.md}});
+
+export default memo(BillDetail);

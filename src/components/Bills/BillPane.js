@@ -1,0 +1,69 @@
+import {ScrollView} from 'react-native';
+import EmptyState from 'common/EmptyState';
+import Heading from 'common/Heading';
+import Loading from 'common/Loading';
+import Row from 'common/Row';
+import Sheet from 'common/Sheet';
+import Text from 'common/Text';
+import {useLayout} from 'common/useLayout';
+import {orderName} from 'domain/orders/names';
+import {billsText} from 'localization/bills';
+import {payingText} from 'localization/paying';
+import {useSetting} from 'store/hooks';
+import BillActions from './BillActions';
+import BillDetail from './BillDetail';
+
+/** The chosen bill over its actions: a column on a tablet, a sheet on a phone. */
+export default function BillPane({order, isHeld, isOutOfReach, onSelect}) {
+  const {isPhone} = useLayout();
+  const takeawayLabel = useSetting('order.takeawayLabel');
+  const name = order ? orderName(order, takeawayLabel) : billsText.title;
+  const heading = order?.receiptNumber
+    ? {title: order.receiptNumber, subtitle: name}
+    : {title: name};
+  const body = (
+    <Body order={order} isOutOfReach={isOutOfReach} onSelect={onSelect} />
+  );
+  const hasActions =
+    order && order.status !== 'dropped' && order.childOrderIds.length === 0;
+  const actions =
+    hasActions &&
+    (isOutOfReach ? (
+      <Text tone="muted">{billsText.readOnly}</Text>
+    ) : (
+      <BillActions order={order} disabled={!isHeld} />
+    ));
+
+  return isPhone ? (
+    <Sheet
+      {...heading}
+      tall
+      footer={actions}
+      onClose={() => onSelect(undefined)}>
+      {body}
+    </Sheet>
+  ) : (
+    <>
+      <Row>
+        <Heading {...heading} level={2} lines={2} />
+      </Row>
+      <ScrollView tabIndex={0}>{body}</ScrollView>
+      {actions}
+    </>
+  );
+}
+
+function Body({order, isOutOfReach, onSelect}) {
+  if (!order) {
+    return isOutOfReach ? (
+      <EmptyState icon="cloud-off" message={billsText.notHere} />
+    ) : (
+      <Loading />
+    );
+  }
+  return order.status === 'dropped' ? (
+    <EmptyState icon="info" message={payingText.notCorrectable.dropped} />
+  ) : (
+    <BillDetail order={order} onSelect={onSelect} />
+  );
+}

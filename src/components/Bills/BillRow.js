@@ -1,0 +1,71 @@
+import uniq from 'lodash/uniq';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Row from 'common/Row';
+import Text from 'common/Text';
+import Touchable from 'common/Touchable';
+import {useLayout} from 'common/useLayout';
+import {billTime} from 'domain/history';
+import {orderName} from 'domain/orders/names';
+import {balanceCents, hasPayments, isOpen} from 'domain/orders/status';
+import {standingPayments} from 'domain/payments/records';
+import {billsText} from 'localization/bills';
+import {useFormat, useSetting} from 'store/hooks';
+import {colors, radii, spacing} from 'theme';
+import BillBadges from './BillBadges';
+
+const ONE_LINE_FROM_WIDTH = 1200;
+
+function BillRow({order, isSelected, onSelect}) {
+  const isWide = useLayout().width >= ONE_LINE_FROM_WIDTH;
+  const format = useFormat();
+  const name = orderName(order, useSetting('order.takeawayLabel'));
+  const methods = uniq(standingPayments(order).map(each => each.methodName));
+  const when = format.dateTime(billTime(order));
+  return (
+    <Touchable
+      testID="bill-row"
+      selected={isSelected}
+      onPress={() => onSelect(order.id)}
+      style={[styles.row, isSelected && styles.selected]}>
+      <Row>
+        <View style={styles.words}>
+          <Text variant="label" numberOfLines={1}>
+            {[order.receiptNumber, name].filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="small" tone="muted" numberOfLines={1}>
+            {[when, methods.join(' + ')].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        {isWide && <BillBadges order={order} />}
+        <View style={isWide && styles.sums}>
+          <Text variant="price" align="right">
+            {format.amount(order.totals.totalCents)}
+          </Text>
+          {isOpen(order) && hasPayments(order) && (
+            <Text variant="small" tone="accent" align="right">
+              {billsText.due(format.amount(balanceCents(order)))}
+            </Text>
+          )}
+        </View>
+      </Row>
+      {!isWide && <BillBadges order={order} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.surface,
+    borderRadius: radii.md,
+    backgroundColor: colors.surface,
+  },
+  selected: {borderColor: colors.accent},
+  words: {flex: 1, minWidth: 0},
+  sums: {minWidth: 88},
+});
+
+export default memo(BillRow);

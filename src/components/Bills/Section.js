@@ -1,0 +1,22 @@
+import {StyleSheet, View} from 'react-native';
+import Text from 'common/Text';
+import {spacing} from 'theme';
+
+/** A titled list of a bill's `items`. With none, there is no title either. */
+export default function Section({title, hint, items, renderItem}) {
+  return items.length === 0 ? null : (
+    <View style={styles.section}>
+      <Text role="heading" aria-level={3} variant="strong">
+        {title}
+      </Text>
+      {hint ? (
+        <Text variant="small" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+      {items.map(renderItem)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({section: {gap: spacing.sm}});

@@ -1,0 +1,22 @@
+import {View} from 'react-native';
+import Text from 'common/Text';
+import {useFormat} from 'store/hooks';
+import {stampText} from './wording';
+
+/** Something that was done to a bill, over who did it and when. */
+export default function Stamped({text, detail, by, tone}) {
+  const format = useFormat();
+  return (
+    <View>
+      <Text variant="label" tone={tone}>
+        {text}
+      </Text>
+      {detail ? <Text variant="small">{detail}</Text> : null}
+      {by ? (
+        <Text variant="small" tone="muted">
+          {stampText(by, format)}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import {useEffect, useMemo, useState} from 'react';
+import {useSelector} from 'react-redux';
+import {listBills} from 'domain/history';
+import {fetchBillPage, findHeldBills} from 'store/history/sagas';
+import {useFlow} from 'store/hooks';
+import {selectAll} from 'store/records/selectors';
+import {selectOnline} from 'store/sync/selectors';
+
+const TYPING_PAUSE_MS = 250;
+const NO_PAGES = {bills: [], next: null, state: 'loading'};
+
+/** Runs `load` once typing has paused, and `keep`s its result unless it was called off by then. */
+function loadFor(filter, load, keep) {
+  let isWanted = true;
+  const timer = setTimeout(
+    async () => {
+      const result = await load();
+      if (isWanted) {
+        keep(result);
+      }
+    },
+    filter.text ? TYPING_PAUSE_MS : 0,
+  );
+  return () => {
+    isWanted = false;
+    clearTimeout(timer);
+  };
+}
+
+function useHeldBills(filter) {
+  const run = useFlow();
+  const [held, setHeld] = useState([]);
+  useEffect(
+    () => loadFor(filter, () => run(findHeldBills, filter), setHeld),
+    [run, filter],
+  );
+  return held;
+}
+
+/** A page is fetched whenever `state` is 'loading'; it is otherwise 'ready' or 'failed'. */
+function useServerPages(filter) {
+  const run = useFlow();
+  const isOnline = useSelector(selectOnline);
+  const [loaded, setLoaded] = useState(NO_PAGES);
+  const pages = loaded.filter === filter ? loaded : NO_PAGES;
+
+  useEffect(() => {
+    if (pages.state !== 'loading' || !isOnline) {
+      return undefined;
+    }
+    const keep = page =>
+      setLoaded(
+        page
+          ? {
+              filter,
+              bills: [...pages.bills, ...page.bills],
+              next: page.next,
+              state: 'ready',
+            }
+          : {...pages, filter, state: 'failed'},
+      );
+    return loadFor(filter, () => run(fetchBillPage, filter, pages.next), keep);
+  }, [run, filter, pages, isOnline]);
+
+  const load = () => setLoaded({...pages, filter, state: 'loading'});
+  const isStuck = pages.state === 'loading' && !isOnline;
+  return {
+    ...pages,
+    state: isStuck ? 'offline' : pages.state,
+    loadMore: () => pages.state === 'ready' && pages.next && load(),
+    retry: load,
+  };
+}
+
+/** The bills that match: the device's own at once, and the server's page by page. */
+export function useBillList(filter) {
+  const held = useHeldBills(filter);
+  const {bills: fetched, next, state, loadMore, retry} = useServerPages(filter);
+  const inMemory = useSelector(stored => selectAll(stored, 'order'));
+  const bills = useMemo(() => {
+    const live = Object.values(inMemory);
+    return listBills(
+      {held, fetched, live, hasMore: Boolean(next) && state !== 'offline'},
+      filter,
+    );
+  }, [held, fetched, inMemory, next, state, filter]);
+  return {bills, state, loadMore, retry};
+}

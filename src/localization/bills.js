@@ -1,0 +1,65 @@
+import {counted} from './common.js';
+
+export const billsText = {
+  title: 'Bills',
+  search: 'Receipt, slip or amount',
+  searchingAllDates: 'Searching bills of every date.',
+  status: 'Status',
+  allStatuses: 'All bills',
+  table: 'Table',
+  allTables: 'All tables',
+  onlyToday: "You can see today's bills.",
+  onlyOwnToday: 'You can see your own bills of today.',
+  managersOnly: 'Bills are for managers',
+  managersOnlyHint: 'A manager can open them for you with their PIN.',
+  seeAll: 'See all bills',
+
+  none: 'No bills here',
+  noneHint: 'Try other dates or filters, or take an order.',
+  noneFoundHint:
+    'Check the receipt number, slip number or amount, and the filters.',
+  deviceOnly:
+    "The server can't be reached, so these are only the bills on this device.",
+  pickOne: 'Pick a bill to see its items and payments.',
+  notHere:
+    "This bill isn't on this device. Connect to the server and open it again.",
+  readOnly: 'Connect to the server to change this bill.',
+
+  synced: 'Synced',
+  pending: 'Pending',
+  refunded: 'Refunded',
+  edited: 'Edited',
+  due: amount => `${amount} due`,
+
+  guests: count => counted(count, 'guest'),
+  servedBy: name => `served by ${name}`,
+  closedOn: device => `closed on ${device}`,
+  by: (name, approver) =>
+    approver && approver !== name ? `${name}, approved by ${approver}` : name,
+  voided: reason => (reason ? `Voided: ${reason}` : 'Voided'),
+  handBack: sums => `Hand back ${sums}.`,
+  discount: (size, reason) => `Discount ${size}${reason ? `: ${reason}` : ''}`,
+  serviceWaived: 'Service charge removed',
+  taxExempt: reference =>
+    reference ? `Tax exempt: ${reference}` : 'Tax exempt',
+  payments: 'Payments',
+  takenBy: name => `Taken by ${name}`,
+  paymentValues: (method, amount, tip) =>
+    `${method} ${amount}${tip ? ` + ${tip} tip` : ''}`,
+  edit: (before, after, reason) => `${before} → ${after}: ${reason}`,
+  balanceDue: 'Balance due',
+  overpayments: 'Overpayments',
+  overpaymentsHint:
+    'Taken on another device after this bill was settled. They are not part of its total.',
+  refunds: 'Refunds',
+  refund: (method, amount, reason) => `${method} ${amount}: ${reason}`,
+  splitFrom: (total, status) => `Split from ${total} · ${status}`,
+  part: part => `Bill ${part}`,
+
+  takeBalance: amount => `Take ${amount}`,
+  receipt: 'Receipt',
+  openOrder: 'Open order',
+  editPayments: 'Edit payments',
+  refundAction: 'Refund',
+  voidBill: 'Void bill',
+};
