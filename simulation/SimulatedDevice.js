@@ -59,7 +59,7 @@ export class SimulatedDevice {
     if (this.isDiskFull && !life.isOver && !dies) {
       throw new DiskFull();
     }
-    if (!life.isOver && (!dies || random.chance(0.5))) {
+    if (!life.isOver && (!dies || random.chance(50))) {
       await change();
     }
     if (dies) {

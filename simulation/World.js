@@ -16,7 +16,7 @@ export class World {
   constructor({random, server, clock, counts, log}) {
     Object.assign(this, {random, server, clock, counts, log});
     this.witness = new Witness();
-    this.faultRate = 0;
+    this.faultPct = 0;
     this.busy = 0;
     this.devices = [];
   }
@@ -36,7 +36,7 @@ export class World {
           'tip.enabled': true,
           'service.pct': random.pick([0, 10, 12.5]),
           'rounding.step': random.pick(['off', 5, 10]),
-          'rounding.cashOnly': random.chance(0.5),
+          'rounding.cashOnly': random.chance(50),
         },
       },
     );

@@ -29,7 +29,7 @@ const counts = {};
 let failed = 0;
 for (let seed = from; seed < from + seeds; seed += 1) {
   const log = verbose ? printStep : undefined;
-  const {problems} = await runSeed(seed, {server, counts, log});
+  const problems = await runSeed(seed, {server, counts, log});
   problems.forEach(problem => console.log(`seed ${seed}: ${problem}`));
   failed += Math.sign(problems.length);
 }

@@ -51,14 +51,14 @@ export const MISHAPS = {
         {
           id: random.pick(['soup', 'pasta', 'wine']),
           priceCents: random.int(1, 3000),
-          deleted: random.chance(0.2),
+          deleted: random.chance(20),
         },
       ]),
   ],
   'payment method change': [
     1,
     ({outlet, random}) =>
-      outlet.save('paymentMethod', [{id: 'card', active: random.chance(0.5)}]),
+      outlet.save('paymentMethod', [{id: 'card', active: random.chance(50)}]),
   ],
   'staff change': [
     1,
@@ -67,7 +67,7 @@ export const MISHAPS = {
         {
           id: 'max',
           role: random.pick(['manager', 'cashier']),
-          active: random.chance(0.8),
+          active: random.chance(80),
         },
       ]),
   ],
@@ -77,9 +77,9 @@ export const MISHAPS = {
       outlet.save('setting', [
         random.pick([
           {id: 'service.pct', value: random.int(0, 20)},
-          {id: 'tip.enabled', value: random.chance(0.5)},
-          {id: 'discount.onOrder', value: random.chance(0.5)},
-          {id: 'split.equal', value: random.chance(0.5)},
+          {id: 'tip.enabled', value: random.chance(50)},
+          {id: 'discount.onOrder', value: random.chance(50)},
+          {id: 'split.equal', value: random.chance(50)},
           {id: 'pay.nonCashMinimum', value: random.pick([0, 1500])},
           {id: 'staff.moveTables', value: random.pick(['manager', 'anyone'])},
         ]),

@@ -13,7 +13,7 @@ const FAULTS = [
 
 /**
  * An axios adapter for one device's link to the server. Each message takes a random time,
- * which reorders them; with the world's `faultRate`, one of the faults above strikes too.
+ * which reorders them; with the world's `faultPct`, one of the faults above strikes too.
  */
 export function createLink(world, isCut) {
   const {random} = world;
@@ -45,7 +45,7 @@ export function createLink(world, isCut) {
         reject(new Error('No network'));
         return;
       }
-      const fault = random.chance(world.faultRate) && random.pick(FAULTS);
+      const fault = random.chance(world.faultPct) && random.pick(FAULTS);
       world.count(fault || 'sound request');
       const timer = setTimeout(
         () => reject(new Error('Timed out')),

@@ -1,9 +1,10 @@
 import {createHash} from 'node:crypto';
 import FakeTimers from '@sinonjs/fake-timers';
 import {allRecords} from '../test/outletOnServer.js';
+import {createRandom} from '../test/random.js';
 import {deviceProblems, serverProblems} from './invariants.js';
 import {MISHAPS} from './mishaps.js';
-import {seededRandom} from './random.js';
+import {pickWeighted} from './pickWeighted.js';
 import {tap} from './waiter.js';
 import {World} from './World.js';
 
@@ -18,11 +19,11 @@ async function signInAll(world) {
 
 async function serve(world) {
   const {random, devices} = world;
-  world.faultRate = random.pick([0.02, 0.1, 0.3]);
+  world.faultPct = random.pick([2, 10, 30]);
   for (let steps = random.int(40, 90); steps > 0; steps -= 1) {
     const device = random.pick(devices);
-    if (random.chance(0.2)) {
-      const [name, strike] = random.weighted(MISHAPS);
+    if (random.chance(20)) {
+      const [name, strike] = pickWeighted(random, MISHAPS);
       world.count(name);
       world.log(device.name, name);
       await strike(world, device);
@@ -35,7 +36,7 @@ async function serve(world) {
 
 /** Mends the network and the disks, and waits for the devices to agree with the server. */
 async function heal(world) {
-  world.faultRate = 0;
+  world.faultPct = 0;
   for (const device of world.devices) {
     Object.assign(device, {isOffline: false, writesUntilCrash: Infinity});
   }
@@ -59,7 +60,7 @@ async function heal(world) {
   }
 }
 
-/** Plays one seeded service. Returns its problems, and a fingerprint of the bills it ended with. */
+/** Plays one seeded service. Returns the invariants that it broke. */
 export async function runSeed(seed, {server, counts = {}, log = () => {}}) {
   const clock = FakeTimers.install({
     now: OPENING,
@@ -67,7 +68,7 @@ export async function runSeed(seed, {server, counts = {}, log = () => {}}) {
     shouldClearNativeTimers: true,
   });
   const world = new World({
-    random: seededRandom(seed),
+    random: createRandom(seed),
     server,
     clock,
     counts,
@@ -80,13 +81,8 @@ export async function runSeed(seed, {server, counts = {}, log = () => {}}) {
     await serve(world);
     const {records, problems} = await heal(world);
     const bills = JSON.stringify(records.filter(({kind}) => kind === 'order'));
-    return {
-      problems: [...serverProblems(world.witness, records), ...problems],
-      fingerprint: createHash('sha256')
-        .update(bills)
-        .digest('hex')
-        .slice(0, 12),
-    };
+    log('fingerprint', createHash('sha256').update(bills).digest('hex'));
+    return [...serverProblems(world.witness, records), ...problems];
   } finally {
     world.close();
     clock.uninstall();

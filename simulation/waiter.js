@@ -2,6 +2,7 @@ import {balanceCents, isEditable} from '../src/domain/orders/status.js';
 import {selectList, selectOpenOrders} from '../src/store/records/selectors.js';
 import {isActiveManager} from '../src/domain/staff/roles.js';
 import {selectOpenAttention} from '../src/store/sync/selectors.js';
+import {pickWeighted} from './pickWeighted.js';
 
 // Few tables and products, so that devices keep running into each other.
 const TABLES = ['t1', 't2', 't3'];
@@ -112,9 +113,10 @@ function nextStep(device) {
   const {random} = device.world;
   const id = device.services.ids.next();
   const orders = device.select(selectOpenOrders);
-  const [order, other] = [random.pick(orders), random.pick(orders)];
-  const entry = random.pick(device.select(selectOpenAttention));
-  if (entry && random.chance(0.1)) {
+  const anyOf = list => (list.length > 0 ? random.pick(list) : undefined);
+  const [order, other] = [anyOf(orders), anyOf(orders)];
+  const entry = anyOf(device.select(selectOpenAttention));
+  if (entry && random.chance(10)) {
     const resolution =
       entry.paymentId && order
         ? random.pick(['applied', 'handed back'])
@@ -124,15 +126,15 @@ function nextStep(device) {
       {attentionId: entry.id, resolution, billId: order?.id},
     ];
   }
-  if (random.chance(orders.some(isEditable) ? 0.08 : 0.6) || !order) {
+  if (random.chance(orders.some(isEditable) ? 8 : 60) || !order) {
     return [
       'order.open',
       {orderId: id, tableId: random.pick([...TABLES, null])},
     ];
   }
-  const [, act] = random.weighted(ACTIONS);
+  const [, act] = pickWeighted(random, ACTIONS);
   const [type, payload] =
-    act({random, id, order, other, line: random.pick(order.lines)}) || [];
+    act({random, id, order, other, line: anyOf(order.lines)}) || [];
   return type && [type, {orderId: order.id, ...payload}];
 }
 

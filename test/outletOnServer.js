@@ -1,6 +1,9 @@
 import {ADMIN_ROUTES} from '../src/domain/catalogue/routes.js';
 import {outletRecords, PINS} from './menu.js';
 
+// Leaves the letter A, and so receipt A-000001, to the first till.
+const device = {id: 'back-office', name: 'Back office', letter: 'Z'};
+
 const withPin = staff => ({pin: PINS[staff.id], ...staff});
 
 /**
@@ -18,7 +21,10 @@ export async function signUpOutlet(send, email, contents) {
   };
   const save = (kind, records) => call('PUT', ADMIN_ROUTES[kind], {records});
 
-  Object.assign(account, await call('POST', '/auth/sign-up', account));
+  Object.assign(
+    account,
+    await call('POST', '/auth/sign-up', {...account, device}),
+  );
   for (const [kind, records] of Object.entries(outletRecords(contents))) {
     if (records.length > 0) {
       await save(kind, kind === 'staff' ? records.map(withPin) : records);

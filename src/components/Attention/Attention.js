@@ -1,1 +1,43 @@
-export {default} from 'common/ScreenHeader';
+import {FlatList, StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import Button from 'common/Button';
+import EmptyState from 'common/EmptyState';
+import Screen from 'common/Screen';
+import ScreenHeader from 'common/ScreenHeader';
+import {attentionText} from 'localization/attention';
+import {useFlow} from 'store/hooks';
+import {goHome} from 'store/register/sagas';
+import {selectOpenAttention} from 'store/sync/selectors';
+import {spacing} from 'theme';
+import AttentionEntry from './AttentionEntry';
+
+export default function Attention() {
+  const run = useFlow();
+  const entries = useSelector(selectOpenAttention);
+  return (
+    <Screen>
+      <ScreenHeader title={attentionText.title} />
+      <FlatList
+        data={entries}
+        renderItem={({item}) => <AttentionEntry entry={item} />}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <EmptyState
+            icon="check"
+            title={attentionText.emptyTitle}
+            message={attentionText.emptyMessage}>
+            <Button
+              variant="accent"
+              title={attentionText.toSelling}
+              onPress={() => run(goHome)}
+            />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {flexGrow: 1, gap: spacing.md},
+});

@@ -1,13 +1,5 @@
 import * as v from 'valibot';
-import {
-  Cents,
-  Counter,
-  Id,
-  Instant,
-  LIMITS,
-  PriceCents,
-  wholeNumber,
-} from '../limits.js';
+import {Cents, Counter, Id, Instant, LIMITS, wholeNumber} from '../limits.js';
 import {
   Discount,
   LineSchema,
@@ -86,7 +78,7 @@ export const StoredOrderSchema = v.looseObject({
     'dropped',
   ]),
   mergedInto: v.nullable(Id),
-  movedTo: v.record(Id, Id),
+  movedTo: listOf(Id),
   parentOrderId: v.nullable(Id),
   childOrderIds: listOf(Id),
   totals: Totals,

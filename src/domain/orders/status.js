@@ -49,7 +49,7 @@ export function blankOrder(tx, fields) {
     callNumber: null,
     status: 'open',
     mergedInto: null,
-    movedTo: {},
+    movedTo: [],
     movedFrom: [],
     isSettling: false,
     isFurther: false,

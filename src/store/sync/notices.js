@@ -1,6 +1,6 @@
 import {eventChannel} from 'redux-saga';
 import {call, getContext, select, takeEvery} from 'redux-saga/effects';
-import {orderName} from 'domain/orders/names';
+import {orderTitle} from 'domain/orderTitle';
 import {keyOf} from 'domain/sync/replica';
 import {syncText} from 'localization/sync';
 import {selectSettings} from 'store/records/selectors';
@@ -31,12 +31,11 @@ export function* tellStaff(store, records) {
   const staff = yield select(selectStaff);
   const device = yield select(selectDevice);
   const settings = yield select(selectSettings);
-  const nameOf = order => orderName(order, settings['order.takeawayLabel']);
   for (const record of records.filter(each => staff && store.isNewer(each))) {
     const {kind, id, data} = record;
     const before = store.replica.confirmed.get(keyOf(record))?.data;
     if (kind === 'attention' && data.type === 'followOn' && !data.resolvedAt) {
-      const body = syncText.followOnBody(nameOf(data.bill));
+      const body = syncText.followOnBody(orderTitle(data.bill, settings));
       yield call(notifyOnce, data.orderId, syncText.followOnTitle, body);
     } else if (
       kind === 'order' &&
@@ -44,7 +43,7 @@ export function* tellStaff(store, records) {
       before?.waiterId === staff.id &&
       changedElsewhere(before, data, device.id)
     ) {
-      const body = syncText.changedBody(nameOf(before));
+      const body = syncText.changedBody(orderTitle(before, settings));
       yield call(notifyOnce, id, syncText.changedTitle, body);
     }
   }

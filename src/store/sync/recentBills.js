@@ -27,7 +27,7 @@ function* fetchRecentBills(store, keepDays) {
   return true;
 }
 
-function* holdRecentBills(store) {
+export function* holdRecentBills(store) {
   const keepDays = yield select(selectSetting, 'device.keepDays');
   const oldestKept = (yield call(now)) - keepDays * 24 * HOUR_MS;
   yield call([store, store.tidy], oldestKept);

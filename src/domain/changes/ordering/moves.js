@@ -42,10 +42,7 @@ const withArrivals = (tx, target, source, lines) => ({
 const withDepartures = (source, target, lines) => ({
   ...source,
   lines: source.lines.filter(line => !lines.includes(line)),
-  movedTo: {
-    ...source.movedTo,
-    ...Object.fromEntries(lines.map(line => [line.originId, target.id])),
-  },
+  movedTo: union(source.movedTo, [target.id]),
 });
 
 export const moveOrder = {

@@ -1,0 +1,76 @@
+const list = items => items.map(({qty, name}) => `${qty}× ${name}`).join(', ');
+
+const CHANGES = {
+  order: 'A change to the order',
+  line: 'A change to an item',
+  'line.void': 'A void of an item',
+  'line.remove': 'A removal of an item',
+  discount: 'A discount',
+  service: 'A change to the service charge',
+  tax: 'A tax exemption',
+  split: 'A split',
+  'split.undo': 'An undone split',
+  payment: 'A payment',
+  'payment.edit': 'A payment edit',
+  'bill.void': 'A void of the bill',
+  refund: 'A refund',
+};
+
+const changeName = type =>
+  CHANGES[type] ?? CHANGES[type.split('.')[0]] ?? 'A change';
+
+/** By the type of an entry: what happened, and what to do about it. */
+export const attentionEntryText = {
+  payment: ({methodName, amountCents, tipCents}, {money}) => ({
+    title: `${methodName} ${money(amountCents + tipCents)} is on no bill`,
+    happened:
+      'It was taken for a bill that another device had already settled or changed.',
+    advice:
+      'If the guest still owes on another bill, put it towards that. If they paid twice, hand it back.',
+  }),
+  followOn: ({items}) => ({
+    title: 'Items went to a new bill',
+    happened: `Ordered while the bill was being settled on another device: ${list(items)}.`,
+    advice: 'Take payment for the new bill, or void it.',
+  }),
+  unseen: ({items, hadOtherCharges}) => ({
+    title: 'A bill was settled without a change',
+    happened: [
+      items.length > 0 &&
+        `Another device had voided, removed or repriced: ${list(items)}.`,
+      hadOtherCharges && 'Another device had changed its discount or charges.',
+      'The bill stays as the guest saw it.',
+    ]
+      .filter(Boolean)
+      .join(' '),
+    advice: 'If the guest paid too much, give a refund.',
+  }),
+  refused: ({changeType, message, amountCents}, {money}) => ({
+    title: `${changeName(changeType)} was not applied`,
+    happened: message,
+    advice: amountCents
+      ? `${money(amountCents)} may have been handed back for it. Check the bill and the drawer.`
+      : 'Check the bill, and do it again if it is still needed.',
+  }),
+  restored: () => ({
+    title: 'Two copies of a bill were joined',
+    happened:
+      'It was changed both before and after the server was restored from a backup.',
+    advice: 'Check its items and payments.',
+  }),
+};
+
+export const attentionText = {
+  title: 'Needs attention',
+  emptyTitle: 'Nothing needs attention',
+  emptyMessage: 'When two devices disagree about a bill, it is listed here.',
+  toSelling: 'Back to selling',
+  showBill: 'Show bill',
+  done: 'Done',
+  handedBack: 'Handed back',
+  keep: 'Keep it',
+  putTowards: 'Put towards a bill',
+  chooseBill: 'Which bill does it pay?',
+  noOpenBills: 'No bill has anything due.',
+  due: amount => `${amount} due`,
+};

@@ -1,0 +1,14 @@
+import {call, getContext, select} from 'redux-saga/effects';
+import {isEditable} from 'domain/orders/status';
+import {selectOrder} from 'store/records/selectors';
+import {showOrder} from 'store/register/sagas';
+
+/** An order that is still being taken opens on the Register, any other in Bills. */
+export function* showEntryBill({orderId}) {
+  const order = yield select(selectOrder, orderId);
+  if (order && isEditable(order)) {
+    yield call(showOrder, orderId);
+  } else {
+    (yield getContext('navigator')).go('Bills', {orderId});
+  }
+}
