@@ -15,6 +15,7 @@ export const discountText = {
   lineGone: 'That item is no longer on the bill. Choose another.',
   askReason: 'Why this discount?',
   reason: 'Reason',
+  optionalReason: 'Reason (optional)',
 
   title: 'Discount',
   wholeBill: 'Whole bill',

@@ -2,6 +2,8 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import Banner from 'common/Banner';
 import Button from 'common/Button';
+import ChipRow from 'common/ChipRow';
+import Labelled from 'common/Labelled';
 import Sheet from 'common/Sheet';
 import {
   ON_THE_HOUSE,
@@ -9,7 +11,7 @@ import {
   discountableCents,
 } from 'domain/discounts';
 import {discountText} from 'localization/discount';
-import {useFormat, usePerform, useRecord} from 'store/hooks';
+import {useFormat, usePerform, useRecord, useSetting} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
 import QuickDiscounts from './QuickDiscounts';
 import TypedDiscount from './TypedDiscount';
@@ -21,10 +23,11 @@ export default function DiscountSheet({orderId, lineId, onClose}) {
   const format = useFormat();
   const perform = usePerform();
   const [refusal, setRefusal] = useState();
+  const [reason, setReason] = useState();
   const target = order && discountTarget(order, lineId);
   if (!target) {
     return (
-      <Sheet title={discountText.title} size="small" onClose={onClose}>
+      <Sheet title={discountText.title} onClose={onClose}>
         <Banner message={discountText.lineGone} />
       </Sheet>
     );
@@ -33,7 +36,7 @@ export default function DiscountSheet({orderId, lineId, onClose}) {
   const give = async discount => {
     const result = await perform(
       'discount.set',
-      {orderId, lineId, discount},
+      {orderId, lineId, discount, reason},
       {quiet: true},
     );
     return result.ok ? onClose() : setRefusal(result.refusal);
@@ -47,7 +50,7 @@ export default function DiscountSheet({orderId, lineId, onClose}) {
         lineId ? target.name : discountText.wholeBill,
         format.money(baseCents),
       )}
-      size="small"
+
       onClose={onClose}>
       {refusal && <Banner tone="red" message={refusal.message} />}
       {target.discount && (
@@ -56,6 +59,7 @@ export default function DiscountSheet({orderId, lineId, onClose}) {
           onRemove={() => give(null)}
         />
       )}
+      <Reasons value={reason} onChange={setReason} />
       {isAllowed && <QuickDiscounts baseCents={baseCents} onChoose={give} />}
       {Boolean(lineId) && settings['discount.comps'] && (
         <Button
@@ -80,5 +84,27 @@ function CurrentDiscount({discount: {type, value, reason}, onRemove}) {
       message={discountText.current(size, reason)}>
       <Button title={discountText.remove} onPress={onRemove} />
     </Banner>
+  );
+}
+
+function Reasons({value, onChange}) {
+  const options = useSetting('discount.reasons').map(reason => ({
+    value: reason,
+    label: reason,
+  }));
+  const label = useSetting('discount.requireReason')
+    ? discountText.reason
+    : discountText.optionalReason;
+  return options.length === 0 ? null : (
+    <Labelled label={label}>
+      <ChipRow
+        label={label}
+        layout="wrap"
+        soft
+        options={options}
+        value={value}
+        onChange={reason => onChange(reason === value ? undefined : reason)}
+      />
+    </Labelled>
   );
 }

@@ -91,6 +91,9 @@ export const seatsOf = order =>
 /** A bill for each seat. What was ordered for the table is shared by all. */
 export function draftBySeat(order) {
   const seats = seatsOf(order);
+  if (seats.length === 0) {
+    return EMPTY_DRAFT;
+  }
   return billedLines(order).reduce(
     (draft, line) =>
       line.seat

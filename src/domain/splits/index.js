@@ -12,6 +12,11 @@ export const SPLIT_MODES = {
 export const splitModes = settings =>
   Object.keys(SPLIT_MODES).filter(mode => settings[SPLIT_MODES[mode]]);
 
+export function firstSplitMode(settings) {
+  const modes = splitModes(settings);
+  return modes.find(mode => mode === settings['split.firstMode']) ?? modes[0];
+}
+
 /**
  * The bills that a plan makes, for the preview and for the split itself:
  * `{bills: [{position, lines, totals}]}` or `{error}`. A bill with nothing on it

@@ -1,7 +1,9 @@
+import omit from 'lodash/omit.js';
 import * as v from 'valibot';
 import {splitText} from '../../../localization/split.js';
 import {Cents, Id, LIMITS, wholeNumber} from '../../limits.js';
 import {share} from '../../money.js';
+import {blankOrder} from '../../orders/status.js';
 import {splitObstacle} from '../../splits/family.js';
 import {SPLIT_MODES, splitBills} from '../../splits/index.js';
 
@@ -41,27 +43,34 @@ function plannedBills(tx, order, plan) {
   return bills;
 }
 
-// Voided lines and cancelled payments stay on the parent, as its history.
+// With its voided lines, these stay on the parent as its own history.
+const NOT_INHERITED = [
+  'isSettling',
+  'settlingDeviceId',
+  'movedTo',
+  'movedFrom',
+  'payments',
+  'overpayments',
+];
+
 function childrenOf(tx, parent, plan) {
   const bills = plannedBills(tx, parent, plan);
   const guests = share(
     parent.guestCount,
     bills.map(() => 1),
   );
-  return bills.map(({lines, totals}, index) => ({
-    ...parent,
-    id: tx.derivedId(index + 1),
-    parentOrderId: parent.id,
-    part: parent.part ? `${parent.part}.${index + 1}` : `${index + 1}`,
-    splitMode: plan.mode,
-    guestCount: guests[index],
-    isSettling: false,
-    movedTo: {},
-    payments: [],
-    overpayments: [],
-    lines,
-    totals,
-  }));
+  return bills.map(({lines, totals}, index) =>
+    blankOrder(tx, {
+      ...omit(parent, NOT_INHERITED),
+      id: tx.derivedId(index + 1),
+      parentOrderId: parent.id,
+      part: parent.part ? `${parent.part}.${index + 1}` : `${index + 1}`,
+      splitMode: plan.mode,
+      guestCount: guests[index],
+      lines,
+      totals,
+    }),
+  );
 }
 
 export const makeSplit = {

@@ -1,0 +1,116 @@
+import {expect, test} from './support/fixtures.js';
+import {seatGuests} from './support/floor.js';
+import {
+  addTip,
+  expectBalance,
+  savePaymentEdits,
+  tender,
+} from './support/payment.js';
+import {addItems, openCart} from './support/register.js';
+import {button, goTo} from './support/shell.js';
+import {
+  expectBills,
+  moveItem,
+  payPart,
+  shareAmongAll,
+  splitAgain,
+  splitEqually,
+} from './support/split.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+async function orderAndSplit(page, size) {
+  await seatGuests(page, 'T1', 6);
+  await addItems(page, 'Steak', 'Steak', ...Array(4).fill('Pasta'), 'Wine');
+  if (size === 'phone') {
+    await openCart(page);
+  }
+  await button(page, 'Discount').click();
+  await button(page, '10% off').click();
+  await button(page, 'Split').click();
+  await moveItem(page, '2× Steak', {to: 2, units: 1});
+  await moveItem(page, '4× Pasta', {to: 'new', units: 2});
+  await shareAmongAll(page, '1× Wine');
+  await expect(page.getByText('3 bills add up to $125.64')).toBeVisible();
+  await button(page, 'Save split').click();
+  await splitAgain(page, 3);
+  await splitEqually(page, 2);
+  await button(page, 'Save split').click();
+  await expectBills(page, '$59.28', '$38.40', '$13.98', '$13.98');
+}
+
+async function payEveryBill(page) {
+  await payPart(page, 1);
+  await addTip(page, '5');
+  await tender(page, 'Card', '40');
+  for (const balance of ['$19.28', '$38.40', '$13.98', '$13.98']) {
+    await expectBalance(page, balance);
+    await tender(page, balance === '$19.28' ? 'Cash' : 'Card');
+  }
+  await expect(page.getByTestId('balance')).toBeHidden();
+}
+
+async function putRight(page) {
+  await goTo(page, 'Bills');
+  await page.getByRole('textbox').fill('A-000001');
+  await page.getByTestId('bill-row').filter({hasText: 'A-000001'}).click();
+  await button(page, 'Edit payments').click();
+  await savePaymentEdits(page, {1: {method: 'Cash'}}, 'Wrong method');
+  await button(page, 'Refund').click();
+  await button(page, 'Increase Pasta').click();
+  await page.getByLabel('Reason').fill('Undercooked');
+  await button(page, 'Refund $10.44').click();
+  await expect(page.getByText('Give back: Cash $10.44')).toBeVisible();
+}
+
+for (const size of ['tablet', 'phone']) {
+  test(`six guests split a bill, and it is put right the next day, on a ${size} @settling`, async ({
+    createOutlet,
+    openTill,
+  }) => {
+    test.slow();
+    const outlet = await createOutlet({
+      settings: {'service.pct': 10, 'tip.enabled': true},
+    });
+    const firstBill = async () =>
+      (await outlet.api('GET', '/bills?text=A-000001')).records[0]?.data;
+
+    // Offline, the till goes by its own clock, so the meal can be yesterday's.
+    const waiter = await openTill(outlet, {size, staff: 'carl'});
+    await waiter.context().setOffline(true);
+    await waiter.clock.setSystemTime(Date.now() - DAY_MS);
+    await orderAndSplit(waiter, size);
+    await payEveryBill(waiter);
+    await waiter.clock.setSystemTime(Date.now());
+    await waiter.context().setOffline(false);
+    await expect.poll(firstBill).toMatchObject({status: 'paid'});
+
+    await putRight(await openTill(outlet, {size}));
+    await expect.poll(firstBill).toMatchObject({
+      status: 'paid',
+      payments: [
+        {
+          methodId: 'cash',
+          amountCents: 4000,
+          tipCents: 500,
+          edits: [{oldMethodId: 'card', reason: 'Wrong method'}],
+        },
+        {methodId: 'cash', amountCents: 1928},
+      ],
+      refunds: [
+        {
+          amountCents: 1044,
+          totals: {
+            discountCents: 100,
+            serviceCents: 90,
+            taxes: [{amountCents: 54}],
+          },
+        },
+      ],
+    });
+    const {day, refunds} = await firstBill();
+    expect(
+      Date.parse(refunds[0].by.day) - Date.parse(day),
+    ).toBeGreaterThanOrEqual(DAY_MS);
+  });
+}

@@ -1,0 +1,81 @@
+import {useEffect, useRef, useState} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+import Card from 'common/Card';
+import {useTextScale} from 'common/textSize';
+import {spacing} from 'theme';
+import BillHeading from './BillHeading';
+import DropTarget from './DropTarget';
+
+const NARROWEST = 250;
+// The edge of the next column shows that there are more.
+const PEEK = 0.25;
+
+function columnWidth(room, count, narrowest) {
+  const widthOf = columns => (room + spacing.md) / columns - spacing.md;
+  const fitting = (room + spacing.md) / (narrowest + spacing.md);
+  return widthOf(
+    count <= fitting ? count : Math.max(1, Math.floor(fitting - PEEK)) + PEEK,
+  );
+}
+
+export default function BillColumns({cards, renderItem, adder}) {
+  const [room, setRoom] = useState(0);
+  const width = columnWidth(room, cards.length, NARROWEST * useTextScale());
+  const list = useRef();
+  const shownCount = useRef(cards.length);
+  useEffect(() => {
+    if (adder && cards.length > shownCount.current) {
+      list.current.scrollToOffset({offset: cards.length * width});
+    }
+    shownCount.current = cards.length;
+  });
+  return (
+    <View style={styles.board}>
+      <FlatList
+        ref={list}
+        horizontal
+        data={room > 0 ? cards : []}
+        keyExtractor={card => String(card.number)}
+        keyboardShouldPersistTaps="handled"
+        windowSize={5}
+        onLayout={event => setRoom(event.nativeEvent.layout.width)}
+        style={styles.fill}
+        contentContainerStyle={styles.columns}
+        renderItem={({item}) => (
+          <Column card={item} width={width} renderItem={renderItem} />
+        )}
+      />
+      {adder}
+    </View>
+  );
+}
+
+function Column({card, width, renderItem}) {
+  return (
+    <DropTarget position={card.position} style={[styles.column, {width}]}>
+      <Card style={styles.fill}>
+        <BillHeading card={card} />
+        <FlatList
+          data={card.items}
+          renderItem={({item}) => renderItem(item, card)}
+          windowSize={5}
+          tabIndex={0}
+          style={styles.items}
+          contentContainerStyle={styles.spaced}
+        />
+        {card.tail}
+        <View style={styles.footer}>{card.footer}</View>
+      </Card>
+    </DropTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: {flex: 1, flexDirection: 'row', gap: spacing.md},
+  fill: {flex: 1},
+  columns: {gap: spacing.md},
+  column: {height: '100%'},
+  items: {flexGrow: 0},
+  spaced: {gap: spacing.sm},
+  footer: {gap: spacing.sm, marginTop: 'auto'},
+});

@@ -1,0 +1,42 @@
+import {useContext} from 'react';
+import {View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {scheduleOnRN} from 'react-native-worklets';
+import {DragContext} from './DragArea';
+
+const SLACK = 8;
+
+/** With `sideways`, only a sideways pull starts a drag, so the list under it still scrolls. */
+export default function Draggable({name, sideways, onLift, onDrop, ...view}) {
+  const {finger, carry, positionAt} = useContext(DragContext);
+  const lift = () => {
+    carry(name);
+    onLift();
+  };
+  const drop = async point => {
+    carry(undefined);
+    onDrop(point ? await positionAt(point) : undefined);
+  };
+  const pan = usePanGesture({
+    activeOffsetX: [-SLACK, SLACK],
+    activeOffsetY: sideways ? undefined : [-SLACK, SLACK],
+    onActivate: ({absoluteX: x, absoluteY: y}) => {
+      'worklet';
+      finger.set({x, y});
+      scheduleOnRN(lift);
+    },
+    onUpdate: ({absoluteX: x, absoluteY: y}) => {
+      'worklet';
+      finger.set({x, y});
+    },
+    onDeactivate: ({absoluteX: x, absoluteY: y, canceled}) => {
+      'worklet';
+      scheduleOnRN(drop, canceled ? null : {x, y});
+    },
+  });
+  return (
+    <GestureDetector gesture={pan} touchAction={sideways ? 'pan-y' : 'none'}>
+      <View {...view} collapsable={false} />
+    </GestureDetector>
+  );
+}

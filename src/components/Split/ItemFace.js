@@ -1,0 +1,35 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Row from 'common/Row';
+import Text from 'common/Text';
+import {quantityText} from 'domain/totalRows';
+import {useFormat} from 'store/hooks';
+
+function ItemFace({line, cents, tone, style}) {
+  const format = useFormat();
+  const details = line.modifiers.map(({name}) => name).join(', ');
+  return (
+    <Row style={style}>
+      <Text variant="strong" tone={tone}>
+        {quantityText(line)}
+      </Text>
+      <View style={styles.words}>
+        <Text variant="label" tone={tone} numberOfLines={2}>
+          {line.name}
+        </Text>
+        {details ? (
+          <Text variant="caption" tone={tone ?? 'muted'} numberOfLines={1}>
+            {details}
+          </Text>
+        ) : null}
+      </View>
+      <Text variant="strong" tone={tone}>
+        {format.amount(cents)}
+      </Text>
+    </Row>
+  );
+}
+
+export default memo(ItemFace);
+
+const styles = StyleSheet.create({words: {flex: 1}});

@@ -1,0 +1,77 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Icon from 'common/Icon';
+import Touchable from 'common/Touchable';
+import {useLayout} from 'common/useLayout';
+import {quantityText} from 'domain/totalRows';
+import {splitText} from 'localization/split';
+import {useFormat} from 'store/hooks';
+import {colors, radii, sizes, spacing} from 'theme';
+import Draggable from './Draggable';
+import ItemFace from './ItemFace';
+
+/** On a phone the bills lie the way the list scrolls, so only the grip drags. */
+function MovableItem({line, cents, from, units, isHeld, actions}) {
+  const {isPhone} = useLayout();
+  const format = useFormat();
+  const item = {lineId: line.id, from};
+  const name = splitText.item(quantityText(line), line.name);
+  const dragging = {
+    name: units ? splitText.item(quantityText({qty: units}), line.name) : name,
+    onLift: () => actions.lift(item),
+    onDrop: position =>
+      position === undefined || position === from
+        ? actions.release()
+        : actions.moveTo(position),
+  };
+  const grip = <Icon name="grip-vertical" />;
+  const row = (
+    <Touchable
+      label={splitText.onBill(`${name} ${format.amount(cents)}`, from + 1)}
+      selected={isHeld}
+      onPress={() => actions.toggle(item)}
+      style={[styles.row, isHeld && styles.held]}>
+      {isPhone ? (
+        <Draggable {...dragging} style={[styles.grip, styles.thumbGrip]}>
+          {grip}
+        </Draggable>
+      ) : (
+        <View style={styles.grip}>{grip}</View>
+      )}
+      <ItemFace
+        line={line}
+        cents={cents}
+        tone={isHeld ? 'accent' : undefined}
+        style={styles.face}
+      />
+    </Touchable>
+  );
+  return isPhone ? (
+    row
+  ) : (
+    <Draggable {...dragging} sideways>
+      {row}
+    </Draggable>
+  );
+}
+
+export default memo(MovableItem);
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchLarge,
+    flexDirection: 'row',
+    paddingRight: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radii.md,
+  },
+  held: {borderColor: colors.accent, backgroundColor: colors.accentTint},
+  grip: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+  thumbGrip: {width: sizes.touch},
+  face: {flex: 1, paddingVertical: spacing.xs},
+});

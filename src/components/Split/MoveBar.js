@@ -1,0 +1,51 @@
+import range from 'lodash/range';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import Button from 'common/Button';
+import Text from 'common/Text';
+import {useLayout} from 'common/useLayout';
+import {splitText} from 'localization/split';
+import {useSetting} from 'store/hooks';
+import {spacing} from 'theme';
+import DropTarget from './DropTarget';
+
+/** Every other bill within reach of the item in hand, for when they are not all in sight. */
+export default function MoveBar({arrangement: {draft, piece, actions}}) {
+  const {isPhone} = useLayout();
+  const count = Math.min(draft.count + 1, useSetting('split.maxBills'));
+  const look = position =>
+    position === draft.count
+      ? {icon: 'plus', title: splitText.newBill, label: splitText.moveToNew}
+      : {
+          variant: 'navy',
+          title: splitText.bill(position + 1),
+          label: splitText.moveTo(position + 1),
+        };
+  return (
+    <View style={[styles.spaced, !isPhone && styles.wide]}>
+      <Text variant="label" numberOfLines={1}>
+        {splitText.moveItem(piece.line.name)}
+      </Text>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.spaced}>
+        {range(count)
+          .filter(position => position !== piece.from)
+          .map(position => (
+            <DropTarget key={position} position={position}>
+              <Button
+                {...look(position)}
+                large={isPhone}
+                onPress={() => actions.moveTo(position)}
+              />
+            </DropTarget>
+          ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  spaced: {gap: spacing.sm},
+  wide: {flexDirection: 'row', alignItems: 'center'},
+});

@@ -1,0 +1,62 @@
+import range from 'lodash/range';
+import xor from 'lodash/xor';
+import {useState} from 'react';
+import Button from 'common/Button';
+import Chip from 'common/Chip';
+import Row from 'common/Row';
+import Sheet from 'common/Sheet';
+import {sharersOf} from 'domain/splits/draft';
+import {splitText} from 'localization/split';
+import {useSetting} from 'store/hooks';
+
+export default function ShareSheet({
+  name,
+  arrangement: {draft, piece, actions},
+  onClose,
+}) {
+  const canAdd = draft.count < useSetting('split.maxBills');
+  const positions = range(draft.count);
+  const sharers = sharersOf(draft, piece);
+  const [chosen, setChosen] = useState(
+    sharers.length > 1 ? sharers : positions,
+  );
+  const addBill = () => {
+    setChosen([...chosen, draft.count]);
+    actions.addBill();
+  };
+  return (
+    <Sheet
+      title={splitText.shareTitle(name)}
+      subtitle={splitText.shareHint}
+      size="small"
+      onClose={onClose}
+      footer={
+        <Button
+          variant="accent"
+          large
+          title={splitText.shareAmong(chosen.length)}
+          disabled={chosen.length === 0}
+          onPress={() => actions.shareAmong(chosen)}
+        />
+      }>
+      <Row wrap>
+        {positions.map(position => (
+          <Chip
+            key={position}
+            title={splitText.bill(position + 1)}
+            selected={chosen.includes(position)}
+            onPress={() => setChosen(xor(chosen, [position]))}
+          />
+        ))}
+        {canAdd && (
+          <Button
+            icon="plus"
+            title={splitText.newBill}
+            label={splitText.addBill}
+            onPress={addBill}
+          />
+        )}
+      </Row>
+    </Sheet>
+  );
+}

@@ -1,0 +1,128 @@
+import sumBy from 'lodash/sumBy';
+import {useSelector} from 'react-redux';
+import Button from 'common/Button';
+import OrderStatusBadge from 'common/OrderStatusBadge';
+import Row from 'common/Row';
+import Totals from 'common/Totals';
+import {useLayout} from 'common/useLayout';
+import {balanceCents, isOpen} from 'domain/orders/status';
+import {splitObstacle} from 'domain/splits/family';
+import {commonText} from 'localization/common';
+import {splitText} from 'localization/split';
+import {useFlow, useFormat} from 'store/hooks';
+import {showReceipt, startPayment} from 'store/payment/sagas';
+import {goHome} from 'store/register/sagas';
+import {selectCanUndoSplit} from 'store/split/selectors';
+import BillBoard, {itemsOf, seatNote} from './BillBoard';
+import PayButton from './PayButton';
+import SplitFrame from './SplitFrame';
+
+function statusOf(bills, format) {
+  const open = bills.filter(isOpen);
+  const due = format.money(sumBy(open, balanceCents));
+  return open.length > 0
+    ? {
+        tone: 'blue',
+        icon: 'receipt-text',
+        message: splitText.leftToPay(open.length, bills.length, due),
+      }
+    : {tone: 'green', icon: 'check', message: splitText.allSettled};
+}
+
+/** The bills of a split that has been made. */
+export default function SplitBills({
+  root,
+  bills,
+  onBack,
+  onUndo,
+  onSplitAgain,
+}) {
+  const format = useFormat();
+  const {isPhone} = useLayout();
+  const cards = bills.map(bill => ({
+    number: bill.part,
+    note: seatNote(bill),
+    badge: <OrderStatusBadge status={bill.status} />,
+    items: isPhone && bill.splitMode !== 'by item' ? [] : itemsOf(bill),
+    footer: (
+      <BillActions
+        bill={bill}
+        onSplitAgain={onSplitAgain}
+        onRejoin={bill.parentOrderId !== root.id && onUndo}
+      />
+    ),
+  }));
+  return (
+    <SplitFrame
+      order={root}
+      backTitle={splitText.order}
+      onBack={onBack}
+      status={statusOf(bills, format)}
+      actions={<SplitActions root={root} onUndo={onUndo} />}>
+      <BillBoard cards={cards} />
+    </SplitFrame>
+  );
+}
+
+function SplitActions({root, onUndo}) {
+  const run = useFlow();
+  const {isPhone} = useLayout();
+  const canUndo = useSelector(state => selectCanUndoSplit(state, root.id));
+  return (
+    <>
+      {canUndo && (
+        <Button
+          title={splitText.undo}
+          grow={isPhone}
+          onPress={() => onUndo(root.id)}
+        />
+      )}
+      <Button
+        variant="navy"
+        title={commonText.done}
+        grow={isPhone}
+        onPress={() => run(goHome)}
+      />
+    </>
+  );
+}
+
+function BillActions({bill, onSplitAgain, onRejoin}) {
+  const run = useFlow();
+  const {id, part, parentOrderId} = bill;
+  const canRejoin = useSelector(state =>
+    selectCanUndoSplit(state, parentOrderId),
+  );
+  const action = (title, onPress) => (
+    <Button
+      key={title}
+      grow
+      title={title}
+      label={splitText.onBill(title, part)}
+      onPress={onPress}
+    />
+  );
+  const actions = [
+    onSplitAgain &&
+      !splitObstacle(bill) &&
+      action(splitText.splitAgain, () => onSplitAgain(id)),
+    onRejoin &&
+      canRejoin &&
+      action(splitText.rejoin, () => onRejoin(parentOrderId)),
+    bill.status === 'paid' &&
+      action(splitText.receipt, () => run(showReceipt, id)),
+  ].filter(Boolean);
+  return (
+    <>
+      <Totals order={bill} hideTotal={!splitObstacle(bill)} />
+      {actions.length > 0 && <Row>{actions}</Row>}
+      {isOpen(bill) && (
+        <PayButton
+          number={part}
+          cents={balanceCents(bill)}
+          onPress={() => run(startPayment, id)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import Banner from 'common/Banner';
+import Row from 'common/Row';
+import Screen from 'common/Screen';
+import ScreenHeader from 'common/ScreenHeader';
+import {useLayout} from 'common/useLayout';
+import {orderTitle} from 'domain/orderTitle';
+import {splitText} from 'localization/split';
+import {selectSettings} from 'store/records/selectors';
+import {spacing} from 'theme';
+
+/** The page around the bills. A `bar` takes the place of the status and the actions. */
+export default function SplitFrame({
+  order,
+  backTitle,
+  onBack,
+  tabs,
+  status,
+  actions,
+  bar,
+  children,
+}) {
+  const {isPhone} = useLayout();
+  const name = orderTitle(order, useSelector(selectSettings));
+  return (
+    <Screen>
+      <ScreenHeader
+        title={splitText.title(name)}
+        backTitle={backTitle}
+        onBack={onBack}>
+        {!isPhone && tabs}
+      </ScreenHeader>
+      {isPhone && tabs}
+      {children}
+      {bar || (
+        <View style={[styles.footer, !isPhone && styles.wideFooter]}>
+          <Banner {...status} style={styles.status} />
+          <Row>{actions}</Row>
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {gap: spacing.sm},
+  wideFooter: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  status: {flexShrink: 1},
+});

@@ -1,0 +1,125 @@
+import Button from 'common/Button';
+import ChipRow from 'common/ChipRow';
+import Totals from 'common/Totals';
+import {useLayout} from 'common/useLayout';
+import {splitText} from 'localization/split';
+import {useFlow, useFormat} from 'store/hooks';
+import {ask} from 'store/prompts/sagas';
+import {makeSplit, splitAndPay} from 'store/split/sagas';
+import AmountBills from './AmountBills';
+import DragArea from './DragArea';
+import EqualBills from './EqualBills';
+import ItemBills from './ItemBills';
+import MoveBar from './MoveBar';
+import PayButton from './PayButton';
+import SplitFrame from './SplitFrame';
+import {usePlan} from './usePlan';
+
+const BILLS_BY_MODE = {
+  'by item': ItemBills,
+  equal: EqualBills,
+  'by amount': AmountBills,
+};
+
+const COLUMNS_IN_SIGHT = 3;
+
+function statusOf({isReady, bills, error, hasBadAmount, way}, total) {
+  if (isReady) {
+    return {
+      tone: 'green',
+      icon: 'check',
+      message: splitText.addsUp(bills.length, total),
+    };
+  }
+  if (error || hasBadAmount) {
+    return {
+      tone: 'amber',
+      icon: 'circle-alert',
+      message: error ?? splitText.mendAmount,
+    };
+  }
+  return {
+    tone: 'blue',
+    icon: 'info',
+    message: way === 'by amount' ? splitText.enterAmount : splitText.placeItems,
+  };
+}
+
+export default function SplitPlanner({order, firstDraft, backTitle, onBack}) {
+  const run = useFlow();
+  const format = useFormat();
+  const {isPhone} = useLayout();
+  const planning = usePlan(order, firstDraft);
+  const {plan, bills, isReady, arrangement} = planning;
+  const Bills = BILLS_BY_MODE[plan.mode];
+
+  const leave = async () => {
+    if (
+      !planning.hasWork ||
+      (await run(ask, {kind: 'confirm', ...splitText.leavePrompt}))
+    ) {
+      onBack();
+    }
+  };
+  const footerOf = (bill, number) =>
+    bill && (
+      <>
+        <Totals order={{...order, ...bill}} hideTotal />
+        <PayButton
+          number={number}
+          cents={bill.totals.totalCents}
+          disabled={!isReady}
+          onPress={() => run(splitAndPay, order.id, plan, bills.indexOf(bill))}
+        />
+      </>
+    );
+  const needsMoveBar =
+    plan.mode === 'by item' &&
+    arrangement.piece &&
+    (isPhone || arrangement.draft.count > COLUMNS_IN_SIGHT);
+  return (
+    <DragArea>
+      <SplitFrame
+        order={order}
+        backTitle={backTitle}
+        onBack={leave}
+        tabs={<Ways planning={planning} />}
+        status={statusOf(planning, format.money(order.totals.totalCents))}
+        bar={needsMoveBar && <MoveBar arrangement={arrangement} />}
+        actions={
+          <Actions
+            disabled={!isReady}
+            onRun={flow => run(flow, order.id, plan)}
+          />
+        }>
+        <Bills planning={planning} footerOf={footerOf} />
+      </SplitFrame>
+    </DragArea>
+  );
+}
+
+function Ways({planning: {ways, way, setWay}}) {
+  const {isPhone} = useLayout();
+  return (
+    <ChipRow
+      label={splitText.way}
+      layout={isPhone ? 'fill' : 'wrap'}
+      options={ways.map(value => ({value, label: splitText.ways[value]}))}
+      value={way}
+      onChange={setWay}
+    />
+  );
+}
+
+function Actions({disabled, onRun}) {
+  const {isPhone} = useLayout();
+  return (
+    <Button
+      variant="navy"
+      title={splitText.make}
+      grow={isPhone}
+      disabled={disabled}
+      onPress={() => onRun(makeSplit)}
+    />
+  );
+}

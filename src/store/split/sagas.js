@@ -1,0 +1,38 @@
+import {call, getContext, select} from 'redux-saga/effects';
+import {splitObstacle} from 'domain/splits/family';
+import {perform} from 'store/changes/sagas';
+import {startPayment} from 'store/payment/sagas';
+import {selectOrder} from 'store/records/selectors';
+import {toast} from 'store/toasts/sagas';
+
+function* beginSplitting(order) {
+  const obstacle = splitObstacle(order);
+  if (obstacle) {
+    yield call(toast, {tone: 'error', message: obstacle});
+    return false;
+  }
+  const {ok} = yield call(perform, 'bill.beginSettling', {orderId: order.id});
+  return ok;
+}
+
+/** Opens Split: to plan one, or for a bill that is part of one, to see its bills. */
+export function* startSplit(orderId) {
+  const order = yield select(selectOrder, orderId);
+  const isSplit = order.parentOrderId || order.childOrderIds.length > 0;
+  if (isSplit || (yield call(beginSplitting, order))) {
+    (yield getContext('navigator')).go('Split', {orderId});
+  }
+}
+
+/** Returns the ids of the new bills, or none if the split was refused. */
+export function* makeSplit(orderId, plan) {
+  const {ok, order} = yield call(perform, 'split.make', {orderId, plan});
+  return ok ? order.childOrderIds : [];
+}
+
+export function* splitAndPay(orderId, plan, index) {
+  const billIds = yield call(makeSplit, orderId, plan);
+  if (billIds[index]) {
+    yield call(startPayment, billIds[index]);
+  }
+}

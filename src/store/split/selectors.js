@@ -1,0 +1,12 @@
+import {rootOf, undoObstacle} from 'domain/splits/family';
+import {selectOrder} from 'store/records/selectors';
+
+export function selectSplitRoot(state, orderId) {
+  const order = selectOrder(state, orderId);
+  return order && rootOf(order, id => selectOrder(state, id));
+}
+
+export function selectCanUndoSplit(state, orderId) {
+  const order = selectOrder(state, orderId);
+  return Boolean(order) && !undoObstacle(order, id => selectOrder(state, id));
+}
