@@ -12,6 +12,7 @@ import {
   selectIsEditable,
   selectItemCount,
 } from 'store/register/selectors';
+import {startSplit} from 'store/split/sagas';
 import {spacing} from 'theme';
 import {useOpenSheet} from '../sheets/useOpenSheet';
 
@@ -33,6 +34,15 @@ export default function BillButtons() {
           title={registerText.discount}
           disabled={!hasBill || !isEditable}
           onPress={() => openSheet('discount')}
+          style={styles.button}
+        />
+      )}
+      {splitModes(settings).length > 0 && (
+        <Button
+          icon="split"
+          title={registerText.split}
+          disabled={!hasBill}
+          onPress={() => run(startSplit, orderId)}
           style={styles.button}
         />
       )}

@@ -6,6 +6,7 @@ import {unitCount} from 'domain/orders/lines';
 import {balanceCents, isEditable} from 'domain/orders/status';
 import {registerText} from 'localization/register';
 import {useFlow, useFormat, useSetting} from 'store/hooks';
+import {startPayment} from 'store/payment/sagas';
 import {fireCourse, sendOrder} from 'store/register/sagas';
 import {selectBillToPay, selectCurrentOrder} from 'store/register/selectors';
 import {spacing} from 'theme';
@@ -46,6 +47,7 @@ function PayButton({style}) {
           : registerText.pay
       }
       disabled={!canPay}
+      onPress={() => run(startPayment, bill.id)}
       style={style}
     />
   );

@@ -41,7 +41,7 @@ function findToWithdraw(tx, order, units, isEligible) {
       .find(
         line =>
           line.originId === units.originId &&
-          isSent(line) &&
+          !line.voided &&
           !taken.includes(line),
       );
     if (stuck) {

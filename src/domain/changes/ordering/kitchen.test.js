@@ -1,0 +1,76 @@
+import {
+  add,
+  cartOf,
+  change,
+  send,
+  ticketsOf,
+  tillWithSent,
+  totalOf,
+} from '../../../../test/ordering.js';
+import {outcomeOf, tillWith} from '../../../../test/settling/bills.js';
+
+test('a second round does not repeat the first', () => {
+  const till = tillWithSent({soup: 2});
+  add(till, 'soup');
+  add(till, 'salad');
+  const order = send(till);
+  expect(outcomeOf(till, 'kitchen.send')).toBe('nothingToSend');
+  expect(ticketsOf(till)).toEqual(['sent: 2 Soup', 'sent: 1 Soup, 1 Salad']);
+  expect(cartOf(order)).toEqual(['2 Soup sent', '1 Soup sent', '1 Salad sent']);
+  expect(totalOf(order)).toBe(2200);
+});
+
+describe('with courses', () => {
+  function dinner() {
+    const till = tillWith({wine: 1}, {settings: {'order.courses': true}});
+    add(till, 'soup', {course: 1});
+    add(till, 'steak', {course: 2, lineId: 'steak'});
+    add(till, 'tea', {course: 3});
+    send(till);
+    return till;
+  }
+
+  test('later courses are held, and fired one by one', () => {
+    const till = dinner();
+    expect(cartOf(till.order('bill')).slice(2)).toEqual([
+      '1 Steak held',
+      '1 Tea held',
+    ]);
+    change(till, 'kitchen.fire');
+    change(till, 'kitchen.fire');
+    expect(outcomeOf(till, 'kitchen.fire')).toBe('nothingToSend');
+    expect(ticketsOf(till)).toEqual([
+      'sent: 1 Wine, 1 Soup',
+      'fired: 1 Steak',
+      'fired: 1 Tea',
+    ]);
+  });
+
+  test('a late dish waits with its course, or goes at once if that has gone', () => {
+    const till = dinner();
+    add(till, 'pasta', {course: 2});
+    change(till, 'kitchen.fire');
+    add(till, 'salad', {course: 1});
+    add(till, 'dumplings', {course: 2});
+    send(till);
+    expect(ticketsOf(till).slice(1)).toEqual([
+      'fired: 1 Steak, 1 Pasta',
+      'sent: 1 Salad, 1 Dumplings',
+    ]);
+  });
+
+  test('a held dish can be brought forward', () => {
+    const till = dinner();
+    change(till, 'line.edit', {lineId: 'steak', course: 1});
+    send(till);
+    expect(ticketsOf(till).at(-1)).toBe('sent: 1 Steak');
+  });
+
+  test('paying sends what is still held, once', () => {
+    const till = dinner();
+    change(till, 'bill.beginSettling');
+    change(till, 'bill.endSettling');
+    change(till, 'bill.beginSettling');
+    expect(ticketsOf(till).slice(1)).toEqual(['sent: 1 Steak, 1 Tea']);
+  });
+});
