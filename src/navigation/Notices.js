@@ -5,6 +5,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import OfflineBanner from 'common/OfflineBanner';
+import ChangeDue from 'components/Payment/ChangeDue';
 
 /** Puts what staff must see on any screen above it, clear of the status bar. */
 export default function Notices({children}) {
@@ -13,6 +14,7 @@ export default function Notices({children}) {
   return (
     <View style={[styles.frame, {paddingTop: insets.top}]}>
       <OfflineBanner style={styles.strip} />
+      <ChangeDue style={styles.strip} />
       <SafeAreaInsetsContext value={insetsBelow}>
         {children}
       </SafeAreaInsetsContext>

@@ -8,6 +8,7 @@ import {billedLines} from 'domain/totals';
 import {floorText, rearrangeText} from 'localization/floor';
 import {orderText} from 'localization/ordering';
 import {perform} from 'store/changes/sagas';
+import {startPayment} from 'store/payment/sagas';
 import {ask} from 'store/prompts/sagas';
 import {
   selectFormat,
@@ -65,7 +66,7 @@ export function* enterTable(table, guestCount) {
 
 /** A reopened bill can only be paid. */
 export function* enterBill(order) {
-  yield call(showOrder, order.id);
+  yield call(order.closed ? startPayment : showOrder, order.id);
 }
 
 /** `kind` is 'move', 'merge' or 'moveLines'. Returns whether it was done. */
