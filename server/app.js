@@ -1,7 +1,7 @@
 import Fastify from 'fastify';
 import {LIMITS} from '../src/domain/limits.js';
 import {accountRoutes, signInRoutes} from './accounts/routes.js';
-import {authenticate} from './accounts/sessions.js';
+import {createAuthenticator} from './accounts/sessions.js';
 import {billRoutes} from './bills/routes.js';
 import {catalogueRoutes} from './catalogue/routes.js';
 import {answerError, answerNotFound} from './http/errors.js';
@@ -19,14 +19,12 @@ const SIGNED_IN_ROUTES = [
 ];
 
 async function signedInRoutes(app, {context}) {
+  const authenticate = createAuthenticator(context);
   app.decorateRequest('session', null);
   // Before the body is read, so that a stranger's is never parsed.
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    request.session = await authenticate(
-      context,
-      request.headers.authorization,
-    );
+    request.session = await authenticate(request.headers.authorization);
   });
   SIGNED_IN_ROUTES.forEach(routes => app.register(routes, {context}));
 }

@@ -43,9 +43,8 @@ export async function admitDevice(ledger, asked) {
 
 export const renameDevice = (context, {outletId, deviceId}, name) =>
   writeOutlet(context, outletId, async ledger => {
-    await ledger.load([deviceId]);
     const device = {
-      ...ledger.get('device', deviceId),
+      ...(await ledger.read('device', deviceId)),
       id: deviceId,
       name: name || serverText.deviceUnnamed,
     };

@@ -1,10 +1,14 @@
 import {hash, randomBytes} from 'node:crypto';
+import at from 'lodash/at.js';
+import keyBy from 'lodash/keyBy.js';
 import {serverText} from '../../src/localization/server.js';
+import {createBatcher} from '../database/batcher.js';
 import {ApiError} from '../http/errors.js';
 
 // A token begins with its outlet's id, so that even this look-up stays inside one outlet.
 const BEARER = /^Bearer +(([\w-]{16})\.[\w-]{43})$/i;
 const SECRET_BYTES = 32;
+const TOKENS_PER_QUERY = 500;
 const LAST_SEEN_STEP_MS = 60_000;
 
 const hashOf = token => hash('sha256', token);
@@ -24,8 +28,8 @@ export async function startSession(db, {outletId, deviceId, now}) {
   return token;
 }
 
-const findSession = (db, outletId, token) =>
-  db
+async function findSessions(db, outletId, tokenHashes) {
+  const sessions = await db
     .selectFrom('sessions')
     .innerJoin('outlets', 'outlets.outlet_id', 'sessions.outlet_id')
     .select([
@@ -37,26 +41,48 @@ const findSession = (db, outletId, token) =>
       'epoch',
     ])
     .where('sessions.outlet_id', '=', outletId)
-    .where('token_hash', '=', hashOf(token))
+    .where('token_hash', 'in', tokenHashes)
     .where('ended_at', 'is', null)
-    .executeTakeFirst();
+    .execute();
+  return at(keyBy(sessions, 'tokenHash'), tokenHashes);
+}
 
-/** The session of an Authorization header, with its outlet's `seq` and `epoch` as they stand. */
-export async function authenticate({db, clock}, authorization = '') {
-  const [, token, outletId] = BEARER.exec(authorization) ?? [];
-  const session = token && (await findSession(db, outletId, token));
-  if (!session) {
-    throw new ApiError(401, 'signedOut', serverText.signedOut);
-  }
-  if (clock.now() - session.lastSeenAt >= LAST_SEEN_STEP_MS) {
+async function noteSeen(db, outletId, sessions, now) {
+  const due = sessions
+    .filter(session => session && now - session.lastSeenAt >= LAST_SEEN_STEP_MS)
+    .map(({tokenHash}) => tokenHash);
+  if (due.length > 0) {
     await db
       .updateTable('sessions')
-      .set({last_seen_at: clock.now()})
+      .set({last_seen_at: now})
       .where('outlet_id', '=', outletId)
-      .where('token_hash', '=', session.tokenHash)
+      .where('token_hash', 'in', due)
       .execute();
   }
-  return session;
+}
+
+/**
+ * Returns `authenticate(authorizationHeader)`, which gives the session with its outlet's
+ * `seq` and `epoch` as they stand. An outlet's requests that arrive together share a query.
+ */
+export function createAuthenticator({db, clock}) {
+  const findSession = createBatcher({
+    async run(outletId, tokenHashes) {
+      const sessions = await findSessions(db, outletId, tokenHashes);
+      await noteSeen(db, outletId, sessions, clock.now());
+      return sessions;
+    },
+    capacity: TOKENS_PER_QUERY,
+  });
+
+  return async (authorization = '') => {
+    const [, token, outletId] = BEARER.exec(authorization) ?? [];
+    const session = token && (await findSession(outletId, hashOf(token)));
+    if (!session) {
+      throw new ApiError(401, 'signedOut', serverText.signedOut);
+    }
+    return session;
+  };
 }
 
 /** A query that ends all of an outlet's sessions, unless it is narrowed further. */

@@ -17,8 +17,7 @@ const OutletSetting = v.object({
 });
 
 async function checkSettings(ledger, records) {
-  await ledger.load(['outlet']);
-  const outlet = ledger.get('outlet', 'outlet');
+  const outlet = await ledger.read('outlet', 'outlet');
   return records.map(record => {
     if (!v.is(OutletSetting, record)) {
       throw fieldError(400, 'invalid', 'id', serverText.settingUnknown);

@@ -6,8 +6,8 @@ import {openAuditTrail} from '../records/auditTrail.js';
 import {checkRecords} from './checkRecords.js';
 
 async function requireManager(ledger, staffId) {
-  await ledger.load([staffId]);
-  if (!isActiveManager(ledger.get('staff', staffId) ?? {})) {
+  const staff = await ledger.read('staff', staffId);
+  if (!staff || !isActiveManager(staff)) {
     throw new ApiError(403, 'managersOnly', serverText.managersOnly);
   }
 }
@@ -25,7 +25,8 @@ export async function saveRecords(ledger, {kind, staffId, deviceId, ...sent}) {
     await requireManager(ledger, staffId);
   }
   const records = await checkRecords(ledger, kind, sent.records);
-  await ledger.load(records.map(({id}) => id));
+  const touched = records.map(({id}) => [kind, id]);
+  await ledger.load(touched);
   const entries = records.map(record => {
     const data = kind === 'staff' ? withManagerUntil(ledger, record) : record;
     return ledger.put(kind, data.id, data);
@@ -42,7 +43,7 @@ export async function saveRecords(ledger, {kind, staffId, deviceId, ...sent}) {
       staffId,
       deviceId,
     },
-    {touched: records.map(({id}) => [kind, id])},
+    {touched},
   );
   await trail.store();
   return entries.map(entry => ledger.row(entry));

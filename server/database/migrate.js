@@ -7,6 +7,8 @@ const MIGRATIONS = {
   '001-core': createCore,
 };
 
+export const FORMAT = Object.keys(MIGRATIONS).at(-1);
+
 /** The name of the last migration that ran on this database, if any did. */
 export async function storedFormat(db) {
   const tables = await db.introspection.getTables({

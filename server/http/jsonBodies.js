@@ -1,16 +1,35 @@
 import {serverText} from '../../src/localization/server.js';
 import {ApiError} from './errors.js';
 
-/** Far deeper than any change, and far from what would overflow the stack later on. */
-export const DEEPEST_NESTING = 32;
+// Both are far beyond any real request. Past them a body of the allowed size
+// could overflow the stack, or take a second to parse.
+const SHAPE = {levels: 32, containers: 250_000};
 
-const isDeeperThan = (levels, value) =>
-  typeof value === 'object' &&
-  value !== null &&
-  (levels === 0 ||
-    Object.values(value).some(inner => isDeeperThan(levels - 1, inner)));
+/** Reads only brackets and quotes, so that such a body is refused before it is built. */
+function isTooIntricate(json) {
+  let depth = 0;
+  let containers = 0;
+  let isInText = false;
+  for (let index = 0; index < json.length; index += 1) {
+    const char = json[index];
+    if (char === '\\') {
+      index += 1;
+    } else if (char === '"') {
+      isInText = !isInText;
+    } else if (!isInText && (char === ']' || char === '}')) {
+      depth -= 1;
+    } else if (!isInText && (char === '[' || char === '{')) {
+      depth += 1;
+      containers += 1;
+      if (depth > SHAPE.levels || containers > SHAPE.containers) {
+        return true;
+      }
+    }
+  }
+  return false;
+}
 
-/** Takes JSON of a bounded depth, or no body at all, whatever type a client gives that. */
+/** Takes JSON, or no body at all, whatever type a client gives that. */
 export function acceptJsonBodies(app) {
   const parseJson = app.getDefaultJsonParser('remove', 'remove');
   const addParser = (type, parse) =>
@@ -22,13 +41,9 @@ export function acceptJsonBodies(app) {
 
   app.removeAllContentTypeParsers();
   addParser('application/json', (request, text, done) =>
-    parseJson(request, text, (error, body) =>
-      isDeeperThan(DEEPEST_NESTING, body)
-        ? done(
-            new ApiError(400, 'invalid', serverText.tooDeep(DEEPEST_NESTING)),
-          )
-        : done(error, body),
-    ),
+    isTooIntricate(text)
+      ? done(new ApiError(413, 'tooLarge', serverText.tooIntricate(SHAPE)))
+      : parseJson(request, text, done),
   );
   addParser('*', (_request, _text, done) =>
     done(new ApiError(415, 'invalid', serverText.notJson)),

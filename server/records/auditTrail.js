@@ -1,4 +1,5 @@
-import {inChunks, insertRows} from '../database/chunks.js';
+import {insertRows} from '../database/chunks.js';
+import {lookUp} from '../database/lookUp.js';
 
 /** Keeps every change with its outcome. That is also what makes a repeat harmless. */
 export function openAuditTrail(ledger) {
@@ -8,12 +9,10 @@ export function openAuditTrail(ledger) {
 
   return {
     async load(changeIds) {
-      const rows = await inChunks(changeIds, ids =>
-        db
-          .selectFrom('changes')
-          .select(['id', 'outcome'])
-          .where('outlet_id', '=', outletId)
-          .where('id', 'in', ids),
+      const rows = await lookUp(
+        db,
+        {table: 'changes', outletId, keyColumns: ['id'], columns: ['outcome']},
+        changeIds.map(id => [id]),
       );
       rows.forEach(({id, outcome}) => outcomes.set(id, JSON.parse(outcome)));
     },

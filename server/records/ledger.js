@@ -1,11 +1,13 @@
 import * as v from 'valibot';
 import {Id} from '../../src/domain/limits.js';
 import {isOpen} from '../../src/domain/orders/status.js';
-import {rowsWithIds, selectLive} from './queries.js';
+import {rowsWithKeys, selectLive} from './queries.js';
 
 export const isId = value => v.is(Id, value);
 
 const keyOf = (kind, id) => `${kind}/${id}`;
+
+const addIfNew = (set, item) => !set.has(item) && Boolean(set.add(item));
 
 /** The table that a record keeps occupied, if it is an open order. */
 export const occupiedTable = ({kind, data}) =>
@@ -26,7 +28,7 @@ class NotLoaded extends Error {
  */
 export class Ledger {
   #entries = new Map();
-  #loadedIds = new Set();
+  #loadedKeys = new Set();
   #loadedTables = new Set();
   #seenAtTable = new Map();
 
@@ -34,14 +36,25 @@ export class Ledger {
     Object.assign(this, {db, outletId, seq, epoch, now, log});
   }
 
-  /** Loads the records of every kind that have these ids. What is no id is skipped. */
-  async load(ids) {
-    const wanted = takeNew(ids, this.#loadedIds);
-    this.#keep(await rowsWithIds(this.db, this.outletId, wanted));
+  /** Loads records by `[kind, id]`. A pair without a valid id is skipped. */
+  async load(keys) {
+    const wanted = keys.filter(
+      ([kind, id]) => isId(id) && addIfNew(this.#loadedKeys, keyOf(kind, id)),
+    );
+    if (wanted.length > 0) {
+      this.#keep(await rowsWithKeys(this.db, this.outletId, wanted));
+    }
+  }
+
+  async read(kind, id) {
+    await this.load([[kind, id]]);
+    return this.get(kind, id);
   }
 
   async loadTables(tableIds) {
-    const wanted = takeNew(tableIds, this.#loadedTables);
+    const wanted = tableIds.filter(
+      id => isId(id) && addIfNew(this.#loadedTables, id),
+    );
     if (wanted.length > 0) {
       const openOrders = selectLive(this.db, this.outletId)
         .where('kind', '=', 'order')
@@ -66,8 +79,8 @@ export class Ledger {
 
   get = (kind, id) => {
     const entry = this.entry(kind, id);
-    if (!entry && !this.#loadedIds.has(id) && isId(id)) {
-      throw new NotLoaded(() => this.load([id]));
+    if (!entry && !this.#loadedKeys.has(keyOf(kind, id)) && isId(id)) {
+      throw new NotLoaded(() => this.load([[kind, id]]));
     }
     return entry?.data;
   };
@@ -120,11 +133,4 @@ export class Ledger {
       this.#seenAtTable.set(tableId, seen.add(entry));
     }
   }
-}
-
-/** The ids that `known` lacks, which it then gains. */
-function takeNew(ids, known) {
-  const fresh = [...new Set(ids)].filter(id => !known.has(id) && isId(id));
-  fresh.forEach(id => known.add(id));
-  return fresh;
 }

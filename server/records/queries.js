@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import {familyIds} from '../../src/domain/orders/status.js';
-import {inChunks} from '../database/chunks.js';
+import {lookUp} from '../database/lookUp.js';
 
 /** Rows are `{kind, id, seq, json}`: most are sent on without ever being parsed. */
 export const selectRecords = (db, outletId) =>
@@ -20,14 +20,29 @@ export async function liveData(db, outletId, kind) {
   return rows.map(({json}) => JSON.parse(json));
 }
 
-/** The records of any kind that have these ids. */
-export const rowsWithIds = (db, outletId, ids) =>
-  inChunks(ids, part => selectRecords(db, outletId).where('id', 'in', part));
+/** The records that exist among these `[kind, id]` pairs. */
+export async function rowsWithKeys(db, outletId, keys) {
+  const rows = await lookUp(
+    db,
+    {
+      table: 'records',
+      outletId,
+      keyColumns: ['kind', 'id'],
+      columns: ['seq', 'data'],
+    },
+    keys,
+  );
+  return rows.map(({data, ...row}) => ({...row, json: data}));
+}
 
 export const isOrder = ({kind}) => kind === 'order';
 
-export const orderRows = async (db, outletId, ids) =>
-  (await rowsWithIds(db, outletId, ids)).filter(isOrder);
+export const orderRows = (db, outletId, ids) =>
+  rowsWithKeys(
+    db,
+    outletId,
+    ids.map(id => ['order', id]),
+  );
 
 /** Adds the parents, children and siblings of the orders among `rows`, however deep. */
 export async function withFamilies(db, outletId, rows) {

@@ -1,3 +1,4 @@
+import isPlainObject from 'lodash/isPlainObject.js';
 import {applyChange} from '../../src/domain/changes/apply.js';
 import {joinDoubledOrders} from '../../src/domain/conflicts/doubledTable.js';
 import {settingOf} from '../../src/domain/settings/registry.js';
@@ -11,8 +12,24 @@ const WITHOUT_ID = {
   touched: [],
 };
 
-const namedOrderIds = ({payload}) =>
-  [payload?.orderId, payload?.intoOrderId].filter(isId);
+const namedOrders = ({payload}) =>
+  [payload?.orderId, payload?.intoOrderId]
+    .filter(isId)
+    .map(id => ['order', id]);
+
+const settingKeysIn = held =>
+  isPlainObject(held?.setting)
+    ? Object.keys(held.setting).filter(settingOf)
+    : [];
+
+const likelyReads = ({staffId, approvedBy, payload, held}) => [
+  ...namedOrders({payload}),
+  ...settingKeysIn(held).map(key => ['setting', key]),
+  ['outlet', 'outlet'],
+  ['staff', staffId],
+  ['staff', approvedBy],
+  ['stock', payload?.productId],
+];
 
 /** Loads at once what the changes are likely to read. Anything else is loaded when it is missed. */
 async function preload(ledger, trail, batches) {
@@ -20,17 +37,7 @@ async function preload(ledger, trail, batches) {
     .flatMap(batch => batch.changes)
     .filter(change => isId(change?.id));
   await trail.load(changes.map(({id}) => id));
-  await ledger.load([
-    'outlet',
-    ...changes.flatMap(({staffId, approvedBy, payload, held}) => [
-      ...Object.keys(held?.setting ?? {}).filter(settingOf),
-      staffId,
-      approvedBy,
-      payload?.orderId,
-      payload?.intoOrderId,
-      payload?.productId,
-    ]),
-  ]);
+  await ledger.load(changes.flatMap(likelyReads));
   await ledger.loadTables(changes.map(({payload}) => payload?.tableId));
 }
 
@@ -41,8 +48,8 @@ async function enact(ledger, step) {
     ledger.log.error({err: error}, 'A change failed and was refused');
   }
   await ledger.load([
-    ...writes.map(({id}) => id),
-    ...stockMoves.map(({productId}) => productId),
+    ...writes.map(({kind, id}) => [kind, id]),
+    ...stockMoves.map(({productId}) => ['stock', productId]),
   ]);
   const written = writes.map(({kind, id, data}) => ledger.put(kind, id, data));
   for (const {productId, delta} of stockMoves) {
@@ -69,14 +76,14 @@ async function applyOnce(ledger, trail, change) {
 }
 
 async function entriesOf(ledger, touched) {
-  await ledger.load(touched.map(([, id]) => id));
+  await ledger.load(touched);
   const entries = touched.map(([kind, id]) => ledger.entry(kind, id));
   return [...new Set(entries)].filter(Boolean);
 }
 
 /** Makes one order of those that two devices opened at the same free table. */
 async function joinAtTables(ledger, entries) {
-  const tableIds = new Set(entries.map(occupiedTable).filter(Boolean));
+  const tableIds = [...new Set(entries.map(occupiedTable))].filter(Boolean);
   await ledger.loadTables(tableIds);
   const touched = [];
   for (const tableId of tableIds) {
@@ -93,11 +100,8 @@ async function applyBatch(ledger, trail, {changes, more, deviceId}) {
     const change = {...sent, deviceId};
     const {refusal, ...outcome} = await applyOnce(ledger, trail, change);
     const status = refusal ? 'refused' : 'applied';
-    results.push({id: change.id ?? null, status, ...refusal});
-    touched.push(
-      ...outcome.touched,
-      ...namedOrderIds(change).map(id => ['order', id]),
-    );
+    results.push({id: isId(change.id) ? change.id : null, status, ...refusal});
+    touched.push(...outcome.touched, ...namedOrders(change));
   }
   const entries = await entriesOf(ledger, touched);
   const joined = more ? [] : await joinAtTables(ledger, entries);

@@ -25,7 +25,7 @@ export async function openFeed({db, joinPeers}, log) {
     }
     outlet.seq = Math.max(outlet.seq, seq);
     // Devices that wait at the same cursor share one query.
-    const pageAfter = memoize(since => readPage(db, outletId, since));
+    const pageAfter = memoize(since => readPage(db, {outletId, seq}, since));
     for (const waiter of outlet.waiters) {
       if (waiter.since < seq) {
         waiter.release(pageAfter(waiter.since));
@@ -39,7 +39,10 @@ export async function openFeed({db, joinPeers}, log) {
 
   const peers = await joinPeers({
     onNews: hear,
-    onGap: releaseAll,
+    onGap() {
+      log.info('Listening to the other instances');
+      releaseAll();
+    },
     onError: err => log.warn({err}, 'Cannot reach the other instances'),
   });
 
@@ -67,7 +70,7 @@ export async function openFeed({db, joinPeers}, log) {
     async next({outletId, seq}, {since, mayWait}) {
       const outlet = outletOf(outletId);
       if (since < Math.max(seq, outlet.seq)) {
-        return readPage(db, outletId, since);
+        return readPage(db, {outletId, seq}, since);
       }
       return mayWait && !isClosed
         ? wait(outlet.waiters, since)

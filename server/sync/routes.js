@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 import {LIMITS} from '../../src/domain/limits.js';
 import {serverText} from '../../src/localization/server.js';
+import {createBatcher} from '../database/batcher.js';
 import {ApiError} from '../http/errors.js';
 import {Digits, listOfAtMost} from '../http/validation.js';
 import {sendRecords} from '../records/wire.js';
 import {writeOutlet} from '../records/writeOutlet.js';
 import {applyBatches} from './applyBatches.js';
-import {createGroupCommit} from './groupCommit.js';
 import {readSnapshot} from './reads.js';
 
 const CHANGES_PER_COMMIT = 1000;
@@ -27,7 +27,7 @@ export async function syncRoutes(app, {context}) {
   const answer = (reply, body) =>
     sendRecords(reply, {...body, now: clock.now()});
 
-  const commit = createGroupCommit({
+  const commit = createBatcher({
     run: (outletId, batches) =>
       writeOutlet(context, outletId, ledger => applyBatches(ledger, batches)),
     weigh: ({changes}) => changes.length,

@@ -7,7 +7,8 @@ export const serverText = {
   expected: what => (what ? `Expected ${what}.` : 'This is not valid.'),
   tooLarge: kilobytes =>
     `The request is larger than ${kilobytes} kB. Send less at a time.`,
-  tooDeep: levels => `The request is nested more than ${levels} levels deep.`,
+  tooIntricate: ({levels, containers}) =>
+    `A request can hold ${containers} lists and objects, nested ${levels} deep. Send less at a time.`,
   tooMany: most => `Send at most ${most} at a time.`,
   tooOften: seconds => `Too many attempts. Try again in ${seconds} seconds.`,
 

@@ -30,7 +30,9 @@ const records = (db, dialect) => [
   db.schema
     .createIndex('records_by_seq')
     .on('records')
-    .columns(['outlet_id', 'seq']),
+    .columns(['outlet_id', 'seq'])
+    // Always true. It keeps PostgreSQL from using this index for look-ups by id.
+    .where('seq', 'is not', null),
   db.schema
     .createIndex('records_live')
     .on('records')

@@ -2,10 +2,10 @@ import {setImmediate as nextTurn} from 'node:timers/promises';
 
 /**
  * Returns `submit(key, job)`. Jobs of one key that wait together go to one call of
- * `run(key, jobs)`, which returns a result for each, so that they share a commit.
+ * `run(key, jobs)`, which returns a result for each, so that they share a query or a commit.
  * A group takes jobs until their `weigh(job)` reaches `capacity`.
  */
-export function createGroupCommit({run, weigh, capacity}) {
+export function createBatcher({run, capacity, weigh = () => 1}) {
   const queues = new Map();
 
   function takeGroup(queue) {
@@ -30,7 +30,7 @@ export function createGroupCommit({run, weigh, capacity}) {
         group[0].reject(error);
         return;
       }
-      // All were rolled back. Each runs alone, so that only the one at fault fails.
+      // A failed run leaves nothing behind. Each job runs again alone, so that only the one at fault fails.
       for (const member of group) {
         await settle(key, [member]);
       }

@@ -1,0 +1,64 @@
+import axios from 'axios';
+import {signUpOutlet} from '../../test/outletOnServer.js';
+
+export const OWNER = {
+  email: 'owner@example.com',
+  password: 'a long pass phrase',
+};
+
+/** An axios client that resolves with whatever status comes. */
+export const createClient = options =>
+  axios.create({validateStatus: null, proxy: false, ...options});
+
+export function dataOf({status, data}) {
+  if (status !== 200) {
+    throw new Error(`Answered ${status}: ${JSON.stringify(data)}`);
+  }
+  return data;
+}
+
+function withSession(client, {token, outletId, device}) {
+  const headers = {Authorization: `Bearer ${token}`};
+  return Object.assign(client.create({headers}), {token, outletId, device});
+}
+
+const enter = async (client, path, fields) =>
+  withSession(client, dataOf(await client.post(path, {...OWNER, ...fields})));
+
+/** These return a client that sends the token, with `token`, `outletId` and `device` on it. */
+export const signUp = (client, fields) =>
+  enter(client, '/auth/sign-up', fields);
+export const signIn = (client, fields) =>
+  enter(client, '/auth/sign-in', fields);
+
+/** Signs up, and saves the menu, tables and staff that every test knows. */
+export async function openOutlet(
+  client,
+  {email = OWNER.email, ...outlet} = {},
+) {
+  async function transport({body, token, ...request}) {
+    const headers = {Authorization: `Bearer ${token}`};
+    const {status, data} = await client({...request, headers, data: body});
+    return {status, body: data};
+  }
+  return withSession(client, await signUpOutlet(transport, email, outlet));
+}
+
+export const send = (device, changes, rest) =>
+  device.post('/sync', {changes, ...rest});
+
+export const cursorOf = async device =>
+  dataOf(await device.get('/snapshot')).cursor;
+
+/** Every record written after `since`, through all pages. */
+export async function download(device, since = 0) {
+  const params = {since, wait: 0};
+  const {records, cursor, more} = dataOf(await device.get('/sync', {params}));
+  return more ? records.concat(await download(device, cursor)) : records;
+}
+
+export const ofKind = (records, wanted) =>
+  records.filter(({kind}) => kind === wanted).map(({data}) => data);
+
+export const downloadKind = async (device, kind) =>
+  ofKind(await download(device), kind);
