@@ -1,9 +1,7 @@
-const path = require('node:path');
-const {ALIAS_PATTERN, SOURCE_DIR} = require('./aliases.cjs');
+const {ALIAS_PATTERN} = require('./aliases.cjs');
 
-const alias = {
-  [ALIAS_PATTERN.source]: ([name]) => path.join(SOURCE_DIR, name),
-};
+// Relative, since all checkouts on a machine share Metro's cache.
+const alias = {[ALIAS_PATTERN.source]: ([name]) => `./src/${name}`};
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
@@ -11,7 +9,9 @@ module.exports = {
   overrides: [
     {
       exclude: file => /node_modules/.test(file),
-      plugins: [['module-resolver', {alias, loglevel: 'silent'}]],
+      plugins: [
+        ['module-resolver', {alias, cwd: __dirname, loglevel: 'silent'}],
+      ],
     },
   ],
   env: {

@@ -7,7 +7,7 @@ const {assetExts, sourceExts} = defaults.resolver;
 
 module.exports = mergeConfig(defaults, {
   // Babel writes the DSN into the bundle, so a new one needs a new cache.
-  cacheVersion: process.env.SENTRY_DSN ?? '',
+  cacheVersion: `dsn:${process.env.SENTRY_DSN ?? ''}`,
   transformer: {
     babelTransformerPath:
       require.resolve('react-native-svg-transformer/react-native'),
