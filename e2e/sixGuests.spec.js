@@ -1,3 +1,5 @@
+import {PINS} from '../test/menu.js';
+import {enterPin} from './support/admin.js';
 import {expect, test} from './support/fixtures.js';
 import {seatGuests} from './support/floor.js';
 import {
@@ -18,6 +20,11 @@ import {
 } from './support/split.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+
+const hasFetchedSplitScreen = () =>
+  performance
+    .getEntriesByType('resource')
+    .some(({name}) => name.includes('/Split'));
 
 async function orderAndSplit(page, size) {
   await seatGuests(page, 'T1', 6);
@@ -76,9 +83,12 @@ for (const size of ['tablet', 'phone']) {
       (await outlet.api('GET', '/bills?text=A-000001')).records[0]?.data;
 
     // Offline, the till goes by its own clock, so the meal can be yesterday's.
-    const waiter = await openTill(outlet, {size, staff: 'carl'});
+    const waiter = await openTill(outlet, {size, staff: null});
+    await expect(button(waiter, /^Carl/)).toBeVisible();
+    await waiter.waitForFunction(hasFetchedSplitScreen);
     await waiter.context().setOffline(true);
     await waiter.clock.setSystemTime(Date.now() - DAY_MS);
+    await enterPin(waiter, {name: 'Carl', pin: PINS.carl});
     await orderAndSplit(waiter, size);
     await payEveryBill(waiter);
     await waiter.clock.setSystemTime(Date.now());

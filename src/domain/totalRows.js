@@ -79,13 +79,14 @@ function fractionText({num, den}) {
     return `${num}×`;
   }
   const fraction = `${num % den}/${den}`;
-  return num > den ? `${Math.floor(num / den)} ${fraction}` : fraction;
+  // With only a narrow space between, "1 1/2" reads as eleven halves.
+  return num > den ? `${Math.floor(num / den)}+${fraction}` : fraction;
 }
 
-/** "2×", or for a shared item on a split bill "1/3", "1 1/2" or "~1/4". */
+/** "2×", or for a shared item on a split bill "1/3", "1+1/2" or "≈1/4". */
 export function quantityText(line) {
   const quantity = quantityOf(line);
   return quantity.den > FINEST_SHOWN
-    ? `~${fractionText(nearestSimple(quantity))}`
+    ? `≈${fractionText(nearestSimple(quantity))}`
     : fractionText(quantity);
 }

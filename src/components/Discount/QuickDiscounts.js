@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import Button from 'common/Button';
+import Labelled from 'common/Labelled';
 import Row from 'common/Row';
 import Text from 'common/Text';
 import {discountOn} from 'domain/pricing';
@@ -13,21 +14,23 @@ export default function QuickDiscounts({baseCents, onChoose}) {
     type: 'pct',
     value,
   }));
-  return (
-    <Row wrap role="group" aria-label={discountText.quick}>
-      {discounts.map(discount => (
-        <Button
-          key={discount.value}
-          label={discountText.takeOff(format.percent(discount.value))}
-          onPress={() => onChoose(discount)}
-          style={[styles.tile, discounts.length > 4 && styles.third]}>
-          <Text variant="price">{format.percent(discount.value)}</Text>
-          <Text variant="caption" tone="muted">
-            {format.amount(-discountOn(baseCents, discount))}
-          </Text>
-        </Button>
-      ))}
-    </Row>
+  return discounts.length === 0 ? null : (
+    <Labelled label={discountText.quick}>
+      <Row wrap>
+        {discounts.map(discount => (
+          <Button
+            key={discount.value}
+            label={discountText.takeOff(format.percent(discount.value))}
+            onPress={() => onChoose(discount)}
+            style={[styles.tile, discounts.length > 4 && styles.third]}>
+            <Text variant="price">{format.percent(discount.value)}</Text>
+            <Text variant="caption" tone="muted">
+              {format.amount(-discountOn(baseCents, discount))}
+            </Text>
+          </Button>
+        ))}
+      </Row>
+    </Labelled>
   );
 }
 

@@ -1,15 +1,14 @@
-import {useEffect, useState} from 'react';
 import Banner from 'common/Banner';
 import Button from 'common/Button';
 import ChipRow from 'common/ChipRow';
 import Field from 'common/Field';
 import Sheet from 'common/Sheet';
+import {useToday} from 'components/Bills/useToday';
 import {LIMITS} from 'domain/limits';
 import {refundObstacle} from 'domain/refunds';
 import {refundableCents} from 'domain/refunds/remaining';
 import {refundText} from 'localization/refund';
-import {useFlow, useFormat, useRecord, useSetting} from 'store/hooks';
-import {today} from 'store/session/device';
+import {useFormat, useRecord, useSetting} from 'store/hooks';
 import RefundItems from './RefundItems';
 import RefundMethods from './RefundMethods';
 import {useRefundForm} from './useRefundForm';
@@ -19,24 +18,15 @@ const KINDS = Object.entries(refundText.kinds).map(([value, label]) => ({
   label,
 }));
 
-function useObstacle(order) {
-  const run = useFlow();
-  const [day, setDay] = useState(order.day);
-  useEffect(() => {
-    run(today).then(setDay);
-  }, [run]);
-  return refundObstacle(order, {
-    enabled: useSetting('refund.enabled'),
-    days: useSetting('refund.days'),
-    today: day,
-  });
-}
-
 export default function RefundSheet({orderId, onClose}) {
   const order = useRecord('order', orderId);
   const format = useFormat();
   const form = useRefundForm(order, onClose);
-  const obstacle = useObstacle(order);
+  const obstacle = refundObstacle(order, {
+    enabled: useSetting('refund.enabled'),
+    days: useSetting('refund.days'),
+    today: useToday(),
+  });
   if (obstacle && !form.isBusy) {
     return (
       <Sheet title={refundText.title} onClose={onClose}>

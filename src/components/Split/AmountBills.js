@@ -1,24 +1,17 @@
 import Field from 'common/Field';
-import {useLayout} from 'common/useLayout';
 import {splitText} from 'localization/split';
 import {useFormat, useSetting} from 'store/hooks';
 import AddBill from './AddBill';
-import BillBoard, {itemsOf} from './BillBoard';
+import BillBoard from './BillBoard';
 
 export default function AmountBills({
   planning: {amounts, bills, setTexts},
-  footerOf,
+  cardOf,
 }) {
   const format = useFormat();
-  const {isPhone} = useLayout();
   const canAdd = amounts.length + 1 < useSetting('split.maxBills');
   const texts = amounts.map(({text}) => text);
   const counted = amounts.filter(({cents}) => cents);
-  const cardOf = (bill, number) => ({
-    number,
-    items: isPhone ? [] : itemsOf(bill),
-    footer: footerOf(bill, number),
-  });
   const typed = amounts.map((amount, index) => ({
     ...cardOf(bills[counted.indexOf(amount)], index + 1),
     head: (

@@ -3,10 +3,10 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import Card from 'common/Card';
 import {useTextScale} from 'common/textSize';
 import {spacing} from 'theme';
+import BillFigures from './BillFigures';
 import BillHeading from './BillHeading';
 import DropTarget from './DropTarget';
 
-const NARROWEST = 250;
 // The edge of the next column shows that there are more.
 const PEEK = 0.25;
 
@@ -18,9 +18,9 @@ function columnWidth(room, count, narrowest) {
   );
 }
 
-export default function BillColumns({cards, renderItem, adder}) {
+export default function BillColumns({cards, renderItem, narrowest, adder}) {
   const [room, setRoom] = useState(0);
-  const width = columnWidth(room, cards.length, NARROWEST * useTextScale());
+  const width = columnWidth(room, cards.length, narrowest * useTextScale());
   const list = useRef();
   const shownCount = useRef(cards.length);
   useEffect(() => {
@@ -54,7 +54,7 @@ function Column({card, width, renderItem}) {
   return (
     <DropTarget position={card.position} style={[styles.column, {width}]}>
       <Card style={styles.fill}>
-        <BillHeading card={card} />
+        <BillHeading card={card}>{card.badge}</BillHeading>
         <FlatList
           data={card.items}
           renderItem={({item}) => renderItem(item, card)}
@@ -64,7 +64,11 @@ function Column({card, width, renderItem}) {
           contentContainerStyle={styles.spaced}
         />
         {card.tail}
-        <View style={styles.footer}>{card.footer}</View>
+        <View style={styles.footer}>
+          <BillFigures bill={card.bill} />
+          {card.actions}
+          {card.pay}
+        </View>
       </Card>
     </DropTarget>
   );

@@ -1,15 +1,23 @@
 import Badge from 'common/Badge';
 import Heading from 'common/Heading';
 import Row from 'common/Row';
+import {seatsOf} from 'domain/splits/draft';
+import {orderText} from 'localization/ordering';
 import {splitText} from 'localization/split';
 
-export default function BillHeading({card}) {
+function seatNote(bill) {
+  const seats = bill?.splitMode === 'by item' ? seatsOf(bill) : [];
+  return seats.length === 1 && orderText.seat(seats[0]);
+}
+
+export default function BillHeading({card, children}) {
+  const note = card.note ?? seatNote(card.bill);
   return (
     <>
       <Row>
         <Heading title={splitText.bill(card.number)} level={2} />
-        {card.note ? <Badge title={card.note} /> : null}
-        {card.badge}
+        {note ? <Badge title={note} /> : null}
+        {children}
       </Row>
       {card.head}
     </>

@@ -1,5 +1,6 @@
 import {SectionList, StyleSheet} from 'react-native';
 import {colors, radii, spacing} from 'theme';
+import BillFigures from './BillFigures';
 import BillHeading from './BillHeading';
 import DropTarget from './DropTarget';
 
@@ -10,32 +11,40 @@ const slice = (card, style, content) => (
   </DropTarget>
 );
 
+// Equal parts all read the same, so each is one row and all of them are in sight.
+const sectionOf = card => ({
+  key: String(card.number),
+  data: card.bill?.splitMode === 'by item' ? card.items : [],
+  card,
+});
+
 export default function BillStack({cards, renderItem, adder}) {
   return (
     <SectionList
-      sections={cards.map(card => ({
-        key: String(card.number),
-        data: card.items,
-        card,
-      }))}
+      sections={cards.map(sectionOf)}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={20}
       windowSize={7}
       style={styles.list}
       renderSectionHeader={({section: {card}}) =>
-        slice(card, styles.top, <BillHeading card={card} />)
+        slice(
+          card,
+          styles.top,
+          <BillHeading card={card}>{card.pay || card.badge}</BillHeading>,
+        )
       }
       renderItem={({item, section: {card}}) =>
         slice(card, null, renderItem(item, card))
       }
-      renderSectionFooter={({section: {card}}) =>
+      renderSectionFooter={({section: {card, data}}) =>
         slice(
           card,
           styles.bottom,
           <>
             {card.tail}
-            {card.footer}
+            {data.length > 0 && <BillFigures bill={card.bill} />}
+            {card.actions}
           </>,
         )
       }
@@ -59,7 +68,7 @@ const styles = StyleSheet.create({
   },
   bottom: {
     marginBottom: spacing.md,
-    paddingBottom: spacing.md,
+    minHeight: radii.md,
     borderBottomLeftRadius: radii.md,
     borderBottomRightRadius: radii.md,
   },

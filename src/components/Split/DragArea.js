@@ -1,3 +1,4 @@
+import minBy from 'lodash/minBy';
 import {createContext, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -24,11 +25,16 @@ const contains = (frame, {x, y}) =>
   y >= frame.y &&
   y <= frame.y + frame.height;
 
-// The newest target wins: a bar that came up for the drag lies over older rows.
+// The smallest target wins: bills that are scrolled away lie under the buttons.
 async function positionAt(targets, point) {
-  const newestFirst = [...targets].reverse();
-  const frames = await Promise.all(newestFirst.map(([view]) => frameOf(view)));
-  return newestFirst.find((_, index) => contains(frames[index], point))?.[1];
+  const frames = await Promise.all(
+    [...targets].map(async ([view, position]) => ({
+      ...(await frameOf(view)),
+      position,
+    })),
+  );
+  const hits = frames.filter(frame => contains(frame, point));
+  return minBy(hits, ({width, height}) => width * height)?.position;
 }
 
 /** Where items can be dragged onto a `DropTarget`. It draws the one in hand above every list. */

@@ -7,19 +7,15 @@ import {useLayout} from 'common/useLayout';
 import {splitText} from 'localization/split';
 import {useSetting} from 'store/hooks';
 import {spacing} from 'theme';
-import BillBoard, {itemsOf} from './BillBoard';
+import BillBoard from './BillBoard';
 
 export default function EqualBills({
   planning: {bills, count, setCount},
-  footerOf,
+  cardOf,
 }) {
   const {isPhone} = useLayout();
   const most = useSetting('split.maxBills');
-  const cards = bills.map((bill, index) => ({
-    number: index + 1,
-    items: isPhone ? [] : itemsOf(bill),
-    footer: footerOf(bill, index + 1),
-  }));
+  const cards = bills.map((bill, index) => cardOf(bill, index + 1));
   return (
     <>
       <Row>

@@ -6,22 +6,20 @@ import {splitText} from 'localization/split';
 import {useSetting} from 'store/hooks';
 import {spacing} from 'theme';
 import AddBill from './AddBill';
-import BillBoard, {itemsOf, seatNote} from './BillBoard';
+import BillBoard from './BillBoard';
 import DashedButton from './DashedButton';
 import HeldActions from './HeldActions';
 import MovableItem from './MovableItem';
 import {holds} from './useArrangement';
 
-export default function ItemBills({planning: {arrangement, bills}, footerOf}) {
+export default function ItemBills({planning: {arrangement, bills}, cardOf}) {
   const {draft, piece, actions} = arrangement;
   const canAdd = draft.count < useSetting('split.maxBills');
   const cards = range(draft.count).map(position => {
     const bill = bills.find(each => each.position === position);
     return {
+      ...cardOf(bill, position + 1),
       position,
-      number: position + 1,
-      note: bill && seatNote(bill),
-      items: itemsOf(bill),
       tail: (
         <Landing
           arrangement={arrangement}
@@ -29,7 +27,6 @@ export default function ItemBills({planning: {arrangement, bills}, footerOf}) {
           isEmpty={!bill}
         />
       ),
-      footer: footerOf(bill, position + 1),
     };
   });
   const renderItem = ({line, cents}, {position}) => {

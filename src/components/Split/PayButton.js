@@ -1,14 +1,16 @@
 import Button from 'common/Button';
+import {useLayout} from 'common/useLayout';
 import {splitText} from 'localization/split';
 import {useFormat} from 'store/hooks';
 
 export default function PayButton({number, cents, ...press}) {
+  const {isPhone} = useLayout();
   const title = splitText.pay(useFormat().money(cents));
   return (
     <Button
       {...press}
       variant="accent"
-      large
+      large={!isPhone}
       title={title}
       label={splitText.onBill(title, number)}
     />

@@ -3,7 +3,6 @@ import {useSelector} from 'react-redux';
 import Button from 'common/Button';
 import OrderStatusBadge from 'common/OrderStatusBadge';
 import Row from 'common/Row';
-import Totals from 'common/Totals';
 import {useLayout} from 'common/useLayout';
 import {balanceCents, isOpen} from 'domain/orders/status';
 import {splitObstacle} from 'domain/splits/family';
@@ -13,7 +12,7 @@ import {useFlow, useFormat} from 'store/hooks';
 import {showReceipt, startPayment} from 'store/payment/sagas';
 import {goHome} from 'store/register/sagas';
 import {selectCanUndoSplit} from 'store/split/selectors';
-import BillBoard, {itemsOf, seatNote} from './BillBoard';
+import BillBoard from './BillBoard';
 import PayButton from './PayButton';
 import SplitFrame from './SplitFrame';
 
@@ -38,17 +37,23 @@ export default function SplitBills({
   onSplitAgain,
 }) {
   const format = useFormat();
-  const {isPhone} = useLayout();
+  const run = useFlow();
   const cards = bills.map(bill => ({
     number: bill.part,
-    note: seatNote(bill),
+    bill,
     badge: <OrderStatusBadge status={bill.status} />,
-    items: isPhone && bill.splitMode !== 'by item' ? [] : itemsOf(bill),
-    footer: (
+    actions: (
       <BillActions
         bill={bill}
         onSplitAgain={onSplitAgain}
         onRejoin={bill.parentOrderId !== root.id && onUndo}
+      />
+    ),
+    pay: isOpen(bill) && (
+      <PayButton
+        number={bill.part}
+        cents={balanceCents(bill)}
+        onPress={() => run(startPayment, bill.id)}
       />
     ),
   }));
@@ -112,17 +117,5 @@ function BillActions({bill, onSplitAgain, onRejoin}) {
     bill.status === 'paid' &&
       action(splitText.receipt, () => run(showReceipt, id)),
   ].filter(Boolean);
-  return (
-    <>
-      <Totals order={bill} hideTotal={!splitObstacle(bill)} />
-      {actions.length > 0 && <Row>{actions}</Row>}
-      {isOpen(bill) && (
-        <PayButton
-          number={part}
-          cents={balanceCents(bill)}
-          onPress={() => run(startPayment, id)}
-        />
-      )}
-    </>
-  );
+  return actions.length > 0 && <Row>{actions}</Row>;
 }

@@ -1,6 +1,5 @@
 import Button from 'common/Button';
 import ChipRow from 'common/ChipRow';
-import Totals from 'common/Totals';
 import {useLayout} from 'common/useLayout';
 import {splitText} from 'localization/split';
 import {useFlow, useFormat} from 'store/hooks';
@@ -61,18 +60,18 @@ export default function SplitPlanner({order, firstDraft, backTitle, onBack}) {
       onBack();
     }
   };
-  const footerOf = (bill, number) =>
-    bill && (
-      <>
-        <Totals order={{...order, ...bill}} hideTotal />
-        <PayButton
-          number={number}
-          cents={bill.totals.totalCents}
-          disabled={!isReady}
-          onPress={() => run(splitAndPay, order.id, plan, bills.indexOf(bill))}
-        />
-      </>
-    );
+  const cardOf = (bill, number) => ({
+    number,
+    bill: bill && {...order, ...bill, splitMode: plan.mode},
+    pay: bill && (
+      <PayButton
+        number={number}
+        cents={bill.totals.totalCents}
+        disabled={!isReady}
+        onPress={() => run(splitAndPay, order.id, plan, bills.indexOf(bill))}
+      />
+    ),
+  });
   const needsMoveBar =
     plan.mode === 'by item' &&
     arrangement.piece &&
@@ -92,7 +91,7 @@ export default function SplitPlanner({order, firstDraft, backTitle, onBack}) {
             onRun={flow => run(flow, order.id, plan)}
           />
         }>
-        <Bills planning={planning} footerOf={footerOf} />
+        <Bills planning={planning} cardOf={cardOf} />
       </SplitFrame>
     </DragArea>
   );

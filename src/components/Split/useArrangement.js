@@ -9,6 +9,8 @@ function pieceOf(order, held) {
 export const holds = (held, {lineId, from}) =>
   held?.lineId === lineId && held.from === from;
 
+const toggled = (held, item) => (holds(held, item) ? undefined : item);
+
 function createActions(order, setState) {
   const hold = next => setState(state => ({...state, held: next(state.held)}));
   const place = arrange =>
@@ -19,9 +21,10 @@ function createActions(order, setState) {
         : state;
     });
   return {
-    toggle: item => hold(held => (holds(held, item) ? undefined : item)),
+    // A browser ends a drag with a click, which must not put the item down.
+    toggle: item => hold(held => (held?.isLifted ? held : toggled(held, item))),
     lift: item =>
-      hold(held => (holds(held, item) ? held : {...item, isLifted: true})),
+      hold(held => ({...(holds(held, item) ? held : item), isLifted: true})),
     release: () => hold(() => undefined),
     setUnits: units => hold(held => ({...held, units})),
     moveTo: position =>

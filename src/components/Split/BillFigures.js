@@ -1,0 +1,9 @@
+import Totals from 'common/Totals';
+import {hasPayments, isOpen} from 'domain/orders/status';
+
+/** Until something is paid, the Pay button says the total. */
+export default function BillFigures({bill}) {
+  return bill ? (
+    <Totals order={bill} hideTotal={isOpen(bill) && !hasPayments(bill)} />
+  ) : null;
+}
