@@ -10,6 +10,7 @@ const NATIVE_TESTS = [
 const ES_MODULE_PACKAGES = [
   '@noble',
   '@point-of-sale',
+  'country-to-currency',
   'env-paths',
   'nanoid',
   'stemmer',

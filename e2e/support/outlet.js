@@ -3,9 +3,6 @@ import mapKeys from 'lodash/mapKeys.js';
 import {outletRecords, PINS} from '../../test/menu.js';
 import {signUpOutlet as signUpThrough} from '../../test/outletOnServer.js';
 
-// Leaves the letter A, and so receipt A-000001, to the first till.
-const BACK_OFFICE = {id: 'back-office', name: 'Back office', letter: 'Z'};
-
 const KIND_OF_LIST = {
   areas: 'area',
   categories: 'category',
@@ -36,9 +33,7 @@ const sendTo =
         ...(body && {'content-type': 'application/json'}),
         ...(token && {authorization: `Bearer ${token}`}),
       },
-      body: JSON.stringify(
-        url === '/auth/sign-up' ? {...body, device: BACK_OFFICE} : body,
-      ),
+      body: JSON.stringify(body),
     });
     const text = await response.text();
     return {status: response.status, body: text && JSON.parse(text)};
