@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useLayoutEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import Banner from 'common/Banner';
 import Button from 'common/Button';
@@ -16,7 +16,8 @@ export default function AccessNotice() {
   const isOnline = useSelector(selectOnline);
   const managerId = useSelector(selectActingManagerId);
 
-  useEffect(() => () => dispatch(managerAdmitted(null)), [dispatch]);
+  // Ends before the next screen opens, so that it does not inherit the approval.
+  useLayoutEffect(() => () => dispatch(managerAdmitted(null)), [dispatch]);
 
   const unlock = async () => {
     const approverId = await run(requireManager, settingsText.approveUnlock);

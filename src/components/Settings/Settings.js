@@ -55,7 +55,7 @@ export default function Settings({route}) {
             onBack={isBrowsing ? undefined : () => show({})}
           />
         ) : null}
-        <SettingsSearch clearOn={view} onSearch={search}></SettingsSearch>
+        <SettingsSearch clearOn={view} onSearch={search} />
         <AccessNotice />
         {entries.length > 0 ? (
           <EntryList

@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touch,
     marginTop: -spacing.sm,
     marginBottom: -spacing.md,
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

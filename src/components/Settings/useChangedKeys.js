@@ -1,14 +1,12 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useSelector} from 'react-redux';
-import isEqual from 'lodash/isEqual.js';
 import {useFlow, useList, useRecord} from 'store/hooks';
-import {selectSettings} from 'store/records/selectors';
 import {readDefaults} from 'store/settings/sagas';
+import {selectChangedKeys} from 'store/settings/selectors';
 
 /** The keys of the settings that differ from their default. */
 export function useChangedKeys() {
   const run = useFlow();
-  const settings = useSelector(selectSettings);
   const outlet = useRecord('outlet', 'outlet');
   const taxes = useList('tax');
   const [defaults, setDefaults] = useState({});
@@ -17,11 +15,5 @@ export function useChangedKeys() {
     run(readDefaults).then(setDefaults);
   }, [run, outlet, taxes]);
 
-  return useMemo(
-    () =>
-      Object.keys(defaults).filter(
-        key => !isEqual(settings[key], defaults[key]),
-      ),
-    [settings, defaults],
-  );
+  return useSelector(state => selectChangedKeys(state, defaults));
 }

@@ -1,7 +1,9 @@
 import {useEffect, useRef, useState} from 'react';
+import {useSelector} from 'react-redux';
 import {fromTyped} from 'domain/settings/typing';
-import {useFlow, useFormat, useSetting} from 'store/hooks';
+import {useFlow, useFormat} from 'store/hooks';
 import {resetSetting, saveSetting, tellNotSaved} from 'store/settings/sagas';
+import {selectShownSetting} from 'store/settings/selectors';
 
 function useInSight() {
   const inSight = useRef(false);
@@ -21,7 +23,7 @@ function useInSight() {
 export function useSettingEdit(setting, onChange) {
   const run = useFlow();
   const format = useFormat();
-  const stored = useSetting(setting.key);
+  const stored = useSelector(state => selectShownSetting(state, setting.key));
   const inSight = useInSight();
   const [unsaved, setUnsaved] = useState();
   const [error, setError] = useState();

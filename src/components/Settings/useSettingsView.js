@@ -12,11 +12,9 @@ const gathered = entries => Object.values(groupBy(entries, 'group')).flat();
 /** Results stand with their group, but no weak one above one of the best. */
 function searchResults(query) {
   const found = searchSettingsAndAdmin(query);
-  const best = gathered(found.slice(0, BEST_MATCHES));
-  return [
-    ...best.slice(0, -1),
-    ...gathered([...best.slice(-1), ...found.slice(BEST_MATCHES)]),
-  ];
+  return [found.slice(0, BEST_MATCHES), found.slice(BEST_MATCHES)].flatMap(
+    gathered,
+  );
 }
 
 function settingsIn({group, key, keys}) {

@@ -1,18 +1,17 @@
 import {createAction} from '@reduxjs/toolkit';
 import {call, select, takeLatest} from 'redux-saga/effects';
-import {selectDeviceSettings, selectRecord} from 'store/records/selectors';
+import {selectDeviceSettings} from 'store/records/selectors';
 import {request} from 'store/session/request';
-import {selectDevice} from 'store/session/selectors';
 import {staffEntered} from 'store/session/slice';
 import {wentOnline} from 'store/sync/slice';
+import {selectNameOnServer} from './selectors';
 
 export const deviceRenamed = createAction('settings/deviceRenamed');
 
 function* sendName(action) {
   const name = (yield select(selectDeviceSettings))['device.name'];
-  const {id} = yield select(selectDevice);
-  const onServer = yield select(selectRecord, 'device', id);
-  if (name && (deviceRenamed.match(action) || name !== onServer?.name)) {
+  const onServer = yield select(selectNameOnServer);
+  if (name && (deviceRenamed.match(action) || name !== onServer)) {
     yield call(request, {method: 'put', url: '/devices/current', data: {name}});
   }
 }

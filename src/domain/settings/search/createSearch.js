@@ -14,9 +14,10 @@ const FIELD_BOOSTS = {
 };
 // A low `b`, so that an entry loses little by having many other words.
 const BM25 = {k: 1.2, b: 0.4, d: 0.5};
-/** Results that score less than this share of the best one are noise. */
-const WEAKEST_SHARE = 0.3;
 const MOST_RESULTS = 20;
+
+/** Results that score less than this share of the best one are noise. */
+const leastShareAt = place => (place < 5 ? 0.3 : 0.45);
 
 /** Each field of an entry, as phrases that are split into words. */
 const readEntry = ({label, words, help, group = ''}) => ({
@@ -94,7 +95,9 @@ export function createSearch(entries) {
     const typed = wordsOf(String(query ?? '').slice(0, LONGEST_QUERY));
     const ranked = rank(index, readQuery(typed, speller));
     const found = ranked
-      .filter(({score}) => score >= ranked[0].score * WEAKEST_SHARE)
+      .filter(
+        ({score}, place) => score >= ranked[0].score * leastShareAt(place),
+      )
       .map(({id}) => entries[id]);
     const named = entryByLabel.get(typed.join(' '));
     return uniq(named ? [named, ...found] : found).slice(0, MOST_RESULTS);
