@@ -6,6 +6,8 @@ import AdminLink from './AdminLink';
 import SettingRow from './SettingRow';
 
 const ROWS_ON_A_SCREEN = 8;
+const ROWS_PER_FRAME = 3;
+const SCREENS_KEPT = 3;
 
 /** Settings and links to Manage. Neighbours of one group look like one card. */
 export default function EntryList({
@@ -61,6 +63,8 @@ export default function EntryList({
       data={entries}
       renderItem={renderEntry}
       initialNumToRender={ROWS_ON_A_SCREEN}
+      maxToRenderPerBatch={ROWS_PER_FRAME}
+      windowSize={SCREENS_KEPT}
       keyboardShouldPersistTaps="handled"
       // Android would take the keyboard from a field that scrolls out of sight.
       removeClippedSubviews={false}

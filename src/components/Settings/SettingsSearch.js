@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useState} from 'react';
+import {startTransition, useEffect, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import debounce from 'lodash/debounce.js';
 import Row from 'common/Row';
@@ -9,11 +9,15 @@ import {settingsText} from 'localization/settings';
 const TYPING_PAUSE_MS = 30;
 const AFTER_FIRST_PAINT_MS = 100;
 
-/** Holds the typed text itself, so that a key press draws only this field. */
+/** A key press draws only this field. The results follow, and give way to the next key. */
 export default function SettingsSearch({clearOn, onSearch, children}) {
   const [text, setText] = useState('');
   const searchSoon = useMemo(
-    () => debounce(onSearch, TYPING_PAUSE_MS),
+    () =>
+      debounce(
+        query => startTransition(() => onSearch(query)),
+        TYPING_PAUSE_MS,
+      ),
     [onSearch],
   );
 
