@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import cloneDeep from 'lodash/cloneDeep.js';
 import isObject from 'lodash/isObject.js';
 import set from 'lodash/set.js';
+import uniqBy from 'lodash/uniqBy.js';
 import {createTill} from '../test/till.js';
+import {markRestored} from './operations/restore.js';
 import {
   cursorOf,
   dataOf,
@@ -99,6 +101,26 @@ describeServer('malformed input', server => {
     }
     expectNoFailure(await device.get('/snapshot'));
     expect(dataOf(await device.get('/bills')).records).toHaveLength(50);
+  });
+
+  test('no spoiled record that is sent again after a restore fails a request', async () => {
+    dataOf(await send(device, busyTable(till, 'bill')));
+    const held = uniqBy(await download(device), ({kind, id}) =>
+      kind === 'order' ? id : kind,
+    );
+    await markRestored(server.db, Date.now());
+    for (const [n, spoil] of spoilers(100).entries()) {
+      const changes = held.map(({kind, id, data}, index) => ({
+        id: `restore-${n}-${index}`,
+        type: 'record.restore',
+        at: till.now,
+        payload: {kind, data: spoil({...data, id: `${id}-${n}`})},
+      }));
+      expectNoFailure(await send(device, changes));
+    }
+    for (const url of ['/snapshot', '/bills', '/devices']) {
+      expectNoFailure(await device.get(url));
+    }
   });
 
   test('no address or query fails a route', async () => {

@@ -8,6 +8,17 @@ import {serveWebApp} from './http/webApp.js';
 // Below this, compressing an answer takes longer than sending it.
 const COMPRESS_FROM_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
+const SHUTDOWN_GRACE_MS = 3000;
+
+/** Lets requests under way finish, but waits for no client that keeps its connection open. */
+async function closeGracefully(app) {
+  const hangUp = setTimeout(
+    () => app.server.closeAllConnections(),
+    SHUTDOWN_GRACE_MS,
+  );
+  await app.close();
+  clearTimeout(hangUp);
+}
 
 /** Serves the API and the web app as `config` says. Returns `{port, stop}`. */
 export async function serve(config, webRoot) {
@@ -30,7 +41,7 @@ export async function serve(config, webRoot) {
   });
 
   async function stop() {
-    await app.close();
+    await closeGracefully(app);
     await database.db.destroy();
   }
 

@@ -1,8 +1,7 @@
 import {isActiveManager} from '../../src/domain/staff/roles.js';
 import {serverText} from '../../src/localization/server.js';
 import {ApiError} from '../http/errors.js';
-import {newId} from '../ids.js';
-import {openAuditTrail} from '../records/auditTrail.js';
+import {addToAuditTrail} from '../records/auditTrail.js';
 import {checkRecords} from './checkRecords.js';
 
 async function requireManager(ledger, staffId) {
@@ -25,26 +24,14 @@ export async function saveRecords(ledger, {kind, staffId, deviceId, ...sent}) {
     await requireManager(ledger, staffId);
   }
   const records = await checkRecords(ledger, kind, sent.records);
-  const touched = records.map(({id}) => [kind, id]);
-  await ledger.load(touched);
+  await ledger.load(records.map(({id}) => [kind, id]));
   const entries = records.map(record => {
     const data = kind === 'staff' ? withManagerUntil(ledger, record) : record;
     return ledger.put(kind, data.id, data);
   });
 
-  const trail = openAuditTrail(ledger);
-  const payload = {kind, records};
-  trail.add(
-    {
-      id: newId(),
-      type: 'admin.save',
-      payload,
-      at: ledger.now,
-      staffId,
-      deviceId,
-    },
-    {touched},
-  );
-  await trail.store();
+  // The records as cleaned, since those that were sent may hold a plain PIN.
+  const json = JSON.stringify({kind, staffId, records});
+  await addToAuditTrail(ledger, [{deviceId, json}]);
   return entries.map(entry => ledger.row(entry));
 }

@@ -1,10 +1,16 @@
-import {Kysely, PostgresDialect} from 'kysely';
+import {CompiledQuery, Kysely, PostgresDialect} from 'kysely';
 import noop from 'lodash/noop.js';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
 import {joinPeers} from './peers.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
+
+// An instance that freezes or is cut off mid-write must not keep its outlet locked.
+const onCreateConnection = connection =>
+  connection.executeQuery(
+    CompiledQuery.raw("set idle_in_transaction_session_timeout = '30s'"),
+  );
 
 export function openPostgres(connectionString) {
   // Counters, instants and sums of cents all fit a JavaScript number.
@@ -26,7 +32,9 @@ export function openPostgres(connectionString) {
 
   return {
     dialect: 'postgres',
-    db: new Kysely({dialect: new PostgresDialect({pool, cursor: Cursor})}),
+    db: new Kysely({
+      dialect: new PostgresDialect({pool, cursor: Cursor, onCreateConnection}),
+    }),
     joinPeers: listener => joinPeers({connection, pool}, listener),
   };
 }

@@ -16,5 +16,9 @@ export function openSqlite(file) {
   // Every commit is flushed, so an answer means that the write is on disk.
   connection.pragma('synchronous = FULL');
   connection.pragma('fullfsync = ON');
+  // A statement of many rows keeps an undo journal, which need never reach the disk.
+  connection.pragma('temp_store = MEMORY');
+  // With a longer log, a busy page is copied to the main file less often.
+  connection.pragma('wal_autocheckpoint = 8000');
   return sqliteDatabase(connection);
 }

@@ -40,11 +40,13 @@ export function acceptJsonBodies(app) {
     );
 
   app.removeAllContentTypeParsers();
-  addParser('application/json', (request, text, done) =>
-    isTooIntricate(text)
+  app.decorateRequest('bodyText', '');
+  addParser('application/json', (request, text, done) => {
+    request.bodyText = text;
+    return isTooIntricate(text)
       ? done(new ApiError(413, 'tooLarge', serverText.tooIntricate(SHAPE)))
-      : parseJson(request, text, done),
-  );
+      : parseJson(request, text, done);
+  });
   addParser('*', (_request, _text, done) =>
     done(new ApiError(415, 'invalid', serverText.notJson)),
   );

@@ -1,9 +1,10 @@
+import isString from 'lodash/isString.js';
 import * as v from 'valibot';
 import {Id} from '../../src/domain/limits.js';
 import {isOpen} from '../../src/domain/orders/status.js';
 import {rowsWithKeys, selectLive} from './queries.js';
 
-export const isId = value => v.is(Id, value);
+export const isId = value => isString(value) && v.is(Id, value);
 
 const keyOf = (kind, id) => `${kind}/${id}`;
 
@@ -39,7 +40,8 @@ export class Ledger {
   /** Loads records by `[kind, id]`. A pair without a valid id is skipped. */
   async load(keys) {
     const wanted = keys.filter(
-      ([kind, id]) => isId(id) && addIfNew(this.#loadedKeys, keyOf(kind, id)),
+      ([kind, id]) =>
+        isString(id) && addIfNew(this.#loadedKeys, keyOf(kind, id)) && isId(id),
     );
     if (wanted.length > 0) {
       this.#keep(await rowsWithKeys(this.db, this.outletId, wanted));

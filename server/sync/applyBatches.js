@@ -4,13 +4,18 @@ import {joinDoubledOrders} from '../../src/domain/conflicts/doubledTable.js';
 import {settingOf} from '../../src/domain/settings/registry.js';
 import {movedStock} from '../../src/domain/sync/stock.js';
 import {serverText} from '../../src/localization/server.js';
-import {openAuditTrail} from '../records/auditTrail.js';
+import {addToAuditTrail} from '../records/auditTrail.js';
 import {isId, occupiedTable} from '../records/ledger.js';
+import {loadOutcomes} from './outcomes.js';
 
 const WITHOUT_ID = {
-  refusal: {code: 'invalid', message: serverText.changeWithoutId},
-  touched: [],
+  id: null,
+  status: 'refused',
+  code: 'invalid',
+  message: serverText.changeWithoutId,
 };
+
+const hasId = change => isId(change?.id);
 
 const namedOrders = ({payload}) =>
   [payload?.orderId, payload?.intoOrderId]
@@ -32,11 +37,7 @@ const likelyReads = ({staffId, approvedBy, payload, held}) => [
 ];
 
 /** Loads at once what the changes are likely to read. Anything else is loaded when it is missed. */
-async function preload(ledger, trail, batches) {
-  const changes = batches
-    .flatMap(batch => batch.changes)
-    .filter(change => isId(change?.id));
-  await trail.load(changes.map(({id}) => id));
+async function preload(ledger, changes) {
   await ledger.load(changes.flatMap(likelyReads));
   await ledger.loadTables(changes.map(({payload}) => payload?.tableId));
 }
@@ -65,14 +66,12 @@ async function enact(ledger, step) {
   };
 }
 
-async function applyOnce(ledger, trail, change) {
-  if (!isId(change.id)) {
-    return WITHOUT_ID;
+async function applyOnce(ledger, outcomes, change) {
+  if (!outcomes.of(change.id)) {
+    const apply = () => applyChange(ledger, change);
+    outcomes.add(change.id, await enact(ledger, apply));
   }
-  if (!trail.outcomeOf(change.id)) {
-    trail.add(change, await enact(ledger, () => applyChange(ledger, change)));
-  }
-  return trail.outcomeOf(change.id);
+  return outcomes.of(change.id);
 }
 
 async function entriesOf(ledger, touched) {
@@ -93,14 +92,18 @@ async function joinAtTables(ledger, entries) {
   return entriesOf(ledger, touched);
 }
 
-async function applyBatch(ledger, trail, {changes, more, deviceId}) {
+async function applyBatch(ledger, outcomes, {changes, more, deviceId}) {
   const results = [];
   const touched = [];
-  for (const sent of changes) {
-    const change = {...sent, deviceId};
-    const {refusal, ...outcome} = await applyOnce(ledger, trail, change);
-    const status = refusal ? 'refused' : 'applied';
-    results.push({id: isId(change.id) ? change.id : null, status, ...refusal});
+  for (const change of changes) {
+    if (!hasId(change)) {
+      results.push(WITHOUT_ID);
+      continue;
+    }
+    change.deviceId = deviceId;
+    const outcome = await applyOnce(ledger, outcomes, change);
+    const status = outcome.refusal ? 'refused' : 'applied';
+    results.push({id: change.id, status, ...outcome.refusal});
     touched.push(...outcome.touched, ...namedOrders(change));
   }
   const entries = await entriesOf(ledger, touched);
@@ -114,14 +117,33 @@ async function applyBatch(ledger, trail, {changes, more, deviceId}) {
  */
 export async function applyBatches(ledger, batches) {
   const {epoch} = ledger;
-  const trail = openAuditTrail(ledger);
-  await preload(ledger, trail, batches);
-  const answers = [];
-  for (const batch of batches) {
-    const isStale = (batch.epoch ?? epoch) !== epoch;
-    answers.push(isStale ? {isStale} : await applyBatch(ledger, trail, batch));
+  const isCurrent = batch => (batch.epoch ?? epoch) === epoch;
+  const changes = batches.flatMap(batch => batch.changes).filter(hasId);
+  const outcomes = await loadOutcomes(ledger, changes);
+  await preload(ledger, changes);
+
+  async function applyAll() {
+    const answers = [];
+    for (const batch of batches) {
+      answers.push(
+        isCurrent(batch)
+          ? await applyBatch(ledger, outcomes, batch)
+          : {isStale: true},
+      );
+    }
+    return answers;
   }
-  await trail.store();
+
+  const isNew = change => hasId(change) && !outcomes.of(change.id);
+  const withNews = batches.filter(
+    batch => isCurrent(batch) && batch.changes.some(isNew),
+  );
+  // PostgreSQL stores the trail while this process applies the changes.
+  const [, answers] = await Promise.all([
+    addToAuditTrail(ledger, withNews),
+    applyAll(),
+  ]);
+  await outcomes.store();
   return answers.map(({entries = [], ...answer}) => ({
     ...answer,
     epoch,

@@ -47,9 +47,10 @@ export async function syncRoutes(app, {context}) {
     },
   );
 
-  app.post('/sync', {schema: {body: Batch}}, async ({session, body}, reply) => {
-    const {outletId, deviceId} = session;
-    const {isStale, ...applied} = await commit(outletId, {...body, deviceId});
+  app.post('/sync', {schema: {body: Batch}}, async (request, reply) => {
+    const {outletId, deviceId} = request.session;
+    const batch = {deviceId, json: request.bodyText, ...request.body};
+    const {isStale, ...applied} = await commit(outletId, batch);
     if (isStale) {
       const details = {epoch: applied.epoch, now: clock.now()};
       throw new ApiError(412, 'restored', serverText.restored, details);

@@ -68,15 +68,18 @@ describeServer('sync', server => {
     ]);
     expect(statuses(await send(device, [bad]))).toEqual(['refused']);
 
-    const kept = await server.db.selectFrom('changes').select('body').execute();
-    expect(kept.map(({body}) => JSON.parse(body))).toEqual(
-      expect.arrayContaining(
-        [open, bad, add].map(change => ({
-          ...change,
-          deviceId: device.device.id,
-        })),
-      ),
-    );
+    const trail = await server.db
+      .selectFrom('audit_trail')
+      .selectAll()
+      .orderBy('seq')
+      .execute();
+    expect(trail.at(-1)).toMatchObject({
+      device_id: device.device.id,
+      body: JSON.stringify({changes: [open, null, bad, add]}),
+    });
+    expect(trail.filter(({body}) => body.includes('"pinHash"'))).toEqual([
+      expect.objectContaining({body: expect.not.stringContaining('"pin"')}),
+    ]);
   });
 
   test('sales sent together are all kept, and share commits', async () => {

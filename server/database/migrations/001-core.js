@@ -43,10 +43,18 @@ const records = (db, dialect) => [
 const changes = (db, dialect) => [
   outletTable(db, dialect, 'changes', ['id'])
     .addColumn('id', keyType(dialect), required)
-    .addColumn('device_id', 'text', required)
-    .addColumn('seq', 'bigint', required)
-    .addColumn('received_at', 'bigint', required)
     .addColumn('outcome', 'text', required)
+    .$call(clustered(dialect)),
+];
+
+// In the order applied: `seq` is the counter when a commit began, `position` the place in it.
+const auditTrail = (db, dialect) => [
+  outletTable(db, dialect, 'audit_trail', ['seq', 'position', 'id'])
+    .addColumn('seq', 'bigint', required)
+    .addColumn('position', 'integer', required)
+    .addColumn('id', keyType(dialect), required)
+    .addColumn('device_id', 'text', required)
+    .addColumn('received_at', 'bigint', required)
     .addColumn('body', 'text', required),
 ];
 
@@ -63,7 +71,7 @@ const billKeys = (db, dialect) => [
 ];
 
 export async function createCore(db, dialect) {
-  const tables = [outlets, sessions, records, changes, billKeys];
+  const tables = [outlets, sessions, records, changes, auditTrail, billKeys];
   for (const statement of tables.flatMap(table => table(db, dialect))) {
     await statement.execute();
   }
