@@ -1,9 +1,7 @@
 import escapeRegExp from 'lodash/escapeRegExp.js';
+import {sheet} from './shell.js';
 
 const startingWith = text => new RegExp(`^${escapeRegExp(text)}`);
-
-/** The topmost sheet. */
-export const sheet = page => page.getByRole('dialog').last();
 
 export const productTile = (page, name) =>
   page

@@ -48,10 +48,8 @@ export function bestSellerIds(bills, today) {
     .flatMap(bill => bill.lines)
     .filter(line => line.productId && !line.voided);
   for (const line of lines) {
-    sold.set(
-      line.productId,
-      (sold.get(line.productId) ?? 0) + quantityOf(line),
-    );
+    const {num, den} = quantityOf(line);
+    sold.set(line.productId, (sold.get(line.productId) ?? 0) + num / den);
   }
   return sortBy([...sold.keys()], [id => -sold.get(id), id => id]).slice(
     0,

@@ -19,7 +19,7 @@ import {
   selectSeat,
   selectSelectedLineId,
 } from './selectors';
-import {lineSelected, orderShown, sheetOpened} from './slice';
+import {lineSelected, orderFollowed, sheetOpened} from './slice';
 
 /** Goes on as soon as the order shows, so that items tapped while it is stored keep their turn. */
 function* openWithoutWaiting(payload) {
@@ -43,7 +43,7 @@ function* orderIdForItems() {
   const orderId =
     further?.id ?? (yield* openWithoutWaiting({tableId, guestCount}));
   if (orderId) {
-    yield put(orderShown(orderId));
+    yield put(orderFollowed(orderId));
   }
   return orderId;
 }

@@ -1,14 +1,16 @@
 import {call, getContext, put, select} from 'redux-saga/effects';
 import {bestSellerIds, POPULAR_DAYS} from 'domain/menu/listing';
 import {opensSheet} from 'domain/menu/modifiers';
+import {orderingText} from 'localization/ordering';
 import {registerText} from 'localization/register';
 import {perform} from 'store/changes/sagas';
 import {ask} from 'store/prompts/sagas';
 import {readHeldBills} from 'store/records/sagas';
 import {selectSetting, selectSettings} from 'store/records/selectors';
 import {now, today} from 'store/session/device';
+import {toast} from 'store/toasts/sagas';
 import {addItem} from './lineSagas';
-import {selectModifierGroups} from './menuSelectors';
+import {selectModifierGroups, selectTile} from './menuSelectors';
 import {popularFound, sheetOpened} from './slice';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -30,6 +32,11 @@ export function* pickProduct(product) {
   const groups = yield select(selectModifierGroups, product.id);
   if (!product.available) {
     yield call(toggleSoldOut, product);
+  } else if ((yield select(selectTile, product)).isSoldOut) {
+    yield call(toast, {
+      tone: 'error',
+      message: orderingText.soldOut(product.name),
+    });
   } else if (opensSheet(groups, yield select(selectSettings))) {
     yield put(sheetOpened({name: 'addItem', productId: product.id}));
   } else {

@@ -27,7 +27,7 @@ import {staffLeft} from 'store/session/slice';
 import {changeStored} from 'store/sync/slice';
 import {toast} from 'store/toasts/sagas';
 import {selectCurrentOrder} from './selectors';
-import {lineSelected, orderShown} from './slice';
+import {lineSelected, orderFollowed, orderShown} from './slice';
 
 const ABANDONED_MINUTES = 5;
 
@@ -143,7 +143,7 @@ export function* fireCourse(orderId) {
 function* followMerge() {
   const order = yield select(selectCurrentOrder);
   if (order?.status === 'dropped' && order.mergedInto) {
-    yield put(orderShown(order.mergedInto));
+    yield put(orderFollowed(order.mergedInto));
   }
 }
 
@@ -159,6 +159,9 @@ function* clearIfSettledHere({payload: {change, events}}) {
 }
 
 export function* watchRegister() {
-  yield takeEvery([recordsShown.match, orderShown.match], followMerge);
+  yield takeEvery(
+    [recordsShown.match, orderShown.match, orderFollowed.match],
+    followMerge,
+  );
   yield takeEvery(changeStored.match, clearIfSettledHere);
 }

@@ -17,6 +17,10 @@ const {reducer, actions} = createSlice({
   reducers: {
     orderShown: (state, {payload: orderId}) =>
       state.orderId === orderId ? state : {...state, ...NO_ORDER, orderId},
+    // The same guests go on under another order, so an open sheet keeps what was chosen in it.
+    orderFollowed(state, {payload}) {
+      state.orderId = payload;
+    },
     lineSelected(state, {payload}) {
       state.lineId = payload;
     },
@@ -45,6 +49,7 @@ const {reducer, actions} = createSlice({
 export const registerReducer = reducer;
 export const {
   orderShown,
+  orderFollowed,
   lineSelected,
   seatChosen,
   courseChosen,

@@ -13,6 +13,9 @@ import {colors, radii, spacing} from 'theme';
 // About how much of a tile's width each letter takes, when the name runs over two lines.
 const WIDTH_PER_LETTER = 8;
 
+// Longer than usual, so that a slow tap still orders.
+const HOLD_MS = 800;
+
 function stockBadge({isSoldOut, leftCount}) {
   if (isSoldOut) {
     return {title: registerText.soldOut, tone: 'red'};
@@ -38,6 +41,7 @@ function ProductTile({product, size, isRow}) {
     <Touchable
       label={spoken.filter(Boolean).join(', ')}
       onPress={() => run(pickProduct, product)}
+      delayLongPress={HOLD_MS}
       onLongPress={() => run(toggleSoldOut, product)}
       style={[
         styles.tile,

@@ -26,7 +26,11 @@ function withGuestName(tx, order) {
   if (rule === 'never') {
     return order;
   }
-  const prompt = {...orderingText.guestName, optional: rule === 'optional'};
+  const prompt = {
+    ...orderingText.guestName,
+    optional: rule === 'optional',
+    maxLength: LIMITS.nameLength,
+  };
   const guestName = tx.isFresh
     ? tx.askText('guestName', prompt)
     : (tx.change.payload.guestName ?? null);
