@@ -1,4 +1,5 @@
 import {createNotifier} from '../src/services/notifier.js';
+import {createLocalPrinter} from '../src/services/printing/localPrinter.js';
 
 export function createMemoryStorage(rows = new Map()) {
   return {
@@ -59,6 +60,7 @@ export function createFakeServices({name, ...overrides} = {}) {
     },
     notifier: createNotifier(notice => seen.notifications.push(notice)),
     crashReports: {capture: error => seen.faults.push(error)},
+    printer: createLocalPrinter(),
     share: {
       file: async file => seen.shared.push(file),
       image: async image => seen.shared.push(image),

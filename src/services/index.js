@@ -4,6 +4,7 @@ import {ids} from './ids';
 import {network} from './network';
 import {showNotification} from './notification';
 import {createNotifier} from './notifier';
+import {printer} from './printing/printer';
 import {secrets} from './secrets';
 import {share} from './share';
 import {soleInstance} from './soleInstance';
@@ -21,6 +22,7 @@ export function createServices() {
     notifier: createNotifier(notice =>
       showNotification(notice).catch(crashReports.capture),
     ),
+    printer,
     secrets,
     share,
     soleInstance,

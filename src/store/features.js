@@ -1,5 +1,8 @@
 import {watchSettling} from './payment/sagas';
 import {paymentReducer} from './payment/slice';
+import {watchPrintQueue} from './printing/queue';
+import {watchAutoPrint} from './printing/sagas';
+import {printJobsReducer} from './printing/slice';
 import {promptReducer} from './prompts/slice';
 import {recordsReducer} from './records/slice';
 import {watchRegister} from './register/sagas';
@@ -16,6 +19,7 @@ export const REDUCERS = {
   records: recordsReducer,
   sync: syncReducer,
   prompt: promptReducer,
+  printJobs: printJobsReducer,
   staff: staffReducer,
   register: registerReducer,
   payment: paymentReducer,
@@ -26,6 +30,8 @@ export const WATCHERS = [
   watchRegister,
   watchSettling,
   watchDeviceName,
+  watchPrintQueue,
+  watchAutoPrint,
   watchSync,
   watchSession,
 ];

@@ -1,1 +1,34 @@
-export default () => null;
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import Badge from 'common/Badge';
+import Touchable from 'common/Touchable';
+import {printingText} from 'localization/printing';
+import {selectPrinterState} from 'store/printing/selectors';
+import {sizes} from 'theme';
+import PrintQueueSheet from './PrintQueueSheet';
+
+const TONES = {ready: 'green', printing: 'blue', failed: 'red'};
+
+export default function PrinterBadge() {
+  const state = useSelector(selectPrinterState);
+  const [isOpen, setOpen] = useState(false);
+  const title = printingText.states[state];
+  return (
+    <>
+      {state && (
+        <Touchable
+          label={printingText.badge(title)}
+          style={styles.target}
+          onPress={() => setOpen(true)}>
+          <Badge icon="printer" title={title} tone={TONES[state]} />
+        </Touchable>
+      )}
+      {isOpen && <PrintQueueSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {minHeight: sizes.touch, justifyContent: 'center'},
+});

@@ -2,6 +2,7 @@ import {conflictChanges} from '../conflicts/index.js';
 import {adjustingChanges} from './adjusting/index.js';
 import {orderingChanges} from './ordering/index.js';
 import {payingChanges} from './paying/index.js';
+import {printingChanges} from './printing/index.js';
 import {splittingChanges} from './splitting/index.js';
 import {staffChanges} from './staff/index.js';
 
@@ -15,6 +16,7 @@ export const HANDLERS = new Map(
     ...adjustingChanges,
     ...splittingChanges,
     ...payingChanges,
+    ...printingChanges,
     ...staffChanges,
     ...conflictChanges,
   }),

@@ -4,6 +4,8 @@ import {HANDLERS} from 'domain/changes/registry';
 import {countersAfter, nextNumbers} from 'domain/numbering';
 import {syncText} from 'localization/sync';
 import {outletStore} from 'store/local/sagas';
+import {jobRows, jobsOfEvents} from 'store/printing/queue';
+import {jobsQueued} from 'store/printing/slice';
 import {newId, now, reportFault, today} from 'store/session/device';
 import {selectDevice, selectStaff} from 'store/session/selectors';
 import {changeStored} from 'store/sync/slice';
@@ -31,15 +33,19 @@ function* makeAndStore({confirmed, ...attempt}) {
   if (refusal || writes.length === 0) {
     return outcome;
   }
+  const jobs = yield call(jobsOfEvents, events);
   try {
     yield call([store, store.add], outcome, {
       counters: countersAfter(change, counters, day),
       storeFirst: HANDLERS.get(change.type).storeFirst,
-      extraRows: [],
+      extraRows: jobRows(jobs),
     });
   } catch (error) {
     yield call(reportFault, error, 'storage');
     return {refusal: {code: 'notStored', message: syncText.notStored}};
+  }
+  if (jobs.length > 0) {
+    yield put(jobsQueued(jobs));
   }
   yield put(changeStored({change, events}));
   return outcome;

@@ -1,0 +1,33 @@
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import Banner from 'common/Banner';
+import Button from 'common/Button';
+import {printingText} from 'localization/printing';
+import {selectFailedTicketCount} from 'store/printing/selectors';
+import {selectStaff} from 'store/session/selectors';
+import PrintQueueSheet from './PrintQueueSheet';
+
+/** Stays over every screen until each ticket is printed or dismissed. */
+export default function FailedTickets({style}) {
+  const count = useSelector(selectFailedTicketCount);
+  const isUnlocked = Boolean(useSelector(selectStaff));
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      {count > 0 && (
+        <Banner
+          tone="red"
+          icon="printer"
+          message={printingText.ticketsFailed(count)}
+          style={style}>
+          {isUnlocked && (
+            <Button title={printingText.show} onPress={() => setOpen(true)} />
+          )}
+        </Banner>
+      )}
+      {isOpen && isUnlocked && (
+        <PrintQueueSheet onClose={() => setOpen(false)} />
+      )}
+    </>
+  );
+}

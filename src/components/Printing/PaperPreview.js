@@ -1,0 +1,30 @@
+import {StyleSheet, View} from 'react-native';
+import {PAPERS} from 'domain/printing/jobs';
+import {printingText} from 'localization/printing';
+import {useSetting} from 'store/hooks';
+import {colors, radii, spacing} from 'theme';
+import Paper from './Paper';
+
+export default function PaperPreview({document, dot = 0.56}) {
+  const paper = PAPERS[useSetting('printer.paper')];
+  return (
+    <View
+      role="figure"
+      aria-label={printingText.paper(document.title)}
+      tabIndex={0}
+      style={styles.roll}>
+      <Paper document={document} paper={paper} dot={dot} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  roll: {
+    alignSelf: 'center',
+    padding: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radii.md,
+    backgroundColor: colors.surface,
+  },
+});

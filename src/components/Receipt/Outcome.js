@@ -1,0 +1,64 @@
+import last from 'lodash/last';
+import {StyleSheet, View} from 'react-native';
+import Icon from 'common/Icon';
+import Text from 'common/Text';
+import {useLayout} from 'common/useLayout';
+import {printingText} from 'localization/printing';
+import {useFormat} from 'store/hooks';
+import {radii, spacing, tones} from 'theme';
+
+function outcomeOf({status, payments, totals}) {
+  const changeCents = last(payments)?.changeCents;
+  if (status === 'voided') {
+    return {
+      label: printingText.voided,
+      cents: totals.totalCents,
+      icon: 'ban',
+      tone: 'red',
+    };
+  }
+  return changeCents
+    ? {label: printingText.changeDue, cents: changeCents, icon: 'hand-coins'}
+    : {
+        label: printingText.paid,
+        cents: totals.totalCents,
+        icon: 'circle-check',
+      };
+}
+
+/** The one figure that a waiter needs now: the change to give, or else what was paid. */
+export default function Outcome({order}) {
+  const format = useFormat();
+  const {isPhone} = useLayout();
+  const {label, cents, icon, tone = 'green'} = outcomeOf(order);
+  return (
+    <View
+      role="status"
+      testID="outcome"
+      style={[
+        styles.outcome,
+        isPhone ? styles.strip : styles.panel,
+        {backgroundColor: tones[tone].tint},
+      ]}>
+      <Icon name={icon} size={isPhone ? 24 : 48} tone={tone} />
+      <Text variant="name" tone={tone}>
+        {label}
+      </Text>
+      <Text variant={isPhone ? 'title' : 'figure'} tone={tone}>
+        {format.money(cents)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outcome: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.md,
+  },
+  strip: {flexDirection: 'row', flexWrap: 'wrap'},
+  panel: {flex: 1},
+});

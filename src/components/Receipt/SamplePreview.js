@@ -1,0 +1,11 @@
+import {useSelector} from 'react-redux';
+import {useNow} from 'common/useNow';
+import PaperPreview from 'components/Printing/PaperPreview';
+import {SAMPLES} from 'domain/printing/samples';
+import {selectPrintContext} from 'store/printing/selectors';
+
+/** `kind` is 'receipt', 'preBill' or 'ticket'. It fits the side panel. */
+export default function SamplePreview({kind}) {
+  const context = {...useSelector(selectPrintContext), at: useNow()};
+  return <PaperPreview document={SAMPLES[kind](context)} dot={0.46} />;
+}

@@ -1,0 +1,82 @@
+import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
+import sumBy from 'lodash/sumBy.js';
+import {receiptText} from '../../localization/printing.js';
+import {isOnTheHouse} from '../discounts.js';
+import {unitCents} from '../pricing.js';
+import {quantityText} from '../totalRows.js';
+import {taxKey} from '../totals.js';
+import {detail, textRow} from './document.js';
+import {taxLetters} from './taxTable.js';
+
+const MODIFIER_FILTERS = {
+  all: () => true,
+  'priced only': modifier => modifier.priceDeltaCents !== 0,
+  none: () => false,
+};
+
+function modifierText({name, priceDeltaCents: cents}, format) {
+  return cents
+    ? `${name} ${cents > 0 ? '+' : ''}${format.amount(cents)}`
+    : name;
+}
+
+function discountText(discount, format) {
+  if (isOnTheHouse(discount)) {
+    return receiptText.onTheHouse;
+  }
+  const write = discount.type === 'pct' ? format.percent : format.amount;
+  return receiptText.off(write(discount.value));
+}
+
+function combined(items, settings) {
+  const likeness = line =>
+    JSON.stringify(
+      line.share || line.discount || !settings['receipt.combineLines']
+        ? [line.id]
+        : [
+            line.name,
+            line.unitPriceCents,
+            line.modifiers,
+            line.taxes.map(taxKey),
+            settings['receipt.showNotes'] && line.note,
+          ],
+    );
+  return Object.values(groupBy(items, likeness)).map(alike => ({
+    ...alike[0],
+    qty: sumBy(alike, 'qty'),
+    grossCents: sumBy(alike, 'grossCents'),
+  }));
+}
+
+function rowsOf(item, totals, {settings, format}) {
+  const letters = settings['receipt.taxTable'] ? taxLetters(item, totals) : '';
+  const showsUnit =
+    settings['receipt.showUnitPrice'] && (item.qty > 1 || item.share);
+  return [
+    textRow(item.name, {
+      lead: quantityText(item),
+      amount: `${format.amount(item.grossCents)} ${letters}`.trim(),
+    }),
+    ...item.modifiers
+      .filter(MODIFIER_FILTERS[settings['receipt.modifiers']])
+      .map(modifier => detail(modifierText(modifier, format))),
+    showsUnit && detail(receiptText.each(format.amount(unitCents(item)))),
+    settings['receipt.showNotes'] && detail(item.note),
+    item.discount && detail(discountText(item.discount, format)),
+  ];
+}
+
+/** The lines that `totals` has figures for. Their amounts add up to its subtotal. */
+export function itemRows({lines, totals}, context) {
+  const {settings} = context;
+  const figures = keyBy(totals.lines, 'id');
+  const isFree = item => item.menuPriceCents === 0 && item.grossCents === 0;
+  const items = lines
+    .filter(line => figures[line.id])
+    .map(line => ({...line, grossCents: figures[line.id].grossCents}))
+    .filter(item => settings['receipt.showFreeItems'] || !isFree(item));
+  return combined(items, settings).flatMap(item =>
+    rowsOf(item, totals, context),
+  );
+}

@@ -1,0 +1,97 @@
+import {orderText} from '../../localization/ordering.js';
+import {receiptText} from '../../localization/printing.js';
+import {totalsText} from '../../localization/totals.js';
+import {balanceCents, hasPayments, isOpen} from '../orders/status.js';
+import {orderTitle} from '../orderTitle.js';
+import {standingPayments} from '../payments/records.js';
+import {tipSuggestions} from '../payments/suggestions.js';
+import {totalRows} from '../totalRows.js';
+import {centred, detail, dotted, heading, textRow} from './document.js';
+
+export function outletRows({outlet, settings}) {
+  const number = settings['tax.registrationNumber'];
+  return [
+    heading(outlet.name),
+    centred(outlet.receiptHeader),
+    centred(number && `${settings['tax.registrationLabel']} ${number}`.trim()),
+  ];
+}
+
+export function serviceRows(order, {settings}) {
+  const isSeated = order.type === 'dineIn';
+  const place =
+    !isSeated || settings['receipt.showTable']
+      ? orderTitle(order, settings)
+      : order.part && receiptText.part(order.part);
+  const showsGuests =
+    isSeated && settings['receipt.showGuests'] && order.guestCount;
+  const showsWaiter = settings['receipt.showStaff'] && order.waiterName;
+  return [
+    order.callNumber
+      ? heading(place)
+      : centred(
+          dotted(place, showsGuests && orderText.guests(order.guestCount)),
+        ),
+    showsWaiter && centred(receiptText.servedBy(order.waiterName)),
+  ];
+}
+
+export const sumRows = (order, {format}) => [
+  ...totalRows(order, format).map(({label, amountCents}) =>
+    textRow(label, {amount: format.amount(amountCents)}),
+  ),
+  textRow(totalsText.total, {
+    amount: format.money(order.totals.totalCents),
+    size: 'large',
+    isBold: true,
+  }),
+  order.taxExempt && textRow(receiptText.taxExempt(order.taxExempt.reference)),
+];
+
+function tenderRows(payment, {amount}) {
+  const {methodName, amountCents, tipCents, tenderedCents, changeCents} =
+    payment;
+  const label = payment.returned
+    ? receiptText.returned(methodName)
+    : methodName;
+  return [
+    textRow(label, {amount: amount(amountCents)}),
+    tipCents && detail(receiptText.tip, amount(tipCents)),
+    changeCents && detail(receiptText.given, amount(tenderedCents)),
+    changeCents && detail(receiptText.change, amount(changeCents)),
+  ];
+}
+
+export const moneyRows = (order, {format}) => [
+  ...standingPayments(order).flatMap(payment => tenderRows(payment, format)),
+  ...order.refunds.map(({methodName, amountCents}) =>
+    textRow(receiptText.refunded(methodName), {
+      amount: format.amount(-amountCents),
+    }),
+  ),
+  isOpen(order) &&
+    hasPayments(order) &&
+    textRow(receiptText.due, {
+      amount: format.amount(balanceCents(order)),
+      isBold: true,
+    }),
+];
+
+/** Rounded up, so that the guests' shares cover the bill. */
+export const perGuestRow = ({guestCount, totals}, {settings, format}) =>
+  settings['receipt.perGuest'] &&
+  guestCount > 1 &&
+  textRow(receiptText.perGuest(guestCount), {
+    amount: format.amount(Math.ceil(totals.totalCents / guestCount)),
+  });
+
+export const tipRows = (order, {settings, format}) =>
+  settings['tip.enabled'] &&
+  settings['tip.onPreBill'] && [
+    ...tipSuggestions(order, settings).map(({pct, tipCents}) =>
+      detail(receiptText.tipOf(format.percent(pct)), format.amount(tipCents)),
+    ),
+    ...[receiptText.tip, receiptText.withTip].map(label =>
+      textRow(label, {amount: receiptText.blank, size: 'roomy'}),
+    ),
+  ];

@@ -1,0 +1,88 @@
+import keyBy from 'lodash/keyBy.js';
+import {receiptText} from '../../localization/printing.js';
+import {orderTitle} from '../orderTitle.js';
+import {
+  centred,
+  documentOf,
+  dotted,
+  heading,
+  qrRow,
+  textRow,
+} from './document.js';
+import {itemRows} from './receiptItems.js';
+import {
+  moneyRows,
+  outletRows,
+  perGuestRow,
+  serviceRows,
+  sumRows,
+  tipRows,
+} from './receiptParts.js';
+import {taxTableRows} from './taxTable.js';
+
+// A context is `{outlet, settings, format, at}`, where `at` is the time of printing.
+
+function billDocument(order, context, {title, at, marks = [], closing = []}) {
+  const {outlet, settings, format} = context;
+  const {receiptNumber} = order;
+  return documentOf(
+    dotted(title, receiptNumber ?? orderTitle(order, settings)),
+    [
+      outletRows(context),
+      [
+        centred(dotted(title, receiptNumber), {isBold: true}),
+        ...marks,
+        centred(format.dateTime(at)),
+        ...serviceRows(order, context),
+      ],
+      itemRows(order, context),
+      sumRows(order, context),
+      moneyRows(order, context),
+      settings['receipt.taxTable'] && taxTableRows(order, format),
+      ...closing,
+      [centred(outlet.receiptFooter), qrRow(settings['receipt.qrText'])],
+    ],
+  );
+}
+
+/** Once a bill's receipt has been printed, on any device, every further one is a copy. */
+export const receiptOf = (order, context) =>
+  billDocument(order, context, {
+    title: context.settings['receipt.title'],
+    at: order.closedAt,
+    marks: [
+      order.printedCount > 0 && heading(receiptText.copy),
+      order.status === 'voided' && heading(receiptText.voided),
+      centred(order.voidReason),
+    ],
+  });
+
+export const preBillOf = (order, context) =>
+  billDocument(order, context, {
+    title: receiptText.preBill,
+    at: context.at,
+    marks: [centred(receiptText.notReceipt, {size: 'small'})],
+    closing: [[perGuestRow(order, context)], tipRows(order, context)],
+  });
+
+export function refundSlipOf(order, refund, context) {
+  const refunded = keyBy(refund.lines, 'lineId');
+  const lines = order.lines
+    .filter(line => refunded[line.id])
+    .map(line => ({...line, ...refunded[line.id]}));
+  const slip = {
+    ...order,
+    lines,
+    totals: refund.totals,
+    payments: [],
+    refunds: [refund],
+  };
+  return billDocument(slip, context, {
+    title: receiptText.refund,
+    at: refund.by.at,
+    marks: [
+      order.printedRefundIds?.includes(refund.id) && heading(receiptText.copy),
+    ],
+    closing: [[textRow(refund.reason)]],
+  });
+}

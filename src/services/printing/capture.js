@@ -1,0 +1,8 @@
+import {captureRef} from 'react-native-view-shot';
+import {withDrawn} from './stage';
+
+/** A document as a PNG, in a data URI. */
+export const captureDocument = (document, paper) =>
+  withDrawn(document, paper, view =>
+    captureRef(view, {format: 'png', result: 'data-uri'}),
+  );

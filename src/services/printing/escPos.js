@@ -1,0 +1,40 @@
+import './encoderGlobals';
+import UPNG from '@pdf-lib/upng';
+import ReceiptPrinterEncoder from '@point-of-sale/receipt-printer-encoder';
+import {toByteArray} from 'base64-js';
+
+// Above the middle, so that the soft edges of small letters print too.
+const INK_THRESHOLD = 176;
+
+function pixelsOf(dataUri) {
+  const png = UPNG.decode(
+    toByteArray(dataUri.split(',')[1].replace(/\s/g, '')),
+  );
+  const data = new Uint8Array(UPNG.toRGBA8(png)[0]);
+  return {width: png.width, height: png.height, data};
+}
+
+/** The printer's commands for PNG pictures. Text goes only as dots, so any script prints. */
+export function encodeEscPos(pictures, {paper, feedLines, cuts, opensDrawer}) {
+  const encoder = new ReceiptPrinterEncoder({
+    language: 'esc-pos',
+    imageMode: 'raster',
+    newline: '\n',
+  }).initialize();
+  if (opensDrawer) {
+    encoder.pulse();
+  }
+  for (const picture of pictures) {
+    encoder.image(pixelsOf(picture), {
+      width: paper.dots,
+      threshold: INK_THRESHOLD,
+    });
+    if (feedLines > 0) {
+      encoder.newline(feedLines);
+    }
+    if (cuts) {
+      encoder.cut('partial');
+    }
+  }
+  return encoder.encode();
+}

@@ -1,0 +1,30 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {addressOf, STATIONS} from 'domain/printing/jobs';
+import {
+  selectFormat,
+  selectOutlet,
+  selectSettings,
+} from 'store/records/selectors';
+
+export const selectPrintJobs = state => state.printJobs;
+
+/** What documents are made with, but for the time. */
+export const selectPrintContext = createSelector(
+  [selectOutlet, selectSettings, selectFormat],
+  (outlet, settings, format) => ({outlet, settings, format}),
+);
+
+export const selectFailedTicketCount = state =>
+  selectPrintJobs(state).filter(job => job.isTicket && job.hasFailed).length;
+
+/** 'failed', 'printing' or 'ready'; nothing on a device that has no printer. */
+export function selectPrinterState(state) {
+  const jobs = selectPrintJobs(state);
+  if (jobs.length > 0) {
+    return jobs.some(job => job.hasFailed) ? 'failed' : 'printing';
+  }
+  const settings = selectSettings(state);
+  return STATIONS.some(station => addressOf(station, settings))
+    ? 'ready'
+    : undefined;
+}
