@@ -12,21 +12,19 @@ import {
   splitItem,
 } from './support/split.js';
 
-async function orderFor(page, ...items) {
+async function orderAtTable(fixtures, items, {settings, ...device} = {}) {
+  const outlet = await fixtures.createOutlet({settings});
+  const page = await fixtures.openTill(outlet, device);
   await seatGuests(page, 'T1', 2);
   await addItems(page, ...items);
-}
-
-async function openSplit(
-  {createOutlet, openTill},
-  items,
-  {settings, ...device} = {},
-) {
-  const page = await openTill(await createOutlet({settings}), device);
-  await orderFor(page, ...items);
   if (device.size === 'phone') {
     await openCart(page);
   }
+  return {outlet, page};
+}
+
+async function openSplit(fixtures, items, options) {
+  const {page} = await orderAtTable(fixtures, items, options);
   await button(page, 'Split').click();
   return page;
 }
@@ -65,9 +63,10 @@ test('an equal split gives the odd cent to the first bill, and closes with the l
   createOutlet,
   openTill,
 }) => {
-  const outlet = await createOutlet();
-  const page = await openTill(outlet);
-  await orderFor(page, 'Soup', 'Soup');
+  const {outlet, page} = await orderAtTable({createOutlet, openTill}, [
+    'Soup',
+    'Soup',
+  ]);
   await splitThreeWaysAndPay(page);
   await expect.poll(() => billsOn(outlet)).toEqual(ALL_PAID);
   await goTo(page, 'Floor');
@@ -78,9 +77,10 @@ test('three equal bills are split and paid by card in 9 taps or fewer @settling'
   createOutlet,
   openTill,
 }) => {
-  const outlet = await createOutlet();
-  const page = await openTill(outlet);
-  await orderFor(page, 'Soup', 'Soup');
+  const {outlet, page} = await orderAtTable({createOutlet, openTill}, [
+    'Soup',
+    'Soup',
+  ]);
   await page.evaluate(() => {
     window.taps = 0;
     window.addEventListener('pointerdown', () => (window.taps += 1), true);

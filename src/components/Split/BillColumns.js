@@ -2,7 +2,8 @@ import {useEffect, useRef, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import Card from 'common/Card';
 import {useTextScale} from 'common/textSize';
-import {spacing} from 'theme';
+import {useLayout} from 'common/useLayout';
+import {sizes, spacing} from 'theme';
 import BillFigures from './BillFigures';
 import BillHeading from './BillHeading';
 import DropTarget from './DropTarget';
@@ -19,7 +20,7 @@ function columnWidth(room, count, narrowest) {
 }
 
 export default function BillColumns({cards, renderItem, narrowest, adder}) {
-  const [room, setRoom] = useState(0);
+  const [room, setRoom] = useState(useLayout().width - sizes.rail);
   const width = columnWidth(room, cards.length, narrowest * useTextScale());
   const list = useRef();
   const shownCount = useRef(cards.length);
@@ -34,7 +35,7 @@ export default function BillColumns({cards, renderItem, narrowest, adder}) {
       <FlatList
         ref={list}
         horizontal
-        data={room > 0 ? cards : []}
+        data={cards}
         keyExtractor={card => String(card.number)}
         keyboardShouldPersistTaps="handled"
         windowSize={5}

@@ -102,6 +102,18 @@ test('a refund needs a paid bill and a reason, and is never recorded twice', () 
   expect(outcomeOf(till, 'refund.give', payload)).toBe('repeated');
 });
 
+test('refunds given on two devices at once are both kept as they were handed over', () => {
+  const till = paidByCard({soup: 1, salad: 1});
+  const other = till.copy('B');
+  refund(other, one('soup'));
+  refund(till, {amountCents: 300});
+  till.receive(other.changes[0]);
+  expect(till.order('bill').refunds).toMatchObject([
+    {amountCents: 300},
+    {amountCents: 500},
+  ]);
+});
+
 describe('settings', () => {
   const refunding =
     ({staffId, daysLater = 0, ...fields}) =>
