@@ -1,10 +1,11 @@
-import './encoderGlobals';
-import UPNG from '@pdf-lib/upng';
+import './encoderGlobals.js';
+import UPNG from 'upng-js';
 import ReceiptPrinterEncoder from '@point-of-sale/receipt-printer-encoder';
 import {toByteArray} from 'base64-js';
 
 // Above the middle, so that the soft edges of small letters print too.
 const INK_THRESHOLD = 176;
+const FEED_LINES = [0x1b, 0x64];
 
 function pixelsOf(dataUri) {
   const png = UPNG.decode(
@@ -19,7 +20,8 @@ export function encodeEscPos(pictures, {paper, feedLines, cuts, opensDrawer}) {
   const encoder = new ReceiptPrinterEncoder({
     language: 'esc-pos',
     imageMode: 'raster',
-    newline: '\n',
+    // The encoder would otherwise feed a line after every picture and cut.
+    newline: '',
   }).initialize();
   if (opensDrawer) {
     encoder.pulse();
@@ -29,9 +31,7 @@ export function encodeEscPos(pictures, {paper, feedLines, cuts, opensDrawer}) {
       width: paper.dots,
       threshold: INK_THRESHOLD,
     });
-    if (feedLines > 0) {
-      encoder.newline(feedLines);
-    }
+    encoder.raw([...FEED_LINES, feedLines]);
     if (cuts) {
       encoder.cut('partial');
     }

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import {encodeEscPos} from './escPos';
+import {encodeEscPos} from './escPos.js';
 
 const DEFAULT_PORT = 9100;
 // A slow printer takes a long receipt at about this rate, which is added to the time-out.

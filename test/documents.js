@@ -1,0 +1,17 @@
+/** A document's rows as a reader sees them, such as "2× Soup 10.00". */
+export const rowsOf = document =>
+  document.rows
+    .filter(row => row.type !== 'rule')
+    .map(row =>
+      (row.cells ?? [row.lead, row.text, row.amount]).filter(Boolean).join(' '),
+    );
+
+export const rowsMatching = (document, pattern) =>
+  rowsOf(document).filter(row => pattern.test(row));
+
+export const printContextOf = ({outlet, settings, format, now}) => ({
+  outlet,
+  settings,
+  format,
+  at: now,
+});
