@@ -1,4 +1,8 @@
 import {expect} from '@playwright/test';
+import sortBy from 'lodash/sortBy.js';
+import {setMenuAt} from '../../test/billToPay.js';
+import {seatGuests} from './floor.js';
+import {addItems, startPayment} from './register.js';
 
 export const amountGiven = page => page.getByLabel('Amount given');
 
@@ -53,4 +57,31 @@ export async function savePaymentEdits(page, edits, reason) {
   }
   await page.getByLabel('Reason').fill(reason);
   await page.getByRole('button', {name: 'Save changes'}).click();
+}
+
+/** What `createOutlet` needs for a "Set menu" at this price, and for vouchers. */
+export function outletSelling(priceCents, settings) {
+  const {product, paymentMethod} = setMenuAt(priceCents);
+  return {products: product, paymentMethods: paymentMethod, settings};
+}
+
+/** From the Floor to the Payment screen, with one set menu at this table. */
+export async function askForTheBill(page, table = 'T1') {
+  await seatGuests(page, table);
+  await addItems(page, 'Set menu');
+  await startPayment(page);
+}
+
+/** The bills as the server holds them, by receipt number, once it has `count` of that status. */
+export async function billsOnServer(outlet, count, status = 'paid') {
+  let bills;
+  await expect(async () => {
+    const {records} = await outlet.api('GET', `/bills?status=${status}`);
+    bills = sortBy(
+      records.map(({data}) => data),
+      'receiptNumber',
+    );
+    expect(bills).toHaveLength(count);
+  }).toPass();
+  return bills;
 }

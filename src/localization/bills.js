@@ -53,7 +53,7 @@ export const billsText = {
     'Taken on another device after this bill was settled. They are not part of its total.',
   refunds: 'Refunds',
   refund: (method, amount, reason) => `${method} ${amount}: ${reason}`,
-  splitFrom: (total, status) => `Split from ${total} · ${status}`,
+  splitFrom: (total, status) => `The whole bill: ${total} · ${status}`,
   part: part => `Bill ${part}`,
 
   takeBalance: amount => `Take ${amount}`,

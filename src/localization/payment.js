@@ -18,8 +18,7 @@ export const paymentText = {
   parts: 'Bills of this split',
   part: (part, state) => `Bill ${part} · ${state}`,
 
-  changeDue: (change, name) =>
-    `Change due ${change}${name ? ` · ${name}` : ''}`,
+  changeDue: change => `Change due ${change}`,
   changeGiven: 'Change given',
 
   tip: amount => `tip ${amount}`,

@@ -5,6 +5,7 @@ import Button from 'common/Button';
 import Row from 'common/Row';
 import RefundSheet from 'components/Discount/RefundSheet';
 import EditPaymentsSheet from 'components/Payment/EditPaymentsSheet';
+import {useToday} from 'common/useToday';
 import {balanceCents, isEditable, isOpen} from 'domain/orders/status';
 import {isPastCorrecting} from 'domain/payments/records';
 import {offersRefund} from 'domain/refunds';
@@ -13,7 +14,6 @@ import {editPayments, openReceipt, takeBalance} from 'store/history/sagas';
 import {useFlow, useFormat, usePerform} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
 import {showOrder} from 'store/register/sagas';
-import {useToday} from './useToday';
 
 function useActions(order, openSheet) {
   const run = useFlow();

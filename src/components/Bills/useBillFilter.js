@@ -1,11 +1,11 @@
 import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
+import {useToday} from 'common/useToday';
 import {historyLimits} from 'domain/history';
 import {billsText} from 'localization/bills';
 import {useFlow, useFormat, useRecord, useSetting} from 'store/hooks';
 import {requireManager} from 'store/prompts/sagas';
 import {selectStaff} from 'store/session/selectors';
-import {useToday} from './useToday';
 
 const NOTHING_CHOSEN = {query: '', days: null, status: '', tableId: ''};
 

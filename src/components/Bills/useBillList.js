@@ -1,6 +1,8 @@
+import omitBy from 'lodash/omitBy';
 import {useEffect, useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {listBills} from 'domain/history';
+import {isOpen} from 'domain/orders/status';
 import {fetchBillPage, findHeldBills} from 'store/history/sagas';
 import {useFlow} from 'store/hooks';
 import {selectAll} from 'store/records/selectors';
@@ -35,6 +37,16 @@ function useHeldBills(filter) {
     [run, filter],
   );
   return held;
+}
+
+/** Closed bills leave memory after a while; the list keeps them as it last saw them. */
+function useLiveBills() {
+  const current = useSelector(state => selectAll(state, 'order'));
+  const [seen, setSeen] = useState({current, all: current});
+  if (seen.current !== current) {
+    setSeen({current, all: {...omitBy(seen.all, isOpen), ...current}});
+  }
+  return seen.all;
 }
 
 /** A page is fetched whenever `state` is 'loading'; it is otherwise 'ready' or 'failed'. */
@@ -76,7 +88,7 @@ function useServerPages(filter) {
 export function useBillList(filter) {
   const held = useHeldBills(filter);
   const {bills: fetched, next, state, loadMore, retry} = useServerPages(filter);
-  const inMemory = useSelector(stored => selectAll(stored, 'order'));
+  const inMemory = useLiveBills();
   const bills = useMemo(() => {
     const live = Object.values(inMemory);
     return listBills(

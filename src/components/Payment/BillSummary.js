@@ -37,7 +37,7 @@ function Payments({order}) {
   const list = useRef(null);
   const [isEditing, setEditing] = useState(false);
   return (
-    <View style={styles.payments}>
+    <View style={[styles.payments, styles.yielding]}>
       <Text role="heading" aria-level={3} variant="strong">
         {paymentText.payments}
       </Text>
@@ -100,6 +100,7 @@ function Progress({order}) {
 
 const styles = StyleSheet.create({
   payments: {gap: spacing.sm},
+  yielding: {flexShrink: 1},
   list: {flexGrow: 0, maxHeight: 190},
   track: {
     flexDirection: 'row',

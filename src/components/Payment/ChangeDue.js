@@ -1,11 +1,15 @@
+import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import Banner from 'common/Banner';
-import Button from 'common/Button';
+import Icon from 'common/Icon';
+import IconButton from 'common/IconButton';
+import Row from 'common/Row';
+import Text from 'common/Text';
 import {orderName} from 'domain/orders/names';
 import {paymentText} from 'localization/payment';
 import {useFormat, useRecord, useSetting} from 'store/hooks';
 import {selectChangeDue} from 'store/payment/selectors';
 import {changeGiven} from 'store/payment/slice';
+import {colors, spacing} from 'theme';
 
 /** The last tender's change, above whichever screen follows, until it is given or the next is taken. */
 export default function ChangeDue({style}) {
@@ -18,17 +22,33 @@ function Strip({orderId, changeCents, style}) {
   const format = useFormat();
   const order = useRecord('order', orderId);
   const takeawayLabel = useSetting('order.takeawayLabel');
-  const name = order && orderName(order, takeawayLabel);
   return (
-    <Banner
-      tone="green"
-      icon="coins"
-      message={paymentText.changeDue(format.money(changeCents), name)}
-      style={style}>
-      <Button
-        title={paymentText.changeGiven}
+    <Row role="status" style={[styles.strip, style]}>
+      <Icon name="coins" tone="green" />
+      <View style={styles.words}>
+        <Text variant="heading" tone="green">
+          {paymentText.changeDue(format.money(changeCents))}
+        </Text>
+        {order && (
+          <Text variant="small" numberOfLines={1}>
+            {orderName(order, takeawayLabel)}
+          </Text>
+        )}
+      </View>
+      <IconButton
+        icon="check"
+        label={paymentText.changeGiven}
         onPress={() => dispatch(changeGiven())}
       />
-    </Banner>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.greenTint,
+  },
+  words: {flex: 1, minWidth: 0},
+});

@@ -71,7 +71,7 @@ function Figure({label, text, ...props}) {
 
 function AmountGiven({tender}) {
   const {isPhone} = useLayout();
-  const offered = useFormat().typed(tender.offeredCents);
+  const offered = useFormat().amount(tender.offeredCents);
   const fitted = useFittedType(tender.text || offered);
   return (
     <View
@@ -95,7 +95,7 @@ function AmountGiven({tender}) {
         inputMode="none"
         autoComplete="off"
         autoCorrect={false}
-        selectTextOnFocus
+        selectTextOnFocus={tender.text !== ''}
         onLayout={fitted.onLayout}
         style={[fitted.style, styles.input, isPhone && styles.inlineInput]}
       />

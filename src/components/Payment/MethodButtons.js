@@ -14,8 +14,11 @@ import {methodIcon} from './methodIcon';
 
 const BUTTON_HEIGHT = 64;
 
-/** One tap records the tender. A button names its sum when a tip or cash rounding changes it. */
-export default function MethodButtons({tender}) {
+/**
+ * One tap records the tender. A button names its sum when a tip or cash rounding changes it.
+ * `layout` is 'grid', 'row' or 'column'.
+ */
+export default function MethodButtons({tender, layout}) {
   const format = useFormat();
   const methods = useSelector(selectTenderMethods);
   const isHeld = useSelector(selectAreTendersHeld);
@@ -28,8 +31,12 @@ export default function MethodButtons({tender}) {
       role="group"
       aria-label={paymentText.methods}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.methods}>
+      horizontal={layout === 'row'}
+      style={scrollers[layout]}
+      contentContainerStyle={[
+        styles.methods,
+        layout === 'grid' && styles.wrapped,
+      ]}>
       {methods.map((method, index) => {
         const cents = tender.takenBy(method);
         return (
@@ -41,7 +48,7 @@ export default function MethodButtons({tender}) {
             title={method.name}
             disabled={isHeld}
             onPress={() => tender.payBy(method)}
-            style={styles.method}>
+            style={[styles.method, buttons[layout]]}>
             {cents !== shownCents && (
               <Text variant="strong" tone="inverse">
                 {format.amount(cents)}
@@ -54,17 +61,28 @@ export default function MethodButtons({tender}) {
   );
 }
 
-const styles = StyleSheet.create({
+const scrollers = StyleSheet.create({
   // Half of a third row shows that there are more.
-  scroller: {flexGrow: 0, flexShrink: 0, maxHeight: BUTTON_HEIGHT * 2.75},
-  methods: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  grid: {flexGrow: 0, flexShrink: 0, maxHeight: BUTTON_HEIGHT * 2.75},
+  row: {flexGrow: 0, flexShrink: 0},
+  column: {flexGrow: 0, flexShrink: 0, width: '28%'},
+});
+
+const buttons = StyleSheet.create({
+  grid: {flexBasis: '30%'},
+  row: {width: 92},
+});
+
+const styles = StyleSheet.create({
+  methods: {flexGrow: 1, gap: spacing.sm},
+  wrapped: {flexDirection: 'row', flexWrap: 'wrap'},
   method: {
     flexGrow: 1,
-    flexBasis: '30%',
     flexWrap: 'wrap',
     alignContent: 'center',
     rowGap: 0,
     minHeight: BUTTON_HEIGHT,
     paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
   },
 });

@@ -1,7 +1,6 @@
 import {useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import IconButton from 'common/IconButton';
-import Keypad from 'common/Keypad';
 import Screen from 'common/Screen';
 import ScreenHeader from 'common/ScreenHeader';
 import Sheet from 'common/Sheet';
@@ -11,16 +10,14 @@ import {useLayout} from 'common/useLayout';
 import {orderName} from 'domain/orders/names';
 import {balanceCents, hasPayments, isEditable} from 'domain/orders/status';
 import {paymentText} from 'localization/payment';
-import {useFlow, useFormat, useSetting} from 'store/hooks';
+import {useFlow, useSetting} from 'store/hooks';
 import {backFromPayment} from 'store/payment/sagas';
 import {sizes, spacing} from 'theme';
 import BillSummary from './BillSummary';
-import Figures from './Figures';
-import MethodButtons from './MethodButtons';
 import NothingDue from './NothingDue';
 import PaidSoFar from './PaidSoFar';
 import PartChips from './PartChips';
-import QuickCash from './QuickCash';
+import TenderEntry from './TenderEntry';
 import TenderOptions from './TenderOptions';
 import {useTender} from './useTender';
 
@@ -52,9 +49,9 @@ export default function OpenBill({order}) {
         <PaidSoFar order={order} onPress={showBill} />
       )}
       {isDue ? (
-        <Entry order={order} tender={tender}>
+        <TenderEntry order={order} tender={tender}>
           {isPhone && options}
-        </Entry>
+        </TenderEntry>
       ) : (
         <NothingDue order={order} />
       )}
@@ -92,29 +89,4 @@ function Header({order, onShowBill}) {
   );
 }
 
-function Entry({order, tender, children}) {
-  const {isPhone} = useLayout();
-  const {decimals, decimalMark} = useFormat();
-  return (
-    <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.entry, isPhone && styles.close]}>
-        <Figures order={order} tender={tender} />
-        <QuickCash tender={tender} />
-        <Keypad
-          grow
-          decimalMark={decimals > 0 ? decimalMark : undefined}
-          onKey={tender.press}
-        />
-        {children}
-      </ScrollView>
-      <MethodButtons tender={tender} />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  entry: {flexGrow: 1, gap: spacing.md},
-  close: {gap: spacing.sm},
-});
+const styles = StyleSheet.create({close: {gap: spacing.sm}});

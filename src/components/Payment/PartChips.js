@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import {shallowEqual, useSelector} from 'react-redux';
 import ChipRow from 'common/ChipRow';
 import {balanceCents, isOpen} from 'domain/orders/status';
@@ -18,7 +19,8 @@ export default function PartChips({order}) {
   if (parts.length === 0) {
     return null;
   }
-  const options = parts.map(part => ({
+  // Those still to pay lead, as a phone shows only the first few.
+  const options = sortBy(parts, part => !isOpen(part)).map(part => ({
     value: part.id,
     label: paymentText.part(
       part.part,

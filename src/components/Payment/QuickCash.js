@@ -1,6 +1,5 @@
 import {useSelector} from 'react-redux';
 import ChipRow from 'common/ChipRow';
-import {useLayout} from 'common/useLayout';
 import {cashSuggestions} from 'domain/payments/suggestions';
 import {paymentText} from 'localization/payment';
 import {useFormat} from 'store/hooks';
@@ -8,8 +7,7 @@ import {selectSettings} from 'store/records/selectors';
 
 const EXACT = {value: null, label: paymentText.exact};
 
-export default function QuickCash({tender}) {
-  const {isPhone} = useLayout();
+export default function QuickCash({tender, scrolls}) {
   const format = useFormat();
   const settings = useSelector(selectSettings);
   if (!settings['pay.quickCash']) {
@@ -23,7 +21,7 @@ export default function QuickCash({tender}) {
     <ChipRow
       soft
       label={paymentText.quickCash}
-      layout={isPhone ? 'scroll' : 'fill'}
+      layout={scrolls ? 'scroll' : 'fill'}
       options={settings['pay.requireTendered'] ? sums : [EXACT, ...sums]}
       value={tender.text ? tender.enteredCents : EXACT.value}
       onChange={tender.pick}

@@ -1,6 +1,11 @@
 import {billToPay} from '../../../test/billToPay.js';
 import {settingEffect} from '../../../test/settingEffect.js';
-import {historyLimits, matchesBillFilter, NO_TABLE} from './index.js';
+import {
+  historyLimits,
+  listBills,
+  matchesBillFilter,
+  NO_TABLE,
+} from './index.js';
 
 function paidBill() {
   const {pay} = billToPay(6400);
@@ -73,5 +78,30 @@ describe('what may be seen', () => {
   test('a manager sees every bill', () => {
     const seen = seenBy({role: 'manager'}, {'staff.history': 'none'});
     expect(seen).toHaveLength(3);
+  });
+});
+
+describe('one list from the device and the server', () => {
+  const at = (id, day, more) => ({
+    ...paidBill(),
+    id,
+    day: `2027-03-0${day}`,
+    ...more,
+  });
+  const sources = {
+    held: [at('oldest', 1), at('edited', 3)],
+    fetched: [at('newest', 4), at('edited', 3), at('older', 2)],
+    live: [at('edited', 3, {status: 'billing'})],
+  };
+  const ids = (more, filter) =>
+    listBills({...sources, ...more}, filter).map(({id}) => id);
+
+  test('has each bill once, newest first, as the device last changed it', () => {
+    expect(ids({}, {})).toEqual(['newest', 'edited', 'older', 'oldest']);
+    expect(ids({}, {status: 'paid'})).not.toContain('edited');
+  });
+
+  test('stops at the last page while the server has more', () => {
+    expect(ids({hasMore: true}, {})).toEqual(['newest', 'edited', 'older']);
   });
 });

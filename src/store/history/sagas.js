@@ -28,8 +28,11 @@ export function* editPayments(payload) {
 }
 
 export function* takeBalance(orderId) {
-  yield call(startPayment, orderId);
-  yield put(cameFromHistory(orderId));
+  const {ok} = yield call(perform, 'order.admit', {orderId});
+  if (ok) {
+    yield call(startPayment, orderId);
+    yield put(cameFromHistory(orderId));
+  }
 }
 
 export function* openReceipt(orderId) {

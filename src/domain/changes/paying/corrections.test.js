@@ -136,6 +136,20 @@ describe('voiding a bill', () => {
     expect(edit([{amountCents: 1}]).refusal.code).toBe('billClosed');
   });
 
+  test('tells the kitchen, unless only a share of the food goes', () => {
+    const told = ({events}) =>
+      events.some(({type}) => type === 'kitchen.voided');
+    expect(told(paidBill(500, [['card']]).voidBill())).toBe(true);
+
+    const {till} = billToPay(500);
+    till.make('line.add', {orderId: 'bill', productId: 'set'});
+    till.make('kitchen.send', {orderId: 'bill'});
+    const plan = {mode: 'equal', count: 2};
+    const {childOrderIds} = till.make('split.make', {orderId: 'bill', plan});
+    expect(told(settlingOn(till, childOrderIds[0]).voidBill())).toBe(false);
+    expect(till.order(childOrderIds[1]).status).toBe('billing');
+  });
+
   test('needs a manager', () => {
     const {refusal} = billToPay(500).voidBill({staffId: 'carl'});
     expect(refusal.code).toBe('needsManager');

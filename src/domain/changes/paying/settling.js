@@ -8,6 +8,7 @@ import {
   paidCents,
 } from '../../orders/status.js';
 import {roundedTo} from '../../totals.js';
+import {withStaffAdmitted} from '../ordering/guards.js';
 import {prepareToSettle, SEND_FIELDS} from '../ordering/index.js';
 import {payableOrder} from './guards.js';
 
@@ -21,7 +22,7 @@ export function readyToPay(tx, order) {
   if (tx.isFresh && order.lines.length === 0) {
     tx.refuse('emptyOrder', payingText.emptyOrder);
   }
-  return prepareToSettle(tx, order);
+  return prepareToSettle(tx, withStaffAdmitted(tx, order));
 }
 
 /** Closes a settled bill. What its payments differ from its total by is the cash rounding. */

@@ -46,6 +46,12 @@ describe('several tenders', () => {
     expect(amounts(order())).toEqual([2000]);
   });
 
+  test("paying is no way into another waiter's table", () => {
+    const {pay} = billToPay(500, {'staff.ownTablesOnly': true});
+    const {refusal} = pay('card', 500, {}, {staffId: 'carl'});
+    expect(refusal.code).toBe('needsManager');
+  });
+
   test('a paid bill takes no more', () => {
     const {pay} = billToPay(500);
     pay('card');

@@ -19,9 +19,10 @@ function checkMoneySeen(tx, order) {
   }
 }
 
-/** An earlier day's food is long gone, and a shared item is still wanted by the other bills. */
+/** An earlier day's food is long gone, and what a split shares is still wanted by its other bills. */
 function withdrawFood(tx, order, today) {
-  if (!order.closed || order.day === today) {
+  const ownsItems = !order.parentOrderId || order.splitMode === 'by item';
+  if (ownsItems && (!order.closed || order.day === today)) {
     const ownLines = billedLines(order).filter(line => !line.share);
     withdrawLines(tx, order, ownLines);
   }

@@ -1,0 +1,60 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import Keypad from 'common/Keypad';
+import {useLayout} from 'common/useLayout';
+import {useFormat} from 'store/hooks';
+import {spacing} from 'theme';
+import Figures from './Figures';
+import MethodButtons from './MethodButtons';
+import QuickCash from './QuickCash';
+
+// In a lower window, rows of methods would push the keypad out of sight.
+const ROOMY_HEIGHT = 700;
+const PINNED_FIGURES_HEIGHT = 560;
+
+function methodLayout({isPhone, height}) {
+  if (height >= ROOMY_HEIGHT) {
+    return 'grid';
+  }
+  return isPhone ? 'row' : 'column';
+}
+
+/** The keypad scrolls if it must, between the figures and the methods, which stay in sight. */
+export default function TenderEntry({order, tender, children}) {
+  const window = useLayout();
+  const {decimals, decimalMark} = useFormat();
+  const layout = methodLayout(window);
+  const gap = {gap: window.isPhone ? spacing.sm : spacing.md};
+  const figures = <Figures order={order} tender={tender} />;
+  const arePinned = window.height >= PINNED_FIGURES_HEIGHT;
+  return (
+    <>
+      {arePinned && figures}
+      <View
+        style={[styles.whole, gap, layout === 'column' && styles.sideBySide]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.whole}
+          contentContainerStyle={[styles.entry, gap]}>
+          {!arePinned && figures}
+          <QuickCash
+            tender={tender}
+            scrolls={window.isPhone || layout === 'column'}
+          />
+          <Keypad
+            grow
+            decimalMark={decimals > 0 ? decimalMark : undefined}
+            onKey={tender.press}
+          />
+          {children}
+        </ScrollView>
+        <MethodButtons tender={tender} layout={layout} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  whole: {flex: 1},
+  sideBySide: {flexDirection: 'row'},
+  entry: {flexGrow: 1},
+});
