@@ -1,0 +1,27 @@
+import mapValues from 'lodash/mapValues.js';
+import uniq from 'lodash/uniq.js';
+import {latestFirst, noFigures} from './figures.js';
+import {logPostings} from './postings/logs.js';
+import {moneyPostings} from './postings/money.js';
+import {salePostings} from './postings/sale.js';
+
+/** A posting is `{day, post(figures)}`: something that an order adds to one day's figures. */
+const postingsOf = order => [
+  ...salePostings(order),
+  ...moneyPostings(order),
+  ...logPostings(order),
+];
+
+/** The business days whose figures this order is part of. */
+export const daysTouchedBy = order =>
+  uniq(postingsOf(order).map(({day}) => day));
+
+/** `orders` must hold every order that touches the day. Others add nothing. */
+export function figuresOfDay(orders, day) {
+  const figures = noFigures();
+  orders
+    .flatMap(postingsOf)
+    .filter(posting => posting.day === day)
+    .forEach(({post}) => post(figures));
+  return {...figures, logs: mapValues(figures.logs, latestFirst)};
+}

@@ -1,0 +1,71 @@
+import orderBy from 'lodash/orderBy.js';
+
+/*
+ * The figures of a day, or of several added up, as plain JSON.
+ * `sums[group][key]` is a row of whole numbers, with the `name` that it had `at` its latest use.
+ * `logs[kind]` lists who did what and why, latest first; `sums.logged[kind]` totals them all.
+ */
+
+/** Over more than one day, a log keeps only so many entries. */
+export const LONGEST_LOG = 300;
+
+export const noFigures = () => ({sums: {}, logs: {}});
+
+const isNamedLater = (row, other) =>
+  row.at > other.at || (row.at === other.at && row.name > other.name);
+
+export function addRow({sums}, group, key, row) {
+  sums[group] ??= {};
+  const total = sums[group][key];
+  if (!total) {
+    sums[group][key] = {...row};
+    return;
+  }
+  if (isNamedLater(row, total)) {
+    total.name = row.name;
+    total.at = row.at;
+  }
+  for (const field in row) {
+    if (field !== 'at' && typeof row[field] === 'number') {
+      total[field] = (total[field] ?? 0) + row[field];
+    }
+  }
+}
+
+export const addTotals = (figures, row) =>
+  addRow(figures, 'totals', 'all', row);
+
+export const totalOf = ({sums}, field) => sums.totals?.all[field] ?? 0;
+
+export const rowsOf = ({sums}, group) =>
+  Object.entries(sums[group] ?? {}).map(([key, row]) => ({key, ...row}));
+
+export function addEntry(figures, kind, entry) {
+  figures.logs[kind] ??= [];
+  figures.logs[kind].push(entry);
+  addRow(figures, 'logged', kind, {count: 1, cents: entry.cents});
+}
+
+export const loggedOf = ({sums}, kind) =>
+  sums.logged?.[kind] ?? {count: 0, cents: 0};
+
+export const latestFirst = entries =>
+  orderBy(entries, ['at', 'orderId'], ['desc', 'asc']);
+
+/** The figures of periods that do not overlap, as one. */
+export function addFigures(periods) {
+  if (periods.length === 1) {
+    return periods[0];
+  }
+  const total = noFigures();
+  for (const {sums, logs} of periods) {
+    for (const [group, rows] of Object.entries(sums)) {
+      Object.keys(rows).forEach(key => addRow(total, group, key, rows[key]));
+    }
+    for (const [kind, entries] of Object.entries(logs)) {
+      const all = entries.concat(total.logs[kind] ?? []);
+      total.logs[kind] = latestFirst(all).slice(0, LONGEST_LOG);
+    }
+  }
+  return total;
+}

@@ -1,0 +1,120 @@
+import pick from 'lodash/pick.js';
+import sumBy from 'lodash/sumBy.js';
+import {fractionOf} from '../../money.js';
+import {discountOn, unitCents} from '../../pricing.js';
+import {quantityText} from '../../totalRows.js';
+import {billedLines} from '../../totals.js';
+import {addEntry} from '../figures.js';
+import {isBill, isSale} from './sale.js';
+
+// Each finder gives `{by, reason, cents, …}` for what an order holds of its kind.
+// An entry belongs to the day of its stamp `by`, unless it names another.
+
+const NAMING_FIELDS = ['receiptNumber', 'tableLabel', 'callNumber', 'part'];
+
+const itemText = line => `${quantityText(line)} ${line.name}`;
+
+/** The part of a line's discount that is its own, and not its share of the bill's. */
+function ownDiscountCents(order, line, {grossCents, discountCents}) {
+  if (!order.discount || discountCents === 0) {
+    return discountCents;
+  }
+  const wholeCents = unitCents(line) * (line.unsplitQty ?? line.qty);
+  const offWhole = discountOn(wholeCents, line.discount);
+  return Math.min(discountCents, fractionOf(offWhole, grossCents, wholeCents));
+}
+
+function discounts(order) {
+  if (!isSale(order) || order.totals.discountCents === 0) {
+    return [];
+  }
+  const onLines = billedLines(order).map((line, index) => ({
+    discount: line.discount,
+    item: itemText(line),
+    cents: ownDiscountCents(order, line, order.totals.lines[index]),
+  }));
+  const onBill = {
+    discount: order.discount,
+    cents: order.totals.discountCents - sumBy(onLines, 'cents'),
+  };
+  return [...onLines, onBill]
+    .filter(({cents}) => cents > 0)
+    .map(({discount, ...entry}) => ({
+      ...entry,
+      day: order.closed.day,
+      by: discount?.by ?? order.closed,
+      reason: discount?.reason,
+    }));
+}
+
+function voids(order) {
+  const entry = ({voidedBy, voidReason}, fields) => ({
+    by: voidedBy,
+    reason: voidReason,
+    ...fields,
+  });
+  const ofLines = order.lines
+    .filter(line => line.voidedBy)
+    .map(line =>
+      entry(line, {item: itemText(line), cents: unitCents(line) * line.qty}),
+    );
+  return isBill(order) && order.voidedBy
+    ? [entry(order, {cents: order.totals.totalCents}), ...ofLines]
+    : ofLines;
+}
+
+const edits = order =>
+  order.payments
+    .flatMap(payment => payment.edits)
+    .map(edit => ({
+      by: edit.by,
+      reason: edit.reason,
+      was: [edit.oldMethodName, edit.oldAmountCents, edit.oldTipCents],
+      became: [edit.newMethodName, edit.newAmountCents, edit.newTipCents],
+      cents: edit.newAmountCents - edit.oldAmountCents,
+    }));
+
+const refunds = order =>
+  order.refunds.map(({by, reason, methodName, amountCents}) => ({
+    by,
+    reason,
+    methodName,
+    cents: amountCents,
+  }));
+
+const overpayments = order =>
+  order.overpayments.map(payment => ({
+    by: payment.taken,
+    methodName: payment.methodName,
+    isReturned: Boolean(payment.returned),
+    cents: payment.amountCents + payment.tipCents,
+  }));
+
+function exemptions(order) {
+  if (!isSale(order) || !order.taxExempt) {
+    return [];
+  }
+  const {by, reference: reason} = order.taxExempt;
+  return [{day: order.closed.day, by, reason, cents: order.totals.totalCents}];
+}
+
+const FINDERS = {discounts, voids, edits, refunds, overpayments, exemptions};
+
+const logging = (order, kind, {by, day = by.day, reason, ...fields}) => ({
+  day,
+  post: figures =>
+    addEntry(figures, kind, {
+      at: by.at,
+      orderId: order.id,
+      bill: pick(order, NAMING_FIELDS),
+      staffName: by.staffName ?? '',
+      approverName: by.approverName ?? '',
+      reason: reason ?? '',
+      ...fields,
+    }),
+});
+
+export const logPostings = order =>
+  Object.entries(FINDERS).flatMap(([kind, find]) =>
+    find(order).map(entry => logging(order, kind, entry)),
+  );

@@ -1,0 +1,84 @@
+import sumBy from 'lodash/sumBy.js';
+import {share} from '../../money.js';
+import {quantityOf} from '../../splits/quantity.js';
+import {billedLines, taxKey, taxOnLine} from '../../totals.js';
+import {addRow, addTotals} from '../figures.js';
+
+/** Quantities are counted in parts, so that shares add up exactly. 2 to 16 all divide this. */
+export const PARTS_PER_ITEM = 720720;
+
+/** A bill that was split is reported as its parts. */
+export const isBill = order => order.childOrderIds.length === 0;
+
+/** A reopened bill stays a sale of the day on which it first closed. */
+export const isSale = order =>
+  isBill(order) && Boolean(order.closed) && order.status !== 'voided';
+
+export const addTax = (figures, tax, {at}, amounts) =>
+  addRow(figures, 'taxes', taxKey(tax), {
+    name: tax.name,
+    at,
+    rate: {pct: tax.ratePct, inclusive: tax.inclusive},
+    ...amounts,
+  });
+
+function addItem(figures, line, {at}, amounts) {
+  const {num, den} = quantityOf(line);
+  const row = {at, parts: Math.round((num / den) * PARTS_PER_ITEM), ...amounts};
+  addRow(figures, 'products', line.productId ?? `off menu ${line.name}`, {
+    name: line.name,
+    ...row,
+  });
+  addRow(figures, 'categories', line.categoryId ?? 'off menu', {
+    name: line.categoryName ?? '',
+    ...row,
+  });
+}
+
+function addLine(figures, order, line, priced) {
+  const {grossCents, discountCents, serviceCents} = priced;
+  const itemCents = grossCents - discountCents;
+  const taxedService = order.serviceTaxed ? serviceCents : 0;
+  const taxes = priced.taxes.map(({taxId, amountCents}) => ({
+    ...taxOnLine(line, taxId),
+    amountCents,
+  }));
+  const included = sumBy(taxes, tax => (tax.inclusive ? tax.amountCents : 0));
+  const added = sumBy(taxes, 'amountCents') - included;
+  // A line's taxes hold those on its share of a taxed service charge.
+  const onService = cents =>
+    taxedService && share(cents, [itemCents, taxedService])[1];
+
+  addItem(figures, line, order.closed, {
+    withTaxCents: itemCents + added - onService(added),
+    netCents: itemCents - included + onService(included),
+  });
+  addTotals(figures, {
+    taxCents: included + added,
+    serviceCents,
+    taxInServiceCents: onService(included),
+    taxOnServiceCents: onService(added),
+  });
+  for (const tax of taxes) {
+    addTax(figures, tax, order.closed, {
+      baseCents: itemCents + taxedService - included,
+      cents: tax.amountCents,
+    });
+  }
+}
+
+function addSale(figures, order) {
+  const {closed, totals} = order;
+  const sale = {bills: 1, salesCents: totals.totalCents};
+  addTotals(figures, {...sale, roundingCents: totals.roundingCents});
+  addRow(figures, 'days', closed.day, sale);
+  addRow(figures, 'hours', closed.hour, sale);
+  billedLines(order).forEach((line, index) =>
+    addLine(figures, order, line, totals.lines[index]),
+  );
+}
+
+export const salePostings = order =>
+  isSale(order)
+    ? [{day: order.closed.day, post: figures => addSale(figures, order)}]
+    : [];

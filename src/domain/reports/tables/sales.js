@@ -1,0 +1,100 @@
+import round from 'lodash/round.js';
+import sortBy from 'lodash/sortBy.js';
+import {reportText} from '../../../localization/reports.js';
+import {totalsText} from '../../../localization/totals.js';
+import {fractionOf} from '../../money.js';
+import {loggedOf, rowsOf, totalOf} from '../figures.js';
+import {PARTS_PER_ITEM} from '../postings/sale.js';
+import {columnsOf, day, hour, largestFirst, money, number} from './cells.js';
+
+const {columns: heads, rows: labels} = reportText;
+
+export function summary(figures) {
+  const sales = totalOf(figures, 'salesCents');
+  const bills = totalOf(figures, 'bills');
+  return {
+    columns: columnsOf(heads.figure, [heads.value]),
+    rows: [
+      [labels.sales, money(sales)],
+      [labels.bills, number(bills)],
+      [labels.average, money(bills && fractionOf(sales, 1, bills))],
+      [labels.tax, money(totalOf(figures, 'taxCents'))],
+      ...['discounts', 'voids', 'refunds'].map(kind => [
+        reportText.tables[kind],
+        money(loggedOf(figures, kind).cents),
+      ]),
+      [labels.tips, money(totalOf(figures, 'tipCents'))],
+    ],
+    footer: [],
+  };
+}
+
+/** What the bills hold beside their items, as `[label, cents]`. */
+function besideItems(figures, withTax) {
+  const total = field => totalOf(figures, field);
+  const service = total('serviceCents');
+  const rows = withTax
+    ? [
+        [totalsText.service, service],
+        [labels.taxOnService, total('taxOnServiceCents')],
+      ]
+    : [
+        [totalsText.service, service - total('taxInServiceCents')],
+        [labels.tax, total('taxCents')],
+      ];
+  return [...rows, [totalsText.rounding, total('roundingCents')]].filter(
+    ([, cents]) => cents !== 0,
+  );
+}
+
+const itemsBy = (group, head) => (figures, settings) => {
+  const withTax = settings['report.salesWithTax'];
+  const field = withTax ? 'withTaxCents' : 'netCents';
+  return {
+    columns: columnsOf(head, [
+      heads.quantity,
+      withTax ? heads.withTax : heads.beforeTax,
+    ]),
+    rows: largestFirst(rowsOf(figures, group), field).map(row => [
+      row.name || labels.offMenu,
+      number(round(row.parts / PARTS_PER_ITEM, 2)),
+      money(row[field]),
+    ]),
+    footer: [
+      ...besideItems(figures, withTax),
+      [labels.sales, totalOf(figures, 'salesCents')],
+    ].map(([label, cents]) => [label, '', money(cents)]),
+  };
+};
+
+export const categories = itemsBy('categories', heads.category);
+
+export const products = itemsBy('products', heads.product);
+
+const salesOverTime = (figures, head, rows, cellOf) => ({
+  columns: columnsOf(head, [labels.bills, labels.sales]),
+  rows: rows.map(({key, bills, salesCents}) => [
+    cellOf(key),
+    number(bills),
+    money(salesCents),
+  ]),
+  footer: [
+    [
+      labels.sales,
+      number(totalOf(figures, 'bills')),
+      money(totalOf(figures, 'salesCents')),
+    ],
+  ],
+});
+
+export function hours(figures, settings) {
+  const firstHour = parseInt(settings['region.dayStart'], 10);
+  const sinceDayStart = ({key}) => (Number(key) - firstHour + 24) % 24;
+  const rows = sortBy(rowsOf(figures, 'hours'), sinceDayStart);
+  return salesOverTime(figures, heads.hour, rows, hour);
+}
+
+export function days(figures) {
+  const rows = sortBy(rowsOf(figures, 'days'), 'key');
+  return salesOverTime(figures, heads.day, rows.length > 1 ? rows : [], day);
+}
