@@ -136,6 +136,21 @@ test.describe('Settings @settings', () => {
     await expect(link).toBeHidden();
   });
 
+  test('the preview follows the setting that was changed', async ({
+    createOutlet,
+    openTill,
+  }) => {
+    const page = await atSettings(openTill(await createOutlet()));
+    const preview = page.getByRole('figure');
+    await typeSetting(await findSetting(page, SERVICE), '12,5');
+    await expect(preview).toContainText('Service charge 12.5%');
+
+    await openSettingsGroup(page, 'Kitchen');
+    await expect(preview).not.toContainText('3.50');
+    await page.getByRole('switch', {name: 'Prices on kitchen tickets'}).click();
+    await expect(preview).toContainText('3.50');
+  });
+
   test('a change reaches a second device with no restart', async ({
     createOutlet,
     openTill,

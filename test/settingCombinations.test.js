@@ -3,7 +3,9 @@ import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 import {balanceCents} from 'domain/orders/status';
 import {dueBy} from 'domain/payments/cashRounding';
+import {receiptOf} from 'domain/printing/receipts';
 import {SETTINGS} from 'domain/settings/registry';
+import {selectPrintContext} from 'store/printing/selectors';
 import {promptAnswered, selectPrompt} from 'store/prompts/slice';
 import {saveDeviceSetting, saveRecords} from 'store/records/sagas';
 import {selectSettings} from 'store/records/selectors';
@@ -17,6 +19,7 @@ import {randomSettings} from './randomSettings.js';
 const COMBINATIONS = 200;
 const PER_TEST = 20;
 const CURRENCIES = ['USD', 'EUR', 'JPY', 'KWD', 'INR'];
+const TAX_LETTERS = / [A-Z]+$/;
 const ANSWERS = {manager: 'mia', confirm: true, text: 'Ann'};
 
 /** Answers every question, as staff with a manager at hand would. */
@@ -86,8 +89,34 @@ async function settle(till, orderId, settings) {
   return pay('cash', dueBy({isCash: true}, order, balanceCents(order)) + 500);
 }
 
+/** Reads the printed amounts back, as a guest who checks the bill would. */
 function expectReceiptToAddUp(till, order) {
-  expect(sumBy(order.payments, 'amountCents')).toBe(order.totals.totalCents);
+  const context = till.select(selectPrintContext);
+  const {rows} = receiptOf(order, context);
+  const at = label => rows.findIndex(row => row.text === label);
+  const [subtotal, total] = [at('Subtotal'), at('Total')];
+  const sum = some =>
+    sumBy(some, row => {
+      const printed = row.lead
+        ? row.amount.replace(TAX_LETTERS, '')
+        : row.amount;
+      return context.format.parseAmount(printed, {allowNegative: true}).value;
+    });
+
+  const printedSums = {
+    items: sum(rows.filter(row => row.lead)),
+    subtotal: sum([rows[subtotal]]),
+    charges: sum(rows.slice(subtotal, total)),
+    paid: sum(rows.filter(row => ['Cash', 'Card'].includes(row.text))),
+  };
+  const {subtotalCents, totalCents} = order.totals;
+  expect(printedSums).toEqual({
+    items: subtotalCents,
+    subtotal: subtotalCents,
+    charges: totalCents,
+    paid: totalCents,
+  });
+  expect(rows[total].amount).toContain(context.format.amount(totalCents));
 }
 
 async function tryCombination(till, seed) {

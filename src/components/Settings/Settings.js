@@ -10,19 +10,32 @@ import AccessNotice from './AccessNotice';
 import EntryList from './EntryList';
 import GroupList from './GroupList';
 import NoEntries from './NoEntries';
+import PreviewButton from './PreviewButton';
+import PreviewPanel from './PreviewPanel';
 import SettingsSearch from './SettingsSearch';
 import {useChangedKeys} from './useChangedKeys';
 import {useSettingsView} from './useSettingsView';
 
 const GROUPS_WIDTH = 200;
+const PREVIEW_BESIDE_FROM = 1180;
+
+/** The printout that the last changed entry affects, or else the first that affects one. */
+function previewOf(entries, lastChanged) {
+  const previewed = entries.filter(entry => entry.preview);
+  return (previewed.includes(lastChanged) ? lastChanged : previewed[0])
+    ?.preview;
+}
 
 export default function Settings({route}) {
-  const {isPhone} = useLayout();
+  const {isPhone, width} = useLayout();
   const groupsWidth = GROUPS_WIDTH * useTextScale();
   const changedKeys = useChangedKeys();
   const {view, query, entries, show, search} = useSettingsView(route.params);
-  const [, setLastChanged] = useState();
+  const [lastChanged, setLastChanged] = useState();
 
+  const preview = previewOf(entries, lastChanged);
+  // The panel stays while searching, so that the page is still under the typing.
+  const hasPanel = width >= PREVIEW_BESIDE_FROM && Boolean(preview || query);
   const isBrowsing = !view.group && !query;
   const groups = (
     <GroupList
@@ -38,7 +51,9 @@ export default function Settings({route}) {
   );
 
   return (
-    <Screen style={styles.columns}>
+    <Screen
+      style={styles.columns}
+      side={hasPanel && <PreviewPanel kind={preview} />}>
       {isPhone ? null : (
         <View style={{width: groupsWidth}}>
           <View style={styles.title}>
@@ -55,7 +70,9 @@ export default function Settings({route}) {
             onBack={isBrowsing ? undefined : () => show({})}
           />
         ) : null}
-        <SettingsSearch clearOn={view} onSearch={search} />
+        <SettingsSearch clearOn={view} onSearch={search}>
+          {preview && !hasPanel ? <PreviewButton kind={preview} /> : null}
+        </SettingsSearch>
         <AccessNotice />
         {entries.length > 0 ? (
           <EntryList

@@ -5,7 +5,7 @@ export const wordList = words => words.replace(/\s+/g, ' ').split(', ');
  * label, help, type, limits and default, an entry may have:
  * - `words`: what else people call it, and the problems it solves, for search
  * - `needs`: keys of which at least one must be on for it to have any effect
- * - `preview`: 'receipt' or 'ticket', the printout that it changes
+ * - `preview`: 'receipt', 'preBill' or 'ticket', the printout that it changes
  * - `defaultFor(currency)`: a default that depends on the outlet's currency
  * - `setBy`: 'setup' or 'sign-in', when its first value is written there
  */

@@ -1,9 +1,12 @@
 import {settingsText} from 'localization/settings';
 import {selectPrompt} from 'store/prompts/slice';
 import {selectList, selectSetting} from 'store/records/selectors';
+import {selectDevice} from 'store/session/selectors';
 import {selectOnline} from 'store/sync/selectors';
 import {openDevice, openOutlet} from '../../../test/device';
+import {settingEffect} from '../../../test/settingEffect';
 import {resetSetting, saveSetting} from './sagas';
+import {selectNameOnServer} from './selectors';
 
 async function goOffline(till) {
   till.setOffline(true);
@@ -103,3 +106,20 @@ test('a device renamed offline is known by its new name after reconnecting', asy
   till.setOffline(false);
   expect(await other.until(hasDeviceNamed('Terrace'))).toBe(true);
 });
+
+settingEffect(
+  'device.name',
+  [
+    ['Bar', 'Bar'],
+    [' Front  desk ', 'Front desk'],
+  ],
+  async settings => {
+    const outlet = await openOutlet();
+    const till = await openDevice(outlet);
+    const before = till.select(selectNameOnServer);
+    await till.run(saveSetting, 'device.name', settings['device.name']);
+    await till.until(state => selectNameOnServer(state) !== before);
+    const {devices} = await outlet.call('GET', '/devices');
+    return devices.find(({id}) => id === till.select(selectDevice).id).name;
+  },
+);

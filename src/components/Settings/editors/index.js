@@ -1,5 +1,6 @@
 import ChoiceEditor from './ChoiceEditor';
 import ListEditor from './ListEditor';
+import PrinterEditor from './PrinterEditor';
 import RecordsEditor from './RecordsEditor';
 import ToggleEditor from './ToggleEditor';
 import TypedEditor from './TypedEditor';
@@ -18,7 +19,7 @@ const EDITORS = {
     width: 200,
     isWide: max > LONGEST_TEXT_BESIDE,
   }),
-  address: () => ({Editor: TypedEditor, isWide: true}),
+  address: () => ({Editor: PrinterEditor, isWide: true}),
   list: ({item}) => ({
     Editor: item.recordKind ? RecordsEditor : ListEditor,
     isWide: true,

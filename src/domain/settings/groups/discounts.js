@@ -54,7 +54,7 @@ export const discounts = defineGroup('Discounts', [
   {
     key: 'discount.cashierMaxPct',
     label: 'Largest discount without a manager',
-    help: "When a bill's discounts add up to more than this, a manager's PIN is needed.",
+    help: 'When a bill’s discounts add up to more than this, a manager’s PIN is needed.',
     words: `discount limit, maximum discount, cap, cashier allowance, discount
       approval, discount permission, who can discount, staff give too much
       off, restrict discounts, threshold`,

@@ -76,7 +76,7 @@ export const floor = defineGroup('Tables and floor', [
   {
     key: 'floor.lateMinutes',
     label: 'Highlight tables open longer than',
-    help: "A table's timer turns red once it has been open this long.",
+    help: 'A table’s timer turns red once it has been open this long.',
     words: `overdue table, late table alert, sitting too long, time limit,
       turn time warning, slow table, idle table, campers, lingering, table
       colour, waiting too long, table turns red, over an hour`,

@@ -93,7 +93,7 @@ export const kitchen = defineGroup('Kitchen', [
   {
     key: 'kitchen.showPrices',
     label: 'Prices on kitchen tickets',
-    help: "Prints each item's price on the kitchen ticket.",
+    help: 'Prints each item’s price on the kitchen ticket.',
     words: `amounts on ticket, hide prices from the kitchen, cost on order
       slip`,
     ...toggle(false),

@@ -71,7 +71,7 @@ export const menu = defineGroup('Menu display', [
   {
     key: 'menu.showCartCount',
     label: 'Show the ordered count on products',
-    help: "A product's tile shows how many of it are on the order.",
+    help: 'A product’s tile shows how many of it are on the order.',
     words: `quantity badge, number on the button, counter on tile, bubble, how
       many in the cart, already added`,
     ...toggle(true),

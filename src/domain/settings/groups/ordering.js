@@ -30,7 +30,7 @@ export const ordering = defineGroup('Taking orders', [
   {
     key: 'order.guestName',
     label: 'Ask a name for takeaway',
-    help: "Asks for the guest's name on a takeaway order and prints it on the ticket.",
+    help: 'Asks for the guest’s name on a takeaway order and prints it on the ticket.',
     words: `customer name, name on the cup, name on order, tab name, call out
       names, prompt for name, who the order is for, ask customer's name`,
     ...choice('never', ['never', 'optional', 'required']),
@@ -73,7 +73,6 @@ export const ordering = defineGroup('Taking orders', [
       guests, who ordered what, per person ordering, split by seat, chair,
       seats`,
     ...toggle(false),
-    preview: 'ticket',
   },
   {
     key: 'order.courses',
@@ -83,7 +82,6 @@ export const ordering = defineGroup('Taking orders', [
       entrees later, mains away, call away, meal pacing, stagger, delay, fine
       dining`,
     ...toggle(false),
-    preview: 'ticket',
   },
   {
     key: 'order.courseNames',
@@ -93,7 +91,6 @@ export const ordering = defineGroup('Taking orders', [
       entree, main, dessert, pudding, first and second course`,
     ...textList(['Starter', 'Main', 'Dessert'], {min: 1, max: 6}),
     needs: ['order.courses'],
-    preview: 'ticket',
   },
   {
     key: 'order.lineNotes',
@@ -135,7 +132,7 @@ export const ordering = defineGroup('Taking orders', [
   {
     key: 'order.priceOverride',
     label: "Changing an item's price",
-    help: "Who may sell an item at another price than the menu's.",
+    help: 'Who may sell an item at another price than the menu’s.',
     words: `price override, edit price at the till, adjust price, manual
       price, market price, variable price, reprice, price permission, price
       control, stop staff changing prices`,

@@ -11,7 +11,7 @@ export const printers = defineGroup('Printers', [
   {
     key: 'printer.receipt',
     label: 'Receipt printer',
-    help: "The network address of the printer for this device's receipts.",
+    help: 'The network address of the printer for this device’s receipts; a browser uses its print dialog instead.',
     words: `IP address, connect a printer, add printer, printer setup,
       thermal, Epson, Star, ESC/POS, LAN, wifi, ethernet, port 9100, front
       counter, test print, not printing, printer not reachable, offline,

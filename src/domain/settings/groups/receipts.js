@@ -81,7 +81,7 @@ export const receipts = defineGroup('Receipts', [
   {
     key: 'receipt.showNotes',
     label: 'Item notes on receipts',
-    help: "Prints each item's note under it.",
+    help: 'Prints each item’s note under it.',
     words: `comments on receipt, special instructions on bill, hide kitchen
       notes from customers, remarks, requests`,
     ...toggle(false),
@@ -131,7 +131,7 @@ export const receipts = defineGroup('Receipts', [
       person's share, total divided by guests`,
     ...toggle(false),
     needs: ['receipt.preBill'],
-    preview: 'receipt',
+    preview: 'preBill',
   },
   {
     key: 'receipt.qrText',

@@ -56,7 +56,7 @@ export const splitting = defineGroup('Splitting bills', [
   {
     key: 'split.printAll',
     label: 'Print each bill after a split',
-    help: "Prints every guest's bill as soon as a split is made.",
+    help: 'Prints every guest’s bill as soon as a split is made.',
     words: `print all split checks automatically, separate printouts,
       individual bills, a copy for each guest, split receipts`,
     ...toggle(false),

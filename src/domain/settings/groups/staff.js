@@ -55,7 +55,7 @@ export const staff = defineGroup('Staff and security', [
   {
     key: 'staff.ownTablesOnly',
     label: 'Waiters open only their own tables',
-    help: "Opening another waiter's table needs a manager's PIN.",
+    help: 'Opening another waiter’s table needs a manager’s PIN.',
     words: `table ownership, lock table to waiter, other people's orders,
       someone else's table, restrict access, private checks, colleagues,
       permission`,

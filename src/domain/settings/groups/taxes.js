@@ -58,7 +58,7 @@ export const taxes = defineGroup('Taxes', [
   {
     key: 'tax.registrationNumber',
     label: 'Tax number',
-    help: "Your business's tax registration, printed on every receipt.",
+    help: 'Your business’s tax registration, printed on every receipt.',
     words: `tax ID, VAT reg no, registration number, company number, business
       number, fiscal code, ABN, EIN, TIN, GSTIN, TRN, NIF, CIF, RFC, SIRET,
       UEN, NPWP, CNPJ, tax number on receipts and invoices`,

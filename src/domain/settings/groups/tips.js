@@ -53,6 +53,6 @@ export const tips = defineGroup('Tips', [
       printed tip suggestions, signature slip`,
     ...toggle(false),
     needs: ['tip.enabled'],
-    preview: 'receipt',
+    preview: 'preBill',
   },
 ]);

@@ -1,0 +1,141 @@
+import range from 'lodash/range.js';
+import {createRandom} from '../../../test/random.js';
+import {randomSettings} from '../../../test/randomSettings.js';
+import {settingEffect} from '../../../test/settingEffect.js';
+import {pay, tillWith} from '../../../test/settling/bills.js';
+import {createTill} from '../../../test/till.js';
+import {dayRange} from '../calendar.js';
+import {matchesBillFilter} from '../history/index.js';
+import {receiptOf} from '../printing/receipts.js';
+import {SAMPLES} from '../printing/samples.js';
+import {SETTINGS} from './registry.js';
+
+const SUNDAY_EVENING = Date.parse('2027-03-21T18:30:00Z');
+const MONDAY_AT_TWO = Date.parse('2027-03-22T02:00:00Z');
+const MONDAY = '2027-03-22';
+
+function sale(settings, at = SUNDAY_EVENING) {
+  const records = {product: [{id: 'soup', priceCents: 123450}]};
+  const till = tillWith({soup: 1}, {settings, records, at});
+  return {till, order: pay(till, 'bill')};
+}
+
+function receiptRows(settings) {
+  const {till, order} = sale(settings);
+  return receiptOf(order, till).rows;
+}
+
+const printedTime = settings =>
+  receiptRows(settings).find(row => row.text?.includes('2027')).text;
+
+const printedTotal = settings =>
+  receiptRows(settings).find(row => row.text === 'Total').amount;
+
+const isListedOnMondayUnder = (preset, at) => settings => {
+  const {till, order} = sale(settings, at);
+  const days = dayRange(preset, MONDAY, till.settings['region.weekStart']);
+  return matchesBillFilter(order, days);
+};
+
+settingEffect(
+  'region.timeZone',
+  [
+    ['UTC', '21/03/2027 18:30'],
+    ['Asia/Tokyo', '22/03/2027 03:30'],
+  ],
+  printedTime,
+);
+
+settingEffect(
+  'region.dayStart',
+  [
+    ['04:00', false],
+    ['00:00', true],
+  ],
+  isListedOnMondayUnder('today', MONDAY_AT_TWO),
+);
+
+settingEffect(
+  'region.weekStart',
+  [
+    ['monday', false],
+    ['sunday', true],
+  ],
+  isListedOnMondayUnder('this week', SUNDAY_EVENING),
+);
+
+settingEffect(
+  'region.dateFormat',
+  [
+    ['12/31/2027', '03/21/2027 18:30'],
+    ['2027-12-31', '2027-03-21 18:30'],
+    ['31.12.2027', '21.03.2027 18:30'],
+  ],
+  printedTime,
+);
+
+settingEffect(
+  'region.clock24',
+  [
+    [true, '21/03/2027 18:30'],
+    [false, '21/03/2027 6:30 PM'],
+  ],
+  printedTime,
+);
+
+settingEffect(
+  'region.numberFormat',
+  [
+    ['1,234.50', '$1,234.50'],
+    ['1.234,50', '$1.234,50'],
+  ],
+  printedTotal,
+);
+
+settingEffect(
+  'region.currencySign',
+  [
+    ['US$', 'US$1,234.50'],
+    ['', '1,234.50'],
+  ],
+  printedTotal,
+);
+
+settingEffect(
+  'region.signPosition',
+  [
+    ['after', '1,234.50\u00a0$'],
+    ['hidden', '1,234.50'],
+  ],
+  printedTotal,
+);
+
+describe('a setting that names a preview changes it', () => {
+  const combinations = range(16).map(seed =>
+    randomSettings(createRandom(seed)),
+  );
+
+  function sample(kind, stored) {
+    const {outlet, settings, format} = createTill({settings: stored});
+    const {rows} = SAMPLES[kind]({
+      outlet,
+      settings,
+      format,
+      at: SUNDAY_EVENING,
+    });
+    return JSON.stringify({rows, width: settings['printer.paper']});
+  }
+
+  test.each(SETTINGS.filter(({preview}) => preview))(
+    '$key',
+    ({key, preview}) => {
+      const differs = base =>
+        combinations.some(
+          other =>
+            sample(preview, {...base, [key]: other[key]}) !==
+            sample(preview, base),
+        );
+      expect([{'tip.enabled': true}, ...combinations].some(differs)).toBe(true);
+    },
+  );
+});
