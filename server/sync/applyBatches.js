@@ -7,6 +7,7 @@ import {serverText} from '../../src/localization/server.js';
 import {addToAuditTrail} from '../records/auditTrail.js';
 import {isId, occupiedTable} from '../records/ledger.js';
 import {loadOutcomes} from './outcomes.js';
+import {loadTablesToJoin} from './tablesToJoin.js';
 
 const WITHOUT_ID = {
   id: null,
@@ -81,8 +82,7 @@ async function entriesOf(ledger, touched) {
 }
 
 /** Makes one order of those that two devices opened at the same free table. */
-async function joinAtTables(ledger, entries) {
-  const tableIds = [...new Set(entries.map(occupiedTable))].filter(Boolean);
+async function joinAtTables(ledger, tableIds) {
   await ledger.loadTables(tableIds);
   const touched = [];
   for (const tableId of tableIds) {
@@ -92,22 +92,26 @@ async function joinAtTables(ledger, entries) {
   return entriesOf(ledger, touched);
 }
 
-async function applyBatch(ledger, outcomes, {changes, more, deviceId}) {
+async function applyBatch(ledger, {outcomes, tablesToJoin}, batch) {
   const results = [];
   const touched = [];
-  for (const change of changes) {
+  for (const change of batch.changes) {
     if (!hasId(change)) {
       results.push(WITHOUT_ID);
       continue;
     }
-    change.deviceId = deviceId;
+    change.deviceId = batch.deviceId;
     const outcome = await applyOnce(ledger, outcomes, change);
     const status = outcome.refusal ? 'refused' : 'applied';
     results.push({id: change.id, status, ...outcome.refusal});
     touched.push(...outcome.touched, ...namedOrders(change));
   }
   const entries = await entriesOf(ledger, touched);
-  const joined = more ? [] : await joinAtTables(ledger, entries);
+  const occupied = entries.map(occupiedTable).filter(Boolean);
+  const joined = await joinAtTables(
+    ledger,
+    tablesToJoin.after(batch, occupied),
+  );
   return {results, entries: [...new Set([...entries, ...joined])]};
 }
 
@@ -120,6 +124,8 @@ export async function applyBatches(ledger, batches) {
   const isCurrent = batch => (batch.epoch ?? epoch) === epoch;
   const changes = batches.flatMap(batch => batch.changes).filter(hasId);
   const outcomes = await loadOutcomes(ledger, changes);
+  const deviceIds = batches.map(({deviceId}) => deviceId);
+  const tablesToJoin = await loadTablesToJoin(ledger, deviceIds);
   await preload(ledger, changes);
 
   async function applyAll() {
@@ -127,7 +133,7 @@ export async function applyBatches(ledger, batches) {
     for (const batch of batches) {
       answers.push(
         isCurrent(batch)
-          ? await applyBatch(ledger, outcomes, batch)
+          ? await applyBatch(ledger, {outcomes, tablesToJoin}, batch)
           : {isStale: true},
       );
     }
@@ -144,6 +150,7 @@ export async function applyBatches(ledger, batches) {
     applyAll(),
   ]);
   await outcomes.store();
+  await tablesToJoin.store();
   return answers.map(({entries = [], ...answer}) => ({
     ...answer,
     epoch,

@@ -30,7 +30,7 @@ export async function syncRoutes(app, {context}) {
   const commit = createBatcher({
     run: (outletId, batches) =>
       writeOutlet(context, outletId, ledger => applyBatches(ledger, batches)),
-    weigh: ({changes}) => changes.length,
+    weigh: ({changes}) => changes.length || 1,
     capacity: CHANGES_PER_COMMIT,
   });
 

@@ -111,8 +111,9 @@ describeServer('sync', server => {
     });
 
     await send(device, [open], {more: true});
+    await send(device, [add], {more: true});
     expect(await openOrders()).toHaveLength(2);
-    await send(device, [add]);
+    await send(device, sell(other, 'takeaway'));
     expect((await openOrders()).map(({lines}) => lines.length)).toEqual([2]);
   });
 

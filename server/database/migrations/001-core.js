@@ -58,6 +58,13 @@ const auditTrail = (db, dialect) => [
     .addColumn('body', 'text', required),
 ];
 
+const tablesToJoin = (db, dialect) => [
+  outletTable(db, dialect, 'tables_to_join', ['device_id', 'table_id'])
+    .addColumn('device_id', keyType(dialect), required)
+    .addColumn('table_id', keyType(dialect), required)
+    .$call(clustered(dialect)),
+];
+
 const billKeys = (db, dialect) => [
   outletTable(db, dialect, 'bill_keys', ['key', 'day', 'at', 'order_id'])
     .addColumn('key', keyType(dialect), required)
@@ -71,7 +78,15 @@ const billKeys = (db, dialect) => [
 ];
 
 export async function createCore(db, dialect) {
-  const tables = [outlets, sessions, records, changes, auditTrail, billKeys];
+  const tables = [
+    outlets,
+    sessions,
+    records,
+    changes,
+    auditTrail,
+    tablesToJoin,
+    billKeys,
+  ];
   for (const statement of tables.flatMap(table => table(db, dialect))) {
     await statement.execute();
   }
