@@ -10,13 +10,7 @@ const ROWS_PER_FRAME = 3;
 const SCREENS_KEPT = 3;
 
 /** Settings and links to Manage. Neighbours of one group look like one card. */
-export default function EntryList({
-  entries,
-  changedKeys,
-  markedKey,
-  onShow,
-  onChange,
-}) {
+export default function EntryList({entries, changedKeys, markedKey, ...row}) {
   const list = useRef(null);
   useEffect(() => {
     list.current.scrollToOffset({offset: 0, animated: false});
@@ -49,8 +43,7 @@ export default function EntryList({
             setting={entry}
             isChanged={changedKeys.includes(entry.key)}
             isMarked={entry.key === markedKey}
-            onShow={onShow}
-            onChange={onChange}
+            {...row}
           />
         )}
       </View>

@@ -5,7 +5,6 @@ import IconButton from 'common/IconButton';
 import Row from 'common/Row';
 import Text from 'common/Text';
 import {useTextScale} from 'common/textSize';
-import {useLayout} from 'common/useLayout';
 import {settingsText} from 'localization/settings';
 import {selectOnline} from 'store/sync/selectors';
 import {colors, spacing} from 'theme';
@@ -14,18 +13,24 @@ import SettingWords from './SettingWords';
 import UnmetNeed from './UnmetNeed';
 import {useSettingEdit} from './useSettingEdit';
 
-const WIDEST_BESIDE_ON_A_PHONE = 100;
+const WIDEST_BESIDE_WHEN_NARROW = 100;
 
-function SettingRow({setting, isChanged, isMarked, onShow, onChange}) {
+function SettingRow({
+  setting,
+  isChanged,
+  isMarked,
+  isNarrow,
+  onShow,
+  onChange,
+}) {
   const edit = useSettingEdit(setting, onChange);
   const disabled = useSelector(
     state => setting.scope === 'outlet' && !selectOnline(state),
   );
-  const {isPhone} = useLayout();
   const scale = useTextScale();
   const {Editor, width = 0, isWide} = editorFor(setting);
   const isBelow =
-    isWide || (isPhone && width * scale > WIDEST_BESIDE_ON_A_PHONE);
+    isWide || (isNarrow && width * scale > WIDEST_BESIDE_WHEN_NARROW);
   const editor = <Editor setting={setting} edit={edit} disabled={disabled} />;
 
   return (

@@ -28,7 +28,7 @@ function previewOf(entries, lastChanged) {
 
 export default function Settings({route}) {
   const {isPhone, width} = useLayout();
-  const groupsWidth = GROUPS_WIDTH * useTextScale();
+  const scale = useTextScale();
   const changedKeys = useChangedKeys();
   const {view, query, entries, show, search} = useSettingsView(route.params);
   const [lastChanged, setLastChanged] = useState();
@@ -36,6 +36,7 @@ export default function Settings({route}) {
   const preview = previewOf(entries, lastChanged);
   // The panel stays while searching, so that the page is still under the typing.
   const hasPanel = width >= PREVIEW_BESIDE_FROM && Boolean(preview || query);
+  const isNarrow = isPhone || (hasPanel && width < PREVIEW_BESIDE_FROM * scale);
   const isBrowsing = !view.group && !query;
   const groups = (
     <GroupList
@@ -55,7 +56,7 @@ export default function Settings({route}) {
       style={styles.columns}
       side={hasPanel && <PreviewPanel kind={preview} />}>
       {isPhone ? null : (
-        <View style={{width: groupsWidth}}>
+        <View style={{width: GROUPS_WIDTH * scale}}>
           <View style={styles.title}>
             <ScreenHeader title={settingsText.title} />
           </View>
@@ -80,6 +81,7 @@ export default function Settings({route}) {
             changedKeys={changedKeys}
             markedKey={query ? undefined : view.key}
             onShow={show}
+            isNarrow={isNarrow}
             onChange={setLastChanged}
           />
         ) : (

@@ -5,11 +5,11 @@ import {useLayout} from 'common/useLayout';
 import {SETTINGS, searchSettingsAndAdmin} from 'domain/settings';
 import {GROUPS, settingOf} from 'domain/settings/registry';
 
-const BEST_MATCHES = 3;
+const BEST_MATCHES = 6;
 
 const gathered = entries => Object.values(groupBy(entries, 'group')).flat();
 
-/** Results stand with their group, but no weak one above one of the best. */
+/** Results stand with their group, but weak ones never push the best off the screen. */
 function searchResults(query) {
   const found = searchSettingsAndAdmin(query);
   return [found.slice(0, BEST_MATCHES), found.slice(BEST_MATCHES)].flatMap(

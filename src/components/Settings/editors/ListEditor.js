@@ -109,6 +109,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   indented: {paddingLeft: spacing.lg},
-  title: {flexShrink: 1},
+  title: {flexShrink: 1, minWidth: 0},
   field: {flex: 1},
 });
