@@ -7,6 +7,7 @@ import {catalogueRoutes} from './catalogue/routes.js';
 import {answerError, answerNotFound} from './http/errors.js';
 import {acceptJsonBodies} from './http/jsonBodies.js';
 import {validatorCompiler} from './http/validation.js';
+import {reportRoutes} from './reports/routes.js';
 import {openFeed} from './sync/feed.js';
 import {syncRoutes} from './sync/routes.js';
 
@@ -16,6 +17,7 @@ const SIGNED_IN_ROUTES = [
   syncRoutes,
   catalogueRoutes,
   billRoutes,
+  reportRoutes,
 ];
 
 async function signedInRoutes(app, {context}) {

@@ -4,6 +4,7 @@ import {openDatabase} from './database/open.js';
 import {loggerAt} from './http/logging.js';
 import {addSecurityHeaders, limitAttempts} from './http/security.js';
 import {serveWebApp} from './http/webApp.js';
+import {keepRolledUp} from './reports/keepRolledUp.js';
 
 // Below this, compressing an answer takes longer than sending it.
 const COMPRESS_FROM_BYTES = 16 * 1024;
@@ -40,7 +41,10 @@ export async function serve(config, webRoot) {
     },
   });
 
+  const stopRollingUp = keepRolledUp(database.db, app.log);
+
   async function stop() {
+    await stopRollingUp();
     await closeGracefully(app);
     await database.db.destroy();
   }

@@ -1,10 +1,12 @@
 import {DEFAULT_MIGRATION_TABLE, Migrator} from 'kysely';
 import mapValues from 'lodash/mapValues.js';
 import {createCore} from './migrations/001-core.js';
+import {createReports} from './migrations/002-reports.js';
 
 /** The newest name here is the format's version. Add to the list; never edit a released step. */
 const MIGRATIONS = {
   '001-core': createCore,
+  '002-reports': createReports,
 };
 
 export const FORMAT = Object.keys(MIGRATIONS).at(-1);

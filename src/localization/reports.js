@@ -12,6 +12,8 @@ export const reportText = {
   showMore: (count, left) =>
     count < left ? `Show ${count} more of ${left}` : `Show ${count} more`,
   chart: (title, peak, amount) => `${title}. Highest: ${peak}, ${amount}`,
+  notADay: 'Expected a date as YYYY-MM-DD.',
+  endsBeforeStart: 'The last day cannot be before the first.',
   noBills: 'No bills in this period',
   noBillsHint: 'A bill shows here once it is paid. Or choose other dates.',
   unavailable: 'This report needs the server',

@@ -1,1 +1,93 @@
-export {default} from 'common/ScreenHeader';
+import {useState} from 'react';
+import Button from 'common/Button';
+import DayRangePicker from 'common/DayRangePicker';
+import EmptyState from 'common/EmptyState';
+import IconButton from 'common/IconButton';
+import Loading from 'common/Loading';
+import Screen from 'common/Screen';
+import ScreenHeader from 'common/ScreenHeader';
+import {useLayout} from 'common/useLayout';
+import {useToday} from 'common/useToday';
+import {dayRange} from 'domain/calendar';
+import {periodText} from 'domain/reports/tables';
+import {commonText} from 'localization/common';
+import {reportText} from 'localization/reports';
+import {useFlow, useFormat, useSetting} from 'store/hooks';
+import {exportReport, printSummary} from 'store/reports/sagas';
+import ReportBody from './ReportBody';
+import {useReport} from './useReport';
+
+const PRESETS = [
+  'today',
+  'yesterday',
+  'this week',
+  'last week',
+  'this month',
+  'last month',
+  'this year',
+];
+
+/** A preset keeps its meaning when the day changes under an open screen. */
+function useRange(today) {
+  const weekStart = useSetting('region.weekStart');
+  const [chosen, choose] = useState({preset: useSetting('report.range')});
+  const range = PRESETS.includes(chosen.preset)
+    ? {...chosen, ...dayRange(chosen.preset, today, weekStart)}
+    : chosen;
+  return [range, choose];
+}
+
+export default function Reports() {
+  const format = useFormat();
+  const today = useToday();
+  const [range, chooseRange] = useRange(today);
+  const {report, isLoading, retry} = useReport(range);
+  return (
+    <Screen scroll>
+      <ScreenHeader
+        title={reportText.title}
+        subtitle={periodText(range, format)}>
+        <Action
+          icon="printer"
+          title={reportText.print}
+          flow={printSummary}
+          report={report}
+        />
+        <Action
+          icon="download"
+          variant="accent"
+          title={reportText.exportCsv}
+          flow={exportReport}
+          report={report}
+        />
+      </ScreenHeader>
+      <DayRangePicker
+        value={range}
+        onChange={chooseRange}
+        today={today}
+        presets={PRESETS}
+      />
+      {isLoading && <Loading />}
+      {report && <ReportBody report={report} />}
+      {!isLoading && !report && (
+        <EmptyState
+          icon="cloud-off"
+          title={reportText.unavailable}
+          message={reportText.unavailableHint}>
+          <Button title={commonText.retry} onPress={retry} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+function Action({title, flow, report, ...look}) {
+  const run = useFlow();
+  const {isPhone} = useLayout();
+  const button = {...look, disabled: !report, onPress: () => run(flow, report)};
+  return isPhone ? (
+    <IconButton {...button} label={title} />
+  ) : (
+    <Button {...button} title={title} />
+  );
+}

@@ -6,6 +6,9 @@ import orderBy from 'lodash/orderBy.js';
  * `logs[kind]` lists who did what and why, latest first; `sums.logged[kind]` totals them all.
  */
 
+/** Raise this when what a day's figures hold changes, so that servers work them out again. */
+export const FIGURES_EDITION = 1;
+
 /** Over more than one day, a log keeps only so many entries. */
 export const LONGEST_LOG = 300;
 

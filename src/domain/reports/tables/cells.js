@@ -1,8 +1,8 @@
 import orderBy from 'lodash/orderBy.js';
 
 /*
- * A table is `{key, title, columns, rows, footer, note?}`. The footer's rows lead from the
- * others to the total, which is its last. A cell is text, or a figure `{type, value}`.
+ * A table is `{key, title, columns, rows, footer, bars?, note?}`. The footer's rows lead from
+ * the others to the total, which is its last. A cell is text, or a figure `{type, value}`.
  */
 
 const figure = type => value => ({type, value});

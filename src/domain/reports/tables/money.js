@@ -8,19 +8,29 @@ import {columnsOf, largestFirst, money, number} from './cells.js';
 
 const {columns: heads, rows: labels, differences, movements} = reportText;
 
+const CHARTED_METHODS = 4;
+
 const methodsOf = figures =>
   largestFirst(rowsOf(figures, 'methods'), 'paidCents');
 
-export const methods = figures => ({
-  columns: columnsOf(heads.method, [heads.payments, heads.amount]),
-  rows: methodsOf(figures)
-    .filter(({count}) => count > 0)
-    .map(row => [row.name, number(row.count), money(row.paidCents)]),
-  footer: Object.entries(differences)
-    .filter(([field]) => totalOf(figures, field) !== 0)
-    .concat([['salesCents', labels.sales]])
-    .map(([field, label]) => [label, '', money(totalOf(figures, field))]),
-});
+export function methods(figures) {
+  const paying = methodsOf(figures).filter(({count}) => count > 0);
+  return {
+    columns: columnsOf(heads.method, [heads.payments, heads.amount]),
+    rows: paying.map(row => [
+      row.name,
+      number(row.count),
+      money(row.paidCents),
+    ]),
+    footer: Object.entries(differences)
+      .filter(([field]) => totalOf(figures, field) !== 0)
+      .concat([['salesCents', labels.sales]])
+      .map(([field, label]) => [label, '', money(totalOf(figures, field))]),
+    bars: paying
+      .slice(0, CHARTED_METHODS)
+      .map(row => ({label: row.name, cents: row.paidCents})),
+  };
+}
 
 const movementsOf = method =>
   Object.keys(movements).filter(field => method[field]);

@@ -1,5 +1,7 @@
+import dropRightWhile from 'lodash/dropRightWhile.js';
+import dropWhile from 'lodash/dropWhile.js';
 import round from 'lodash/round.js';
-import sortBy from 'lodash/sortBy.js';
+import times from 'lodash/times.js';
 import {reportText} from '../../../localization/reports.js';
 import {totalsText} from '../../../localization/totals.js';
 import {fractionOf} from '../../money.js';
@@ -71,30 +73,45 @@ export const categories = itemsBy('categories', heads.category);
 
 export const products = itemsBy('products', heads.product);
 
-const salesOverTime = (figures, head, rows, cellOf) => ({
-  columns: columnsOf(head, [labels.bills, labels.sales]),
-  rows: rows.map(({key, bills, salesCents}) => [
-    cellOf(key),
+/** `keys` are those of a group's rows in order of time. One without sales is a gap in the chart. */
+function salesOverTime(figures, group, keys, {head, cellOf}) {
+  const sales = figures.sums[group];
+  const line = (label, {bills, salesCents}) => [
+    label,
     number(bills),
     money(salesCents),
-  ]),
-  footer: [
-    [
-      labels.sales,
-      number(totalOf(figures, 'bills')),
-      money(totalOf(figures, 'salesCents')),
+  ];
+  return {
+    columns: columnsOf(head, [labels.bills, labels.sales]),
+    rows: keys
+      .filter(key => sales[key])
+      .map(key => line(cellOf(key), sales[key])),
+    footer: [
+      line(labels.sales, {
+        bills: totalOf(figures, 'bills'),
+        salesCents: totalOf(figures, 'salesCents'),
+      }),
     ],
-  ],
-});
+    bars: keys.map(key => ({
+      label: cellOf(key),
+      cents: sales[key]?.salesCents ?? 0,
+    })),
+  };
+}
 
 export function hours(figures, settings) {
   const firstHour = parseInt(settings['region.dayStart'], 10);
-  const sinceDayStart = ({key}) => (Number(key) - firstHour + 24) % 24;
-  const rows = sortBy(rowsOf(figures, 'hours'), sinceDayStart);
-  return salesOverTime(figures, heads.hour, rows, hour);
+  const allDay = times(24, index => (firstHour + index) % 24);
+  const isIdle = key => !figures.sums.hours?.[key];
+  const keys = dropRightWhile(dropWhile(allDay, isIdle), isIdle);
+  return salesOverTime(figures, 'hours', keys, {
+    head: heads.hour,
+    cellOf: hour,
+  });
 }
 
 export function days(figures) {
-  const rows = sortBy(rowsOf(figures, 'days'), 'key');
-  return salesOverTime(figures, heads.day, rows.length > 1 ? rows : [], day);
+  const all = Object.keys(figures.sums.days ?? {}).sort();
+  const keys = all.length > 1 ? all : [];
+  return salesOverTime(figures, 'days', keys, {head: heads.day, cellOf: day});
 }

@@ -1,0 +1,61 @@
+import difference from 'lodash/difference.js';
+import {daysTouchedBy} from '../../src/domain/reports/days.js';
+import {inChunks} from '../database/chunks.js';
+import {orderRows} from '../records/queries.js';
+
+/*
+ * All that a sale pays for reports: it lists its order under the days that it touches, and
+ * counts a write to each. An order that stops touching a day stays listed, and adds nothing.
+ */
+
+export async function updateReportDays(db, outletId, orders) {
+  const listed = [];
+  const written = new Set();
+  for (const {before, after} of orders) {
+    const old = before ? daysTouchedBy(before) : [];
+    const current = daysTouchedBy(after);
+    [...old, ...current].forEach(day => written.add(day));
+    difference(current, old).forEach(day =>
+      listed.push({outlet_id: outletId, day, order_id: after.id}),
+    );
+  }
+  await inChunks(listed, rows =>
+    db
+      .insertInto('report_orders')
+      .values(rows)
+      .onConflict(conflict => conflict.doNothing()),
+  );
+  await inChunks([...written], days =>
+    db
+      .insertInto('report_days')
+      .values(days.map(day => ({outlet_id: outletId, day, writes: 1})))
+      .onConflict(conflict =>
+        conflict
+          .columns(['outlet_id', 'day'])
+          .doUpdateSet(sum => ({writes: sum('report_days.writes', '+', 1)})),
+      ),
+  );
+}
+
+/** `{day, writes}` for each day on which anything happened, earliest first. */
+export const activeDays = (db, outletId, {from, to}) =>
+  db
+    .selectFrom('report_days')
+    .select(['day', 'writes'])
+    .where('outlet_id', '=', outletId)
+    .where('day', '>=', from)
+    .where('day', '<=', to)
+    .orderBy('day')
+    .execute();
+
+export async function ordersOfDay(db, outletId, day) {
+  const listed = await db
+    .selectFrom('report_orders')
+    .select('order_id')
+    .where('outlet_id', '=', outletId)
+    .where('day', '=', day)
+    .execute();
+  const ids = listed.map(row => row.order_id);
+  const rows = await orderRows(db, outletId, ids);
+  return rows.map(({json}) => JSON.parse(json));
+}
