@@ -9,8 +9,8 @@ export const reportText = {
   exportCsv: 'Export CSV',
   print: 'Print summary',
   exportFailed: 'The report could not be exported. Try again.',
-  showMore: (count, left) =>
-    count < left ? `Show ${count} more of ${left}` : `Show ${count} more`,
+  andMore: count => `and ${count} more`,
+  showMore: 'Show more',
   chart: (title, peak, amount) => `${title}. Highest: ${peak}, ${amount}`,
   notADay: 'Expected a date as YYYY-MM-DD.',
   endsBeforeStart: 'The last day cannot be before the first.',

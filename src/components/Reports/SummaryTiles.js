@@ -1,6 +1,5 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Card from 'common/Card';
-import Row from 'common/Row';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
 import {cellText} from 'domain/reports/tables/cells';
@@ -11,33 +10,36 @@ export default function SummaryTiles({table}) {
   const format = useFormat();
   const {isPhone} = useLayout();
   return (
-    <Row wrap role="list" aria-label={table.title} style={styles.tiles}>
+    <View role="list" aria-label={table.title} style={styles.tiles}>
       {table.rows.map(([label, cell], index) => (
-        <Card
+        <View
           key={label}
           role="listitem"
           accessible
           style={[styles.tile, isPhone ? styles.half : styles.quarter]}>
-          <Text variant="small" tone="muted">
-            {label}
-          </Text>
-          <Text
-            variant={isPhone ? 'heading' : 'title'}
-            tone={index === 0 ? 'accent' : 'default'}>
-            {cell.type === 'money'
-              ? format.money(cell.value)
-              : cellText(cell, format)}
-          </Text>
-        </Card>
+          <Card style={styles.card}>
+            <Text variant="small" tone="muted">
+              {label}
+            </Text>
+            <Text
+              variant={isPhone ? 'heading' : 'title'}
+              tone={index === 0 ? 'accent' : 'default'}>
+              {cell.type === 'money'
+                ? format.money(cell.value)
+                : cellText(cell, format)}
+            </Text>
+          </Card>
+        </View>
       ))}
-    </Row>
+    </View>
   );
 }
 
 // A tile grows to hold a long figure, and the others wrap around it.
 const styles = StyleSheet.create({
-  tiles: {gap: spacing.md},
-  tile: {flexGrow: 1, maxWidth: '100%', gap: 0},
-  half: {minWidth: '47%'},
-  quarter: {minWidth: '23%'},
+  tiles: {flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.md / 2},
+  tile: {flexGrow: 1, maxWidth: '100%', padding: spacing.md / 2},
+  card: {gap: 0},
+  half: {minWidth: '50%'},
+  quarter: {minWidth: '25%'},
 });

@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+import map from 'lodash/map';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Table} from 'react-native-table-component';
@@ -12,6 +14,7 @@ import {spacing} from 'theme';
 import Chart from './Chart';
 import TableRow from './TableRow';
 
+const SHOWN_WHOLE = 24;
 const FIRST_ROWS = 10;
 const MORE_ROWS = 100;
 const CHARACTER_WIDTH = 9;
@@ -26,19 +29,21 @@ const withWidths = (columns, lines, scale) =>
 export default function TableCard({table}) {
   const {title, columns, rows, footer, bars, note} = table;
   const format = useFormat();
-  const [shownCount, setShownCount] = useState(FIRST_ROWS);
-  const hiddenCount = rows.length - shownCount;
+  const [askedCount, setAskedCount] = useState(FIRST_ROWS);
+  const shown = rows.length > SHOWN_WHOLE ? rows.slice(0, askedCount) : rows;
+  const hiddenCount = rows.length - shown.length;
 
-  const as = kind => cells => ({
+  const line = (kind, cells) => ({
     kind,
-    texts: cells.map(cell => cellText(cell, format)),
+    texts: columns.map((column, index) => cellText(cells[index] ?? '', format)),
   });
-  const lines = [
-    as('head')(columns.map(column => column.title)),
-    ...rows.slice(0, shownCount).map(as('body')),
-    ...footer.slice(0, -1).map(as('extra')),
-    as('total')(footer.at(-1)),
-  ];
+  const lines = compact([
+    line('head', map(columns, 'title')),
+    ...shown.map(cells => line('body', cells)),
+    hiddenCount > 0 && line('extra', [reportText.andMore(hiddenCount)]),
+    ...footer.slice(0, -1).map(cells => line('extra', cells)),
+    line('total', footer.at(-1)),
+  ]);
   const sized = withWidths(columns, lines, useTextScale());
 
   return (
@@ -46,18 +51,15 @@ export default function TableCard({table}) {
       {bars?.length > 0 && <Chart title={title} bars={bars} />}
       <View role="table" aria-label={title}>
         <Table>
-          {lines.map((line, index) => (
-            <TableRow key={index} columns={sized} {...line} />
+          {lines.map((each, index) => (
+            <TableRow key={index} columns={sized} {...each} />
           ))}
         </Table>
       </View>
       {hiddenCount > 0 && (
         <Button
-          title={reportText.showMore(
-            Math.min(hiddenCount, MORE_ROWS),
-            hiddenCount,
-          )}
-          onPress={() => setShownCount(shownCount + MORE_ROWS)}
+          title={reportText.showMore}
+          onPress={() => setAskedCount(askedCount + MORE_ROWS)}
         />
       )}
       {note && <Banner tone="blue" icon="info" message={note} />}

@@ -1,5 +1,7 @@
+import attempt from 'lodash/attempt.js';
 import mapValues from 'lodash/mapValues.js';
 import uniq from 'lodash/uniq.js';
+import {isDay} from '../calendar.js';
 import {latestFirst, noFigures} from './figures.js';
 import {logPostings} from './postings/logs.js';
 import {moneyPostings} from './postings/money.js';
@@ -25,3 +27,12 @@ export function figuresOfDay(orders, day) {
     .forEach(({post}) => post(figures));
   return {...figures, logs: mapValues(figures.logs, latestFirst)};
 }
+
+/** For an order that arrives whole: a malformed one must not take its day's report down. */
+export const canBeReported = order =>
+  attempt(() =>
+    daysTouchedBy(order).every(
+      day =>
+        typeof day === 'string' && isDay(day) && figuresOfDay([order], day),
+    ),
+  ) === true;

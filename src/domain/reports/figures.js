@@ -18,7 +18,8 @@ const isNamedLater = (row, other) =>
   row.at > other.at || (row.at === other.at && row.name > other.name);
 
 export function addRow({sums}, group, key, row) {
-  sums[group] ??= {};
+  // Keys come from bills, so none of them may reach a prototype.
+  sums[group] ??= Object.create(null);
   const total = sums[group][key];
   if (!total) {
     sums[group][key] = {...row};
