@@ -8,13 +8,13 @@ import Screen from 'common/Screen';
 import ScreenHeader from 'common/ScreenHeader';
 import SearchField from 'common/SearchField';
 import Sheet from 'common/Sheet';
-import {useLayout} from 'common/useLayout';
 import {orderText} from 'localization/ordering';
 import {registerText} from 'localization/register';
 import {selectItemCount} from 'store/register/selectors';
 import {spacing} from 'theme';
 import CartFooter from './cart/CartFooter';
 import CartLines from './cart/CartLines';
+import FireButton from './cart/FireButton';
 import OrderMenuButton from './cart/OrderMenuButton';
 import SendAndPay from './cart/SendAndPay';
 import Menu from './menu/Menu';
@@ -31,6 +31,7 @@ export default function PhoneRegister() {
       <SearchableMenu />
       <PlacementBar />
       <OrderStrip onlyWithOthers />
+      <FireButton />
       <Row>
         <CartButton onPress={() => setShowsCart(true)} />
         <SendAndPay isCompact />
@@ -45,7 +46,6 @@ export default function PhoneRegister() {
 }
 
 function SearchableMenu() {
-  const {width, gutter} = useLayout();
   const heading = useOrderHeading();
   const [query, setQuery] = useState(null);
   return (
@@ -74,7 +74,7 @@ function SearchableMenu() {
           />
         </Row>
       )}
-      <Menu width={width - 2 * gutter} query={query} onQuery={setQuery} />
+      <Menu query={query} onQuery={setQuery} />
     </>
   );
 }

@@ -21,7 +21,7 @@ import {useOrderHeading} from './useOrderHeading';
 const LARGEST_CART_SHARE = 0.42;
 
 export default function TabletRegister() {
-  const {width, gutter} = useLayout();
+  const {width} = useLayout();
   const cartSide = useSetting('device.cartSide');
   const cartWidth = Math.min(sizes.cart, width * LARGEST_CART_SHARE);
   return (
@@ -29,14 +29,14 @@ export default function TabletRegister() {
       side={<CartColumn />}
       sideWidth={cartWidth}
       sideFirst={cartSide === 'left'}>
-      <SearchableMenu width={width - sizes.rail - cartWidth - 2 * gutter} />
+      <SearchableMenu />
       <OrderStrip />
       <RegisterSheets />
     </Screen>
   );
 }
 
-function SearchableMenu({width}) {
+function SearchableMenu() {
   const [query, setQuery] = useState(null);
   return (
     <>
@@ -50,7 +50,7 @@ function SearchableMenu({width}) {
         />
         <StatusBadges />
       </Row>
-      <Menu width={width} query={query} onQuery={setQuery} />
+      <Menu query={query} onQuery={setQuery} />
     </>
   );
 }

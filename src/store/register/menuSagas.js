@@ -45,7 +45,10 @@ export function* pickProduct(product) {
 }
 
 export function* goToProducts() {
-  (yield getContext('navigator')).go('Manage', {section: 'products'});
+  (yield getContext('navigator')).go('Manage', {
+    section: 'products',
+    add: true,
+  });
 }
 
 export function* findPopular() {

@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import uniq from 'lodash/uniq';
 import {cartRows} from 'domain/orders/cart';
-import {isNew} from 'domain/orders/courses';
+import {isNew, nextToFire, planSend} from 'domain/orders/courses';
 import {lastRound, orderedCounts, unitCount} from 'domain/orders/lines';
 import {isEditable, isOpen} from 'domain/orders/status';
 import {offersTakeaway} from 'domain/orders/tables';
@@ -95,6 +95,18 @@ export const selectOffersSameAgain = state =>
   selectIsEditable(state) &&
   !selectLines(state).some(isNew) &&
   lastRound(selectCurrentOrder(state), selectSettings(state)).length > 0;
+
+const selectOpenForChanges = state =>
+  selectIsEditable(state) ? selectCurrentOrder(state) : undefined;
+
+export const selectSendCount = createSelector([selectOpenForChanges], order =>
+  order ? unitCount(planSend(order).toSend) : 0,
+);
+
+export const selectCourseToFire = createSelector(
+  [selectOpenForChanges],
+  order => order && nextToFire(order)?.courseName,
+);
 
 export const selectOffersNotes = state =>
   selectSetting(state, 'order.lineNotes') ||

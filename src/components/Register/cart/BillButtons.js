@@ -5,6 +5,7 @@ import Row from 'common/Row';
 import {splitModes} from 'domain/splits';
 import {registerText} from 'localization/register';
 import {useFlow} from 'store/hooks';
+import {printPreBill} from 'store/printing/sagas';
 import {selectSettings} from 'store/records/selectors';
 import {
   selectBillToPay,
@@ -43,6 +44,15 @@ export default function BillButtons() {
           title={registerText.split}
           disabled={!hasBill}
           onPress={() => run(startSplit, orderId)}
+          style={styles.button}
+        />
+      )}
+      {settings['receipt.preBill'] && (
+        <Button
+          icon="printer"
+          title={registerText.preBill}
+          disabled={!hasBill}
+          onPress={() => run(printPreBill, orderId)}
           style={styles.button}
         />
       )}

@@ -10,6 +10,7 @@ import {useFormat} from 'store/hooks';
 import {selectCurrentOrder} from 'store/register/selectors';
 import {spacing} from 'theme';
 import BillButtons from './BillButtons';
+import FireButton from './FireButton';
 import SendAndPay from './SendAndPay';
 
 function Standing() {
@@ -46,6 +47,7 @@ function Standing() {
 export default function CartFooter() {
   return (
     <View style={styles.footer}>
+      <FireButton />
       <Standing />
       <BillButtons />
       <Row>

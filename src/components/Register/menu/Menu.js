@@ -34,7 +34,7 @@ function useProducts(categoryId, query) {
 }
 
 /** Category chips over the products. It ends a search by `onQuery(null)`. */
-export default function Menu({width, query, onQuery}) {
+export default function Menu({query, onQuery}) {
   const run = useFlow();
   const tabs = useSelector(selectMenuTabs);
   const isEmpty = useSelector(state => selectMenu(state).length === 0);
@@ -72,7 +72,6 @@ export default function Menu({width, query, onQuery}) {
         products={products}
         listKey={typed || categoryId}
         isSearch={Boolean(typed)}
-        width={width}
       />
     </>
   );

@@ -1,40 +1,19 @@
 import chunk from 'lodash/chunk';
-import clamp from 'lodash/clamp';
-import {memo, useEffect, useMemo, useRef} from 'react';
+import {memo, useEffect, useRef} from 'react';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import EmptyState from 'common/EmptyState';
-import {useTextScale} from 'common/textSize';
 import {registerText} from 'localization/register';
 import {useSetting} from 'store/hooks';
-import {spacing} from 'theme';
 import OffMenuTile from './OffMenuTile';
 import ProductTile from './ProductTile';
+import {useGridShape} from './useGridShape';
 
 const OFF_MENU = {id: 'off menu'};
-const TILE = {height: 108, gap: spacing.md, usualWidth: 160, leastWidth: 90};
-const LIST_ROW = {height: 56, gap: spacing.xs};
-
-function useGridShape(width) {
-  const isList = useSetting('menu.layout') === 'list';
-  const wanted = useSetting('menu.columns');
-  const scale = useTextScale() * useWindowDimensions().fontScale;
-  return useMemo(() => {
-    const {height, gap} = isList ? LIST_ROW : TILE;
-    const fitting = tileWidth => Math.floor((width + gap) / (tileWidth + gap));
-    const asked = wanted === 'auto' ? fitting(TILE.usualWidth * scale) : wanted;
-    const columns = isList ? 1 : clamp(asked, 2, fitting(TILE.leastWidth));
-    const size = {
-      width: (width + gap) / columns - gap,
-      height: Math.round(height * scale),
-    };
-    return {isList, columns, size, row: {gap, height: size.height + gap}};
-  }, [isList, wanted, scale, width]);
-}
 
 /** Draws only the rows near the screen. It goes back to the top when `listKey` changes. */
-function ProductGrid({products, listKey, isSearch, width}) {
+function ProductGrid({products, listKey, isSearch}) {
   const list = useRef(null);
-  const {isList, columns, size, row} = useGridShape(width);
+  const {isList, columns, size, row, onLayout} = useGridShape();
   const screenHeight = useWindowDimensions().height;
   const hasOffMenu = useSetting('order.openItems');
   const rows = chunk(hasOffMenu ? [...products, OFF_MENU] : products, columns);
@@ -63,6 +42,7 @@ function ProductGrid({products, listKey, isSearch, width}) {
     <FlatList
       ref={list}
       testID="menu"
+      onLayout={onLayout}
       data={rows}
       keyExtractor={(_, index) => String(index)}
       renderItem={renderRow}
