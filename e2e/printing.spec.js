@@ -6,7 +6,8 @@ import {printOnListener} from './support/networkPrinter.js';
 import {tender} from './support/payment.js';
 import {previewRows, printed, recordPrints} from './support/printing.js';
 import {addItems, sendToKitchen, startPayment} from './support/register.js';
-import {button} from './support/shell.js';
+import {findSetting} from './support/settings.js';
+import {button, goTo, pick} from './support/shell.js';
 
 const HOSTILE_NAME = '<b>Pie</b> \u001bp0';
 const PRODUCTS = [
@@ -98,12 +99,15 @@ for (const [paper, dots] of [
       products: PRODUCTS,
       outlet: {receiptFooter: '฿ ₫ ₱ ₩'},
       settings: {
-        'printer.paper': paper,
         'receipt.qrText': 'https://example.com',
         'receipt.taxTable': true,
       },
     });
     const page = await openTill(outlet);
+    await goTo(page, 'Settings');
+    await findSetting(page, 'Paper width');
+    await pick(page, 'Paper width', paper);
+    await goTo(page, 'Floor');
     await seatGuests(page, 'T1');
     await addItems(page, 'Pasta', '牛肉面', 'Crème brûlée', 'حمص بالطحينة');
     await page.getByTestId('menu').getByText('<b>Pie</b>').click();

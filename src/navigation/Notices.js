@@ -1,20 +1,28 @@
-import {useMemo} from 'react';
+import {useContext, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import OfflineBanner from 'common/OfflineBanner';
+import {InSightContext} from 'common/shellContexts';
 import ChangeDue from 'components/Payment/ChangeDue';
+import FailedTickets from 'components/Printing/FailedTickets';
 
 /** Puts what staff must see on any screen above it, clear of the status bar. */
 export default function Notices({children}) {
+  const isInSight = useContext(InSightContext);
   const insets = useSafeAreaInsets();
   const insetsBelow = useMemo(() => ({...insets, top: 0}), [insets]);
   return (
     <View style={[styles.frame, {paddingTop: insets.top}]}>
-      <OfflineBanner style={styles.strip} />
-      <ChangeDue style={styles.strip} />
+      {isInSight && (
+        <>
+          <OfflineBanner style={styles.strip} />
+          <FailedTickets style={styles.strip} />
+          <ChangeDue style={styles.strip} />
+        </>
+      )}
       <SafeAreaInsetsContext value={insetsBelow}>
         {children}
       </SafeAreaInsetsContext>

@@ -6,6 +6,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {PromptsContext} from 'common/layers';
 import Overlays from 'common/Overlays';
 import {TextSizeContext} from 'common/textSize';
+import PaperStage from 'components/Printing/PaperStage';
 import Prompts from 'components/Prompts/Prompts';
 import SignIn from 'components/SignIn/SignIn';
 import IdleLock from 'components/StaffPin/IdleLock';
@@ -58,6 +59,7 @@ export default function Root({onRestart}) {
               />
             )}
             <Overlays />
+            <PaperStage />
           </View>
         </IdleLock>
       </PromptsContext>

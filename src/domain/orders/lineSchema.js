@@ -1,5 +1,13 @@
 import * as v from 'valibot';
-import {Cents, Id, LIMITS, PriceCents, Qty, wholeNumber} from '../limits.js';
+import {
+  Cents,
+  Id,
+  Instant,
+  LIMITS,
+  PriceCents,
+  Qty,
+  wholeNumber,
+} from '../limits.js';
 
 export const Text = v.pipe(v.string(), v.maxLength(LIMITS.noteLength));
 export const Percent = v.pipe(v.number(), v.minValue(0), v.maxValue(100));
@@ -8,6 +16,14 @@ export const listOf = (item, most = LIMITS.linesPerOrder) =>
 
 // Cutting and merging lines can take a bill past the limit for adding them.
 export const listOfLines = item => listOf(item, 4 * LIMITS.linesPerOrder);
+
+export const Day = v.pipe(v.string(), v.isoDate());
+
+export const Stamp = v.looseObject({
+  at: Instant,
+  day: Day,
+  hour: wholeNumber(0, 23),
+});
 
 export const Discount = v.nullish(
   v.variant('type', [
@@ -40,4 +56,5 @@ export const LineSchema = v.looseObject({
   discount: Discount,
   sentToKitchen: v.boolean(),
   voided: v.boolean(),
+  voidedBy: v.nullish(Stamp),
 });

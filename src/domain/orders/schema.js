@@ -1,20 +1,20 @@
 import * as v from 'valibot';
 import {Cents, Counter, Id, Instant, LIMITS, wholeNumber} from '../limits.js';
+import {billedLines} from '../totals.js';
 import {
+  Day,
   Discount,
   LineSchema,
   listOf,
   listOfLines,
   Percent,
+  Stamp,
   Text,
 } from './lineSchema.js';
 
 // These check an order that a device sent whole: every field that money, indexes or links rest on.
 
-const Day = v.pipe(v.string(), v.isoDate());
 const SignedCents = wholeNumber(-LIMITS.amountCents, LIMITS.amountCents);
-const Stamp = v.looseObject({at: Instant, day: Day, hour: wholeNumber(0, 23)});
-
 const CONTENTS = {
   id: Id,
   type: v.picklist(['dineIn', 'takeaway']),
@@ -50,6 +50,7 @@ const Payment = v.looseObject({
   tipCents: Cents,
   reference: v.nullish(Text),
   taken: Stamp,
+  returned: v.nullish(Stamp),
   edits: listOf(v.looseObject({by: Stamp})),
 });
 
@@ -65,8 +66,7 @@ const Totals = v.looseObject({
   lines: v.array(v.looseObject({id: Id, grossCents: Cents, taxes: TaxAmounts})),
 });
 
-/** An order that the server once confirmed, given back to it after a restore. */
-export const StoredOrderSchema = v.looseObject({
+const StoredOrder = v.looseObject({
   ...CONTENTS,
   status: v.picklist([
     'open',
@@ -89,6 +89,15 @@ export const StoredOrderSchema = v.looseObject({
   ),
   receiptNumber: v.nullable(Text),
   closed: v.nullable(Stamp),
+  voidedBy: v.nullable(Stamp),
   closedAt: v.nullable(Instant),
   seen: v.record(Id, Counter),
 });
+
+const idsOf = lines => lines.map(({id}) => id).join();
+
+/** An order that the server once confirmed, given back to it after a restore. */
+export const StoredOrderSchema = v.pipe(
+  StoredOrder,
+  v.check(order => idsOf(billedLines(order)) === idsOf(order.totals.lines)),
+);
