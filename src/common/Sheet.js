@@ -1,6 +1,7 @@
 import {useContext} from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -19,6 +20,7 @@ import {InSightContext} from './shellContexts';
 import {useHardwareKeys} from './useHardwareKeys';
 import {useLayout} from './useLayout';
 
+const DOUBLE_TAP_MS = 400;
 const AT_ONCE = {from: {opacity: 1}, to: {opacity: 1}};
 
 /**
@@ -32,21 +34,30 @@ export default function Sheet(props) {
 function OpenSheet(props) {
   const layer = useNewLayer();
   return (
+    <LayerContext value={layer}>
+      <Dialog {...props} />
+    </LayerContext>
+  );
+}
+
+function Dialog(props) {
+  // A phone's screen reader keeps to the topmost modal by itself.
+  const isHidden = !useIsOnTop() && Platform.OS === 'web';
+  return (
     <Modal
       isVisible
       aria-label={props.title}
+      aria-hidden={isHidden}
       hasBackdrop={false}
       animationIn={AT_ONCE}
       animationInTiming={1}
       statusBarTranslucent
       onBackButtonPress={props.onClose}
       style={styles.modal}>
-      <LayerContext value={layer}>
-        <Stage onClose={props.onClose}>
-          <Panel {...props} />
-        </Stage>
-        <Overlays />
-      </LayerContext>
+      <Stage onClose={props.onClose}>
+        <Panel {...props} />
+      </Stage>
+      <Overlays />
     </Modal>
   );
 }
@@ -54,8 +65,17 @@ function OpenSheet(props) {
 function Stage({onClose, children}) {
   const {isPhone} = useLayout();
   const {top} = useSafeAreaInsets();
+  const isOnTop = useIsOnTop();
+  const [openedAt] = useState(Date.now);
+  const closeUnlessJustOpened = () => {
+    if (Math.abs(Date.now() - openedAt) > DOUBLE_TAP_MS) {
+      onClose();
+    }
+  };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.backdrop, isOnTop && styles.dimmed]}>
       <View
         tabIndex={-1}
         style={[
@@ -66,7 +86,7 @@ function Stage({onClose, children}) {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={closeUnlessJustOpened}
           style={StyleSheet.absoluteFill}
         />
         {children}
@@ -122,7 +142,8 @@ const widths = StyleSheet.create({
 
 const styles = StyleSheet.create({
   modal: {margin: 0},
-  backdrop: {flex: 1, backgroundColor: colors.backdrop},
+  backdrop: {flex: 1},
+  dimmed: {backgroundColor: colors.backdrop},
   stage: {flex: 1, outlineWidth: 0, outlineStyle: 'solid'},
   atBottom: {justifyContent: 'flex-end'},
   centred: {

@@ -114,7 +114,7 @@ function Foot({facts: {people, timer, late}, guestCount, isNarrow}) {
 }
 
 const grounds = StyleSheet.create({
-  free: {backgroundColor: colors.surface, borderColor: colors.surface},
+  free: {backgroundColor: colors.surface, borderColor: colors.hairline},
   occupied: {backgroundColor: colors.blueTint, borderColor: colors.blue},
   billing: {backgroundColor: colors.amberTint, borderColor: colors.amber},
 });
