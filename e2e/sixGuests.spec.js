@@ -1,13 +1,9 @@
 import {PINS} from '../test/menu.js';
 import {enterPin} from './support/admin.js';
+import {billRow, editPayments, searchBills} from './support/bills.js';
 import {expect, test} from './support/fixtures.js';
 import {seatGuests} from './support/floor.js';
-import {
-  addTip,
-  expectBalance,
-  savePaymentEdits,
-  tender,
-} from './support/payment.js';
+import {addTip, expectBalance, tender} from './support/payment.js';
 import {addItems, openCart} from './support/register.js';
 import {button, goTo} from './support/shell.js';
 import {
@@ -59,10 +55,9 @@ async function payEveryBill(page) {
 
 async function putRight(page) {
   await goTo(page, 'Bills');
-  await page.getByRole('textbox').fill('A-000001');
-  await page.getByTestId('bill-row').filter({hasText: 'A-000001'}).click();
-  await button(page, 'Edit payments').click();
-  await savePaymentEdits(page, {1: {method: 'Cash'}}, 'Wrong method');
+  await searchBills(page, 'A-000001');
+  await billRow(page, 'A-000001').click();
+  await editPayments(page, {1: {method: 'Cash'}}, 'Wrong method');
   await button(page, 'Refund').click();
   await button(page, 'Increase Pasta').click();
   await page.getByLabel('Reason').fill('Undercooked');

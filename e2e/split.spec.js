@@ -1,6 +1,7 @@
 import {expect, test} from './support/fixtures.js';
 import {seatGuests, tableTile} from './support/floor.js';
 import {expectBalance, tender} from './support/payment.js';
+import {printed, recordPrints} from './support/printing.js';
 import {addItems, openCart} from './support/register.js';
 import {settingEffect} from './support/settingEffect.js';
 import {button, goTo} from './support/shell.js';
@@ -168,6 +169,24 @@ test('an undone split comes back as it was arranged, and leaving it frees the bi
   await expect(tableTile(page, 'T1')).toHaveAccessibleName(
     /Occupied, \$17\.00/,
   );
+});
+
+test('Print all makes the split and prints a page for each bill @settling', async ({
+  createOutlet,
+  openTill,
+}) => {
+  const page = await openSplit({createOutlet, openTill}, ['Soup', 'Soup']);
+  await recordPrints(page);
+  await splitEqually(page, 3);
+  await button(page, 'Print all').click();
+  await expect
+    .poll(() => printed(page))
+    .toEqual(
+      ['3.34', '3.33', '3.33'].map(total =>
+        expect.arrayContaining([`Total $${total}`]),
+      ),
+    );
+  await expect(button(page, 'Undo split')).toBeVisible();
 });
 
 settingEffect(

@@ -4,6 +4,8 @@ const CURRENCIES = ['JPY', 'USD', 'KWD'];
 const STEPS = ['off', 'off', 5, 5, 10, 25, 50, 100, 500, 1000];
 const PRICE_CEILINGS = [9, 300, 5000, 5000, 5000, 200000, 99999999];
 
+export const PRODUCT_IDS = times(5, index => `item${index}`);
+
 export const randomPercent = (random, most = 100) =>
   random.chance(50) ? random.int(1, most) : random.int(1, most * 100) / 100;
 
@@ -16,7 +18,7 @@ const randomTax = (random, index) => ({
 });
 
 const randomProduct = (random, index, taxes) => ({
-  id: `item${index}`,
+  id: PRODUCT_IDS[index],
   name: `Item ${index}`,
   categoryId: random.pick(['food', 'drinks']),
   priceCents: random.int(0, random.pick(PRICE_CEILINGS)),
@@ -30,7 +32,7 @@ export function randomOutlet(random) {
     records: {
       outlet: [{id: 'outlet', currency: random.pick(CURRENCIES)}],
       tax,
-      product: times(5, index => randomProduct(random, index, tax)),
+      product: PRODUCT_IDS.map((_, index) => randomProduct(random, index, tax)),
     },
     settings: {
       'service.pct': random.chance(60) ? randomPercent(random) : 0,

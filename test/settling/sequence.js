@@ -1,14 +1,14 @@
+import omitBy from 'lodash/omitBy.js';
 import times from 'lodash/times.js';
 import {createRandom} from '../random.js';
 import {createTill} from '../till.js';
-import {randomOutlet} from './outlet.js';
+import {PRODUCT_IDS, randomOutlet} from './outlet.js';
 import {STEPS} from './steps.js';
 
-const orderId = 'bill';
 const AGREED = {confirmed: ['largeChange', 'handBack', 'largeQty']};
 const MINUTE_MS = 60 * 1000;
 
-function orderSomething(random, till, products) {
+function orderSomething(random, till, orderId) {
   till.make('order.open', {
     orderId,
     tableId: 't1',
@@ -20,7 +20,7 @@ function orderSomething(random, till, products) {
       {
         orderId,
         lineId: `line${index}`,
-        productId: random.pick(products).id,
+        productId: random.pick(PRODUCT_IDS),
         qty: random.int(1, random.chance(80) ? 3 : 12),
       },
       AGREED,
@@ -44,28 +44,35 @@ function nextStep(random, orders) {
 }
 
 /**
- * Orders a random bill at a random outlet, then discounts, splits, pays, edits,
- * voids and refunds it over a day or two. Returns the till. `afterStep` is given
- * `{till, type, payload, outcome, before}`, with `before` the orders by id.
+ * Orders a random bill on a till of `randomOutlet`, then discounts, splits, pays,
+ * edits, voids and refunds it over a day or two. `afterStep` is given
+ * `{till, type, payload, outcome, before}`, with `before` its orders by id.
  */
-export function playSequence(seed, afterStep) {
-  const random = createRandom(seed);
-  const outlet = randomOutlet(random);
-  const till = createTill(outlet);
-  orderSomething(random, till, outlet.records.product);
+export function playBill(random, till, orderId, afterStep) {
+  const earlierIds = till.list('order').map(order => order.id);
+  orderSomething(random, till, orderId);
   const length = random.int(4, 20);
   for (
     let index = 0;
     index < length && isStanding(till.order(orderId));
     index += 1
   ) {
-    const before = {...till.records.order};
+    const before = omitBy(till.records.order, ({id}) =>
+      earlierIds.includes(id),
+    );
     const {step, order} = nextStep(random, Object.values(before));
-    const [type, fields] = step.make(random, order, `step${index}`);
+    const [type, fields] = step.make(random, order, `${orderId}-step${index}`);
     const payload = {orderId: order.id, ...fields};
     till.now += random.int(1, 240) * MINUTE_MS;
     const outcome = till.attempt(type, payload, AGREED);
     afterStep?.({till, type, payload, outcome, before});
   }
+}
+
+/** One bill at a random outlet. Returns the till. */
+export function playSequence(seed, afterStep) {
+  const random = createRandom(seed);
+  const till = createTill(randomOutlet(random));
+  playBill(random, till, 'bill', afterStep);
   return till;
 }

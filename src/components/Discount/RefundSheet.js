@@ -3,7 +3,7 @@ import Button from 'common/Button';
 import ChipRow from 'common/ChipRow';
 import Field from 'common/Field';
 import Sheet from 'common/Sheet';
-import {useToday} from 'components/Bills/useToday';
+import {useToday} from 'common/useToday';
 import {LIMITS} from 'domain/limits';
 import {refundObstacle} from 'domain/refunds';
 import {refundableCents} from 'domain/refunds/remaining';

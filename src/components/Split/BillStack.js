@@ -1,4 +1,6 @@
 import {SectionList, StyleSheet} from 'react-native';
+import Text from 'common/Text';
+import {useFormat} from 'store/hooks';
 import {colors, radii, spacing} from 'theme';
 import BillFigures from './BillFigures';
 import BillHeading from './BillHeading';
@@ -31,7 +33,9 @@ export default function BillStack({cards, renderItem, adder}) {
         slice(
           card,
           styles.top,
-          <BillHeading card={card}>{card.pay || card.badge}</BillHeading>,
+          <BillHeading card={card}>
+            {card.pay || (card.badge && <Settled card={card} />)}
+          </BillHeading>,
         )
       }
       renderItem={({item, section: {card}}) =>
@@ -50,6 +54,16 @@ export default function BillStack({cards, renderItem, adder}) {
       }
       ListFooterComponent={adder}
     />
+  );
+}
+
+function Settled({card: {bill, badge}}) {
+  const format = useFormat();
+  return (
+    <>
+      {badge}
+      <Text variant="price">{format.money(bill.totals.totalCents)}</Text>
+    </>
   );
 }
 

@@ -10,10 +10,12 @@ import {commonText} from 'localization/common';
 import {splitText} from 'localization/split';
 import {useFlow, useFormat} from 'store/hooks';
 import {showReceipt, startPayment} from 'store/payment/sagas';
+import {printPreBill} from 'store/printing/sagas';
 import {goHome} from 'store/register/sagas';
 import {selectCanUndoSplit} from 'store/split/selectors';
 import BillBoard from './BillBoard';
 import PayButton from './PayButton';
+import PrintAllButton from './PrintAllButton';
 import SplitFrame from './SplitFrame';
 
 function statusOf(bills, format) {
@@ -63,15 +65,16 @@ export default function SplitBills({
       backTitle={splitText.order}
       onBack={onBack}
       status={statusOf(bills, format)}
-      actions={<SplitActions root={root} onUndo={onUndo} />}>
+      actions={<SplitActions root={root} bills={bills} onUndo={onUndo} />}>
       <BillBoard cards={cards} />
     </SplitFrame>
   );
 }
 
-function SplitActions({root, onUndo}) {
+function SplitActions({root, bills, onUndo}) {
   const run = useFlow();
   const {isPhone} = useLayout();
+  const openIds = bills.filter(isOpen).map(bill => bill.id);
   const canUndo = useSelector(state => selectCanUndoSplit(state, root.id));
   return (
     <>
@@ -82,6 +85,10 @@ function SplitActions({root, onUndo}) {
           onPress={() => onUndo(root.id)}
         />
       )}
+      <PrintAllButton
+        disabled={openIds.length === 0}
+        onPress={() => run(printPreBill, ...openIds)}
+      />
       <Button
         variant="navy"
         title={commonText.done}

@@ -4,13 +4,14 @@ import {useLayout} from 'common/useLayout';
 import {splitText} from 'localization/split';
 import {useFlow, useFormat} from 'store/hooks';
 import {ask} from 'store/prompts/sagas';
-import {makeSplit, splitAndPay} from 'store/split/sagas';
+import {makeSplit, splitAndPay, splitAndPrint} from 'store/split/sagas';
 import AmountBills from './AmountBills';
 import DragArea from './DragArea';
 import EqualBills from './EqualBills';
 import ItemBills from './ItemBills';
 import MoveBar from './MoveBar';
 import PayButton from './PayButton';
+import PrintAllButton from './PrintAllButton';
 import SplitFrame from './SplitFrame';
 import {usePlan} from './usePlan';
 
@@ -113,12 +114,18 @@ function Ways({planning: {ways, way, setWay}}) {
 function Actions({disabled, onRun}) {
   const {isPhone} = useLayout();
   return (
-    <Button
-      variant="navy"
-      title={splitText.make}
-      grow={isPhone}
-      disabled={disabled}
-      onPress={() => onRun(makeSplit)}
-    />
+    <>
+      <PrintAllButton
+        disabled={disabled}
+        onPress={() => onRun(splitAndPrint)}
+      />
+      <Button
+        variant="navy"
+        title={splitText.make}
+        grow={isPhone}
+        disabled={disabled}
+        onPress={() => onRun(makeSplit)}
+      />
+    </>
   );
 }

@@ -3,7 +3,7 @@ import {splitText} from '../../localization/split.js';
 import {share} from '../money.js';
 import {billStep, billedLines} from '../totals.js';
 import {shareByAmounts} from './figures.js';
-import {quantityFields, quantityOf, shareQuantity} from './quantity.js';
+import {partOfLine, quantityOf, shareQuantity} from './quantity.js';
 
 function billsWorth(order, amounts, quantityWeights) {
   const lines = billedLines(order);
@@ -13,10 +13,9 @@ function billsWorth(order, amounts, quantityWeights) {
   return shareByAmounts(lines, order.totals, amounts).map(
     (totals, position) => ({
       position,
-      lines: lines.map((line, index) => ({
-        ...line,
-        ...quantityFields(quantities[index][position]),
-      })),
+      lines: lines.map((line, index) =>
+        partOfLine(line, quantities[index][position]),
+      ),
       totals,
     }),
   );

@@ -4,7 +4,7 @@ import {splitText} from '../../localization/split.js';
 import {roundAllToStep} from '../money.js';
 import {addUp, billStep, billedLines, roundedTo} from '../totals.js';
 import {shareLine} from './figures.js';
-import {quantityFields, quantityOf, shareQuantity} from './quantity.js';
+import {partOfLine, quantityOf, shareQuantity} from './quantity.js';
 
 /** A line's pieces, each with the position of its bill. */
 function piecesOf(line, figures, parts) {
@@ -18,7 +18,7 @@ function piecesOf(line, figures, parts) {
   const quantities = shareQuantity(quantityOf(line), weights);
   return shareLine(line, figures, weights).map((part, index) => ({
     position: positions[index],
-    line: {...line, ...quantityFields(quantities[index])},
+    line: partOfLine(line, quantities[index]),
     figures: part,
   }));
 }

@@ -27,6 +27,13 @@ export function quantityFields({num, den}) {
   };
 }
 
+/** A part of a line. Its own discount is still that of the `unsplitQty`. */
+export const partOfLine = (line, quantity) => ({
+  ...line,
+  unsplitQty: line.unsplitQty ?? line.qty,
+  ...quantityFields(quantity),
+});
+
 /** What to multiply a denominator by, to cut its fraction into so many parts. */
 export const refinement = (den, parts) =>
   Math.min(parts, Math.floor(FINEST_DENOMINATOR / den));

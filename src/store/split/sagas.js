@@ -2,7 +2,8 @@ import {call, getContext, select} from 'redux-saga/effects';
 import {splitObstacle} from 'domain/splits/family';
 import {perform} from 'store/changes/sagas';
 import {startPayment} from 'store/payment/sagas';
-import {selectOrder} from 'store/records/selectors';
+import {printPreBill} from 'store/printing/sagas';
+import {selectOrder, selectSetting} from 'store/records/selectors';
 import {toast} from 'store/toasts/sagas';
 
 function* beginSplitting(order) {
@@ -28,6 +29,14 @@ export function* startSplit(orderId) {
 export function* makeSplit(orderId, plan) {
   const {ok, order} = yield call(perform, 'split.make', {orderId, plan});
   return ok ? order.childOrderIds : [];
+}
+
+export function* splitAndPrint(orderId, plan) {
+  const billIds = yield call(makeSplit, orderId, plan);
+  const printsByItself = yield select(selectSetting, 'split.printAll');
+  if (billIds.length > 0 && !printsByItself) {
+    yield call(printPreBill, ...billIds);
+  }
 }
 
 export function* splitAndPay(orderId, plan, index) {
