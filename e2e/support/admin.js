@@ -1,6 +1,5 @@
 import {expect} from '@playwright/test';
-
-const button = (page, name) => page.getByRole('button', {name, exact: true});
+import {button} from './shell.js';
 
 export const field = (page, name) =>
   page.getByRole('textbox', {name, exact: true});
@@ -43,3 +42,11 @@ export async function enterPin(page, {name, pin}) {
 
 /** The prompt for a manager has the same tiles and keypad as Staff PIN. */
 export const approveAsManager = enterPin;
+
+/** The field keeps what was typed, and has the message right under it. */
+export async function expectRefused(page, label, {typed, message}) {
+  await expect(
+    field(page, label).locator('../..').getByRole('alert'),
+  ).toHaveText(message);
+  await expect(field(page, label)).toHaveValue(typed);
+}

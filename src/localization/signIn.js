@@ -1,6 +1,6 @@
 export const signInText = {
   existing: {
-    title: 'Welcome back',
+    title: 'Welcome',
     intro:
       'The owner signs each device in once. After that, staff use their PINs.',
     submit: 'Sign in',

@@ -1,3 +1,4 @@
+import {adminReducer} from './admin/slice';
 import {watchSettling} from './payment/sagas';
 import {paymentReducer} from './payment/slice';
 import {watchPrintQueue} from './printing/queue';
@@ -21,6 +22,7 @@ export const REDUCERS = {
   prompt: promptReducer,
   printJobs: printJobsReducer,
   staff: staffReducer,
+  admin: adminReducer,
   register: registerReducer,
   payment: paymentReducer,
 };

@@ -1,9 +1,14 @@
 import {useController} from 'react-hook-form';
 import Field from 'common/Field';
 
-/** A text field of a form from `useSavingForm`. Enter submits the form. */
-export default function FormField({form, name, ...props}) {
+/** A text field of a form from `useSavingForm`. Enter goes to the field `next`, or else submits. */
+export default function FormField({form, name, next, ...props}) {
   const {field, fieldState} = useController({control: form.control, name});
+  const onEnter = {
+    enterKeyHint: next ? 'next' : 'go',
+    blurOnSubmit: false,
+    onSubmitEditing: () => (next ? form.setFocus(next) : form.submit()),
+  };
   return (
     <Field
       ref={field.ref}
@@ -11,7 +16,7 @@ export default function FormField({form, name, ...props}) {
       onChangeText={field.onChange}
       error={fieldState.error?.message}
       autoComplete="off"
-      onSubmitEditing={props.multiline ? undefined : () => form.submit()}
+      {...(!props.multiline && onEnter)}
       {...props}
     />
   );

@@ -10,10 +10,10 @@ const CURRENCY_OPTIONS = CURRENCIES.map(({code, name}) => ({
   label: `${code} · ${name}`,
 }));
 
-export default function OutletFields({form}) {
+export default function OutletFields({form, next}) {
   return (
     <>
-      <FormField form={form} name="name" label={text.name} />
+      <FormField form={form} name="name" next={next} label={text.name} />
       <FormPicker
         form={form}
         name="currency"

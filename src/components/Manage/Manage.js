@@ -1,9 +1,12 @@
+import findKey from 'lodash/findKey.js';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Banner from 'common/Banner';
 import Screen from 'common/Screen';
 import {useLayout} from 'common/useLayout';
 import {manageText} from 'localization/manage';
+import {selectDraft} from 'store/admin/slice';
 import {selectOnline} from 'store/sync/selectors';
 import {spacing} from 'theme';
 import Devices from './Devices';
@@ -35,8 +38,11 @@ const SECTION_IDS = Object.keys({...LISTS, ...PAGES});
 export default function Manage({route, navigation}) {
   const {isPhone} = useLayout();
   const isOnline = useSelector(selectOnline);
-  const current =
-    SECTION_IDS.find(id => id === route.params?.section) ?? SECTION_IDS[0];
+  const draft = useSelector(selectDraft);
+  const [first] = useState(
+    draft ? findKey(LISTS, {kind: draft.kind}) : SECTION_IDS[0],
+  );
+  const current = SECTION_IDS.find(id => id === route.params?.section) ?? first;
   const Page = PAGES[current];
   return (
     <Screen style={!isPhone && styles.columns}>

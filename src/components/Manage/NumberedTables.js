@@ -83,7 +83,7 @@ function RunSheet({id, from, to, onClose}) {
       subtitle={text.runHint}
       onClose={onClose}>
       <SideBySide>
-        <CountField form={form} name="from" label={text.from} />
+        <CountField form={form} name="from" next="to" label={text.from} />
         <CountField form={form} name="to" label={text.to} />
       </SideBySide>
       <SeatingFields form={form} />

@@ -37,7 +37,7 @@ function PasswordSheet({onClose}) {
         form={form}
         name="password"
         label={text.current}
-        onSubmitEditing={() => form.setFocus('newPassword')}
+        next="newPassword"
       />
       <FormSecret
         form={form}

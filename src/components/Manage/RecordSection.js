@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Button from 'common/Button';
 import Chip from 'common/Chip';
@@ -7,10 +7,10 @@ import Row from 'common/Row';
 import SearchField from 'common/SearchField';
 import {useLayout} from 'common/useLayout';
 import {manageText} from 'localization/manage';
-import {useFlow, useList} from 'store/hooks';
-import {newId} from 'store/session/device';
+import {useList} from 'store/hooks';
 import RecordList from './RecordList';
 import RecordSheet from './RecordSheet';
+import {useEditing} from './useEditing';
 
 /**
  * The list and the form for one kind of record. A `section` has:
@@ -24,16 +24,12 @@ import RecordSheet from './RecordSheet';
  */
 export default function RecordSection({section, disabled}) {
   const {kind, text, canArrange, Action} = section;
-  const run = useFlow();
   const {isPhone} = useLayout();
   const count = useList(kind).length;
   const [query, setQuery] = useState('');
   const sought = useDeferredValue(query.trim());
   const [isArranging, setArranging] = useState(false);
-  const [editing, setEditing] = useState();
-  const edit = useCallback(record => setEditing({record}), []);
-  const add = async () =>
-    setEditing({record: {id: await run(newId)}, isNew: true});
+  const {editing, setEditing, edit, add} = useEditing(kind);
 
   return (
     <>

@@ -9,9 +9,17 @@ import {useFlow} from 'store/hooks';
 import {newId} from 'store/session/device';
 import {toast} from 'store/toasts/sagas';
 import {useCatalogue} from './useCatalogue';
+import {useDraft} from './useDraft';
 
 /** A new record comes with its id, so that saving again after a lost answer makes no second one. */
-export default function RecordSheet({section, record, isNew, onNext, onClose}) {
+export default function RecordSheet({
+  section,
+  record,
+  isNew,
+  typed,
+  onNext,
+  onClose,
+}) {
   const {kind, text, Fields, keptForNext} = section;
   const run = useFlow();
   const catalogue = useCatalogue();
@@ -20,6 +28,7 @@ export default function RecordSheet({section, record, isNew, onNext, onClose}) {
     save,
     onClose,
   );
+  useDraft(form, {kind, record, isNew, typed});
 
   async function save(values) {
     const {defaultValues} = form.formState;

@@ -9,8 +9,13 @@ import {setupText as text} from 'localization/setup';
 function OutletStep({form}) {
   return (
     <>
-      <OutletFields form={form} />
-      <FormField form={form} name="manager.name" label={text.yourName} />
+      <OutletFields form={form} next="manager.name" />
+      <FormField
+        form={form}
+        name="manager.name"
+        next="manager.pin"
+        label={text.yourName}
+      />
       <FormPin
         form={form}
         name="manager.pin"
@@ -24,10 +29,16 @@ function OutletStep({form}) {
 function FloorStep({form}) {
   return (
     <>
-      <FormField form={form} name="tax.name" label={text.taxName} />
+      <FormField
+        form={form}
+        name="tax.name"
+        next="tax.ratePct"
+        label={text.taxName}
+      />
       <FormField
         form={form}
         name="tax.ratePct"
+        next="tableCount"
         label={text.taxRate}
         hint={text.taxRateHint}
         inputMode="decimal"

@@ -18,11 +18,7 @@ import {readServerAddress} from './serverAddress';
 
 // In a browser, the server is the one that sent the page.
 const ASKS_FOR_SERVER = Platform.OS !== 'web';
-const VERBATIM = {
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  enterKeyHint: 'next',
-};
+const VERBATIM = {autoCapitalize: 'none', autoCorrect: false};
 
 function useSignInForm(isNew) {
   const run = useFlow();
@@ -63,7 +59,7 @@ export default function SignIn() {
           label={signInText.server}
           hint={signInText.serverHint}
           inputMode="url"
-          onSubmitEditing={() => form.setFocus('email')}
+          next="email"
         />
       )}
       <FormField
@@ -73,7 +69,7 @@ export default function SignIn() {
         label={signInText.email}
         inputMode="email"
         autoComplete="email"
-        onSubmitEditing={() => form.setFocus('password')}
+        next="password"
       />
       <FormSecret
         form={form}
@@ -81,7 +77,6 @@ export default function SignIn() {
         label={signInText.password}
         hint={text.passwordHint}
         autoComplete={isNew ? 'new-password' : 'current-password'}
-        enterKeyHint="go"
       />
       <FormFailure form={form} />
       <Button

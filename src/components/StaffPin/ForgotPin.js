@@ -43,7 +43,7 @@ function NewPinSheet({manager, onClose}) {
         form={form}
         name="password"
         label={signInText.ownerPassword}
-        onSubmitEditing={() => form.setFocus('pin')}
+        next="pin"
       />
       <FormPin form={form} name="pin" label={staffText.newPin} />
     </FormSheet>

@@ -1,6 +1,7 @@
 import {useCallback, useEffect, useRef} from 'react';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {useSetting} from 'store/hooks';
+import {selectStaff} from 'store/session/selectors';
 import {staffLeft} from 'store/session/slice';
 import ActivityWatcher from './ActivityWatcher';
 
@@ -10,7 +11,9 @@ const MS_PER_MINUTE = 60000;
 /** Returns to Staff PIN when nobody has touched the till for a while. */
 export default function IdleLock({children}) {
   const dispatch = useDispatch();
-  const limit = useSetting('staff.lockAfter') * MS_PER_MINUTE;
+  const minutes = useSetting('staff.lockAfter');
+  const isInUse = useSelector(state => Boolean(selectStaff(state)));
+  const limit = isInUse ? minutes * MS_PER_MINUTE : 0;
   const lastUsedAt = useRef(0);
 
   // By the clock and not by a countdown, since timers stand still while a device sleeps.

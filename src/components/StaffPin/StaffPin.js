@@ -3,7 +3,6 @@ import {useDispatch, useSelector} from 'react-redux';
 import Button from 'common/Button';
 import EmptyState from 'common/EmptyState';
 import Heading from 'common/Heading';
-import OfflineBanner from 'common/OfflineBanner';
 import Row from 'common/Row';
 import Screen from 'common/Screen';
 import Sheet from 'common/Sheet';
@@ -38,7 +37,6 @@ export default function StaffPin() {
       <Row>
         <Heading title={staffText.title} subtitle={outlet?.name} />
       </Row>
-      <OfflineBanner />
       <ScrollView contentContainerStyle={styles.tiles}>
         <StaffTiles
           people={people}

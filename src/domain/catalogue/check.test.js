@@ -87,6 +87,7 @@ describe('one record', () => {
       'modifierGroupIds',
       /does not exist/,
     ],
+    ['product', {...TEA, taxIds: range(11)}, 'taxIds', /10 taxes at most/],
     ['product', null, 'id', /object/],
     ['tax', {id: 'x', name: 'VAT', ratePct: 100.01}, 'ratePct', /0 to 100/],
     ['tax', {id: 'x', name: 'VAT', ratePct: 8.875}, 'ratePct', /two decimals/],

@@ -16,12 +16,19 @@ const Sort = v.optional(Counter, 0);
 const deletable = fields =>
   v.object({id: Id, ...fields, deleted: flag(false)}, text.required);
 
+// The length comes first, so that a huge list is refused without a look at its items.
+const listOf = (item, max, tooMany) =>
+  v.pipe(
+    v.custom(Array.isArray, text.notAList),
+    v.maxLength(max, tooMany),
+    v.array(item),
+  );
+
 const idsOf = (kind, max) =>
   v.optional(
     v.pipe(
-      v.array(Id, text.notAList),
+      listOf(Id, max, text.tooManyOnProduct(kind, max)),
       v.transform(ids => uniq(ids)),
-      v.maxLength(max, text.tooManyOnProduct(kind, max)),
     ),
     () => [],
   );
@@ -57,20 +64,19 @@ const Currency = v.message(
   text.currency,
 );
 
+const Option = v.object(
+  {id: Id, name: Name, priceDeltaCents: v.optional(PriceDelta, 0)},
+  text.required,
+);
+
 const Options = v.pipe(
-  v.array(
-    v.object(
-      {id: Id, name: Name, priceDeltaCents: v.optional(PriceDelta, 0)},
-      text.required,
-    ),
-    text.noOptions,
-  ),
-  // An option can be picked repeatedly, so one is enough to meet any minimum.
-  v.nonEmpty(text.noOptions),
-  v.maxLength(
+  listOf(
+    Option,
     LIMITS.optionsPerGroup,
     text.tooManyOptions(LIMITS.optionsPerGroup),
   ),
+  // An option can be picked repeatedly, so one is enough to meet any minimum.
+  v.nonEmpty(text.noOptions),
   v.check(hasUniqueIds, text.repeatedId),
 );
 

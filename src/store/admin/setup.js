@@ -1,11 +1,11 @@
 import currencyByCountry from 'country-to-currency';
-import {call, getContext, put, select} from 'redux-saga/effects';
+import {call, getContext, put} from 'redux-saga/effects';
 import {setupWrites} from 'domain/catalogue/setupPlan';
 import {CURRENCIES} from 'domain/format/currencies';
 import {regionFromDevice} from 'domain/settings/values';
+import {request} from 'store/session/request';
 import {staffEntered} from 'store/session/slice';
 import {saveWrites} from './sagas';
-import {selectLists} from './selectors';
 
 /** The region settings and the currency that this device suggests. */
 export function* guessRegion() {
@@ -18,8 +18,16 @@ export function* guessRegion() {
 }
 
 export function* finishSetup(answers) {
-  const writes = setupWrites(answers, yield select(selectLists));
-  const result = yield call(saveWrites, writes);
+  // Only the server knows how far an earlier try got.
+  const snapshot = yield call(request, {url: '/snapshot'});
+  if (!snapshot.ok) {
+    return snapshot;
+  }
+  const list = wanted =>
+    snapshot.data.records
+      .filter(({kind, data}) => kind === wanted && !data.deleted)
+      .map(({data}) => data);
+  const result = yield call(saveWrites, setupWrites(answers, list));
   if (result.ok) {
     yield put(staffEntered(answers.manager.id));
     (yield getContext('navigator')).go('Register');

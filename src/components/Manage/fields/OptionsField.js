@@ -42,6 +42,7 @@ export default function OptionsField({form}) {
             hideLabel
             form={form}
             name={`options.${index}.name`}
+            next={`options.${index}.priceDeltaCents`}
             label={text.option(index + 1)}
             placeholder={text.option(index + 1)}
             style={styles.name}

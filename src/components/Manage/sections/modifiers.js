@@ -13,15 +13,21 @@ const OPTION_SUMMARY = {length: 80, separator: ', ', omission: '…'};
 function Fields({form, isNew}) {
   return (
     <>
-      <NameField form={form} isNew={isNew} />
+      <NameField form={form} isNew={isNew} next="min" />
       <SideBySide>
         <CountField
           form={form}
           name="min"
+          next="max"
           label={text.min}
           hint={text.minHint}
         />
-        <CountField form={form} name="max" label={text.max} />
+        <CountField
+          form={form}
+          name="max"
+          next="options.0.name"
+          label={text.max}
+        />
       </SideBySide>
       <OptionsField form={form} />
     </>

@@ -25,7 +25,7 @@ function Fields({form, isNew}) {
   }));
   return (
     <>
-      <NameField form={form} isNew={isNew} />
+      <NameField form={form} isNew={isNew} next="priceCents" />
       <FormField
         form={form}
         name="priceCents"

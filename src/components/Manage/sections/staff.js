@@ -40,7 +40,7 @@ function Fields({form, record, isNew}) {
   return (
     <>
       {isNew ? null : <Unlock staffId={record.id} />}
-      <NameField form={form} isNew={isNew} autoCapitalize="words" />
+      <NameField form={form} isNew={isNew} next="pin" autoCapitalize="words" />
       <FormPin
         form={form}
         name="pin"

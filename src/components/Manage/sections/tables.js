@@ -8,7 +8,13 @@ const text = manageText.tables;
 function Fields({form, isNew}) {
   return (
     <>
-      <NameField form={form} isNew={isNew} name="label" label={text.label} />
+      <NameField
+        form={form}
+        isNew={isNew}
+        next="seats"
+        name="label"
+        label={text.label}
+      />
       <SeatingFields form={form} />
     </>
   );

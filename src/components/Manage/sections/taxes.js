@@ -9,7 +9,7 @@ const text = manageText.taxes;
 function Fields({form, isNew}) {
   return (
     <>
-      <NameField form={form} isNew={isNew} />
+      <NameField form={form} isNew={isNew} next="ratePct" />
       <FormField
         form={form}
         name="ratePct"

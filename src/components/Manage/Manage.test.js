@@ -1,0 +1,65 @@
+import {screen} from '@testing-library/react-native';
+import {
+  eventually,
+  findButton,
+  press,
+  renderApp,
+} from '../../../test/renderApp.js';
+import {settingEffect} from '../../../test/settingEffect.js';
+
+async function openManage(settings, ...buttons) {
+  await renderApp({settings});
+  for (const name of ['Manage', ...buttons]) {
+    await press(name);
+  }
+}
+
+settingEffect(
+  'tax.defaultForNewProducts',
+  [
+    ['none', 'Tax: No tax'],
+    ['tax8', 'Tax: Alcohol tax 8%'],
+  ],
+  async settings => {
+    await openManage(settings, 'Add product');
+    return (await findButton(/^Tax: /)).props.accessibilityLabel;
+  },
+);
+
+settingEffect(
+  'tax.newTaxesInclusive',
+  [
+    [false, false],
+    [true, true],
+  ],
+  async settings => {
+    await openManage(settings, 'Taxes', 'Add tax');
+    await findButton('Save');
+    return (
+      screen.queryByRole('switch', {
+        name: 'Included in prices',
+        checked: true,
+      }) !== null
+    );
+  },
+);
+
+test('every section shows its records on the native code path', async () => {
+  await openManage();
+  for (const [section, shown] of [
+    ['Products', 'Dumplings'],
+    ['Categories', '6 products'],
+    ['Modifiers', /Cheese, Egg, Bacon/],
+    ['Taxes', 'Food tax'],
+    ['Tables', 'Add tables 1–20'],
+    ['Areas', '8 tables'],
+    ['Staff', 'Carl'],
+    ['Payment methods', 'Gives change'],
+    ['Outlet', '12 Market Street'],
+    ['Devices', 'This device'],
+    ['Password', 'Change password'],
+  ]) {
+    await press(section);
+    await eventually(() => expect(screen.getByText(shown)).toBeVisible());
+  }
+});
