@@ -53,6 +53,7 @@ export const billsText = {
     'Taken on another device after this bill was settled. They are not part of its total.',
   refunds: 'Refunds',
   refund: (method, amount, reason) => `${method} ${amount}: ${reason}`,
+  printRefund: amount => `Print the slip for the refund of ${amount}`,
   splitFrom: (total, status) => `The whole bill: ${total} · ${status}`,
   part: part => `Bill ${part}`,
 

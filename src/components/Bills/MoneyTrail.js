@@ -1,10 +1,12 @@
+import IconButton from 'common/IconButton';
 import Row from 'common/Row';
 import Text from 'common/Text';
 import PaymentRow from 'components/Payment/PaymentRow';
 import {balanceCents, isOpen} from 'domain/orders/status';
 import {quantityText} from 'domain/totalRows';
 import {billsText} from 'localization/bills';
-import {useFormat} from 'store/hooks';
+import {useFlow, useFormat, useRecord} from 'store/hooks';
+import {printReceipt} from 'store/printing/sagas';
 import Section from './Section';
 import Stamped from './Stamped';
 import {editText, stampText} from './wording';
@@ -41,7 +43,7 @@ export default function MoneyTrail({order}) {
         title={billsText.refunds}
         items={order.refunds}
         renderItem={refund => (
-          <Refund key={refund.id} refund={refund} lines={order.lines} />
+          <Refund key={refund.id} refund={refund} order={order} />
         )}
       />
     </>
@@ -62,21 +64,27 @@ function Payment({payment}) {
   );
 }
 
-function Refund({refund, lines}) {
-  const {amount} = useFormat();
+function Refund({refund, order}) {
+  const run = useFlow();
+  const amount = useFormat().amount(refund.amountCents);
+  const isHeld = Boolean(useRecord('order', order.id));
+  const nameOf = lineId => order.lines.find(({id}) => id === lineId).name;
   const items = refund.lines.map(
-    part =>
-      `${quantityText(part)} ${lines.find(({id}) => id === part.lineId).name}`,
+    part => `${quantityText(part)} ${nameOf(part.lineId)}`,
   );
   return (
-    <Stamped
-      text={billsText.refund(
-        refund.methodName,
-        amount(refund.amountCents),
-        refund.reason,
-      )}
-      detail={items.join(', ')}
-      by={refund.by}
-    />
+    <Row spread>
+      <Stamped
+        text={billsText.refund(refund.methodName, amount, refund.reason)}
+        detail={items.join(', ')}
+        by={refund.by}
+      />
+      <IconButton
+        icon="printer"
+        label={billsText.printRefund(amount)}
+        disabled={!isHeld}
+        onPress={() => run(printReceipt, order.id, refund.id)}
+      />
+    </Row>
   );
 }

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Text from 'common/Text';
 import {useFormat} from 'store/hooks';
 import {stampText} from './wording';
@@ -7,7 +7,7 @@ import {stampText} from './wording';
 export default function Stamped({text, detail, by, tone}) {
   const format = useFormat();
   return (
-    <View>
+    <View style={styles.words}>
       <Text variant="label" tone={tone}>
         {text}
       </Text>
@@ -20,3 +20,5 @@ export default function Stamped({text, detail, by, tone}) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({words: {flexShrink: 1}});
