@@ -1,4 +1,4 @@
-import {useContext} from 'react';
+import {useContext, useState} from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -13,7 +13,7 @@ import {commonText} from 'localization/common';
 import {colors, radii, spacing} from 'theme';
 import Heading from './Heading';
 import IconButton from './IconButton';
-import {LayerContext, useNewLayer} from './layers';
+import {LayerContext, useIsOnTop, useNewLayer} from './layers';
 import Overlays from './Overlays';
 import Row from './Row';
 import {InSightContext} from './shellContexts';

@@ -44,7 +44,7 @@ function TableGrid({width, firstAreaId, chosenId, accepts, onPress}) {
   );
   const drawRow = ({item: {heading, tables, length}}) =>
     tables ? (
-      <View style={[styles.row, {height: length}]}>
+      <View testID="table-row" style={[styles.row, {height: length}]}>
         {tables.map(drawTable)}
       </View>
     ) : (
