@@ -14,6 +14,8 @@ export default defineConfig({
     launchOptions: launchOptions(),
     locale: 'en-US',
     screenshot: 'only-on-failure',
+    // Storing the whole app is slow: only the tests of an offline start allow it.
+    serviceWorkers: 'block',
     timezoneId: 'UTC',
     viewport: SIZES.tablet,
   },

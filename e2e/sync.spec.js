@@ -13,6 +13,7 @@ import {button, goTo} from './support/shell.js';
 
 const MIA = {name: 'Mia', pin: '1234'};
 const WITHIN_TEN_SECONDS = {timeout: 10_000};
+const STORING_THE_APP = {serviceWorkers: 'allow'};
 const PRODUCTS = [
   {id: 'feast', name: 'Feast', priceCents: 2750},
   {id: 'lunch', name: 'Lunch', priceCents: 1200},
@@ -81,7 +82,10 @@ test('an offline payment survives a restart, and the server’s older copy never
   createOutlet,
   openTill,
 }) => {
-  const {outlet, a, b} = await twoTills({createOutlet, openTill});
+  const {outlet, a, b} = await twoTills(
+    {createOutlet, openTill},
+    STORING_THE_APP,
+  );
   await orderAt(b, 'T5', 'Feast');
   await expect(tableTile(a, 'T5')).toHaveAccessibleName(/27\.50/);
   await goOfflineForGood(a);
@@ -111,8 +115,12 @@ test('receipt numbers given offline are unique, and unchanged by the sync @sync'
   createOutlet,
   openTill,
 }) => {
-  const {outlet, a, b} = await twoTills({createOutlet, openTill});
-  await Promise.all([a, b].map(goOfflineForGood));
+  const {outlet, a, b} = await twoTills(
+    {createOutlet, openTill},
+    STORING_THE_APP,
+  );
+  await goOfflineForGood(a);
+  await setOffline(b, true);
   await sellTakeaway(a, 'Lunch');
   await sellTakeaway(b, 'Dinner');
   await restart(a);

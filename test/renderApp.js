@@ -13,6 +13,16 @@ const WIDTHS = {tablet: 1280, phone: 390};
 // Generous, for a busy machine: nothing here is about speed.
 const PATIENCE = {timeout: 20_000};
 
+// Sagas, timers and the server update the app between a test's steps, where no act() can
+// reach, so React schedules those updates as on a device. Each step still runs in act().
+function letAppRunByItself() {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+}
+
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = true;
+});
+
 export const findButton = name =>
   screen.findByRole('button', {name, disabled: false}, PATIENCE);
 
@@ -46,6 +56,7 @@ export async function renderApp({
 
   const window = {width: WIDTHS[size], height: 800, scale: 1, fontScale: 1};
   Dimensions.set({window, screen: window});
+  letAppRunByItself();
   render(<App services={device.services} />);
   if (staffId) {
     await enterPin(staffId);

@@ -8,6 +8,7 @@
     <meta name="theme-color" content="#021526" />
     <title>Restaurant POS</title>
     <link rel="icon" href="./icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -1,10 +1,11 @@
 import {defineConfig} from 'vite';
 import {ALIAS_PATTERN, SOURCE_DIR} from '../aliases.cjs';
+import {installable} from './installable.js';
 import {reactNativePlugins} from './reactNativePlugins.js';
 
 export default defineConfig({
   root: import.meta.dirname,
-  plugins: reactNativePlugins,
+  plugins: [reactNativePlugins, installable],
   define: {
     __DEV__: 'false',
     global: 'globalThis',

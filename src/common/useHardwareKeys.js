@@ -1,2 +1,23 @@
-/** Phones and tablets are worked by touch; the browser twin listens for keys. */
-export function useHardwareKeys() {}
+import {useLayoutEffect, useRef} from 'react';
+import {BackHandler} from 'react-native';
+
+/**
+ * A phone or tablet has one key, Android's Back, which runs `GoBack`. With no such
+ * handler it closes the drawer or leads home. The browser twin hears every key.
+ */
+export function useHardwareKeys({GoBack}) {
+  const latest = useRef(GoBack);
+  useLayoutEffect(() => {
+    latest.current = GoBack;
+  });
+  const isHandled = Boolean(GoBack);
+  useLayoutEffect(() => {
+    if (isHandled) {
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        latest.current();
+        return true;
+      });
+      return () => listener.remove();
+    }
+  }, [isHandled]);
+}

@@ -19,6 +19,10 @@ export async function showNotification({title, body}) {
   await notifee.displayNotification({
     title: asText(title),
     body: asText(body),
-    android: {channelId, pressAction: {id: 'default'}},
+    android: {
+      channelId,
+      smallIcon: 'ic_notification',
+      pressAction: {id: 'default'},
+    },
   });
 }

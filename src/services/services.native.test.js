@@ -69,6 +69,22 @@ test("a shared file's name cannot leave the cache folder", async () => {
   ]);
 });
 
+test('a picture is shared as a file of its own name', async () => {
+  await createServices().share.image({
+    name: 'A-000001.png',
+    uri: 'data:image/png;base64,iVBO',
+  });
+
+  expect(writeFile).toHaveBeenCalledWith(
+    '/caches/A-000001.png',
+    'iVBO',
+    'base64',
+  );
+  expect(Share.open.mock.calls).toMatchObject([
+    [{url: 'file:///caches/A-000001.png', type: 'image/png'}],
+  ]);
+});
+
 describe('a notification', () => {
   const notice = {title: 'T<b>1', body: 'Changed'};
 

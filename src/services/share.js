@@ -4,21 +4,16 @@ import Share from 'react-native-share';
 // A name may hold users' text, which must not become part of a path or an address.
 const asFileName = name => name.replace(/[\s/\\:*?"<>|#%]+/g, '-');
 
-const openShareSheet = options => Share.open({...options, failOnCancel: false});
+async function shareFile(name, type, content, encoding) {
+  const path = `${CachesDirectoryPath}/${asFileName(name)}`;
+  await writeFile(path, content, encoding);
+  await Share.open({url: `file://${path}`, type, failOnCancel: false});
+}
 
 export const share = {
-  async file({name, mimeType, text}) {
-    const path = `${CachesDirectoryPath}/${asFileName(name)}`;
-    await writeFile(path, text, 'utf8');
-    await openShareSheet({url: `file://${path}`, type: mimeType});
-  },
+  file: ({name, mimeType, text}) => shareFile(name, mimeType, text, 'utf8'),
 
-  async image({name, uri}) {
-    await openShareSheet({
-      url: uri,
-      type: 'image/png',
-      filename: asFileName(name),
-      useInternalStorage: true,
-    });
-  },
+  /** `uri` is a PNG's data URI. */
+  image: ({name, uri}) =>
+    shareFile(name, 'image/png', uri.split(',')[1], 'base64'),
 };

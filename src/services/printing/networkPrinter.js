@@ -27,6 +27,10 @@ function send(sockets, address, bytes, timeoutMs) {
       'timed out',
     );
     const socket = sockets.createConnection({host, port: Number(port)}, () => {
+      // On a phone this news can come after the time-out, and a write would then throw.
+      if (socket.destroyed) {
+        return;
+      }
       mayHavePrinted = true;
       socket.write(bytes, undefined, error => {
         isWritten = !error;

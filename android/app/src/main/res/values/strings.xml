@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">RestaurantPos</string>
+    <string name="app_name">Restaurant POS</string>
 </resources>
