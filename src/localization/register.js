@@ -73,6 +73,7 @@ export const registerText = {
   }),
 
   lineStates: {new: 'New', held: 'Held', sent: 'Sent', voided: 'Voided'},
+  earlierLines: 'Show earlier items',
   sameAgain: 'Same again',
   quantity: 'quantity',
   howMany: 'How many?',

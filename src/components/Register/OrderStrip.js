@@ -1,62 +1,82 @@
-import {memo} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import clamp from 'lodash/clamp';
+import {memo, useMemo} from 'react';
+import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import Chip from 'common/Chip';
 import IconButton from 'common/IconButton';
 import Row from 'common/Row';
 import Text from 'common/Text';
-import {orderTitle} from 'domain/orderTitle';
+import {useTextScale} from 'common/textSize';
 import {registerText} from 'localization/register';
-import {useFlow, useFormat, useRecord} from 'store/hooks';
-import {selectSettings} from 'store/records/selectors';
+import {useFlow, useFormat} from 'store/hooks';
+import {selectOrder} from 'store/records/selectors';
 import {goHome, showOrder, startTakeaway} from 'store/register/sagas';
 import {
   selectCurrentOrderId,
   selectOffersTakeaway,
-  selectOpenOrderIds,
+  selectOrderTabs,
 } from 'store/register/selectors';
 import {spacing} from 'theme';
 import {useKeptInView} from './useKeptInView';
 
-const OrderChip = memo(({orderId}) => {
+const WIDTH = {perLetter: 11, least: 104, most: 208};
+
+/** Widths known beforehand let the strip jump to any chip without drawing those before it. */
+function layOut(tabs, scale) {
+  let end = 0;
+  return tabs.map((tab, index) => {
+    const {perLetter, least, most} = WIDTH;
+    const length = Math.round(
+      scale * clamp(tab.title.length * perLetter, least, most),
+    );
+    end += length;
+    return {...tab, index, length, offset: end - length};
+  });
+}
+
+const OrderChip = memo(({orderId, title, width}) => {
   const run = useFlow();
-  const format = useFormat();
-  const order = useRecord('order', orderId);
-  const settings = useSelector(selectSettings);
+  const cents = useSelector(
+    state => selectOrder(state, orderId)?.totals.totalCents ?? 0,
+  );
+  const total = useFormat().amount(cents);
   const isCurrent = useSelector(
     state => selectCurrentOrderId(state) === orderId,
   );
-  if (!order) {
-    return null;
-  }
-  const name = orderTitle(order, settings);
-  const total = format.amount(order.totals.totalCents);
   const tone = isCurrent ? 'accent' : 'default';
   return (
     <Chip
       soft
       selected={isCurrent}
-      label={registerText.switchTo(name, total)}
+      label={registerText.switchTo(title, total)}
       onPress={() => run(showOrder, orderId)}
-      style={styles.chip}>
-      <Text variant="strong" tone={tone} numberOfLines={1} style={styles.name}>
-        {name}
+      style={[styles.chip, {width}]}>
+      <Text variant="strong" tone={tone} numberOfLines={1}>
+        {title}
       </Text>
-      <Text tone={tone}>{total}</Text>
+      <Text variant="caption" tone={tone} numberOfLines={1}>
+        {total}
+      </Text>
     </Chip>
   );
 });
 
-const renderChip = ({item}) => <OrderChip orderId={item} />;
+const renderChip = ({item: {id, title, length}}) => (
+  <OrderChip orderId={id} title={title} width={length - spacing.sm} />
+);
+
+const layoutOf = (chips, index) => chips[index];
 
 /** Every open order, one tap away. */
 export default function OrderStrip({onlyWithOthers}) {
   const run = useFlow();
-  const orderIds = useSelector(selectOpenOrderIds);
+  const tabs = useSelector(selectOrderTabs);
   const currentId = useSelector(selectCurrentOrderId);
   const offersTakeaway = useSelector(selectOffersTakeaway);
-  const keptInView = useKeptInView(orderIds.indexOf(currentId));
-  if (onlyWithOthers && orderIds.every(id => id === currentId)) {
+  const scale = useTextScale() * useWindowDimensions().fontScale;
+  const chips = useMemo(() => layOut(tabs, scale), [tabs, scale]);
+  const keptInView = useKeptInView(tabs.findIndex(({id}) => id === currentId));
+  if (onlyWithOthers && tabs.every(({id}) => id === currentId)) {
     return null;
   }
   return (
@@ -64,10 +84,10 @@ export default function OrderStrip({onlyWithOthers}) {
       <FlatList
         {...keptInView}
         horizontal
-        data={orderIds}
-        keyExtractor={String}
+        data={chips}
         renderItem={renderChip}
-        windowSize={5}
+        getItemLayout={layoutOf}
+        windowSize={3}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         style={styles.list}
@@ -83,6 +103,10 @@ export default function OrderStrip({onlyWithOthers}) {
 
 const styles = StyleSheet.create({
   list: {flexGrow: 0, marginRight: -spacing.sm},
-  chip: {maxWidth: 240, marginRight: spacing.sm},
-  name: {flexShrink: 1},
+  chip: {
+    flexDirection: 'column',
+    gap: 0,
+    marginRight: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
 });

@@ -1,7 +1,13 @@
-import {screen, within} from '@testing-library/react-native';
-import {StyleSheet} from 'react-native';
-import {findButton, press, renderApp} from '../../../test/renderApp';
+import {render, screen, within} from '@testing-library/react-native';
+import {Dimensions, StyleSheet} from 'react-native';
+import {Provider} from 'react-redux';
+import {selectRecord} from 'store/records/selectors';
+import {pickProduct} from 'store/register/menuSagas';
+import {openDevice, openOutlet} from '../../../test/device';
 import {settingEffect} from '../../../test/settingEffect';
+import Register from './Register';
+
+const TABLET = {width: 1280, height: 800, scale: 1, fontScale: 1};
 
 const STOCK = [
   {id: 'steak', count: 3},
@@ -20,20 +26,26 @@ const tileWidth = () =>
 const shows = text => () => screen.queryByText(text) !== null;
 
 /** Looks at the Register after a tap on a product, with three steaks in stock and no wine. */
-const afterTapOn = (product, look) => async settings => {
-  await renderApp({
+const afterTapOn = (productId, look) => async settings => {
+  const outlet = await openOutlet({
     settings: {'stock.track': true, ...settings},
     records: {stock: STOCK},
   });
-  await press('Takeaway');
-  await press(product);
-  await findButton(/^(Pay|Confirm) /);
+  const till = await openDevice(outlet);
+  await till.run(pickProduct, till.select(selectRecord, 'product', productId));
+  await till.synced();
+  Dimensions.set({window: TABLET, screen: TABLET});
+  render(
+    <Provider store={till.store}>
+      <Register />
+    </Provider>,
+  );
   const seen = look();
   screen.unmount();
   return seen;
 };
-const onRegister = look => afterTapOn(/^Tea/, look);
-const onModifierSheet = look => afterTapOn(/^Coffee/, look);
+const onRegister = look => afterTapOn('tea', look);
+const onModifierSheet = look => afterTapOn('coffee', look);
 
 settingEffect(
   'menu.columns',

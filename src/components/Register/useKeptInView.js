@@ -1,12 +1,14 @@
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 
 const LAYOUT_WAIT_MS = 40;
+const MOST_ROWS_TO_STEP = 25;
 
 /**
  * Props for a FlatList that scroll it to the row at `index`, unless that row is in full view
- * already. A long list has not measured its far rows, so it may get there in steps.
+ * already. A list has not measured its far rows: it steps to a near one, and leaves a distant
+ * one to `onFar(index)`.
  */
-export function useKeptInView(index) {
+export function useKeptInView(index, onFar) {
   const ref = useRef(null);
   const seen = useRef({indexes: [], fellShort: false});
 
@@ -41,13 +43,19 @@ export function useKeptInView(index) {
     onViewableItemsChanged({viewableItems}) {
       seen.current.indexes = viewableItems.map(row => row.index);
     },
-    onScrollToIndexFailed(row) {
-      seen.current.fellShort = true;
-      ref.current.scrollToOffset({
-        offset: row.averageItemLength * row.index,
-        animated: false,
-      });
-    },
   }));
-  return listProps;
+
+  const onScrollToIndexFailed = useCallback(
+    row => {
+      if (row.index - row.highestMeasuredFrameIndex > MOST_ROWS_TO_STEP) {
+        onFar(row.index);
+        return;
+      }
+      seen.current.fellShort = true;
+      const offset = row.averageItemLength * row.index;
+      ref.current.scrollToOffset({offset, animated: false});
+    },
+    [onFar],
+  );
+  return {...listProps, onScrollToIndexFailed};
 }

@@ -7,6 +7,7 @@ import {isNew, nextToFire, planSend} from 'domain/orders/courses';
 import {lastRound, orderedCounts, unitCount} from 'domain/orders/lines';
 import {isEditable, isOpen} from 'domain/orders/status';
 import {offersTakeaway} from 'domain/orders/tables';
+import {orderTitle} from 'domain/orderTitle';
 import {descendantsOf, rootOf} from 'domain/splits/family';
 import {
   selectAll,
@@ -123,9 +124,13 @@ export function selectBillToPay(state) {
 
 export const selectOrderedCounts = createSelector([selectLines], orderedCounts);
 
-/** The open orders, with the bills of a split as one. */
-export const selectOpenOrderIds = createSelector(
-  [selectOpenOrders, state => selectAll(state, 'order')],
-  (orders, byId) => uniq(orders.map(order => rootOf(order, id => byId[id]).id)),
+/** `{id, title}` of each open order, with the bills of a split as one. */
+export const selectOrderTabs = createSelector(
+  [selectOpenOrders, state => selectAll(state, 'order'), selectSettings],
+  (orders, byId, settings) =>
+    uniq(orders.map(order => rootOf(order, id => byId[id]))).map(root => ({
+      id: root.id,
+      title: orderTitle(root, settings),
+    })),
   STEADY,
 );

@@ -1,5 +1,7 @@
+import {useCallback, useMemo, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
+import Button from 'common/Button';
 import EmptyState from 'common/EmptyState';
 import Text from 'common/Text';
 import {registerText} from 'localization/register';
@@ -9,10 +11,13 @@ import {
   selectOffersTakeaway,
   selectSelectedLineId,
 } from 'store/register/selectors';
+import {lineSelected} from 'store/register/slice';
 import {spacing} from 'theme';
 import {useKeptInView} from '../useKeptInView';
 import CartLine from './CartLine';
 import SameAgain from './SameAgain';
+
+const ROWS_ABOVE = 9;
 
 const renderRow = ({item: {key, heading}}) =>
   heading === undefined ? (
@@ -41,17 +46,48 @@ function NoLines() {
   );
 }
 
+function EarlierLines({onShow}) {
+  const dispatch = useDispatch();
+  const show = () => {
+    dispatch(lineSelected(null));
+    onShow();
+  };
+  return (
+    <Button
+      icon="chevron-up"
+      title={registerText.earlierLines}
+      onPress={show}
+    />
+  );
+}
+
+/** To reach a line far down a long order at once, it folds away the rows before it. */
 function Lines() {
   const rows = useSelector(selectCartRows);
   const selectedId = useSelector(selectSelectedLineId);
-  const keptInView = useKeptInView(
-    rows.findIndex(row => row.key === selectedId),
+  const selected = rows.findIndex(row => row.key === selectedId);
+  const [folded, setFolded] = useState(0);
+  if (
+    folded > 0 &&
+    (folded >= rows.length || (selected >= 0 && selected < folded))
+  ) {
+    setFolded(0);
+  }
+  const foldUpTo = useCallback(
+    index => setFolded(count => count + index - ROWS_ABOVE),
+    [],
   );
+  const keptInView = useKeptInView(selected - folded, foldUpTo);
+  const shownRows = useMemo(() => rows.slice(folded), [rows, folded]);
   return (
     <FlatList
+      key={folded}
       {...keptInView}
       testID="cart"
-      data={rows}
+      data={shownRows}
+      ListHeaderComponent={
+        folded > 0 && <EarlierLines onShow={() => setFolded(0)} />
+      }
       renderItem={renderRow}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

@@ -10,8 +10,8 @@ import {pickProduct, toggleSoldOut} from 'store/register/menuSagas';
 import {selectTile} from 'store/register/menuSelectors';
 import {colors, radii, spacing} from 'theme';
 
-// About how much of a tile's width each letter takes, when the name runs over two lines.
-const WIDTH_PER_LETTER = 8;
+// About how much of a tile's width each letter takes, when the name runs over three lines.
+const WIDTH_PER_LETTER = 4.5;
 
 // Longer than usual, so that a slow tap still orders.
 const HOLD_MS = 800;
@@ -51,10 +51,10 @@ function ProductTile({product, size, isRow}) {
       ]}>
       <View style={[styles.top, isRow && styles.rowStart]}>
         <Text
-          variant={isLong ? 'caption' : 'name'}
+          variant={isLong ? 'caption' : 'label'}
           weight="medium"
           tone={tile.isSoldOut ? 'muted' : 'default'}
-          numberOfLines={isLong && !isRow ? 3 : 2}
+          numberOfLines={isRow ? 2 : 3}
           style={styles.name}>
           {product.name}
         </Text>
@@ -85,7 +85,8 @@ export default memo(ProductTile);
 const styles = StyleSheet.create({
   tile: {
     justifyContent: 'space-between',
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 9,
     borderWidth: 1.5,
     borderColor: colors.surface,
     borderRadius: radii.md,

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Badge from 'common/Badge';
 import Row from 'common/Row';
 import Text from 'common/Text';
+import {useLayout} from 'common/useLayout';
 import {
   isFull,
   isMet,
@@ -13,6 +14,8 @@ import {
 import {spacing} from 'theme';
 import ModifierOption from './ModifierOption';
 
+const LONG_NAME = 24;
+
 function ruleTone(group, optionIds) {
   if (group.min === 0) {
     return 'muted';
@@ -21,7 +24,11 @@ function ruleTone(group, optionIds) {
 }
 
 export default function ModifierGroup({group, optionIds, onChange}) {
+  const {isPhone} = useLayout();
   const takesSeveral = group.max > 1;
+  const isWide =
+    (isPhone && takesSeveral) ||
+    group.options.some(({name}) => name.length > LONG_NAME);
   const isBlocked = takesSeveral && isFull(group, optionIds);
   const add = id => onChange(withPick(group, optionIds, id));
   const toggle = id =>
@@ -44,6 +51,7 @@ export default function ModifierGroup({group, optionIds, onChange}) {
             count={optionIds.filter(id => id === option.id).length}
             canRepeat={takesSeveral}
             isBlocked={isBlocked}
+            isWide={isWide}
             onToggle={() => toggle(option.id)}
             onStep={step =>
               step > 0

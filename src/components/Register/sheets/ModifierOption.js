@@ -3,7 +3,6 @@ import Icon from 'common/Icon';
 import Stepper from 'common/Stepper';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
-import {useLayout} from 'common/useLayout';
 import {useFormat, useSetting} from 'store/hooks';
 import {colors, radii, sizes, spacing} from 'theme';
 import {priceDeltaText} from '../cart/lineWords';
@@ -14,21 +13,17 @@ export default function ModifierOption({
   count,
   canRepeat,
   isBlocked,
+  isWide,
   onToggle,
   onStep,
 }) {
   const format = useFormat();
-  const {isPhone} = useLayout();
   const showsPrice =
     useSetting('modifier.showPrices') && option.priceDeltaCents !== 0;
   const isPicked = count > 0;
   return (
     <View
-      style={[
-        styles.option,
-        isPhone && canRepeat && styles.wide,
-        isPicked && styles.picked,
-      ]}>
+      style={[styles.option, isWide && styles.wide, isPicked && styles.picked]}>
       <Touchable
         selected={isPicked}
         disabled={isBlocked && !isPicked}
