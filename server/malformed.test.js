@@ -16,6 +16,9 @@ import {bodyFor, listRoutes} from './testing/requests.js';
 import {changesOf, pay, sell, splitInTwo, takeOrder} from './testing/sales.js';
 import {describeServer} from './testing/testApp.js';
 
+// Each of these tests makes hundreds of requests.
+jest.setTimeout(240_000);
+
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const AWKWARD_TEXT = 'a\u0000b\ud800c';
 const JUNK = [
@@ -121,6 +124,19 @@ describeServer('malformed input', server => {
     for (const url of ['/snapshot', '/bills', '/devices']) {
       expectNoFailure(await device.get(url));
     }
+  });
+
+  test('a record without its id does not block the sale behind it', async () => {
+    await markRestored(server.db, Date.now());
+    const payload = {kind: 'outlet', data: {name: 'Cafe', currency: 'USD'}};
+    const restore = {
+      id: 'restore',
+      type: 'record.restore',
+      at: till.now,
+      payload,
+    };
+    expectNoFailure(await send(device, [restore, ...sell(till, 'sale')]));
+    expect((await device.get('/bills/sale')).status).toBe(200);
   });
 
   test('no address or query fails a route', async () => {

@@ -9,14 +9,9 @@ import {isId, occupiedTable} from '../records/ledger.js';
 import {loadOutcomes} from './outcomes.js';
 import {loadTablesToJoin} from './tablesToJoin.js';
 
-const WITHOUT_ID = {
-  id: null,
-  status: 'refused',
-  code: 'invalid',
-  message: serverText.changeWithoutId,
-};
+const LACKS_ID = {code: 'invalid', message: serverText.lacksId};
 
-const hasId = change => isId(change?.id);
+const hasId = item => isId(item?.id);
 
 const namedOrders = ({payload}) =>
   [payload?.orderId, payload?.intoOrderId]
@@ -48,6 +43,10 @@ async function enact(ledger, step) {
   const {refusal, writes, stockMoves, error} = await ledger.evaluate(step);
   if (error) {
     ledger.log.error({err: error}, 'A change failed and was refused');
+  }
+  // One record that cannot be stored would fail the whole batch, at every retry.
+  if (!writes.every(hasId)) {
+    return {refusal: LACKS_ID, touched: []};
   }
   await ledger.load([
     ...writes.map(({kind, id}) => [kind, id]),
@@ -97,7 +96,7 @@ async function applyBatch(ledger, {outcomes, tablesToJoin}, batch) {
   const touched = [];
   for (const change of batch.changes) {
     if (!hasId(change)) {
-      results.push(WITHOUT_ID);
+      results.push({id: null, status: 'refused', ...LACKS_ID});
       continue;
     }
     change.deviceId = batch.deviceId;

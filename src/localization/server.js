@@ -26,7 +26,7 @@ export const serverText = {
   deviceUnknown: 'This outlet has no such device.',
 
   restored: 'The server was restored from a backup. Sync again.',
-  changeWithoutId: 'A change needs an id of its own.',
+  lacksId: 'Every change and every record needs a valid id.',
   managersOnly: 'Only a manager can change this.',
   settingUnknown: 'The outlet has no such setting.',
   billUnknown: 'This outlet has no such bill.',
