@@ -28,13 +28,16 @@ function write(name, content) {
   fs.writeFileSync(inCheckout(name), content, {mode: 0o755});
 }
 
-function setUp() {
+function setUp(flag = '--web', variables = {}) {
   const {status, stdout, stderr} = spawnSync(
     process.execPath,
-    [inCheckout('scripts/setUp.js'), '--web'],
+    [inCheckout('scripts/setUp.js'), flag],
     {
       encoding: 'utf8',
-      env: {PATH: inCheckout('bin') + path.delimiter + process.env.PATH},
+      env: {
+        PATH: inCheckout('bin') + path.delimiter + process.env.PATH,
+        ...variables,
+      },
     },
   );
   return {status, stdout, ran: stderr.match(/(?<=ran:)\w+/g) ?? []};
@@ -77,4 +80,23 @@ test('a linked node_modules is left alone', () => {
   write('other/node_modules/vite/bin/vite.js', CHECKOUT['bin/vite.js']);
   fs.symlinkSync(inCheckout('other/node_modules'), inCheckout('node_modules'));
   expect(setUp().ran).toEqual(['build']);
+});
+
+test('an install by hand builds nothing, and is not made again', () => {
+  write('node_modules/vite/bin/vite.js', CHECKOUT['bin/vite.js']);
+  expect(setUp('--prepare')).toMatchObject({status: 0, ran: []});
+  expect(setUp().ran).toEqual(['build']);
+});
+
+test('an install by hand without the tools is completed when they are needed', () => {
+  write('node_modules/fastify/index.js', '');
+  expect(setUp('--prepare')).toMatchObject({status: 0, ran: []});
+  expect(setUp().ran).toEqual(['install', 'build']);
+});
+
+test('packing a fresh clone builds the web app first', () => {
+  expect(setUp('--prepare', {npm_package_resolved: root}).ran).toEqual([
+    'install',
+    'build',
+  ]);
 });

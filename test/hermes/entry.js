@@ -1,0 +1,5 @@
+/* global print */
+import './olderHermes.js';
+import {sampleWork} from './sampleWork.js';
+
+print(JSON.stringify(sampleWork()));
