@@ -12,10 +12,9 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 const DAY = 'YYYY-MM-DD';
-const toDate = day => day && moment(day, DAY).toDate();
 
 /** Picks a day, as 'YYYY-MM-DD', from the platform's calendar. */
-export default function DayField({value, onChange, max, ...labelling}) {
+export default function DayField({value, onChange, ...labelling}) {
   const format = useFormat();
   const [isOpen, setOpen] = useState(false);
   const close = () => setOpen(false);
@@ -25,8 +24,7 @@ export default function DayField({value, onChange, max, ...labelling}) {
       display={Platform.select({ios: 'inline', default: 'default'})}
       themeVariant="light"
       accentColor={colors.accentFill}
-      value={toDate(value)}
-      maximumDate={toDate(max)}
+      value={moment(value, DAY).toDate()}
       onDismiss={close}
       onValueChange={(event, date) => {
         close();

@@ -7,7 +7,7 @@ import {useTypeStyle} from './textSize';
 const EARLIEST = '2000-01-01';
 
 /** Picks a day, as 'YYYY-MM-DD', with the browser's date field. */
-export default function DayField({value, onChange, max, ...labelling}) {
+export default function DayField({value, onChange, ...labelling}) {
   // A day is typed a digit at a time, and is passed on only once it is whole.
   const [draft, setDraft] = useState(null);
   const type = useTypeStyle('label');
@@ -24,7 +24,6 @@ export default function DayField({value, onChange, max, ...labelling}) {
         'aria-label': labelling.label,
         required: true,
         min: EARLIEST,
-        max,
         value: draft ?? value,
         onChange: change,
         onBlur: () => setDraft(null),

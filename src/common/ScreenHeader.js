@@ -6,6 +6,7 @@ import DrawerButton from './DrawerButton';
 import Heading from './Heading';
 import IconButton from './IconButton';
 import Row from './Row';
+import {useHardwareKeys} from './useHardwareKeys';
 import {useLayout} from './useLayout';
 
 /** A screen's title, after a back or drawer button. Children stand at the right. */
@@ -31,6 +32,7 @@ export default function ScreenHeader({
 
 function BackButton({title, onPress}) {
   const {isPhone} = useLayout();
+  useHardwareKeys({GoBack: onPress});
   return isPhone ? (
     <IconButton icon="arrow-left" label={title} onPress={onPress} />
   ) : (

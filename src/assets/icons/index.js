@@ -11,7 +11,6 @@ import BookOpen from './book-open.svg';
 import Calendar from './calendar.svg';
 import ChartColumn from './chart-column.svg';
 import Check from './check.svg';
-import ChefHat from './chef-hat.svg';
 import ChevronDown from './chevron-down.svg';
 import ChevronLeft from './chevron-left.svg';
 import ChevronRight from './chevron-right.svg';
@@ -39,19 +38,15 @@ import KeyRound from './key-round.svg';
 import LayoutGrid from './layout-grid.svg';
 import ListFilter from './list-filter.svg';
 import Lock from './lock.svg';
-import LockOpen from './lock-open.svg';
 import LogOut from './log-out.svg';
 import Menu from './menu.svg';
 import Merge from './merge.svg';
 import Minus from './minus.svg';
-import Package from './package.svg';
 import Pencil from './pencil.svg';
 import Percent from './percent.svg';
 import Plus from './plus.svg';
 import Printer from './printer.svg';
-import QrCode from './qr-code.svg';
 import ReceiptText from './receipt-text.svg';
-import RefreshCw from './refresh-cw.svg';
 import Repeat from './repeat.svg';
 import RotateCcw from './rotate-ccw.svg';
 import Search from './search.svg';
@@ -60,14 +55,11 @@ import Settings from './settings.svg';
 import Share2 from './share-2.svg';
 import ShoppingBag from './shopping-bag.svg';
 import Split from './split.svg';
-import StickyNote from './sticky-note.svg';
-import Store from './store.svg';
 import Tablet from './tablet.svg';
 import Tag from './tag.svg';
 import Trash from './trash.svg';
 import TriangleAlert from './triangle-alert.svg';
 import Undo2 from './undo-2.svg';
-import Upload from './upload.svg';
 import User from './user.svg';
 import Users from './users.svg';
 import Utensils from './utensils.svg';
@@ -89,7 +81,6 @@ export const icons = {
   calendar: Calendar,
   'chart-column': ChartColumn,
   check: Check,
-  'chef-hat': ChefHat,
   'chevron-down': ChevronDown,
   'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
@@ -117,19 +108,15 @@ export const icons = {
   'layout-grid': LayoutGrid,
   'list-filter': ListFilter,
   lock: Lock,
-  'lock-open': LockOpen,
   'log-out': LogOut,
   menu: Menu,
   merge: Merge,
   minus: Minus,
-  package: Package,
   pencil: Pencil,
   percent: Percent,
   plus: Plus,
   printer: Printer,
-  'qr-code': QrCode,
   'receipt-text': ReceiptText,
-  'refresh-cw': RefreshCw,
   repeat: Repeat,
   'rotate-ccw': RotateCcw,
   search: Search,
@@ -138,14 +125,11 @@ export const icons = {
   'share-2': Share2,
   'shopping-bag': ShoppingBag,
   split: Split,
-  'sticky-note': StickyNote,
-  store: Store,
   tablet: Tablet,
   tag: Tag,
   trash: Trash,
   'triangle-alert': TriangleAlert,
   'undo-2': Undo2,
-  upload: Upload,
   user: User,
   users: Users,
   utensils: Utensils,

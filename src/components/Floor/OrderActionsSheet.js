@@ -43,6 +43,13 @@ export default function OrderActionsSheet({orderId, onClose}) {
       onClose();
     }
   };
+  const choose = (step, change) => {
+    if (step) {
+      setKind(step);
+    } else {
+      make(...change);
+    }
+  };
   const Step = STEPS[kind];
   return (
     <Sheet size="small" title={orderTitle(order, settings)} onClose={onClose}>
@@ -52,7 +59,7 @@ export default function OrderActionsSheet({orderId, onClose}) {
             key={row.icon}
             {...row}
             chevron={Boolean(step)}
-            onPress={() => (step ? setKind(step) : make(...change))}
+            onPress={() => choose(step, change)}
           />
         ))}
         {actions.length === 0 && <Text>{orderActionsText.locked}</Text>}

@@ -15,7 +15,7 @@ export function useRearranging() {
   const start = chosen => setStep({kind: chosen});
   const stop = useCallback(() => setStep(IDLE), []);
   useEffect(() => stop, [stop]);
-  useHardwareKeys({Escape: kind && stop});
+  useHardwareKeys({Escape: kind && stop, GoBack: kind && stop});
 
   async function pick(tapped) {
     if (!table) {
