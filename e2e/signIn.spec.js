@@ -86,7 +86,7 @@ test('the owner signs a lost device out, and changes the password', async ({
     'Current password': outlet.password,
     'New password': 'a newer password',
   });
-  await button(sheet(office), 'Change password').click();
+  await button(office, 'Save').click();
   await expect(office.getByText('Password changed')).toBeVisible();
   await signIn(lost, {email: outlet.email, password: 'a newer password'});
   await expect(button(lost, 'Mia')).toBeVisible();

@@ -3,7 +3,7 @@ import {enterPin, field, fillIn, typePin} from './support/admin.js';
 import {expect, test} from './support/fixtures.js';
 import {seatGuests, startTakeaway, tableTile} from './support/floor.js';
 import {recordRow, saveForm, showSection} from './support/manage.js';
-import {tender} from './support/payment.js';
+import {savePaymentEdits, tender} from './support/payment.js';
 import {addItems, startPayment} from './support/register.js';
 import {button, goTo, lockTill, sheet} from './support/shell.js';
 
@@ -111,9 +111,10 @@ test('a restart comes back at Staff PIN, never as the manager', async ({
   await tender(page, 'Card');
   await button(page, 'Done').click();
   await goTo(page, 'Bills');
-  await page.getByTestId('bill-row').filter({hasText: '$14.00'}).click();
+  await page.getByTestId('bill-row').filter({hasText: '14.00'}).click();
   await expect(page.getByTestId('bill-detail')).toContainText(/Card.*Carl/);
   await button(page, 'Edit payments').click();
+  await savePaymentEdits(page, {1: {method: 'Cash'}}, 'Paid in cash');
   await expect(sheet(page)).toContainText(/Needs a manager/);
 });
 
