@@ -8,6 +8,7 @@ import Screen from 'common/Screen';
 import ScreenHeader from 'common/ScreenHeader';
 import SearchField from 'common/SearchField';
 import Sheet from 'common/Sheet';
+import {useHardwareKeys} from 'common/useHardwareKeys';
 import {orderText} from 'localization/ordering';
 import {registerText} from 'localization/register';
 import {selectItemCount} from 'store/register/selectors';
@@ -48,6 +49,7 @@ export default function PhoneRegister() {
 function SearchableMenu() {
   const heading = useOrderHeading();
   const [query, setQuery] = useState(null);
+  useHardwareKeys({GoBack: query !== null && (() => setQuery(null))});
   return (
     <>
       {query === null ? (

@@ -8,19 +8,16 @@ const MOST_ROWS_TO_STEP = 25;
  * already. A list has not measured its far rows: it steps to a near one, and leaves a distant
  * one to `onFar(index)`.
  */
-export function useKeptInView(index, onFar) {
+export function useKeptInView(index, {onFar, rowGrows} = {}) {
   const ref = useRef(null);
   const seen = useRef({indexes: [], fellShort: false});
 
   useEffect(() => {
     let timer;
     const reveal = () => {
-      // The row after it must show too, as a row grows when it is selected.
       const {indexes} = seen.current;
-      if (
-        index < 0 ||
-        (indexes.includes(index) && indexes.includes(index + 1))
-      ) {
+      const needed = rowGrows ? [index, index + 1] : [index];
+      if (index < 0 || needed.every(each => indexes.includes(each))) {
         return;
       }
       seen.current.fellShort = false;
@@ -35,7 +32,7 @@ export function useKeptInView(index, onFar) {
     };
     timer = setTimeout(reveal, LAYOUT_WAIT_MS);
     return () => clearTimeout(timer);
-  }, [index]);
+  }, [index, rowGrows]);
 
   const [listProps] = useState(() => ({
     ref,

@@ -8,7 +8,7 @@ export const groupsOf = (product, getGroup) =>
     .map(id => getGroup(id))
     .filter(group => group && !group.deleted);
 
-export const picksIn = (group, optionIds) =>
+const picksIn = (group, optionIds) =>
   optionIds.filter(id => group.options.some(option => option.id === id));
 
 export const isFull = (group, optionIds) =>

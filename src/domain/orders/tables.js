@@ -13,7 +13,7 @@ export const holdsTable = order =>
 export const billsByTable = orders =>
   groupBy(orders.filter(holdsTable), 'tableId');
 
-export function tableStatus(bills = []) {
+function tableStatus(bills = []) {
   if (bills.length === 0) {
     return 'free';
   }

@@ -72,20 +72,31 @@ export const selectModifierGroups = createSelector(
   (product, groups) => (product ? groupsOf(product, id => groups[id]) : NONE),
 );
 
+const selectPrice = createSelector(
+  [
+    (_, product) => product,
+    selectSettings,
+    state => selectAll(state, 'tax'),
+    selectFormat,
+    selectIsAtTable,
+  ],
+  (product, settings, taxes, format, isAtTable) =>
+    format.amount(
+      menuPriceCents(product, {
+        settings,
+        getTax: id => taxes[id],
+        isTakeaway: !isAtTable,
+      }),
+    ),
+);
+
 /** All that a product's tile shows besides its name, as plain values. */
 export function selectTile(state, product) {
   const settings = selectSettings(state);
   const setting = key => settings[key];
   const stock = selectRecord(state, 'stock', product.id);
-  const cents = menuPriceCents(product, {
-    settings,
-    getTax: id => selectRecord(state, 'tax', id),
-    isTakeaway: !selectIsAtTable(state),
-  });
   return {
-    price: setting('menu.showPrices')
-      ? selectFormat(state).amount(cents)
-      : null,
+    price: setting('menu.showPrices') ? selectPrice(state, product) : null,
     orderedCount: setting('menu.showCartCount')
       ? (selectOrderedCounts(state)[product.id] ?? 0)
       : 0,

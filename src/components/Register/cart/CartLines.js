@@ -77,7 +77,10 @@ function Lines() {
     index => setFolded(count => count + index - ROWS_ABOVE),
     [],
   );
-  const keptInView = useKeptInView(selected - folded, foldUpTo);
+  const keptInView = useKeptInView(selected - folded, {
+    onFar: foldUpTo,
+    rowGrows: true,
+  });
   const shownRows = useMemo(() => rows.slice(folded), [rows, folded]);
   return (
     <FlatList

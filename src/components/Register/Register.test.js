@@ -1,4 +1,4 @@
-import {render, screen, within} from '@testing-library/react-native';
+import {act, render, screen, within} from '@testing-library/react-native';
 import {Dimensions, StyleSheet} from 'react-native';
 import {Provider} from 'react-redux';
 import {selectRecord} from 'store/records/selectors';
@@ -25,14 +25,17 @@ const tileWidth = () =>
   Math.round(StyleSheet.flatten(tiles()[0].props.style).width);
 const shows = text => () => screen.queryByText(text) !== null;
 
-/** Looks at the Register after a tap on a product, with three steaks in stock and no wine. */
-const afterTapOn = (productId, look) => async settings => {
+const tap = (till, productId) =>
+  till.run(pickProduct, till.select(selectRecord, 'product', productId));
+
+/** The Register after taps on products, with three steaks in stock and no wine. */
+async function renderRegister(productIds, settings) {
   const outlet = await openOutlet({
     settings: {'stock.track': true, ...settings},
     records: {stock: STOCK},
   });
   const till = await openDevice(outlet);
-  await till.run(pickProduct, till.select(selectRecord, 'product', productId));
+  await Promise.all(productIds.map(id => tap(till, id)));
   await till.synced();
   Dimensions.set({window: TABLET, screen: TABLET});
   render(
@@ -40,6 +43,25 @@ const afterTapOn = (productId, look) => async settings => {
       <Register />
     </Provider>,
   );
+  return till;
+}
+
+test('a tap draws its own tile and line again, and no other', async () => {
+  const till = await renderRegister(['soup', 'salad', 'tea']);
+  const drawn = () => [...tiles(), ...screen.getAllByTestId('cart-line')];
+  const before = drawn().map(view => view.props);
+  await act(async () => {
+    await tap(till, 'tea');
+    await till.synced();
+  });
+  const redrawn = drawn().filter(view => !before.includes(view.props));
+  expect(redrawn.map(view => within(view).queryByText('Tea') !== null)).toEqual(
+    [true, true],
+  );
+});
+
+const afterTapOn = (productId, look) => async settings => {
+  await renderRegister([productId], settings);
   const seen = look();
   screen.unmount();
   return seen;
