@@ -8,7 +8,7 @@ export function followOnId(orderId) {
 export function relatedOrders(tx, order, moreIds = []) {
   const linksOf = each => [
     ...(each.mergedInto ? [each.mergedInto] : []),
-    ...Object.values(each.movedTo),
+    ...each.movedTo,
     ...each.movedFrom,
     followOnId(each.id),
   ];

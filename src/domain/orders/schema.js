@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {Cents, Counter, Id, Instant, LIMITS, wholeNumber} from '../limits.js';
-import {billedLines} from '../totals.js';
+import {canBeReported} from '../reports/days.js';
 import {
   Day,
   Discount,
@@ -94,10 +94,5 @@ const StoredOrder = v.looseObject({
   seen: v.record(Id, Counter),
 });
 
-const idsOf = lines => lines.map(({id}) => id).join();
-
 /** An order that the server once confirmed, given back to it after a restore. */
-export const StoredOrderSchema = v.pipe(
-  StoredOrder,
-  v.check(order => idsOf(billedLines(order)) === idsOf(order.totals.lines)),
-);
+export const StoredOrderSchema = v.pipe(StoredOrder, v.check(canBeReported));
