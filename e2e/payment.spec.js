@@ -1,6 +1,7 @@
 import {CASH_ROUNDING} from '../test/billToPay.js';
 import {PINS} from '../test/menu.js';
 import {approveAsManager, enterPin} from './support/admin.js';
+import {billRows, searchBills} from './support/bills.js';
 import {openTable, startTakeaway, tableTile} from './support/floor.js';
 import {expect, test} from './support/fixtures.js';
 import {
@@ -16,7 +17,8 @@ import {
   tender,
 } from './support/payment.js';
 import {addItems, startPayment} from './support/register.js';
-import {button, goTo, lockTill} from './support/shell.js';
+import {findSetting} from './support/settings.js';
+import {button, goTo, lockTill, pick} from './support/shell.js';
 
 const MIA = {name: 'Mia', pin: PINS.mia};
 
@@ -263,4 +265,51 @@ test('a manager corrects a mistaken tender before the bill closes @settling', as
   await savePaymentEdits(page, {1: {amount: '20'}}, 'Missed a zero');
   await approveAsManager(page, MIA);
   await expect(page.getByText('30.00 to go')).toBeVisible();
+});
+
+test('a card is recorded for what it was charged, though the bill grows while its slip is typed @settling @sync', async ({
+  createOutlet,
+  openTill,
+}) => {
+  const settings = {'pay.reference': 'required', 'pay.requireTendered': true};
+  const outlet = await createOutlet(outletSelling(5000, settings));
+  const page = await openTill(outlet);
+  await askForTheBill(page);
+  await tender(page, 'Card');
+  const slip = page.getByRole('textbox', {name: 'Slip number'});
+  await slip.fill('TX 881');
+
+  const other = await openTill(outlet);
+  await openTable(other, 'T1');
+  await addItems(other, 'Tea');
+  await expectBalance(page, '$52.50');
+  await slip.press('Enter');
+  await expectBalance(page, '$2.50');
+  await tender(page, 'Cash');
+  await expect(page.getByText('Enter the cash received first.')).toBeVisible();
+
+  await goTo(other, 'Bills');
+  await searchBills(other, 'tx881');
+  await expect(billRows(other)).toContainText(['2.50 due']);
+});
+
+test('a bill of 0 closes with no payment, and change stays in sight on a locked till @settling', async ({
+  createOutlet,
+  openTill,
+}) => {
+  const outlet = await createOutlet(outletSelling(0));
+  const page = await openTill(outlet);
+  await askForTheBill(page);
+  await button(page, 'Close bill').click();
+  expect(await billsOnServer(outlet, 1)).toMatchObject([{payments: []}]);
+
+  await goTo(page, 'Settings');
+  await findSetting(page, 'After a bill is paid');
+  await pick(page, 'After a bill is paid', /lock/i);
+  await goTo(page, 'Register');
+  await addItems(page, 'Tea');
+  await startPayment(page);
+  await tender(page, 'Cash', '10');
+  await expect(button(page, 'Carl')).toBeVisible();
+  await expect(page.getByText('Change due $7.50')).toBeVisible();
 });

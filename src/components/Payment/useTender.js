@@ -46,6 +46,9 @@ export function useTender(order) {
     keepsChange: keepsChange && method.isCash,
   });
 
+  const takenBy = method =>
+    divideTender(order, method, tenderBy(method)).tenderedCents;
+
   function refuse(error) {
     update({error});
     run(buzz);
@@ -60,6 +63,9 @@ export function useTender(order) {
       orderId: order.id,
       methodId: method.id,
       ...tenderBy(method),
+      // What was on screen is what was taken, even if the bill grows during a question.
+      tenderedCents: takenBy(method),
+      isUntyped: entered.value === undefined,
     };
     const {ok, refusal} = await run(takePayment, tender);
     if (ok) {
@@ -80,8 +86,7 @@ export function useTender(order) {
       ...tenderBy(CASH),
       keepsChange: false,
     }).changeCents,
-    takenBy: method =>
-      divideTender(order, method, tenderBy(method)).tenderedCents,
+    takenBy,
     type: text => update({text, isPicked: false}),
     pick: cents =>
       update({text: cents ? format.typed(cents) : '', isPicked: true}),

@@ -53,6 +53,7 @@ export const takePayment = {
     tipCents: v.optional(Cents),
     portionCents: v.optional(Cents),
     keepsChange: v.optional(v.boolean()),
+    isUntyped: v.optional(v.boolean()),
     isCashless: v.optional(v.boolean()),
     reference: v.optional(textUpTo(LIMITS.nameLength)),
     payment: v.optional(Figures),

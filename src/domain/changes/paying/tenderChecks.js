@@ -37,7 +37,7 @@ export function checkTender(tx, payment, tender) {
     tx.refuse('tipsOff', payingText.keepChangeOff);
   }
   if (payment.isCash) {
-    const isUntyped = tender.tenderedCents === undefined;
+    const isUntyped = tender.isUntyped || tender.tenderedCents === undefined;
     if (isUntyped && payment.amountCents && tx.setting('pay.requireTendered')) {
       tx.refuse('needsTendered', payingText.needsTendered);
     }
