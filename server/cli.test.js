@@ -1,3 +1,5 @@
+import {once} from 'node:events';
+import {connect} from 'node:net';
 import {sql} from 'kysely';
 import {PINS} from '../test/menu.js';
 import {withDatabase} from './database/open.js';
@@ -34,6 +36,14 @@ test('a port that is taken is named', async () => {
   const {code, output} = await runCommand(await newPlace(), [], {PORT: port});
   expect(code).toBe(1);
   expect(output).toContain(`Port ${port} is in use`);
+});
+
+test('a connection that a browser leaves open does not hold up a shutdown', async () => {
+  const server = await newServer(await newPlace());
+  const {hostname, port} = new URL(server.url);
+  await once(connect(port, hostname), 'connect');
+  await server.client.get('/health');
+  expect((await server.stop()).code).toBe(0);
 });
 
 describe.each(DIALECTS)('on %s', dialect => {
