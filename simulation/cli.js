@@ -1,14 +1,8 @@
-import {InvalidArgumentError, program} from 'commander';
+import {program} from 'commander';
 import sortBy from 'lodash/sortBy.js';
+import {wholeNumber} from '../scripts/wholeNumber.js';
 import {createFakeServer} from '../server/fake.js';
 import {runSeed} from './runSeed.js';
-
-function wholeNumber(text) {
-  if (!/^\d+$/.test(text)) {
-    throw new InvalidArgumentError('Use a whole number.');
-  }
-  return Number(text);
-}
 
 const {seeds, from, verbose} = program
   .name('npm run simulate --')

@@ -24,7 +24,7 @@ function kindOf(listName) {
   return KIND_OF_LIST[listName];
 }
 
-const sendTo =
+export const sendTo =
   serverUrl =>
   async ({method, url, body, token}) => {
     const response = await fetch(serverUrl + url, {
