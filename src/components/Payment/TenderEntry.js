@@ -7,15 +7,15 @@ import Figures from './Figures';
 import MethodButtons from './MethodButtons';
 import QuickCash from './QuickCash';
 
-// In a lower window, rows of methods would push the keypad out of sight.
+// On a phone or in a lower window, rows of methods would push the keypad out of sight.
 const ROOMY_HEIGHT = 700;
 const PINNED_FIGURES_HEIGHT = 560;
 
 function methodLayout({isPhone, height}) {
-  if (height >= ROOMY_HEIGHT) {
-    return 'grid';
+  if (isPhone) {
+    return 'row';
   }
-  return isPhone ? 'row' : 'column';
+  return height >= ROOMY_HEIGHT ? 'grid' : 'column';
 }
 
 /** The keypad scrolls if it must, between the figures and the methods, which stay in sight. */
