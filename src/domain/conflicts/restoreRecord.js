@@ -70,11 +70,11 @@ function joinCopies(tx, current, copy) {
 export const restoreRecord = {
   schema: v.object({kind: v.picklist(Object.keys(SCHEMAS)), data: v.unknown()}),
   needsNoStaff: true,
-  apply(tx, {kind, data}) {
+  apply(tx, {kind, data: sent}) {
     if (!tx.source.epoch) {
       tx.refuse('notRestored', conflictText.notRestored);
     }
-    parseOrRefuse(SCHEMAS[kind], data);
+    const data = {...sent, ...parseOrRefuse(SCHEMAS[kind], sent)};
     const {error} =
       kind === 'setting' &&
       checkSetting(data.id, data.value, tx.get('outlet', 'outlet'));
