@@ -22,7 +22,7 @@ const IMPORTS = [
   ['comma', '44,34,76,1,,1033'],
   ['semicolon with decimal comma', '59,34,76,1,,1031'],
 ];
-const TABS_WITH_TEXT_QUOTED = '9,34,76,1,,1033,true,false,false';
+const TABS_WITH_TEXT_QUOTED = '9,34,76,1,,1033,true,true,false';
 
 /** The rows as LibreOffice Calc holds them: text is in quotes, and numbers are bare. */
 async function openInCalc({name, text}, options) {

@@ -9,7 +9,8 @@ const STYLES = {
   'semicolon with decimal comma': {delimiter: ';', decimalMark: ','},
 };
 
-const STARTS_A_FORMULA = /^[=+\-@\t\r]/;
+// What a spreadsheet would run. A negative amount is let through, to stay a number.
+const STARTS_A_FORMULA = /^(?!-\d+([.,]\d+)?$)[=+\-@\t\r]/;
 
 const figureWriters = (decimalMark, timeZone, format) => ({
   money: cents => format.typed(cents).replace(format.decimalMark, decimalMark),
@@ -31,7 +32,7 @@ const linesOf = ({title, note, columns, rows, footer}) => [
 export function reportCsv({from, to, tables, warning}, settings, format) {
   const {delimiter, decimalMark} = STYLES[settings['report.csvStyle']];
   const write = figureWriters(decimalMark, settings['region.timeZone'], format);
-  // Only strings are quoted and guarded, so a negative amount stays a number.
+  // Text is quoted and figures are not.
   const field = cell =>
     typeof cell === 'string'
       ? cell || null
