@@ -7,6 +7,7 @@ import FormFailure from 'common/form/FormFailure';
 import {useSavingForm} from 'common/form/useSavingForm';
 import Row from 'common/Row';
 import Text from 'common/Text';
+import {useHardwareKeys} from 'common/useHardwareKeys';
 import WelcomePage from 'common/WelcomePage';
 import {commonText} from 'localization/common';
 import {setupText} from 'localization/setup';
@@ -45,6 +46,8 @@ function Wizard({currency, region}) {
     return {ok: true};
   });
   const {isSubmitting} = form.formState;
+  const goBack = () => setIndex(index - 1);
+  useHardwareKeys({GoBack: index > 0 && !isSubmitting && goBack});
 
   function skip() {
     asks.forEach(name => form.resetField(name));
@@ -61,7 +64,7 @@ function Wizard({currency, region}) {
             large
             title={commonText.back}
             disabled={isSubmitting}
-            onPress={() => setIndex(index - 1)}
+            onPress={goBack}
           />
         )}
         {isOptional && (

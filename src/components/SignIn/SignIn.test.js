@@ -14,6 +14,8 @@ test('the native app asks for its server, then leads a new owner to the Register
     servers.add(config.baseURL);
     return server.httpAdapter(config);
   };
+  // Sagas and the server update the app between the steps, outside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(<App services={createFakeServices({httpAdapter})} />);
 
   await press('Create an account');
