@@ -1,8 +1,9 @@
 import {shallowEqual, useSelector} from 'react-redux';
 import {useNow} from 'common/useNow';
 import {minutesBetween} from 'domain/calendar';
+import {isOpen} from 'domain/orders/status';
 import {orderTitle} from 'domain/orderTitle';
-import {commonText} from 'localization/common';
+import {commonText, orderStatusText} from 'localization/common';
 import {registerText} from 'localization/register';
 import {selectSettings} from 'store/records/selectors';
 import {
@@ -26,9 +27,13 @@ function selectHeading(state, now) {
   );
   return {
     title: orderTitle(order, settings),
-    subtitle: order.tableId
-      ? `${commonText.guests(order.guestCount)} · ${minutes}`
-      : minutes,
+    subtitle: [
+      order.tableId && commonText.guests(order.guestCount),
+      minutes,
+      !isOpen(order) && orderStatusText[order.status],
+    ]
+      .filter(Boolean)
+      .join(' · '),
   };
 }
 

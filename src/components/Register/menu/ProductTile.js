@@ -66,7 +66,7 @@ function ProductTile({product, size, isRow}) {
           </View>
         )}
       </View>
-      <View style={styles.bottom}>
+      <View style={[styles.bottom, isRow && styles.rowEnd]}>
         {badge && <Badge {...badge} />}
         <Text
           variant="strong"
@@ -113,5 +113,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentFill,
   },
   bottom: {flexDirection: 'row-reverse', alignItems: 'center', gap: spacing.sm},
+  rowEnd: {flexDirection: 'row'},
   price: {flexGrow: 1, flexShrink: 1},
 });

@@ -7,7 +7,12 @@ import {
   tillWithSent,
   totalOf,
 } from '../../../../test/ordering.js';
-import {outcomeOf, tillWith} from '../../../../test/settling/bills.js';
+import {
+  outcomeOf,
+  pay,
+  split,
+  tillWith,
+} from '../../../../test/settling/bills.js';
 
 test('a second round does not repeat the first', () => {
   const till = tillWithSent({soup: 2});
@@ -18,6 +23,14 @@ test('a second round does not repeat the first', () => {
   expect(ticketsOf(till)).toEqual(['sent: 2 Soup', 'sent: 1 Soup, 1 Salad']);
   expect(cartOf(order)).toEqual(['2 Soup sent', '1 Soup sent', '1 Salad sent']);
   expect(totalOf(order)).toBe(2200);
+});
+
+test('an item that arrives while Split is open is sent by the split, once', () => {
+  const till = tillWith({soup: 2});
+  change(till, 'bill.beginSettling');
+  add(till, 'tea');
+  split(till, {mode: 'equal', count: 2}).forEach(({id}) => pay(till, id));
+  expect(ticketsOf(till)).toEqual(['sent: 2 Soup', 'sent: 1 Tea']);
 });
 
 describe('with courses', () => {

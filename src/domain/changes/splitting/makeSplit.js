@@ -6,6 +6,8 @@ import {share} from '../../money.js';
 import {blankOrder} from '../../orders/status.js';
 import {splitObstacle} from '../../splits/family.js';
 import {SPLIT_MODES, splitBills} from '../../splits/index.js';
+import {SEND_FIELDS} from '../ordering/index.js';
+import {readyToPay} from '../paying/settling.js';
 
 const MOST_BILLS = 50;
 
@@ -74,16 +76,16 @@ function childrenOf(tx, parent, plan) {
 }
 
 export const makeSplit = {
-  schema: v.object({orderId: Id, plan: Plan}),
+  schema: v.object({orderId: Id, plan: Plan, ...SEND_FIELDS}),
   apply(tx, {orderId, plan}) {
-    const parent = tx.order(orderId);
-    const obstacle = splitObstacle(parent);
+    const obstacle = splitObstacle(tx.order(orderId));
     if (obstacle) {
       tx.refuse('cannotSplit', obstacle);
     }
     if (!tx.setting(SPLIT_MODES[plan.mode])) {
       tx.refuse('splitModeOff', splitText.modeOff);
     }
+    const parent = readyToPay(tx, tx.order(orderId));
     const children = childrenOf(tx, parent, plan).map(child => tx.save(child));
     const order = tx.save({
       ...parent,

@@ -129,6 +129,7 @@ describe('with rounding', () => {
 describe('afterwards', () => {
   test('a bill splits again, and undoing restores the first bill', () => {
     const till = tillWith({steak: 1, wine: 2});
+    till.make('kitchen.send', BILL);
     const {lines, totals, status} = till.order('bill');
     const [, second] = split(till, equally(2));
     expect(split(till, equally(3), second.id).map(bill => bill.part)).toEqual([
