@@ -1,0 +1,113 @@
+import {Modal, StyleSheet} from 'react-native';
+import {screen, within} from '@testing-library/react-native';
+import {
+  enterPin,
+  eventually,
+  findButton,
+  press,
+  renderApp,
+} from '../../test/renderApp.js';
+import {settingEffect} from '../../test/settingEffect.js';
+
+const FOR_MANAGERS = 'This screen is for managers';
+
+settingEffect(
+  'floor.enabled',
+  [
+    [true, {hasFloor: true, opensOnRegister: false}],
+    [false, {hasFloor: false, opensOnRegister: true}],
+  ],
+  async settings => {
+    await renderApp({settings});
+    const register = await findButton('Register');
+    return {
+      hasFloor: Boolean(screen.queryByRole('button', {name: 'Floor'})),
+      opensOnRegister: register.props.accessibilityState.selected,
+    };
+  },
+);
+
+settingEffect(
+  'device.textSize',
+  [
+    ['normal', 20],
+    ['large', 23],
+    ['larger', 26],
+  ],
+  async settings => {
+    await renderApp({settings});
+    await findButton('Floor');
+    const title = screen.getByRole('heading', {name: 'Floor'});
+    return StyleSheet.flatten(title.props.style).fontSize;
+  },
+);
+
+settingEffect(
+  'device.vibrate',
+  [
+    [true, 1],
+    [false, 0],
+  ],
+  async settings => {
+    const {seen} = await renderApp({settings, staffId: null});
+    for (const name of ['Mia', ...'999999']) {
+      await press(name);
+    }
+    await eventually(() => screen.getByText(/wrong/i));
+    return seen.vibrations.length;
+  },
+);
+
+test("a manager's PIN lets a cashier into one screen, until they leave it", async () => {
+  await renderApp({staffId: 'carl'});
+  await press('Manage');
+  expect(screen.getByText(FOR_MANAGERS)).toBeOnTheScreen();
+  await enterPin('mia');
+  await eventually(() => expect(screen.queryByText(FOR_MANAGERS)).toBeNull());
+
+  await press('Reports');
+  await press('Close');
+  expect(screen.getByText(FOR_MANAGERS)).toBeOnTheScreen();
+  await press('Manage');
+  await press('Close');
+  expect(screen.getByText(FOR_MANAGERS)).toBeOnTheScreen();
+});
+
+test('a prompt over a sheet is drawn inside it, where iOS can present it', async () => {
+  await renderApp({
+    async prepare(device) {
+      await device.make('order.open', {orderId: 'o', tableId: 't1'});
+      await device.make('line.add', {orderId: 'o', productId: 'soup'});
+    },
+  });
+  for (const name of [/^T1, /, 'Order actions', 'Void bill']) {
+    await press(name);
+  }
+  await findButton('Confirm');
+  const [outer] = screen.UNSAFE_getAllByType(Modal);
+  expect(within(outer).getByText('Change guests')).toBeOnTheScreen();
+  expect(within(outer).getByText('Confirm')).toBeOnTheScreen();
+});
+
+test("a phone's drawer is empty until it is opened", async () => {
+  await renderApp({size: 'phone'});
+  await findButton('Open navigation');
+  // The drawer slides on the UI thread, so to Jest it always looks hidden.
+  const item = () => screen.queryByText('Bills', {includeHiddenElements: true});
+  expect(item()).toBeNull();
+  await press('Open navigation');
+  expect(item()).not.toBeNull();
+});
+
+test('a second tab says so, and starts once the first has closed', async () => {
+  const {services} = await renderApp({
+    staffId: null,
+    prepare: device => {
+      device.services.soleInstance.acquire = async () => false;
+    },
+  });
+  await eventually(() => screen.getByText('The till is open in another tab'));
+  services.soleInstance.acquire = async () => true;
+  await press('Try again');
+  expect(await findButton('Mia')).toBeOnTheScreen();
+});
