@@ -33,10 +33,17 @@ export default function ScreenFrame({route, navigation, children}) {
 }
 
 function Kept({isInSight, children}) {
-  // A hidden screen hears nothing from the store. A new context value makes
-  // each selector read it again before the screen is back in sight.
+  // A hidden screen hears nothing from the store, and React does not note what
+  // it drew meanwhile. A new store object makes each selector start afresh.
   const redux = useContext(ReactReduxContext);
-  const renewed = useMemo(() => ({...redux, isInSight}), [redux, isInSight]);
+  const renewed = useMemo(
+    () => ({
+      ...redux,
+      store: {...redux.store, getState: () => redux.store.getState()},
+      isInSight,
+    }),
+    [redux, isInSight],
+  );
   return (
     <ReactReduxContext value={renewed}>
       <InSightContext value={isInSight}>
