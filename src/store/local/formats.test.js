@@ -48,8 +48,11 @@ test.each(range(1, DEVICE_FORMAT + 1))(
       {id: 'waiting', status: 'paid'},
       {id: 'next', status: 'paid'},
     ]);
-    expect(device.services.printer.printed).toMatchObject([
-      {documents: [{title: 'Kitchen ticket · T1'}]},
+    const {printed} = device.services.printer;
+    expect(printed.map(({documents}) => documents[0].title)).toEqual([
+      'Kitchen ticket · T1',
+      'Kitchen ticket · Takeaway A2',
+      expect.stringContaining('Takeaway'),
     ]);
   },
 );
