@@ -53,6 +53,7 @@ export default function EntryList({entries, changedKeys, markedKey, ...row}) {
   return (
     <FlatList
       ref={list}
+      testID="settings"
       data={entries}
       renderItem={renderEntry}
       initialNumToRender={ROWS_ON_A_SCREEN}
