@@ -11,7 +11,7 @@ import {selectBillsWithoutTable} from 'store/floor/selectors';
 import {useFlow, useSetting} from 'store/hooks';
 import {startTakeaway} from 'store/register/sagas';
 import {selectOffersTakeaway} from 'store/register/selectors';
-import BillList from './BillList';
+import OpenBills from './OpenBills';
 
 /** The Takeaway button and the open bills with no table: a column on a tablet, a bar on a phone. */
 export default function WithoutTable() {
@@ -23,7 +23,7 @@ export default function WithoutTable() {
     setListOpen(false);
     run(enterBill, bill);
   };
-  const list = <BillList bills={bills} onPress={enter} />;
+  const list = <OpenBills bills={bills} onPress={enter} />;
 
   if (!isPhone) {
     return (

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import IconButton from 'common/IconButton';
 import Sheet from 'common/Sheet';
-import SamplePreview from 'components/Receipt/SamplePreview';
+import SamplePreview from 'components/Printing/SamplePreview';
 import {settingsText} from 'localization/settings';
 
 /** Opens the preview where the window has no room for it at the side. */

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {ScrollView} from 'react-native';
 import Text from 'common/Text';
-import SamplePreview from 'components/Receipt/SamplePreview';
+import SamplePreview from 'components/Printing/SamplePreview';
 import {settingsText} from 'localization/settings';
 
 function PreviewPanel({kind = 'receipt'}) {

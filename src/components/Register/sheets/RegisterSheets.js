@@ -1,6 +1,6 @@
 import {useDispatch, useSelector} from 'react-redux';
 import DiscountSheet from 'components/Discount/DiscountSheet';
-import OrderActionsSheet from 'components/Floor/OrderActionsSheet';
+import OrderActionsSheet from 'components/OrderActions/OrderActionsSheet';
 import {
   selectCurrentOrderId,
   selectLine,

@@ -1,8 +1,8 @@
 import {useSelector} from 'react-redux';
 import {useNow} from 'common/useNow';
-import PaperPreview from 'components/Printing/PaperPreview';
 import {SAMPLES} from 'domain/printing/samples';
 import {selectPrintContext} from 'store/printing/selectors';
+import PaperPreview from './PaperPreview';
 
 /** `kind` is 'receipt', 'preBill' or 'ticket'. It fits the side panel. */
 export default function SamplePreview({kind}) {

@@ -12,7 +12,7 @@ import {floorText} from 'localization/floor';
 import {useFormat} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
 
-export default function BillList({bills, onPress}) {
+export default function OpenBills({bills, onPress}) {
   const settings = useSelector(selectSettings);
   const format = useFormat();
   const now = useNow();

@@ -3,6 +3,8 @@ import {useSelector} from 'react-redux';
 import Banner from 'common/Banner';
 import Sheet from 'common/Sheet';
 import {useLayout} from 'common/useLayout';
+import TableGrid from 'components/Floor/TableGrid';
+import {TARGETS} from 'components/Floor/targets';
 import {orderTitle} from 'domain/orderTitle';
 import {rearrangeText} from 'localization/floor';
 import {rearrange} from 'store/floor/sagas';
@@ -10,8 +12,6 @@ import {selectTableSummary} from 'store/floor/selectors';
 import {useFlow} from 'store/hooks';
 import {selectList, selectSettings} from 'store/records/selectors';
 import {sizes, spacing} from 'theme';
-import TableGrid from './TableGrid';
-import {TARGETS} from './targets';
 
 /** Picks the table that an order, or some `lines` of it, goes to. */
 export default function TargetSheet({kind, order, lines, onDone, onClose}) {
