@@ -4,7 +4,10 @@ import {TIME_ZONE_DATA} from './timeZoneData.js';
 
 moment.tz.load(TIME_ZONE_DATA);
 
-const MINUTE_MS = 60 * 1000;
+export const MINUTE_MS = 60 * 1000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
 const DAY_PATTERN = 'YYYY-MM-DD';
 const WEEKDAYS = {sunday: 0, monday: 1, saturday: 6};
 

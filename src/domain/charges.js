@@ -93,8 +93,7 @@ export function checkDiscountLimit(tx, order) {
   }
   // Another device's changes can tip a bill over the limit afterwards, when
   // there is nobody left to ask.
-  const {staffId, approvedBy} = tx.change;
-  if (!tx.isFresh && !tx.manager(staffId) && !tx.manager(approvedBy)) {
+  if (!tx.isFresh && !tx.hasManager) {
     return order;
   }
   requireDiscountApproval(tx);

@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy.js';
 import {discountText} from '../localization/discount.js';
-import {discountOn, unitCents} from './pricing.js';
+import {discountOn, lineCents} from './pricing.js';
 import {billedLines} from './totals.js';
 
 export const ON_THE_HOUSE = {type: 'pct', value: 100};
@@ -12,15 +12,13 @@ export const isOnTheHouse = discount =>
 export const discountTarget = (order, lineId) =>
   lineId ? billedLines(order).find(line => line.id === lineId) : order;
 
-const grossCents = line => unitCents(line) * line.qty;
-
 /** The amount that a discount on this line, or on the bill, comes off. */
 export const discountableCents = (order, lineId) =>
   lineId
-    ? grossCents(discountTarget(order, lineId))
+    ? lineCents(discountTarget(order, lineId))
     : sumBy(
         billedLines(order),
-        line => grossCents(line) - discountOn(grossCents(line), line.discount),
+        line => lineCents(line) - discountOn(lineCents(line), line.discount),
       );
 
 export function sizeError(order, lineId, {type, value}, format) {

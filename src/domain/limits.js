@@ -31,6 +31,8 @@ export const wholeNumber = (min, max) =>
 export const textUpTo = max =>
   v.pipe(v.string(), v.trim(), v.maxLength(max, changeText.tooLong(max)));
 
+export const listUpTo = (max, item) => v.pipe(v.array(item), v.maxLength(max));
+
 const ID_PATTERN = new RegExp(`^[\\w.:~-]{1,${LIMITS.idLength}}$`);
 
 // Ids are keys of plain objects, so "constructor" and its kin are not ids.
@@ -48,3 +50,11 @@ export const Instant = wholeNumber(0, LAST_INSTANT);
 export const Counter = wholeNumber(0, Number.MAX_SAFE_INTEGER);
 export const Note = textUpTo(LIMITS.noteLength);
 export const Reason = textUpTo(LIMITS.noteLength);
+
+/** `{value}` as the schema cleans it, or the first `{error}`. */
+export function checkValue(schema, input) {
+  const {success, output, issues} = v.safeParse(schema, input, {
+    abortEarly: true,
+  });
+  return success ? {value: output} : {error: issues[0].message};
+}

@@ -19,6 +19,9 @@ export const unitCents = ({unitPriceCents, modifiers}) =>
     ),
   );
 
+/** The price of a whole line, before any discount. */
+export const lineCents = line => unitCents(line) * line.qty;
+
 /** What a discount takes off an amount, which is never more than the amount. */
 export function discountOn(cents, discount) {
   if (!discount) {
@@ -62,7 +65,7 @@ function netAmounts(order, lines, grosses) {
 }
 
 function lineFigures(order, lines) {
-  const grosses = lines.map(line => unitCents(line) * line.qty);
+  const grosses = lines.map(lineCents);
   const nets = netAmounts(order, lines, grosses);
   const services = share(
     percentOf(sum(nets), order.serviceChargePct ?? 0),

@@ -9,8 +9,27 @@ export const taxKey = tax => `${tax.taxId}:${tax.ratePct}:${tax.inclusive}`;
 export const taxOnLine = (line, taxId) =>
   line.taxes.find(tax => tax.taxId === taxId);
 
+/** A line's taxes, each with the amount that its figures hold. */
+export const lineTaxes = (line, figures) =>
+  figures.taxes.map(({taxId, amountCents}) => ({
+    ...taxOnLine(line, taxId),
+    amountCents,
+  }));
+
+export const includedTaxCents = taxes =>
+  sumBy(taxes, tax => (tax.inclusive ? tax.amountCents : 0));
+
+/** The amount that a line's taxes are charged on. */
+export const taxedCents = (order, line, figures) =>
+  figures.grossCents -
+  figures.discountCents +
+  (order.serviceTaxed ? figures.serviceCents : 0) -
+  includedTaxCents(lineTaxes(line, figures));
+
+export const isBilled = line => !line.voided;
+
 /** The lines that cost something, in the order of `totals.lines`. */
-export const billedLines = order => order.lines.filter(line => !line.voided);
+export const billedLines = order => order.lines.filter(isBilled);
 
 /** The rounding that belongs to the bill; cash rounding belongs to a tender. */
 export const billRounding = order =>

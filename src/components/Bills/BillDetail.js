@@ -5,6 +5,7 @@ import Text from 'common/Text';
 import Totals from 'common/Totals';
 import BillLine from 'components/Payment/BillLine';
 import {billTime} from 'domain/history';
+import {wasSplit} from 'domain/orders/status';
 import {handBackText} from 'domain/payments/records';
 import {billsText} from 'localization/bills';
 import {useFormat, useRecord} from 'store/hooks';
@@ -25,7 +26,7 @@ function BillDetail({order, onSelect}) {
       <Totals order={order} />
       <Adjustments order={order} />
       <MoneyTrail order={order} />
-      {order.parentOrderId || order.childOrderIds.length > 0 ? (
+      {order.parentOrderId || wasSplit(order) ? (
         <SplitParts order={order} onSelect={onSelect} />
       ) : null}
     </View>

@@ -7,6 +7,7 @@ import Sheet from 'common/Sheet';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
 import {orderName} from 'domain/orders/names';
+import {wasSplit} from 'domain/orders/status';
 import {billsText} from 'localization/bills';
 import {payingText} from 'localization/paying';
 import {useSetting} from 'store/hooks';
@@ -24,8 +25,7 @@ export default function BillPane({order, isHeld, isOutOfReach, onSelect}) {
   const body = (
     <Body order={order} isOutOfReach={isOutOfReach} onSelect={onSelect} />
   );
-  const hasActions =
-    order && order.status !== 'dropped' && order.childOrderIds.length === 0;
+  const hasActions = order && order.status !== 'dropped' && !wasSplit(order);
   const actions =
     hasActions &&
     (isOutOfReach ? (

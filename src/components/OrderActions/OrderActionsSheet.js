@@ -5,8 +5,8 @@ import ListRow from 'common/ListRow';
 import Sheet from 'common/Sheet';
 import Text from 'common/Text';
 import GuestSheet from 'components/Floor/GuestSheet';
+import {isInUse} from 'domain/catalogue/records';
 import {orderTitle} from 'domain/orderTitle';
-import {isActiveStaff} from 'domain/staff/roles';
 import {orderActionsText} from 'localization/floor';
 import {useList, usePerform, useRecord} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
@@ -34,7 +34,7 @@ export default function OrderActionsSheet({orderId, onClose}) {
   }
 
   const colleagues = staff.filter(
-    each => isActiveStaff(each) && each.id !== order.waiterId,
+    each => isInUse(each) && each.id !== order.waiterId,
   );
   const actions = orderActions(order, settings, colleagues.length > 0);
   const make = async (type, payload) => {

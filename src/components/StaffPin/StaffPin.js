@@ -8,7 +8,8 @@ import Screen from 'common/Screen';
 import Sheet from 'common/Sheet';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
-import {isActiveManager, isActiveStaff} from 'domain/staff/roles';
+import {isInUse} from 'domain/catalogue/records';
+import {isActiveManager} from 'domain/staff/roles';
 import {staffText} from 'localization/staff';
 import {useFlow} from 'store/hooks';
 import {selectOutlet} from 'store/records/selectors';
@@ -26,7 +27,7 @@ export default function StaffPin() {
   const run = useFlow();
   const outlet = useSelector(selectOutlet);
   const {isPhone, width} = useLayout();
-  const {people, chosen, choose} = useStaffChoice(isActiveStaff, {
+  const {people, chosen, choose} = useStaffChoice(isInUse, {
     needsTap: isPhone,
   });
   const gridWidth = isPhone ? width : width - sizes.cart;

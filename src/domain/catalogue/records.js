@@ -7,6 +7,9 @@ export const PARENTS = {
 /** The whole record goes with its deletion, so that sending it twice is harmless. */
 export const deleted = record => ({...record, deleted: true});
 
+/** For a member of staff, a tax or a payment method, which can be off as well as deleted. */
+export const isInUse = record => Boolean(record?.active) && !record.deleted;
+
 export const nameOf = record => record.name ?? record.label;
 
 export const findByName = (records, name) =>

@@ -3,7 +3,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import * as v from 'valibot';
 import {catalogueText as text} from '../../localization/catalogue.js';
 import {CURRENCIES} from '../format/currencies.js';
-import {Counter, Id, Instant, wholeNumber} from '../limits.js';
+import {checkValue, Counter, Id, Instant, wholeNumber} from '../limits.js';
 import {MAX_PIN_LENGTH, MIN_PIN_LENGTH} from '../staff/pin.js';
 import {ROLES} from '../staff/roles.js';
 import {Name, Price, PriceDelta, Rate, ReceiptText, flag} from './fields.js';
@@ -49,10 +49,8 @@ const pinOfAtLeast = length =>
   );
 
 /** A new PIN as `{value}` or `{error}`. */
-export function readPin(typed, shortest) {
-  const {success, output, issues} = v.safeParse(pinOfAtLeast(shortest), typed);
-  return success ? {value: output} : {error: issues[0].message};
-}
+export const readPin = (typed, shortest) =>
+  checkValue(pinOfAtLeast(shortest), typed);
 
 const Currency = v.message(
   v.pipe(

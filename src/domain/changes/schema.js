@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {Counter, Id, Instant, LIMITS, textUpTo} from '../limits.js';
+import {Counter, Id, Instant, LIMITS, listUpTo, textUpTo} from '../limits.js';
 
 const AnyObject = v.custom(
   value => typeof value === 'object' && value !== null,
@@ -27,9 +27,7 @@ export const ChangeSchema = v.object({
     }),
   ),
   bill: v.optional(AnyObject),
-  paymentIds: v.optional(
-    v.pipe(v.array(Id), v.maxLength(4 * LIMITS.paymentsPerOrder)),
-  ),
+  paymentIds: v.optional(listUpTo(4 * LIMITS.paymentsPerOrder, Id)),
   receiptNumber: v.optional(textUpTo(20)),
   callNumber: v.optional(textUpTo(20)),
 });

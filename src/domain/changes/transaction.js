@@ -4,14 +4,13 @@ import {createFormat} from '../format/index.js';
 import {nextSharedReceiptNumber} from '../numbering.js';
 import {saveOrder} from '../orders/save.js';
 import {isEditable, isOpen, lockReason} from '../orders/status.js';
+import {isActiveManager} from '../staff/roles.js';
 import {carriedReader, currentSetting, recordingReader} from './heldRecords.js';
 import {Refusal} from './refusal.js';
 
 // A device that had not yet heard of a demotion still counts that manager as one.
 const wasManager = (staff, cursor) =>
-  Boolean(staff) &&
-  ((staff.role === 'manager' && staff.active && !staff.deleted) ||
-    cursor < staff.managerUntilSeq);
+  isActiveManager(staff) || cursor < staff?.managerUntilSeq;
 
 /** All that one change can read, ask and write. Nothing leaves it unless the change succeeds. */
 export class Transaction {
@@ -20,6 +19,7 @@ export class Transaction {
     this.source = source;
     this.change = change;
     this.making = making;
+    // False when it is replayed, here or on the server, with nobody there to ask.
     this.isFresh = Boolean(making);
     this.at = change.at;
     this.reader = (making ? recordingReader : carriedReader)(source, change);
@@ -66,6 +66,7 @@ export class Transaction {
     return this.reader.setting(key);
   }
 
+  /** A catalogue record as the change's device held it; `get` gives the current one. */
   held(kind, id) {
     return this.reader.record(kind, id);
   }
@@ -127,9 +128,14 @@ export class Transaction {
     throw new Refusal(code, message, question);
   }
 
-  requireManager(title) {
+  /** A manager made the change, or approved it. */
+  get hasManager() {
     const {staffId, approvedBy} = this.change;
-    if (!this.manager(staffId) && !this.manager(approvedBy)) {
+    return Boolean(this.manager(staffId) ?? this.manager(approvedBy));
+  }
+
+  requireManager(title) {
+    if (!this.hasManager) {
       this.refuse('needsManager', changeText.needsManager(title), {
         kind: 'manager',
         title,

@@ -1,6 +1,7 @@
 import pick from 'lodash/pick.js';
 import {followOnId} from '../orders/related.js';
 import {blankOrder, isEditable} from '../orders/status.js';
+import {billedLines} from '../totals.js';
 import {itemsOf, raiseAttention} from './attention.js';
 
 const INHERITED = [
@@ -34,5 +35,5 @@ export function followOnBill(tx, order) {
 export const reportFollowOn = (tx, bill) =>
   raiseAttention(tx, 'followOn', bill, {
     id: `followOn:${bill.id}`,
-    items: itemsOf(bill.lines.filter(line => !line.voided)),
+    items: itemsOf(billedLines(bill)),
   });

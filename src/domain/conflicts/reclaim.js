@@ -1,8 +1,10 @@
 import partition from 'lodash/partition.js';
+import union from 'lodash/union.js';
 import {conflictText} from '../../localization/conflicts.js';
 import {isEditable} from '../orders/status.js';
 import {relatedOrders} from '../orders/related.js';
-import {isBilled, takeUnits, unitsBeyond} from './units.js';
+import {isBilled} from '../totals.js';
+import {takeUnits, unitsBeyond} from './units.js';
 
 function missingUnits(current, bill) {
   const [billed, voided] = partition(current.lines, isBilled);
@@ -41,7 +43,7 @@ export function reclaim(tx, current, bill, isSeenPayment) {
       ...other,
       lines,
       payments: theirs,
-      movedFrom: [...new Set([...other.movedFrom, current.id])],
+      movedFrom: union(other.movedFrom, [current.id]),
       ...(isEmptied && {status: 'dropped'}),
     });
     reclaimed.lines.push(...taken);

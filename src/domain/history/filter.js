@@ -1,3 +1,4 @@
+import {wasSplit} from '../orders/status.js';
 import {keysOfBill, keysOfSearch} from './searchKeys.js';
 
 export const BILL_STATUSES = ['open', 'paid', 'voided'];
@@ -8,7 +9,7 @@ export const NO_TABLE = 'takeaway';
 /** A split bill is listed as its parts, and an order only once it has an item. */
 const isListed = order =>
   order.status !== 'dropped' &&
-  order.childOrderIds.length === 0 &&
+  !wasSplit(order) &&
   (order.lines.length > 0 || order.parentOrderId !== null);
 
 /** The instant that places a bill in the history. */

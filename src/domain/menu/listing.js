@@ -1,5 +1,6 @@
 import deburr from 'lodash/deburr.js';
 import sortBy from 'lodash/sortBy.js';
+import {wasSplit} from '../orders/status.js';
 import {priceOrder} from '../pricing.js';
 import {quantityOf} from '../splits/quantity.js';
 import {copyTaxes, takeawayTaxes} from './taxes.js';
@@ -40,10 +41,7 @@ export function bestSellerIds(bills, today) {
   const sold = new Map();
   const lines = bills
     .filter(
-      bill =>
-        bill.status === 'paid' &&
-        bill.day < today &&
-        !bill.childOrderIds.length,
+      bill => bill.status === 'paid' && bill.day < today && !wasSplit(bill),
     )
     .flatMap(bill => bill.lines)
     .filter(line => line.productId && !line.voided);

@@ -1,8 +1,10 @@
+import {isInUse} from '../catalogue/records.js';
+
 /** What a line keeps of its taxes. A product may still name one that is deleted or off. */
 export const copyTaxes = (taxIds, getTax) =>
   taxIds
     .map(id => getTax(id))
-    .filter(tax => tax?.active && !tax.deleted)
+    .filter(isInUse)
     .map(({id, name, ratePct, inclusive}) => ({
       taxId: id,
       name,

@@ -4,6 +4,7 @@ import {
   Id,
   Instant,
   LIMITS,
+  listUpTo,
   PriceCents,
   Qty,
   wholeNumber,
@@ -11,11 +12,10 @@ import {
 
 export const Text = v.pipe(v.string(), v.maxLength(LIMITS.noteLength));
 export const Percent = v.pipe(v.number(), v.minValue(0), v.maxValue(100));
-export const listOf = (item, most = LIMITS.linesPerOrder) =>
-  v.pipe(v.array(item), v.maxLength(most));
+export const listOf = item => listUpTo(LIMITS.linesPerOrder, item);
 
 // Cutting and merging lines can take a bill past the limit for adding them.
-export const listOfLines = item => listOf(item, 4 * LIMITS.linesPerOrder);
+export const listOfLines = item => listUpTo(4 * LIMITS.linesPerOrder, item);
 
 export const Day = v.pipe(v.string(), v.isoDate());
 

@@ -8,6 +8,9 @@ export const isOpen = order => OPEN_STATUSES.includes(order.status);
 export const isEditable = order =>
   isOpen(order) && !order.parentOrderId && !order.closed;
 
+/** Guests pay its parts in its place. It stays so once they have, whatever its status. */
+export const wasSplit = order => order.childOrderIds.length > 0;
+
 export function lockReason(order) {
   if (!isOpen(order)) {
     return order.status;

@@ -1,18 +1,10 @@
-import * as v from 'valibot';
 import {Name, Price} from '../catalogue/fields.js';
-import {LIMITS, wholeNumber} from '../limits.js';
+import {checkValue, LIMITS, wholeNumber} from '../limits.js';
 
 // Readers of what a waiter types. Each gives `{value}`, or an `{error}` to show by the field.
 
-function checked(schema, read) {
-  if (read.error) {
-    return read;
-  }
-  const result = v.safeParse(schema, read.value, {abortPipeEarly: true});
-  return result.success
-    ? {value: result.output}
-    : {error: result.issues[0].message};
-}
+const checked = (schema, read) =>
+  read.error ? read : checkValue(schema, read.value);
 
 export const readQuantity = (text, format) =>
   checked(wholeNumber(0, LIMITS.qty), format.parseCount(text));
@@ -22,7 +14,7 @@ export const readPrice = (text, format) =>
 
 /** `{item}` for `line.add`, or `{fields}` with a message for each bad one. */
 export function readOffMenuItem(form, format) {
-  const name = checked(Name, {value: form.name});
+  const name = checkValue(Name, form.name);
   const price = readPrice(form.price, format);
   return name.error || price.error
     ? {fields: {name: name.error, price: price.error}}

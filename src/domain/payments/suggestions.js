@@ -1,13 +1,14 @@
 import sortBy from 'lodash/sortBy.js';
-import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
+import {isInUse} from '../catalogue/records.js';
 import {fractionOf, percentOf} from '../money.js';
+import {includedTaxCents} from '../totals.js';
 
 const MOST_CASH_SUGGESTIONS = 4;
 
 /** The active methods in their order, led by the one that pay.firstMethod names. */
 export function tenderMethods(methods, settings) {
-  const active = methods.filter(method => method.active && !method.deleted);
+  const active = methods.filter(isInUse);
   const first =
     active.find(method => method.id === settings['pay.firstMethod']) ??
     active.find(method => method.isCash);
@@ -25,11 +26,8 @@ export function cashSuggestions(dueCents, settings) {
   return sortBy(uniq(sums)).slice(0, MOST_CASH_SUGGESTIONS);
 }
 
-function beforeTaxCents({subtotalCents, discountCents, taxes}) {
-  const included = taxes.filter(tax => tax.inclusive);
-  const netCents = subtotalCents - discountCents;
-  return Math.max(netCents - sumBy(included, 'amountCents'), 0);
-}
+const beforeTaxCents = ({subtotalCents, discountCents, taxes}) =>
+  Math.max(subtotalCents - discountCents - includedTaxCents(taxes), 0);
 
 /** The tips to suggest, as `{pct, tipCents}`, to someone who pays `payingCents` of the bill. */
 export function tipSuggestions(

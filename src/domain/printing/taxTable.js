@@ -1,7 +1,7 @@
 import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
 import {receiptText} from '../../localization/printing.js';
-import {taxKey, taxOnLine} from '../totals.js';
+import {taxedCents, taxKey} from '../totals.js';
 import {columnsRow} from './document.js';
 
 const letterAt = index => String.fromCharCode('A'.charCodeAt(0) + index);
@@ -13,16 +13,6 @@ export const taxLetters = (line, totals) =>
   totals.taxes
     .map((tax, index) => (bears(line, tax) ? letterAt(index) : ''))
     .join('');
-
-function taxedCents(order, line, figures) {
-  const includedCents = sumBy(figures.taxes, ({taxId, amountCents}) =>
-    taxOnLine(line, taxId).inclusive ? amountCents : 0,
-  );
-  const serviceCents = order.serviceTaxed ? figures.serviceCents : 0;
-  return (
-    figures.grossCents - figures.discountCents + serviceCents - includedCents
-  );
-}
 
 /** Net, tax and gross for each rate. */
 export function taxTableRows(order, {amount, percent}) {

@@ -4,7 +4,7 @@ import times from 'lodash/times.js';
 import {orderText} from '../../localization/ordering.js';
 import {ticketText} from '../../localization/printing.js';
 import {orderTitle} from '../orderTitle.js';
-import {unitCents} from '../pricing.js';
+import {lineCents} from '../pricing.js';
 import {quantityText} from '../totalRows.js';
 import {centred, documentOf, dotted, heading, textRow} from './document.js';
 
@@ -24,7 +24,7 @@ const BANNERS = {
 };
 
 function dishRows(line, {settings, format}) {
-  const cents = unitCents(line) * line.qty;
+  const cents = lineCents(line);
   const under = (text, isBold) => textRow(text, {isIndented: true, isBold});
   return [
     textRow(line.name, {

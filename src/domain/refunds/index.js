@@ -1,5 +1,7 @@
 import {refundText} from '../../localization/refund.js';
 import {daysBetween} from '../calendar.js';
+import {isInUse} from '../catalogue/records.js';
+import {wasSplit} from '../orders/status.js';
 import {shareByAmounts} from '../splits/figures.js';
 import {addUp, billStep, billedLines, roundedTo} from '../totals.js';
 import {figuresOfAmount, figuresOfLines} from './figures.js';
@@ -11,7 +13,7 @@ export function refundObstacle(order, {enabled, days, today}) {
   if (!enabled) {
     return refundText.off;
   }
-  if (order.childOrderIds.length > 0) {
+  if (wasSplit(order)) {
     return refundText.isSplit;
   }
   if (order.status !== 'paid') {
@@ -98,7 +100,7 @@ export function planRefund(
 /** A method as a refund names it. One that paid the bill serves even if it is no longer in use. */
 export function refundMethod(order, methodId, record) {
   const paid = paidMethods(order).find(each => each.methodId === methodId);
-  if (paid || !record || record.deleted || !record.active) {
+  if (paid || !isInUse(record)) {
     return paid;
   }
   return {methodId, methodName: record.name, isCash: record.isCash};

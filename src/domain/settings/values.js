@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import {settingRuleText} from '../../localization/settingRules.js';
 import {currencyOf} from '../format/currencies.js';
 import {createFormat} from '../format/index.js';
+import {checkValue} from '../limits.js';
 import {SETTINGS, settingOf} from './registry.js';
 import {schemaFor} from './schemas.js';
 
@@ -40,8 +41,5 @@ export function checkSetting(key, value, outlet) {
     return {error: unknownKey(key)};
   }
   const schema = schemaFor(setting, createFormat(outlet?.currency));
-  const result = v.safeParse(v.nullable(schema), value, {abortEarly: true});
-  return result.success
-    ? {value: result.output}
-    : {error: result.issues[0].message};
+  return checkValue(v.nullable(schema), value);
 }

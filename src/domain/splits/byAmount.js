@@ -22,8 +22,7 @@ function billsWorth(order, amounts, quantityWeights) {
 }
 
 /** The most equal bills that leave none at 0. */
-export const mostEqualBills = order =>
-  order.totals.totalCents / billStep(order);
+const mostEqualBills = order => order.totals.totalCents / billStep(order);
 
 export function splitEqually(order, count, {remainder, format}) {
   const steps = mostEqualBills(order);

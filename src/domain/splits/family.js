@@ -1,5 +1,5 @@
 import {splitText} from '../../localization/split.js';
-import {hasPayments, isOpen} from '../orders/status.js';
+import {hasPayments, isOpen, wasSplit} from '../orders/status.js';
 import {billedLines} from '../totals.js';
 
 /** Every bill that came from splitting this one, each before its own children. */
@@ -11,9 +11,7 @@ export const descendantsOf = (order, getOrder) =>
 
 /** The bills of a split that guests pay: those that were not split again. */
 export const payableBillsOf = (order, getOrder) =>
-  descendantsOf(order, getOrder).filter(
-    bill => bill.childOrderIds.length === 0,
-  );
+  descendantsOf(order, getOrder).filter(bill => !wasSplit(bill));
 
 export function rootOf(order, getOrder) {
   const parent = order.parentOrderId && getOrder(order.parentOrderId);

@@ -4,6 +4,7 @@ import sumBy from 'lodash/sumBy.js';
 import {share} from '../money.js';
 import {
   addUp,
+  lineTaxes,
   roundedTo,
   taxKey,
   taxOnLine,
@@ -70,10 +71,7 @@ export function shareLine(line, figures, weights) {
  */
 function payablePots(line, figures, part) {
   const net = figures.grossCents - figures.discountCents;
-  const taxes = figures.taxes.map(({taxId, amountCents}) => ({
-    ...taxOnLine(line, taxId),
-    amountCents,
-  }));
+  const taxes = lineTaxes(line, figures);
   const included = taxes.map(tax => (tax.inclusive ? tax.amountCents : 0));
   const withinNet = share(Math.min(net, sum(included)), included);
   return [

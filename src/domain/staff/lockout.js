@@ -1,4 +1,4 @@
-const MS_PER_MINUTE = 60000;
+import {MINUTE_MS} from '../calendar.js';
 
 export const UNLOCKED = {failedAttempts: 0, lockedUntil: null};
 
@@ -8,9 +8,7 @@ export const lockTimeLeft = (staff, now) =>
 
 /** When the lock that one more wrong PIN would start ends; null while tries are left. */
 export const lockAfterWrongPin = (staff, {at, wrongPins, lockMinutes}) =>
-  staff.failedAttempts + 1 >= wrongPins
-    ? at + lockMinutes * MS_PER_MINUTE
-    : null;
+  staff.failedAttempts + 1 >= wrongPins ? at + lockMinutes * MINUTE_MS : null;
 
 /** A lock starts the count again, and never shortens one that is running. */
 export const withWrongPin = (staff, lockedUntil) =>

@@ -1,6 +1,6 @@
+import {isInUse} from '../catalogue/records.js';
+
 export const ROLES = ['cashier', 'manager'];
 
-export const isActiveStaff = staff => staff.active && !staff.deleted;
-
 export const isActiveManager = staff =>
-  isActiveStaff(staff) && staff.role === 'manager';
+  isInUse(staff) && staff.role === 'manager';

@@ -2,9 +2,9 @@ import partition from 'lodash/partition';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
+import {DAY_MS} from 'domain/calendar';
 import {keyOf} from 'domain/sync/replica';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 // Part of the stored format: a record's shelf follows from its id and this count.
 const SHELVES = 32;
 

@@ -1,5 +1,7 @@
+import {wasSplit} from 'domain/orders/status';
+
 const isBill = order =>
-  order?.status !== 'dropped' && order?.childOrderIds.length === 0;
+  Boolean(order) && order.status !== 'dropped' && !wasSplit(order);
 
 /** What the replica has changed since it was last asked, in the form that Redux takes. */
 export const shownRecords = replica =>

@@ -1,4 +1,5 @@
 import {call, getContext, put, select} from 'redux-saga/effects';
+import {DAY_MS} from 'domain/calendar';
 import {bestSellerIds, POPULAR_DAYS} from 'domain/menu/listing';
 import {opensSheet} from 'domain/menu/modifiers';
 import {orderingText} from 'localization/ordering';
@@ -12,8 +13,6 @@ import {toast} from 'store/toasts/sagas';
 import {addItem} from './lineSagas';
 import {selectModifierGroups, selectTile} from './menuSelectors';
 import {popularFound, sheetOpened} from './slice';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function* toggleSoldOut({id: productId, name, available}) {
   const prompt = available

@@ -1,4 +1,5 @@
 import {call, getContext, select} from 'redux-saga/effects';
+import {DAY_MS} from 'domain/calendar';
 import {reportCsv} from 'domain/reports/csv';
 import {figuresOfDay} from 'domain/reports/days';
 import {totalOf} from 'domain/reports/figures';
@@ -18,7 +19,7 @@ import {selectOnline, selectWaitingCount} from 'store/sync/selectors';
 import {toast} from 'store/toasts/sagas';
 
 // Longer than any business day, even one in which the clocks go back.
-const TODAY_AT_MOST_MS = 48 * 60 * 60 * 1000;
+const TODAY_AT_MOST_MS = 2 * DAY_MS;
 
 function* figuresFromServer({from, to}) {
   // Counted before asking: a change that is sent meanwhile may still miss the answer.

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {isActiveManager, isActiveStaff} from 'domain/staff/roles';
+import {isInUse} from 'domain/catalogue/records';
+import {isActiveManager} from 'domain/staff/roles';
 import {selectList, selectRecord} from 'store/records/selectors';
 
 const selectSession = state => state.session;
@@ -7,21 +8,15 @@ const selectSession = state => state.session;
 /** Who is at the till. Someone who was removed meanwhile no longer is. */
 export function selectStaff(state) {
   const staff = selectRecord(state, 'staff', selectSession(state).staffId);
-  return staff && isActiveStaff(staff) ? staff : undefined;
+  return isInUse(staff) ? staff : undefined;
 }
-
-const isManagerId = (state, id) => {
-  const staff = selectRecord(state, 'staff', id);
-  return Boolean(staff && isActiveManager(staff));
-};
-
-export const selectIsManager = state =>
-  isManagerId(state, selectSession(state).staffId);
 
 /** The manager at the till, or the one whose PIN let a cashier into this screen. */
 export function selectActingManagerId(state) {
   const {staffId, admittedManagerId} = selectSession(state);
-  return [staffId, admittedManagerId].find(id => isManagerId(state, id));
+  return [staffId, admittedManagerId].find(id =>
+    isActiveManager(selectRecord(state, 'staff', id)),
+  );
 }
 
 export function selectStage(state) {
@@ -35,7 +30,7 @@ export function selectStage(state) {
   return selectStaff(state) ? 'selling' : 'staffPin';
 }
 
-export const selectAccount = state => selectSession(state).account;
+const selectAccount = state => selectSession(state).account;
 
 export const selectDevice = createSelector(
   [state => selectSession(state).deviceId, selectAccount],

@@ -1,4 +1,5 @@
 import {call, getContext, select} from 'redux-saga/effects';
+import {wasSplit} from 'domain/orders/status';
 import {splitObstacle} from 'domain/splits/family';
 import {perform} from 'store/changes/sagas';
 import {startPayment} from 'store/payment/sagas';
@@ -19,7 +20,7 @@ function* beginSplitting(order) {
 /** Opens Split: to plan one, or for a bill that is part of one, to see its bills. */
 export function* startSplit(orderId) {
   const order = yield select(selectOrder, orderId);
-  const isSplit = order.parentOrderId || order.childOrderIds.length > 0;
+  const isSplit = order.parentOrderId || wasSplit(order);
   if (isSplit || (yield call(beginSplitting, order))) {
     (yield getContext('navigator')).go('Split', {orderId});
   }

@@ -1,12 +1,11 @@
 import {call, delay, race, select, take} from 'redux-saga/effects';
-import {addDays} from 'domain/calendar';
+import {addDays, DAY_MS, HOUR_MS} from 'domain/calendar';
 import {selectSetting} from 'store/records/selectors';
 import {deviceSettingsSaved} from 'store/records/slice';
 import {now, today} from 'store/session/device';
 import {request} from 'store/session/request';
 import {untilDone} from './retry';
 
-const HOUR_MS = 60 * 60 * 1000;
 // Selling comes first: past bills trickle in behind it.
 const PAGE_PAUSE_MS = 1000;
 
@@ -29,7 +28,7 @@ function* fetchRecentBills(store, keepDays) {
 
 export function* holdRecentBills(store) {
   const keepDays = yield select(selectSetting, 'device.keepDays');
-  const oldestKept = (yield call(now)) - keepDays * 24 * HOUR_MS;
+  const oldestKept = (yield call(now)) - keepDays * DAY_MS;
   yield call([store, store.tidy], oldestKept);
   return (
     !store.synced.needsRecentBills ||

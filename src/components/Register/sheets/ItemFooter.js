@@ -3,13 +3,13 @@ import Row from 'common/Row';
 import Stepper from 'common/Stepper';
 import Text from 'common/Text';
 import {LIMITS} from 'domain/limits';
-import {unitCents} from 'domain/pricing';
+import {lineCents} from 'domain/pricing';
 import {registerText} from 'localization/register';
 import {useFormat} from 'store/hooks';
 
 /** The quantity, and a button with the live price that waits until there is no `problem`. */
 export default function ItemFooter({item, action, problem, onQty, onSubmit}) {
-  const price = useFormat().money(unitCents(item) * item.qty);
+  const price = useFormat().money(lineCents(item));
   return (
     <>
       {problem ? (

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {orderingText} from '../../../localization/ordering.js';
 import {CATALOGUE_LIMITS} from '../../catalogue/limits.js';
-import {Id, LIMITS, Note, wholeNumber} from '../../limits.js';
+import {Id, LIMITS, listUpTo, Note, wholeNumber} from '../../limits.js';
 import {
   chosenModifiers,
   groupsOf,
@@ -17,7 +17,7 @@ const MOST_PICKS = groupsPerProduct * picksPerGroup;
 
 /** What a waiter chooses for a line, when adding it and when editing it. */
 export const CHOICES = {
-  optionIds: v.optional(v.pipe(v.array(Id), v.maxLength(MOST_PICKS))),
+  optionIds: v.optional(listUpTo(MOST_PICKS, Id)),
   note: v.optional(Note),
   seat: v.nullish(wholeNumber(1, LIMITS.guests)),
   course: v.nullish(wholeNumber(1, MOST_COURSES)),

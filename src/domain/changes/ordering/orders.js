@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import {orderingText} from '../../../localization/ordering.js';
+import {isInUse} from '../../catalogue/records.js';
 import {withServiceRate} from '../../charges.js';
 import {Id, LIMITS, wholeNumber} from '../../limits.js';
 import {isEmptyOrder} from '../../orders/lines.js';
 import {isEditable, isOpen} from '../../orders/status.js';
-import {isActiveStaff} from '../../staff/roles.js';
 import {orderToChange, withStaffAdmitted} from './guards.js';
 import {newOrder} from './place.js';
 
@@ -49,7 +49,7 @@ export const handOver = {
   schema: v.object({orderId: Id, waiterId: Id}),
   apply(tx, {orderId, waiterId}) {
     const waiter = tx.get('staff', waiterId);
-    if (!waiter || (tx.isFresh && !isActiveStaff(waiter))) {
+    if (!waiter || (tx.isFresh && !isInUse(waiter))) {
       tx.refuse('waiterMissing', orderingText.waiterMissing);
     }
     const order = orderToChange(tx, orderId);

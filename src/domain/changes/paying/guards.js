@@ -1,5 +1,6 @@
 import {payingText} from '../../../localization/paying.js';
-import {isOpen} from '../../orders/status.js';
+import {isInUse} from '../../catalogue/records.js';
+import {isOpen, wasSplit} from '../../orders/status.js';
 import {isPastCorrecting} from '../../payments/records.js';
 
 /** The bill that takes money now: this one, or the one that it was merged into. */
@@ -12,7 +13,7 @@ export function payableOrder(tx, orderId) {
 
 /** Refuses a bill that can no longer be edited or voided. */
 export function checkCorrectable(tx, order) {
-  const state = order.childOrderIds.length > 0 ? 'split' : order.status;
+  const state = wasSplit(order) ? 'split' : order.status;
   if (state in payingText.notCorrectable) {
     tx.refuse('billClosed', payingText.notCorrectable[state]);
   }
@@ -24,7 +25,7 @@ export function checkCorrectable(tx, order) {
 
 export function activeMethod(tx, methodId) {
   const method = tx.held('paymentMethod', methodId);
-  return method?.active && !method.deleted
+  return isInUse(method)
     ? method
     : tx.refuse('methodMissing', payingText.methodMissing);
 }

@@ -1,7 +1,7 @@
 import omit from 'lodash/omit.js';
 import * as v from 'valibot';
 import {splitText} from '../../../localization/split.js';
-import {Cents, Id, LIMITS, wholeNumber} from '../../limits.js';
+import {Cents, Id, LIMITS, listUpTo, wholeNumber} from '../../limits.js';
 import {share} from '../../money.js';
 import {blankOrder} from '../../orders/status.js';
 import {splitObstacle} from '../../splits/family.js';
@@ -11,20 +11,21 @@ import {readyToPay} from '../paying/settling.js';
 
 const MOST_BILLS = 50;
 
-const upTo = (length, item) => v.pipe(v.array(item), v.maxLength(length));
-
 const Part = wholeNumber(0, Math.floor(Number.MAX_SAFE_INTEGER / MOST_BILLS));
 
 const Plan = v.variant('mode', [
   v.object({
     mode: v.literal('by item'),
-    lines: upTo(
+    lines: listUpTo(
       LIMITS.linesPerOrder,
-      v.object({lineId: Id, parts: upTo(MOST_BILLS, Part)}),
+      v.object({lineId: Id, parts: listUpTo(MOST_BILLS, Part)}),
     ),
   }),
   v.object({mode: v.literal('equal'), count: wholeNumber(2, MOST_BILLS)}),
-  v.object({mode: v.literal('by amount'), amounts: upTo(MOST_BILLS, Cents)}),
+  v.object({
+    mode: v.literal('by amount'),
+    amounts: listUpTo(MOST_BILLS, Cents),
+  }),
 ]);
 
 function plannedBills(tx, order, plan) {

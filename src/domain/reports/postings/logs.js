@@ -1,11 +1,12 @@
 import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
 import {fractionOf} from '../../money.js';
-import {discountOn, unitCents} from '../../pricing.js';
+import {wasSplit} from '../../orders/status.js';
+import {discountOn, lineCents, unitCents} from '../../pricing.js';
 import {quantityText} from '../../totalRows.js';
 import {billedLines} from '../../totals.js';
 import {addEntry} from '../figures.js';
-import {isBill, isSale} from './sale.js';
+import {isSale} from './sale.js';
 
 // Each finder gives `{by, reason, cents, …}` for what an order holds of its kind.
 // An entry belongs to the day of its stamp `by`, unless it names another.
@@ -55,10 +56,8 @@ function voids(order) {
   });
   const ofLines = order.lines
     .filter(line => line.voidedBy)
-    .map(line =>
-      entry(line, {item: itemText(line), cents: unitCents(line) * line.qty}),
-    );
-  return isBill(order) && order.voidedBy
+    .map(line => entry(line, {item: itemText(line), cents: lineCents(line)}));
+  return !wasSplit(order) && order.voidedBy
     ? [entry(order, {cents: order.totals.totalCents}), ...ofLines]
     : ofLines;
 }

@@ -1,18 +1,22 @@
 import sumBy from 'lodash/sumBy.js';
 import {share} from '../../money.js';
+import {wasSplit} from '../../orders/status.js';
 import {quantityOf} from '../../splits/quantity.js';
-import {billedLines, taxKey, taxOnLine} from '../../totals.js';
+import {
+  billedLines,
+  includedTaxCents,
+  lineTaxes,
+  taxedCents,
+  taxKey,
+} from '../../totals.js';
 import {addRow, addTotals} from '../figures.js';
 
 /** Quantities are counted in parts, so that shares add up exactly. 2 to 16 all divide this. */
 export const PARTS_PER_ITEM = 720720;
 
-/** A bill that was split is reported as its parts. */
-export const isBill = order => order.childOrderIds.length === 0;
-
-/** A reopened bill stays a sale of the day on which it first closed. */
+/** A split bill is reported as its parts. A reopened one stays a sale of the day it first closed. */
 export const isSale = order =>
-  isBill(order) && Boolean(order.closed) && order.status !== 'voided';
+  !wasSplit(order) && Boolean(order.closed) && order.status !== 'voided';
 
 export const addTax = (figures, tax, {at}, amounts) =>
   addRow(figures, 'taxes', taxKey(tax), {
@@ -39,11 +43,8 @@ function addLine(figures, order, line, priced) {
   const {grossCents, discountCents, serviceCents} = priced;
   const itemCents = grossCents - discountCents;
   const taxedService = order.serviceTaxed ? serviceCents : 0;
-  const taxes = priced.taxes.map(({taxId, amountCents}) => ({
-    ...taxOnLine(line, taxId),
-    amountCents,
-  }));
-  const included = sumBy(taxes, tax => (tax.inclusive ? tax.amountCents : 0));
+  const taxes = lineTaxes(line, priced);
+  const included = includedTaxCents(taxes);
   const added = sumBy(taxes, 'amountCents') - included;
   // A line's taxes hold those on its share of a taxed service charge.
   const onService = cents =>
@@ -61,7 +62,7 @@ function addLine(figures, order, line, priced) {
   });
   for (const tax of taxes) {
     addTax(figures, tax, order.closed, {
-      baseCents: itemCents + taxedService - included,
+      baseCents: taxedCents(order, line, priced),
       cents: tax.amountCents,
     });
   }
