@@ -55,7 +55,7 @@ const installStep = () => ({
   title: 'Installing packages. The first time takes a few minutes…',
   // The last flags undo those inherited from `npm install -g` or `npm pack --dry-run`.
   command:
-    'npm ci --include=dev --no-audit --no-fund --loglevel=error --no-global --no-dry-run --no-json',
+    'npm ci --include=dev --no-audit --no-fund --loglevel=warn --no-global --no-dry-run --no-json',
   stampFile: 'node_modules/.installed-from',
   // SQLite's addon is compiled for one version of Node's module interface.
   inputs: fingerprint([LOCK_FILE], process.versions.modules),

@@ -13,16 +13,6 @@ const WIDTHS = {tablet: 1280, phone: 390};
 // Generous, for a busy machine: nothing here is about speed.
 const PATIENCE = {timeout: 20_000};
 
-// Sagas, timers and the server update the app between a test's steps, where no act() can
-// reach, so React schedules those updates as on a device. Each step still runs in act().
-function letAppRunByItself() {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-}
-
-beforeEach(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = true;
-});
-
 export const findButton = name =>
   screen.findByRole('button', {name, disabled: false}, PATIENCE);
 
@@ -35,6 +25,20 @@ export async function enterPin(staffId) {
   for (const digit of PINS[staffId]) {
     await press(digit);
   }
+}
+
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = true;
+});
+
+/** Starts the app on a device with whatever its `services` have stored. */
+export function startApp(services, size = 'tablet') {
+  const window = {width: WIDTHS[size], height: 800, scale: 1, fontScale: 1};
+  Dimensions.set({window, screen: window});
+  // Sagas, timers and the server update the app between a test's steps, where no act() can
+  // reach, so React schedules those updates as on a device. Each step still runs in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  render(<App services={services} />);
 }
 
 /**
@@ -54,10 +58,7 @@ export async function renderApp({
   await device.synced();
   device.store.stop();
 
-  const window = {width: WIDTHS[size], height: 800, scale: 1, fontScale: 1};
-  Dimensions.set({window, screen: window});
-  letAppRunByItself();
-  render(<App services={device.services} />);
+  startApp(device.services, size);
   if (staffId) {
     await enterPin(staffId);
   }

@@ -26,7 +26,7 @@ export default function Receipt({route}) {
   const context = useSelector(selectPrintContext);
   const {isPhone} = useLayout();
   const leave = () => run(afterReceipt, orderId);
-  useHardwareKeys({Enter: leave, Escape: leave});
+  useHardwareKeys({Enter: leave, Escape: leave, GoBack: leave});
   const done = (
     <Button large variant="accent" title={printingText.done} onPress={leave} />
   );

@@ -1,8 +1,12 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {openOutlet} from '../../../test/device.js';
 import {createFakeServices} from '../../../test/fakeServices.js';
-import {eventually, findButton, press} from '../../../test/renderApp.js';
-import App from '../../App';
+import {
+  eventually,
+  findButton,
+  press,
+  startApp,
+} from '../../../test/renderApp.js';
 
 const type = (label, text) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -16,7 +20,7 @@ test('the native app asks for its server, then leads a new owner to the Register
   };
   // Sagas and the server update the app between the steps, outside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  render(<App services={createFakeServices({httpAdapter})} />);
+  startApp(createFakeServices({httpAdapter}));
 
   await press('Create an account');
   type('E-mail', 'noor@example.com');
