@@ -67,8 +67,6 @@ export function createFakeServices({name, ...overrides} = {}) {
     },
     navigator: {
       go: (route, params) => seen.screens.push({name: route, params}),
-      back: () => seen.screens.pop(),
-      current: () => seen.screens.at(-1),
     },
     toaster: {show: toast => seen.toasts.push(toast)},
     ...overrides,

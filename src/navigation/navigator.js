@@ -15,11 +15,7 @@ export function createNavigator() {
         waiting = {name, params};
       }
     },
-    back: () => drawer?.goBack(),
-    current() {
-      const state = drawer?.getState();
-      return state?.routes[state.index];
-    },
+
     waiting: () => waiting,
     attach(navigation) {
       drawer = navigation;

@@ -5,8 +5,8 @@ import {rootOf} from 'domain/splits/family';
 import {billsText} from 'localization/bills';
 import {orderStatusText} from 'localization/common';
 import {useFormat} from 'store/hooks';
-import {selectParts} from 'store/payment/selectors';
 import {selectOrder} from 'store/records/selectors';
+import {selectParts} from 'store/split/selectors';
 import Section from './Section';
 
 export default function SplitParts({order, onSelect}) {

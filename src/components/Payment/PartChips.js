@@ -6,7 +6,7 @@ import {orderStatusText} from 'localization/common';
 import {paymentText} from 'localization/payment';
 import {useFlow, useFormat} from 'store/hooks';
 import {showReceipt, startPayment} from 'store/payment/sagas';
-import {selectParts} from 'store/payment/selectors';
+import {selectParts} from 'store/split/selectors';
 
 /** The parts of a split: a tap pays an open one, or shows the receipt of a paid one. */
 export default function PartChips({order}) {

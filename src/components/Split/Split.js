@@ -10,10 +10,9 @@ import {commonText} from 'localization/common';
 import {splitText} from 'localization/split';
 import {useFlow, usePerform} from 'store/hooks';
 import {stopSettling} from 'store/payment/sagas';
-import {selectParts} from 'store/payment/selectors';
 import {selectSettings} from 'store/records/selectors';
 import {goHome, showOrder} from 'store/register/sagas';
-import {selectSplitRoot} from 'store/split/selectors';
+import {selectParts, selectSplitRoot} from 'store/split/selectors';
 import SplitBills from './SplitBills';
 import SplitPlanner from './SplitPlanner';
 

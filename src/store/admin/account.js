@@ -1,7 +1,7 @@
 import {call} from 'redux-saga/effects';
 import {manageText} from 'localization/manage';
 import {request} from 'store/session/request';
-import {toast} from 'store/toasts/sagas';
+import {toastSuccess} from 'store/toasts/sagas';
 
 export function* loadDevices() {
   return yield call(request, {url: '/devices'});
@@ -20,7 +20,7 @@ export function* changePassword({password, newPassword}) {
     data,
   });
   if (result.ok) {
-    yield call(toast, {tone: 'success', message: manageText.password.changed});
+    yield call(toastSuccess, manageText.password.changed);
   }
   return result;
 }

@@ -11,7 +11,7 @@ import {manageText} from 'localization/manage';
 import {ask, requireManager} from 'store/prompts/sagas';
 import {saveRecords} from 'store/records/sagas';
 import {selectOutlet, selectSettings} from 'store/records/selectors';
-import {toast} from 'store/toasts/sagas';
+import {toastError, toastSuccess} from 'store/toasts/sagas';
 import {selectLists} from './selectors';
 
 /** Saves `[kind, records]` pairs in order, and stops at the first that fails. */
@@ -29,9 +29,9 @@ export function* saveWrites(writes, managerId) {
 function* saveAndTell(writes, {success, managerId} = {}) {
   const result = yield call(saveWrites, writes, managerId);
   if (!result.ok) {
-    yield call(toast, {tone: 'error', message: result.message});
+    yield call(toastError, result.message);
   } else if (success) {
-    yield call(toast, {tone: 'success', message: success});
+    yield call(toastSuccess, success);
   }
   return result;
 }

@@ -3,6 +3,7 @@ import {call, getContext, put} from 'redux-saga/effects';
 import {setupWrites} from 'domain/catalogue/setupPlan';
 import {CURRENCIES} from 'domain/format/currencies';
 import {regionFromDevice} from 'domain/settings/values';
+import {goTo} from 'store/navigation/sagas';
 import {request} from 'store/session/request';
 import {staffEntered} from 'store/session/slice';
 import {saveWrites} from './sagas';
@@ -30,7 +31,7 @@ export function* finishSetup(answers) {
   const result = yield call(saveWrites, setupWrites(answers, list));
   if (result.ok) {
     yield put(staffEntered(answers.manager.id));
-    (yield getContext('navigator')).go('Register');
+    yield call(goTo, 'Register');
   }
   return result;
 }

@@ -1,5 +1,6 @@
-import {call, getContext, select} from 'redux-saga/effects';
+import {call, select} from 'redux-saga/effects';
 import {isEditable} from 'domain/orders/status';
+import {goTo} from 'store/navigation/sagas';
 import {selectOrder} from 'store/records/selectors';
 import {showOrder} from 'store/register/sagas';
 
@@ -9,6 +10,6 @@ export function* showEntryBill({orderId}) {
   if (order && isEditable(order)) {
     yield call(showOrder, orderId);
   } else {
-    (yield getContext('navigator')).go('Bills', {orderId});
+    yield call(goTo, 'Bills', {orderId});
   }
 }

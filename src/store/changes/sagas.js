@@ -9,7 +9,7 @@ import {jobsQueued} from 'store/printing/slice';
 import {newId, now, reportFault, today} from 'store/session/device';
 import {selectDevice, selectStaff} from 'store/session/selectors';
 import {changeStored} from 'store/sync/slice';
-import {toast} from 'store/toasts/sagas';
+import {toastError} from 'store/toasts/sagas';
 import {answered} from './questions';
 
 // Nothing waits between reading the counters and using them, so no number is given twice.
@@ -51,6 +51,9 @@ function* makeAndStore({confirmed, ...attempt}) {
   return outcome;
 }
 
+/** For a caller of `perform` that shows a refusal itself, in place of the toast. */
+export const QUIET = {quiet: true};
+
 /**
  * Makes a change, asking whatever its rule asks for. Returns, once it is stored,
  * `{ok: true, change, order, events}`; or `{ok: false}`, with the `refusal` unless staff backed out.
@@ -66,7 +69,7 @@ export function* perform(type, payload, {quiet = false} = {}) {
     }
     if (!refusal.question) {
       if (!quiet) {
-        yield call(toast, {tone: 'error', message: refusal.message});
+        yield call(toastError, refusal.message);
       }
       return {ok: false, refusal};
     }

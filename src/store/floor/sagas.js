@@ -16,7 +16,7 @@ import {
   selectSettings,
 } from 'store/records/selectors';
 import {openTable, showOrder} from 'store/register/sagas';
-import {toast} from 'store/toasts/sagas';
+import {toastSuccess} from 'store/toasts/sagas';
 import {selectOrdersAt} from './selectors';
 
 function billChoice({order, parts}, format) {
@@ -85,7 +85,7 @@ export function* rearrange({kind, orderId, lines}, table) {
   const {ok} = yield call(perform, `order.${kind}`, {orderId, ...target});
   if (ok) {
     const message = rearrangeText[kind].done(from, tableName(table.label));
-    yield call(toast, {tone: 'success', message});
+    yield call(toastSuccess, message);
   }
   return ok;
 }

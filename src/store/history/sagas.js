@@ -1,7 +1,7 @@
 import {call, put} from 'redux-saga/effects';
 import {addDays} from 'domain/calendar';
 import {matchesBillFilter} from 'domain/history';
-import {perform} from 'store/changes/sagas';
+import {perform, QUIET} from 'store/changes/sagas';
 import {showReceipt, startPayment} from 'store/payment/sagas';
 import {cameFromHistory} from 'store/payment/slice';
 import {readHeldBills} from 'store/records/sagas';
@@ -24,7 +24,7 @@ export function* fetchBillPage(filter, before) {
 }
 
 export function* editPayments(payload) {
-  return yield call(perform, 'payment.edit', payload, {quiet: true});
+  return yield call(perform, 'payment.edit', payload, QUIET);
 }
 
 export function* takeBalance(orderId) {

@@ -1,29 +1,22 @@
-import {
-  call,
-  delay,
-  getContext,
-  put,
-  select,
-  spawn,
-  takeEvery,
-} from 'redux-saga/effects';
+import {call, delay, put, select, spawn, takeEvery} from 'redux-saga/effects';
 import {nextOpenPart} from 'domain/payments/parts';
 import {paymentText} from 'localization/payment';
-import {perform} from 'store/changes/sagas';
+import {perform, QUIET} from 'store/changes/sagas';
+import {goTo} from 'store/navigation/sagas';
 import {
   selectOpenOrders,
   selectOrder,
   selectSetting,
 } from 'store/records/selectors';
-import {goHome, showOrder, startTakeaway} from 'store/register/sagas';
+import {goHome, lockTill, showOrder, startTakeaway} from 'store/register/sagas';
 import {newId} from 'store/session/device';
 import {selectDevice} from 'store/session/selectors';
-import {phaseReached, staffLeft} from 'store/session/slice';
-import {toast} from 'store/toasts/sagas';
+import {phaseReached} from 'store/session/slice';
+import {selectParts} from 'store/split/selectors';
+import {toastSuccess} from 'store/toasts/sagas';
 import {
   selectAreTendersHeld,
   selectIsFromHistory,
-  selectParts,
   selectTenderMethods,
 } from './selectors';
 import {
@@ -35,11 +28,6 @@ import {
 } from './slice';
 
 const DOUBLE_TAP_MS = 500;
-const QUIET = {quiet: true};
-
-function* go(route, orderId) {
-  (yield getContext('navigator')).go(route, {orderId});
-}
 
 function* releaseSoon() {
   yield delay(DOUBLE_TAP_MS);
@@ -61,21 +49,16 @@ export function* startPayment(orderId) {
   if (ok) {
     yield put(changeGiven());
     yield put(cameFromHistory(null));
-    yield call(holdingTenders, go, 'Payment', orderId);
+    yield call(holdingTenders, goTo, 'Payment', {orderId});
   }
 }
 
 export function* showReceipt(orderId) {
-  yield call(go, 'Receipt', orderId);
+  yield call(goTo, 'Receipt', {orderId});
 }
 
 function* nextPartId(orderId) {
   return nextOpenPart(yield select(selectParts, orderId), orderId)?.id;
-}
-
-function* lockTill() {
-  yield call(goHome);
-  yield put(staffLeft());
 }
 
 const AFTER_CLOSE = {
@@ -89,7 +72,7 @@ function* keepChangeInSight(orderId, changeCents) {
 }
 
 /** Leads on from a bill that has just closed: to its next part, or where pay.afterClose says. */
-export function* afterClosing(order, changeCents) {
+function* afterClosing(order, changeCents) {
   const nextId = yield call(nextPartId, order.id);
   const onward = AFTER_CLOSE[yield select(selectSetting, 'pay.afterClose')];
   if (!nextId && !onward) {
@@ -100,12 +83,12 @@ export function* afterClosing(order, changeCents) {
   }
   yield call(keepChangeInSight, order.id, changeCents);
   if (nextId) {
-    yield call(go, 'Payment', nextId);
+    yield call(goTo, 'Payment', {orderId: nextId});
     return;
   }
   if (!changeCents) {
     const message = paymentText.billPaid(order.receiptNumber);
-    yield call(toast, {tone: 'success', message});
+    yield call(toastSuccess, message);
   }
   yield call(onward);
 }
@@ -153,7 +136,7 @@ export function* correctTenders(payload) {
 
 export function* afterReceipt(orderId) {
   if (yield select(selectIsFromHistory, orderId)) {
-    yield call(go, 'Bills', orderId);
+    yield call(goTo, 'Bills', {orderId});
     return;
   }
   const nextId = yield call(nextPartId, orderId);
@@ -163,7 +146,7 @@ export function* afterReceipt(orderId) {
 export function* backFromPayment(orderId) {
   const order = yield select(selectOrder, orderId);
   if (yield select(selectIsFromHistory, orderId)) {
-    yield call(go, 'Bills', orderId);
+    yield call(goTo, 'Bills', {orderId});
   } else if (order.closed) {
     yield call(goHome);
   } else {

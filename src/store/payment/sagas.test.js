@@ -16,7 +16,7 @@ async function pay(device, orderId, methodId, tenderedCents) {
   return device.run(takePayment, {orderId, methodId, tenderedCents});
 }
 
-const screenOf = device => device.services.navigator.current();
+const screenOf = device => device.seen.screens.at(-1);
 
 settingEffect(
   'pay.afterClose',

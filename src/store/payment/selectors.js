@@ -1,7 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {partsAround} from 'domain/payments/parts';
 import {tenderMethods} from 'domain/payments/suggestions';
-import {selectList, selectOrder, selectSettings} from 'store/records/selectors';
+import {selectList, selectSettings} from 'store/records/selectors';
 
 export const selectAreTendersHeld = state => state.payment.holds > 0;
 
@@ -14,9 +13,3 @@ export const selectTenderMethods = createSelector(
   [state => selectList(state, 'paymentMethod'), selectSettings],
   tenderMethods,
 );
-
-/** A new array each time: compare it with `shallowEqual`. */
-export function selectParts(state, orderId) {
-  const order = selectOrder(state, orderId);
-  return order ? partsAround(order, id => selectOrder(state, id)) : [];
-}

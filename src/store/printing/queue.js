@@ -15,7 +15,7 @@ import {outletStore} from 'store/local/sagas';
 import {selectSettings} from 'store/records/selectors';
 import {outletOpened} from 'store/records/slice';
 import {newId, now, reportFault} from 'store/session/device';
-import {toast} from 'store/toasts/sagas';
+import {toastError} from 'store/toasts/sagas';
 import {selectPrintContext, selectPrintJobs} from './selectors';
 import {jobChanged, jobFinished, jobsQueued} from './slice';
 
@@ -97,7 +97,7 @@ function* print(queued) {
     }
   }
   yield call(job.opensDrawer ? dismissJob : change, {...job, hasFailed: true});
-  yield call(toast, {tone: 'error', message: printingText.failed(job.title)});
+  yield call(toastError, printingText.failed(job.title));
 }
 
 function* serve(station) {

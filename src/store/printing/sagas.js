@@ -4,6 +4,7 @@ import {preBillOf, receiptOf, refundSlipOf} from 'domain/printing/receipts';
 import {testPageOf} from 'domain/printing/samples';
 import {printingText} from 'localization/printing';
 import {perform} from 'store/changes/sagas';
+import {goTo} from 'store/navigation/sagas';
 import {
   selectOrder,
   selectSetting,
@@ -11,7 +12,7 @@ import {
 } from 'store/records/selectors';
 import {reportFault} from 'store/session/device';
 import {changeStored} from 'store/sync/slice';
-import {toast} from 'store/toasts/sagas';
+import {toastError} from 'store/toasts/sagas';
 import {enqueue, printContext} from './queue';
 
 function* hasPrinter(station) {
@@ -22,7 +23,7 @@ function* hasPrinter(station) {
 function* requirePrinter(station = 'receipt') {
   const isThere = yield call(hasPrinter, station);
   if (!isThere) {
-    yield call(toast, {tone: 'error', message: printingText.noPrinter});
+    yield call(toastError, printingText.noPrinter);
   }
   return isThere;
 }
@@ -83,7 +84,7 @@ export function* shareDocument(document) {
     });
   } catch (error) {
     yield call(reportFault, error, 'sharing');
-    yield call(toast, {tone: 'error', message: printingText.shareFailed});
+    yield call(toastError, printingText.shareFailed);
   }
 }
 
@@ -105,5 +106,5 @@ export function* watchAutoPrint() {
 }
 
 export function* showPrinterSettings() {
-  (yield getContext('navigator')).go('Settings', {key: 'printer.receipt'});
+  yield call(goTo, 'Settings', {key: 'printer.receipt'});
 }

@@ -1,15 +1,16 @@
-import {call, getContext, put, select} from 'redux-saga/effects';
+import {call, put, select} from 'redux-saga/effects';
 import {DAY_MS} from 'domain/calendar';
 import {bestSellerIds, POPULAR_DAYS} from 'domain/menu/listing';
 import {opensSheet} from 'domain/menu/modifiers';
 import {orderingText} from 'localization/ordering';
 import {registerText} from 'localization/register';
 import {perform} from 'store/changes/sagas';
+import {goTo} from 'store/navigation/sagas';
 import {ask} from 'store/prompts/sagas';
 import {readHeldBills} from 'store/records/sagas';
 import {selectSetting, selectSettings} from 'store/records/selectors';
 import {now, today} from 'store/session/device';
-import {toast} from 'store/toasts/sagas';
+import {toastError} from 'store/toasts/sagas';
 import {addItem} from './lineSagas';
 import {selectModifierGroups, selectTile} from './menuSelectors';
 import {popularFound, sheetOpened} from './slice';
@@ -32,10 +33,7 @@ export function* pickProduct(product) {
   if (!product.available) {
     yield call(toggleSoldOut, product);
   } else if ((yield select(selectTile, product)).isSoldOut) {
-    yield call(toast, {
-      tone: 'error',
-      message: orderingText.soldOut(product.name),
-    });
+    yield call(toastError, orderingText.soldOut(product.name));
   } else if (opensSheet(groups, yield select(selectSettings))) {
     yield put(sheetOpened({name: 'addItem', productId: product.id}));
   } else {
@@ -44,7 +42,7 @@ export function* pickProduct(product) {
 }
 
 export function* goToProducts() {
-  (yield getContext('navigator')).go('Manage', {
+  yield call(goTo, 'Manage', {
     section: 'products',
     add: true,
   });

@@ -1,39 +1,25 @@
-import {
-  call,
-  fork,
-  getContext,
-  put,
-  select,
-  takeEvery,
-} from 'redux-saga/effects';
+import {call, fork, put, select, takeEvery} from 'redux-saga/effects';
 import {minutesBetween} from 'domain/calendar';
 import {planSend} from 'domain/orders/courses';
 import {isEmptyOrder, unitCount} from 'domain/orders/lines';
 import {isEditable} from 'domain/orders/status';
 import {orderTitle} from 'domain/orderTitle';
-import {rootOf} from 'domain/splits/family';
 import {registerText} from 'localization/register';
 import {perform} from 'store/changes/sagas';
+import {goTo} from 'store/navigation/sagas';
 import {ask} from 'store/prompts/sagas';
-import {
-  selectAll,
-  selectSetting,
-  selectSettings,
-} from 'store/records/selectors';
+import {selectSetting, selectSettings} from 'store/records/selectors';
 import {recordsShown} from 'store/records/slice';
 import {newId, now} from 'store/session/device';
 import {selectDevice} from 'store/session/selectors';
 import {staffLeft} from 'store/session/slice';
+import {selectSplitRoot} from 'store/split/selectors';
 import {changeStored} from 'store/sync/slice';
-import {toast} from 'store/toasts/sagas';
+import {toastSuccess} from 'store/toasts/sagas';
 import {selectCurrentOrder} from './selectors';
 import {lineSelected, orderFollowed, orderShown} from './slice';
 
 const ABANDONED_MINUTES = 5;
-
-function* go(route) {
-  (yield getContext('navigator')).go(route);
-}
 
 /** A colleague may have only just opened it on another device, and be about to order. */
 function* dropIfAbandoned(order) {
@@ -48,7 +34,7 @@ function* send(type, orderId) {
   const {ok, events} = yield call(perform, type, {orderId});
   if (ok) {
     const count = unitCount(events.flatMap(event => event.lines));
-    yield call(toast, {tone: 'success', message: registerText.sent(count)});
+    yield call(toastSuccess, registerText.sent(count));
   }
   return ok;
 }
@@ -74,7 +60,7 @@ function* switchTo(orderId, route) {
   const left = yield select(selectCurrentOrder);
   yield put(orderShown(orderId));
   if (route) {
-    yield call(go, route);
+    yield call(goTo, route);
   }
   if (left && left.id !== orderId && isEditable(left)) {
     yield fork(isEmptyOrder(left) ? dropIfAbandoned : sendIfWanted, left);
@@ -87,14 +73,13 @@ export function* leaveOrder() {
 }
 
 export function* showOrder(orderId) {
-  const orders = yield select(selectAll, 'order');
   if (yield select(selectSetting, 'staff.ownTablesOnly')) {
     const {ok} = yield call(perform, 'order.admit', {orderId});
     if (!ok) {
       return;
     }
   }
-  const root = orders[orderId] && rootOf(orders[orderId], id => orders[id]);
+  const root = yield select(selectSplitRoot, orderId);
   yield call(switchTo, root?.id ?? null, 'Register');
 }
 
@@ -121,14 +106,16 @@ export function* goHome() {
   yield call(switchTo, null, hasFloor ? 'Floor' : 'Register');
 }
 
+export function* lockTill() {
+  yield call(goHome);
+  yield put(staffLeft());
+}
+
 function* sendAndLeadOn(type, orderId) {
   yield put(lineSelected(null));
   const next = yield select(selectSetting, 'order.afterSend');
   if ((yield call(send, type, orderId)) && next !== 'stay') {
-    yield call(goHome);
-    if (next === 'lock') {
-      yield put(staffLeft());
-    }
+    yield call(next === 'lock' ? lockTill : goHome);
   }
 }
 

@@ -9,6 +9,7 @@ import {isEditable, isOpen} from 'domain/orders/status';
 import {offersTakeaway} from 'domain/orders/tables';
 import {orderTitle} from 'domain/orderTitle';
 import {descendantsOf, rootOf} from 'domain/splits/family';
+import {isBilled} from 'domain/totals';
 import {
   selectAll,
   selectOpenOrders,
@@ -59,7 +60,7 @@ const selectFiguresById = createSelector(
 export const selectLine = (state, lineId) => selectLinesById(state)[lineId];
 
 export const selectItemCount = state =>
-  unitCount(selectLines(state).filter(line => !line.voided));
+  unitCount(selectLines(state).filter(isBilled));
 
 export const selectSheet = state => state.register.sheet;
 

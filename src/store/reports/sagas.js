@@ -16,7 +16,7 @@ import {
 import {now, reportFault, today} from 'store/session/device';
 import {request} from 'store/session/request';
 import {selectOnline, selectWaitingCount} from 'store/sync/selectors';
-import {toast} from 'store/toasts/sagas';
+import {toastError} from 'store/toasts/sagas';
 
 // Longer than any business day, even one in which the clocks go back.
 const TODAY_AT_MOST_MS = 2 * DAY_MS;
@@ -74,8 +74,8 @@ export function* exportReport(report) {
   try {
     yield call([share, share.file], reportCsv(report, settings, format));
   } catch (error) {
-    yield call(reportFault, error, 'share');
-    yield call(toast, {tone: 'error', message: reportText.exportFailed});
+    yield call(reportFault, error, 'sharing');
+    yield call(toastError, reportText.exportFailed);
   }
 }
 

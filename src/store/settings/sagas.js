@@ -12,7 +12,7 @@ import {saveDeviceSetting, saveRecords} from 'store/records/sagas';
 import {selectList, selectOutlet, selectSetting} from 'store/records/selectors';
 import {selectStaff} from 'store/session/selectors';
 import {selectOnline} from 'store/sync/selectors';
-import {toast} from 'store/toasts/sagas';
+import {toast, toastError} from 'store/toasts/sagas';
 import {deviceRenamed} from './deviceName';
 
 /** Every setting's default, with those that come from this device or from setup. */
@@ -61,7 +61,7 @@ export function* saveSetting(key, input) {
 /** For a save whose row is no longer on screen to show why it failed. */
 export function* tellNotSaved(key, why) {
   const message = settingsText.notSaved(settingOf(key).label, why);
-  yield call(toast, {tone: 'error', message});
+  yield call(toastError, message);
 }
 
 function* undoReset(key, value) {

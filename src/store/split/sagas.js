@@ -1,16 +1,17 @@
-import {call, getContext, select} from 'redux-saga/effects';
+import {call, select} from 'redux-saga/effects';
 import {wasSplit} from 'domain/orders/status';
 import {splitObstacle} from 'domain/splits/family';
 import {perform} from 'store/changes/sagas';
+import {goTo} from 'store/navigation/sagas';
 import {startPayment} from 'store/payment/sagas';
 import {printPreBill} from 'store/printing/sagas';
 import {selectOrder, selectSetting} from 'store/records/selectors';
-import {toast} from 'store/toasts/sagas';
+import {toastError} from 'store/toasts/sagas';
 
 function* beginSplitting(order) {
   const obstacle = splitObstacle(order);
   if (obstacle) {
-    yield call(toast, {tone: 'error', message: obstacle});
+    yield call(toastError, obstacle);
     return false;
   }
   const {ok} = yield call(perform, 'bill.beginSettling', {orderId: order.id});
@@ -22,7 +23,7 @@ export function* startSplit(orderId) {
   const order = yield select(selectOrder, orderId);
   const isSplit = order.parentOrderId || wasSplit(order);
   if (isSplit || (yield call(beginSplitting, order))) {
-    (yield getContext('navigator')).go('Split', {orderId});
+    yield call(goTo, 'Split', {orderId});
   }
 }
 

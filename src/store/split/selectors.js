@@ -1,3 +1,4 @@
+import {partsAround} from 'domain/payments/parts';
 import {rootOf, undoObstacle} from 'domain/splits/family';
 import {selectOrder} from 'store/records/selectors';
 
@@ -9,4 +10,10 @@ export function selectSplitRoot(state, orderId) {
 export function selectCanUndoSplit(state, orderId) {
   const order = selectOrder(state, orderId);
   return Boolean(order) && !undoObstacle(order, id => selectOrder(state, id));
+}
+
+/** A new array each time: compare it with `shallowEqual`. */
+export function selectParts(state, orderId) {
+  const order = selectOrder(state, orderId);
+  return order ? partsAround(order, id => selectOrder(state, id)) : [];
 }

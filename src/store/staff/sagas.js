@@ -2,7 +2,7 @@ import {call, put, select} from 'redux-saga/effects';
 import {lockTimeLeft, UNLOCKED} from 'domain/staff/lockout';
 import {pinMatches} from 'domain/staff/pin';
 import {staffText} from 'localization/staff';
-import {perform} from 'store/changes/sagas';
+import {perform, QUIET} from 'store/changes/sagas';
 import {requireManager} from 'store/prompts/sagas';
 import {saveRecords} from 'store/records/sagas';
 import {selectRecord, selectSetting} from 'store/records/selectors';
@@ -16,7 +16,6 @@ import {
   wrongPinEntered,
 } from './slice';
 
-const QUIET = {quiet: true};
 const LOCKED = {ok: false, isLocked: true};
 
 /** Stores the wrong PIN that is still uncounted, if any. Returns why it could not. */

@@ -21,3 +21,11 @@ export function* toast({tone, message, action}) {
     yield call(buzz);
   }
 }
+
+export function* toastError(message) {
+  yield call(toast, {tone: 'error', message});
+}
+
+export function* toastSuccess(message) {
+  yield call(toast, {tone: 'success', message});
+}
