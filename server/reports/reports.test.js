@@ -1,5 +1,6 @@
 import times from 'lodash/times.js';
 import {createTill} from '../../test/till.js';
+import {createReports} from '../database/migrations/002-reports.js';
 import {createFakeServer} from '../fake.js';
 import {createClient, dataOf, openOutlet, send} from '../testing/outlet.js';
 import {changesOf, sell} from '../testing/sales.js';
@@ -19,7 +20,7 @@ async function billsIn(device, params) {
   return sums.totals?.all.bills ?? 0;
 }
 
-describeServer('reports', server => {
+describeServer('reports', (server, dialect) => {
   async function outletAfter(dayCount) {
     const device = await openOutlet(server.client);
     const till = createTill({settings: {'pay.editDays': 0}});
@@ -75,6 +76,15 @@ describeServer('reports', server => {
     }
     await stop();
     expect(await readsOf('report_orders', () => billsIn(device, YEAR))).toBe(0);
+  });
+
+  test('the migration takes in bills from before it', async () => {
+    const {device} = await outletAfter(3);
+    for (const table of ['report_orders', 'report_days', 'report_rollups']) {
+      await server.db.schema.dropTable(table).execute();
+    }
+    await createReports(server.db, dialect);
+    expect(await billsIn(device, YEAR)).toBe(3);
   });
 
   test.each([

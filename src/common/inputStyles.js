@@ -10,6 +10,7 @@ export const inputStyles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
+    borderStyle: 'solid',
     borderColor: colors.hairline,
     borderRadius: radii.sm,
     backgroundColor: colors.surface,

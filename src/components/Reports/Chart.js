@@ -3,6 +3,7 @@ import maxBy from 'lodash/maxBy';
 import {StyleSheet, View} from 'react-native';
 import {BarChart} from 'react-native-svg-charts';
 import Text from 'common/Text';
+import {useTextScale} from 'common/textSize';
 import {useLayout} from 'common/useLayout';
 import {cellText} from 'domain/reports/tables/cells';
 import {reportText} from 'localization/reports';
@@ -23,7 +24,7 @@ export default function Chart({title, bars}) {
   const format = useFormat();
   const room = LABEL_CHARACTERS[useLayout().isPhone ? 'phone' : 'tablet'];
   const labels = bars.map(({label}) => cellText(label, format));
-  const step = barsPerLabel(labels, room);
+  const step = barsPerLabel(labels, room / useTextScale());
   const peak = maxBy(bars, 'cents');
   return (
     <View
