@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {totalRows} from 'domain/totalRows';
-import {commonText} from 'localization/common';
+import {totalsText} from 'localization/totals';
 import {useFormat} from 'store/hooks';
 import Row from './Row';
 import Text from './Text';
@@ -22,7 +22,7 @@ export default function Totals({order, hideTotal, style}) {
       ))}
       {hideTotal ? null : (
         <Row spread>
-          <Text variant="heading">{commonText.total}</Text>
+          <Text variant="heading">{totalsText.total}</Text>
           <Text testID="total" variant="heading">
             {format.money(order.totals.totalCents)}
           </Text>

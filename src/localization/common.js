@@ -20,8 +20,6 @@ export const commonText = {
   decrease: label => `Decrease ${label}`,
   increase: label => `Increase ${label}`,
   typeValue: (label, value) => `Type ${label}, now ${value}`,
-  total: 'Total',
-  guests: count => counted(count, 'guest'),
   minutes: count => `${count} min`,
   synced: 'Synced',
   syncing: 'Syncing',

@@ -1,3 +1,5 @@
+import {counted} from './common.js';
+
 // What the payment rules say. The Payment screen's own words are in payment.js.
 export const payingText = {
   notPayable: {
@@ -12,7 +14,7 @@ export const payingText = {
     dropped: 'This order is no longer open. Pick it again from the Floor.',
   },
   tooOld: days =>
-    `This bill is more than ${days} ${days === 1 ? 'day' : 'days'} old and can't be changed. Give a refund instead.`,
+    `This bill is more than ${counted(days, 'day')} old and can't be changed. Give a refund instead.`,
   emptyOrder: 'There is nothing to pay yet. Add an item first.',
   stillDue: due => `${due} is still due. Take a payment for it.`,
   nothingDue: 'Nothing is due on this bill. Close it with no payment.',

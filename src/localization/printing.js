@@ -63,7 +63,6 @@ export const printingText = {
   drawer: 'Cash drawer',
   reprintTitle: 'Reprint a receipt',
   noReceipt: 'This bill has no receipt until it is paid.',
-  preBillOff: 'Bills before payment are turned off in Settings.',
   shareFailed: "The picture couldn't be shared. Try again.",
   states: {ready: 'Ready', printing: 'Printing', failed: 'Not printed'},
   badge: state => `Printer: ${state}`,

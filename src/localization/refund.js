@@ -1,3 +1,5 @@
+import {counted} from './common.js';
+
 export const refundText = {
   give: 'Give a refund',
   askReason: 'Why this refund?',
@@ -7,7 +9,7 @@ export const refundText = {
   notPaid: 'Only a paid bill can be refunded.',
   allRefunded: 'Everything paid for this bill has been refunded already.',
   tooOld: days =>
-    `Refunds are allowed for ${days === 1 ? '1 day' : `${days} days`}, and this bill is older. A manager can allow longer in Settings.`,
+    `Refunds are allowed for ${counted(days, 'day')}, and this bill is older. A manager can allow longer in Settings.`,
   repeated: 'This refund is recorded already.',
   linesOrAmount: 'Choose either items or an amount to refund',
   zeroAmount: 'Enter an amount above 0.',

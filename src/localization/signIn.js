@@ -1,3 +1,5 @@
+import {counted} from './common.js';
+
 export const signInText = {
   existing: {
     title: 'Welcome',
@@ -27,5 +29,5 @@ export const signInText = {
   serverHint: 'As the server prints it when it starts.',
   serverInvalid: 'Enter an address like 192.168.1.20:3000 or till.example.com.',
   waiting: n =>
-    `${n} ${n === 1 ? 'change is' : 'changes are'} waiting on this device. Sign in to the same account to send ${n === 1 ? 'it' : 'them'}.`,
+    `${counted(n, 'change is', 'changes are')} waiting on this device. Sign in to the same account to send ${n === 1 ? 'it' : 'them'}.`,
 };

@@ -1,3 +1,5 @@
+import {counted} from './common.js';
+
 export const staffText = {
   title: 'Who is serving?',
   staff: 'Staff',
@@ -6,7 +8,7 @@ export const staffText = {
   chooseManager: 'Which manager is approving?',
   enterPin: name => `${name}, enter your PIN`,
   digitsEntered: (entered, of) => `${entered} of ${of} digits entered`,
-  wrongPin: left => `Wrong PIN. ${left} ${left === 1 ? 'try' : 'tries'} left.`,
+  wrongPin: left => `Wrong PIN. ${counted(left, 'try', 'tries')} left.`,
   locked: 'Too many wrong PINs. Wait, or ask a manager to unlock you.',
   lockedFor: time => `Locked for ${time}`,
   signOut: 'Sign this device out',

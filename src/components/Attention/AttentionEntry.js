@@ -3,26 +3,23 @@ import Button from 'common/Button';
 import Card from 'common/Card';
 import Row from 'common/Row';
 import Text from 'common/Text';
-import {orderTitle} from 'domain/orderTitle';
 import {attentionEntryText, attentionText} from 'localization/attention';
-import {useSelector} from 'react-redux';
 import {showEntryBill} from 'store/attention/sagas';
-import {useFlow, useFormat, usePerform} from 'store/hooks';
-import {selectSettings} from 'store/records/selectors';
+import {useFlow, useFormat, useOrderTitle, usePerform} from 'store/hooks';
 import BillChooser from './BillChooser';
 
 export default function AttentionEntry({entry}) {
   const run = useFlow();
   const perform = usePerform();
   const format = useFormat();
-  const settings = useSelector(selectSettings);
+  const titleOf = useOrderTitle();
   const [isChoosing, setChoosing] = useState(false);
   const {title, happened, advice} = attentionEntryText[entry.type](
     entry,
     format,
   );
   const facts = [
-    entry.bill && orderTitle(entry.bill, settings),
+    entry.bill && titleOf(entry.bill),
     entry.bill?.receiptNumber,
     entry.staffName,
     format.dateTime(entry.at),

@@ -4,15 +4,14 @@ import EmptyState from 'common/EmptyState';
 import ListRow from 'common/ListRow';
 import Sheet from 'common/Sheet';
 import {balanceCents} from 'domain/orders/status';
-import {orderTitle} from 'domain/orderTitle';
 import {attentionText} from 'localization/attention';
-import {useFormat} from 'store/hooks';
-import {selectOpenOrders, selectSettings} from 'store/records/selectors';
+import {useFormat, useOrderTitle} from 'store/hooks';
+import {selectOpenOrders} from 'store/records/selectors';
 
 /** The bills with something due, those at the entry's own table first. */
 export default function BillChooser({entry, onChoose, onClose}) {
   const format = useFormat();
-  const settings = useSelector(selectSettings);
+  const titleOf = useOrderTitle();
   const bills = sortBy(
     useSelector(selectOpenOrders).filter(order => balanceCents(order) > 0),
     order => order.tableId !== entry.bill.tableId,
@@ -22,7 +21,7 @@ export default function BillChooser({entry, onChoose, onClose}) {
       {bills.map(bill => (
         <ListRow
           key={bill.id}
-          title={orderTitle(bill, settings)}
+          title={titleOf(bill)}
           value={attentionText.due(format.money(balanceCents(bill)))}
           onPress={() => onChoose(bill.id)}
         />

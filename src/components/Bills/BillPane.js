@@ -6,19 +6,18 @@ import Row from 'common/Row';
 import Sheet from 'common/Sheet';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
-import {orderName} from 'domain/orders/names';
 import {wasSplit} from 'domain/orders/status';
 import {billsText} from 'localization/bills';
 import {payingText} from 'localization/paying';
-import {useSetting} from 'store/hooks';
+import {useOrderTitle} from 'store/hooks';
 import BillActions from './BillActions';
 import BillDetail from './BillDetail';
 
 /** The chosen bill over its actions: a column on a tablet, a sheet on a phone. */
 export default function BillPane({order, isHeld, isOutOfReach, onSelect}) {
   const {isPhone} = useLayout();
-  const takeawayLabel = useSetting('order.takeawayLabel');
-  const name = order ? orderName(order, takeawayLabel) : billsText.title;
+  const titleOf = useOrderTitle();
+  const name = order ? titleOf(order) : billsText.title;
   const heading = order?.receiptNumber
     ? {title: order.receiptNumber, subtitle: name}
     : {title: name};

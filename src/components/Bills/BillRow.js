@@ -6,11 +6,10 @@ import Text from 'common/Text';
 import Touchable from 'common/Touchable';
 import {useLayout} from 'common/useLayout';
 import {billTime} from 'domain/history';
-import {orderName} from 'domain/orders/names';
 import {balanceCents, hasPayments, isOpen} from 'domain/orders/status';
 import {standingPayments} from 'domain/payments/records';
 import {billsText} from 'localization/bills';
-import {useFormat, useSetting} from 'store/hooks';
+import {useFormat, useOrderTitle} from 'store/hooks';
 import {colors, radii, spacing} from 'theme';
 import BillBadges from './BillBadges';
 
@@ -19,7 +18,7 @@ const ONE_LINE_FROM_WIDTH = 1200;
 function BillRow({order, isSelected, onSelect}) {
   const isWide = useLayout().width >= ONE_LINE_FROM_WIDTH;
   const format = useFormat();
-  const name = orderName(order, useSetting('order.takeawayLabel'));
+  const titleOf = useOrderTitle();
   const methods = uniq(standingPayments(order).map(each => each.methodName));
   const when = format.dateTime(billTime(order));
   return (
@@ -31,7 +30,7 @@ function BillRow({order, isSelected, onSelect}) {
       <Row>
         <View style={styles.words}>
           <Text variant="label" numberOfLines={1}>
-            {[order.receiptNumber, name].filter(Boolean).join(' · ')}
+            {[order.receiptNumber, titleOf(order)].filter(Boolean).join(' · ')}
           </Text>
           <Text variant="small" tone="muted" numberOfLines={1}>
             {[when, methods.join(' + ')].filter(Boolean).join(' · ')}

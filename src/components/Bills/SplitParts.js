@@ -1,23 +1,16 @@
-import {shallowEqual, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import ListRow from 'common/ListRow';
 import OrderStatusBadge from 'common/OrderStatusBadge';
-import {rootOf} from 'domain/splits/family';
 import {billsText} from 'localization/bills';
 import {orderStatusText} from 'localization/common';
-import {useFormat} from 'store/hooks';
-import {selectOrder} from 'store/records/selectors';
-import {selectParts} from 'store/split/selectors';
+import {useFormat, useParts} from 'store/hooks';
+import {selectSplitRoot} from 'store/split/selectors';
 import Section from './Section';
 
 export default function SplitParts({order, onSelect}) {
   const {amount} = useFormat();
-  const parts = useSelector(
-    state => selectParts(state, order.id),
-    shallowEqual,
-  );
-  const whole = useSelector(state =>
-    rootOf(order, id => selectOrder(state, id)),
-  );
+  const parts = useParts(order.id);
+  const whole = useSelector(state => selectSplitRoot(state, order.id) ?? order);
   return (
     <Section
       title={billsText.splitFrom(

@@ -1,23 +1,20 @@
 import {FlatList} from 'react-native';
-import {useSelector} from 'react-redux';
 import ListRow from 'common/ListRow';
 import OrderStatusBadge from 'common/OrderStatusBadge';
 import Text from 'common/Text';
 import {useNow} from 'common/useNow';
 import {minutesBetween} from 'domain/calendar';
 import {balanceCents} from 'domain/orders/status';
-import {orderTitle} from 'domain/orderTitle';
 import {commonText} from 'localization/common';
 import {floorText} from 'localization/floor';
-import {useFormat} from 'store/hooks';
-import {selectSettings} from 'store/records/selectors';
+import {useFormat, useOrderTitle} from 'store/hooks';
 
 export default function OpenBills({bills, onPress}) {
-  const settings = useSelector(selectSettings);
+  const titleOf = useOrderTitle();
   const format = useFormat();
   const now = useNow();
   const drawBill = ({item: bill}) => {
-    const name = orderTitle(bill, settings);
+    const name = titleOf(bill);
     const age = commonText.minutes(minutesBetween(bill.openedAt, now));
     return (
       <ListRow

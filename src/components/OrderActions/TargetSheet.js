@@ -5,19 +5,18 @@ import Sheet from 'common/Sheet';
 import {useLayout} from 'common/useLayout';
 import TableGrid from 'components/Floor/TableGrid';
 import {TARGETS} from 'components/Floor/targets';
-import {orderTitle} from 'domain/orderTitle';
 import {rearrangeText} from 'localization/floor';
 import {rearrange} from 'store/floor/sagas';
 import {selectTableSummary} from 'store/floor/selectors';
-import {useFlow} from 'store/hooks';
-import {selectList, selectSettings} from 'store/records/selectors';
+import {useFlow, useOrderTitle} from 'store/hooks';
+import {selectList} from 'store/records/selectors';
 import {sizes, spacing} from 'theme';
 
 /** Picks the table that an order, or some `lines` of it, goes to. */
 export default function TargetSheet({kind, order, lines, onDone, onClose}) {
   const run = useFlow();
   const {width} = useLayout();
-  const settings = useSelector(selectSettings);
+  const titleOf = useOrderTitle();
   const isMoving = useRef(false);
   const accepts = TARGETS[kind];
   const hasTarget = useSelector(state =>
@@ -43,7 +42,7 @@ export default function TargetSheet({kind, order, lines, onDone, onClose}) {
       tall
       size="large"
       scroll={false}
-      title={text.pickTarget(orderTitle(order, settings))}
+      title={text.pickTarget(titleOf(order))}
       onClose={onClose}>
       {!hasTarget && <Banner icon="info" message={text.noTarget} />}
       <TableGrid

@@ -4,9 +4,8 @@ import Icon from 'common/Icon';
 import IconButton from 'common/IconButton';
 import Row from 'common/Row';
 import Text from 'common/Text';
-import {orderName} from 'domain/orders/names';
 import {paymentText} from 'localization/payment';
-import {useFormat, useRecord, useSetting} from 'store/hooks';
+import {useFormat, useOrderTitle, useRecord} from 'store/hooks';
 import {selectChangeDue} from 'store/payment/selectors';
 import {changeGiven} from 'store/payment/slice';
 import {colors, spacing} from 'theme';
@@ -21,7 +20,7 @@ function Strip({orderId, changeCents, style}) {
   const dispatch = useDispatch();
   const format = useFormat();
   const order = useRecord('order', orderId);
-  const takeawayLabel = useSetting('order.takeawayLabel');
+  const titleOf = useOrderTitle();
   return (
     <Row role="status" style={[styles.strip, style]}>
       <Icon name="coins" tone="green" />
@@ -31,7 +30,7 @@ function Strip({orderId, changeCents, style}) {
         </Text>
         {order && (
           <Text variant="small" numberOfLines={1}>
-            {orderName(order, takeawayLabel)}
+            {titleOf(order)}
           </Text>
         )}
       </View>

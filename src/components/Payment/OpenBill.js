@@ -7,10 +7,9 @@ import Sheet from 'common/Sheet';
 import StatusBadges from 'common/StatusBadges';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
-import {orderName} from 'domain/orders/names';
 import {balanceCents, hasPayments, isEditable} from 'domain/orders/status';
 import {paymentText} from 'localization/payment';
-import {useFlow, useSetting} from 'store/hooks';
+import {useFlow, useOrderTitle} from 'store/hooks';
 import {backFromPayment} from 'store/payment/sagas';
 import {sizes, spacing} from 'theme';
 import BillSummary from './BillSummary';
@@ -70,10 +69,10 @@ export default function OpenBill({order}) {
 function Header({order, onShowBill}) {
   const {isPhone} = useLayout();
   const run = useFlow();
-  const name = orderName(order, useSetting('order.takeawayLabel'));
+  const titleOf = useOrderTitle();
   return (
     <ScreenHeader
-      title={paymentText.title(name)}
+      title={paymentText.title(titleOf(order))}
       backTitle={isEditable(order) ? paymentText.order : undefined}
       onBack={() => run(backFromPayment, order.id)}>
       {isPhone ? (

@@ -1,21 +1,16 @@
 import sortBy from 'lodash/sortBy';
-import {shallowEqual, useSelector} from 'react-redux';
 import ChipRow from 'common/ChipRow';
 import {balanceCents, isOpen} from 'domain/orders/status';
 import {orderStatusText} from 'localization/common';
 import {paymentText} from 'localization/payment';
-import {useFlow, useFormat} from 'store/hooks';
+import {useFlow, useFormat, useParts} from 'store/hooks';
 import {showReceipt, startPayment} from 'store/payment/sagas';
-import {selectParts} from 'store/split/selectors';
 
 /** The parts of a split: a tap pays an open one, or shows the receipt of a paid one. */
 export default function PartChips({order}) {
   const run = useFlow();
   const format = useFormat();
-  const parts = useSelector(
-    state => selectParts(state, order.id),
-    shallowEqual,
-  );
+  const parts = useParts(order.id);
   if (parts.length === 0) {
     return null;
   }

@@ -4,6 +4,7 @@ import {minutesBetween} from 'domain/calendar';
 import {isOpen} from 'domain/orders/status';
 import {orderTitle} from 'domain/orderTitle';
 import {commonText, orderStatusText} from 'localization/common';
+import {orderText} from 'localization/ordering';
 import {registerText} from 'localization/register';
 import {selectSettings} from 'store/records/selectors';
 import {
@@ -22,13 +23,11 @@ function selectHeading(state, now) {
         }
       : {title: registerText.noTable};
   }
-  const minutes = commonText.minutes(
-    Math.max(minutesBetween(order.openedAt, now), 0),
-  );
+  const minutes = commonText.minutes(minutesBetween(order.openedAt, now));
   return {
     title: orderTitle(order, settings),
     subtitle: [
-      order.tableId && commonText.guests(order.guestCount),
+      order.tableId && orderText.guests(order.guestCount),
       minutes,
       !isOpen(order) && orderStatusText[order.status],
     ]

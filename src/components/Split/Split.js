@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {shallowEqual, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import Button from 'common/Button';
 import EmptyState from 'common/EmptyState';
 import Screen from 'common/Screen';
@@ -8,11 +8,11 @@ import {draftOfBills} from 'domain/splits/draft';
 import {splitObstacle} from 'domain/splits/family';
 import {commonText} from 'localization/common';
 import {splitText} from 'localization/split';
-import {useFlow, usePerform} from 'store/hooks';
+import {useFlow, useParts, usePerform} from 'store/hooks';
 import {stopSettling} from 'store/payment/sagas';
 import {selectSettings} from 'store/records/selectors';
 import {goHome, showOrder} from 'store/register/sagas';
-import {selectParts, selectSplitRoot} from 'store/split/selectors';
+import {selectSplitRoot} from 'store/split/selectors';
 import SplitBills from './SplitBills';
 import SplitPlanner from './SplitPlanner';
 
@@ -31,7 +31,7 @@ export default function Split({route}) {
 function SplitOf({root}) {
   const run = useFlow();
   const perform = usePerform();
-  const bills = useSelector(state => selectParts(state, root.id), shallowEqual);
+  const bills = useParts(root.id);
   const canSplit = splitModes(useSelector(selectSettings)).length > 0;
   const [againId, setAgainId] = useState();
   const [undoneDraft, setUndoneDraft] = useState();

@@ -1,13 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
 import Banner from 'common/Banner';
 import Row from 'common/Row';
 import Screen from 'common/Screen';
 import ScreenHeader from 'common/ScreenHeader';
 import {useLayout} from 'common/useLayout';
-import {orderTitle} from 'domain/orderTitle';
 import {splitText} from 'localization/split';
-import {selectSettings} from 'store/records/selectors';
+import {useOrderTitle} from 'store/hooks';
 import {spacing} from 'theme';
 
 /** The page around the bills. A `bar` takes the place of the status and the actions. */
@@ -22,11 +20,11 @@ export default function SplitFrame({
   children,
 }) {
   const {isPhone} = useLayout();
-  const name = orderTitle(order, useSelector(selectSettings));
+  const titleOf = useOrderTitle();
   return (
     <Screen>
       <ScreenHeader
-        title={splitText.title(name)}
+        title={splitText.title(titleOf(order))}
         backTitle={backTitle}
         onBack={onBack}>
         {!isPhone && tabs}

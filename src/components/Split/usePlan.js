@@ -1,25 +1,12 @@
 import clamp from 'lodash/clamp';
 import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
-import {firstSplitMode, splitBills, splitModes} from 'domain/splits';
+import {firstSplitMode, splitBills, splitWays} from 'domain/splits';
 import {amountError} from 'domain/splits/byAmount';
-import {
-  EMPTY_DRAFT,
-  draftBySeat,
-  planOfDraft,
-  seatsOf,
-} from 'domain/splits/draft';
+import {EMPTY_DRAFT, draftBySeat, planOfDraft} from 'domain/splits/draft';
 import {useFormat} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
 import {useArrangement} from './useArrangement';
-
-function waysFor(order, settings) {
-  const seats = seatsOf(order).length;
-  const bySeat = seats > 1 && seats <= settings['split.maxBills'];
-  return splitModes(settings).flatMap(mode =>
-    mode === 'by item' && bySeat ? [mode, 'by seat'] : mode,
-  );
-}
 
 /** Each typed amount as `{text, cents}` or `{text, error}`. A blank one makes no bill. */
 function readAmounts(order, texts, format) {
@@ -77,7 +64,7 @@ export function usePlan(order, firstDraft) {
     way === 'by amount' && preview.amounts.some(({error}) => error);
   return {
     ...preview,
-    ways: waysFor(order, settings),
+    ways: splitWays(order, settings),
     way,
     setWay,
     arrangement,

@@ -1,5 +1,6 @@
 import {splitByAmount, splitEqually} from './byAmount.js';
 import {splitByItem} from './byItem.js';
+import {seatsOf} from './draft.js';
 
 /** Each way to split, with the setting that turns it on. */
 export const SPLIT_MODES = {
@@ -11,6 +12,15 @@ export const SPLIT_MODES = {
 /** The ways that are turned on. With none, there is no Split button. */
 export const splitModes = settings =>
   Object.keys(SPLIT_MODES).filter(mode => settings[SPLIT_MODES[mode]]);
+
+/** The ways to offer for this order. 'by seat' is a split by item that starts out arranged. */
+export function splitWays(order, settings) {
+  const seats = seatsOf(order).length;
+  const bySeat = seats > 1 && seats <= settings['split.maxBills'];
+  return splitModes(settings).flatMap(mode =>
+    mode === 'by item' && bySeat ? [mode, 'by seat'] : mode,
+  );
+}
 
 export function firstSplitMode(settings) {
   const modes = splitModes(settings);
