@@ -206,9 +206,9 @@ test('a cashier who may see no bills gets them with a manager’s PIN @settling'
   await sellLastYear(outlet, 1);
   const page = await openTill(outlet, {staff: 'carl'});
   await goTo(page, 'Bills');
-  await expect(page.getByText('Bills are for managers')).toBeVisible();
+  await expect(page.getByText('This screen is for managers')).toBeVisible();
 
-  await button(page, 'See all bills').click();
+  await button(page, "Enter a manager's PIN").click();
   await approveAsManager(page, {name: 'Mia', pin: PINS.mia});
   await searchBills(page, '1');
   await expect(billRows(page)).toHaveText([/Z-000001/]);

@@ -33,6 +33,15 @@ const dropdownTypes = {
   },
 };
 
+// The modal listens for Android's Back everywhere, which react-native-web logs as an error.
+const quietBackHandler = {
+  name: 'quiet-back-handler',
+  load: {
+    filter: {id: /react-native-web\/dist\/exports\/BackHandler\/index\.js$/},
+    handler: () => 'export default {addEventListener: () => ({remove() {}})};',
+  },
+};
+
 /** What Metro does for the native app and Vite does not do by itself. */
 export const reactNativePlugins = [
   babelStep(
@@ -52,5 +61,6 @@ export const reactNativePlugins = [
     [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
   ),
   dropdownTypes,
+  quietBackHandler,
   svgr({include: '**/src/**/*.svg', svgrOptions: {native: true}}),
 ];

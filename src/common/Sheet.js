@@ -19,23 +19,26 @@ import Row from './Row';
 import {InSightContext} from './shellContexts';
 import {useHardwareKeys} from './useHardwareKeys';
 import {useLayout} from './useLayout';
+import {useLeaveGuard} from './useLeaveGuard';
 
 const DOUBLE_TAP_MS = 400;
 const AT_ONCE = {from: {opacity: 1}, to: {opacity: 1}};
 
 /**
  * A dialog that is open while it is mounted. One opened from another sheet
- * must be among that sheet's children, or iOS will not show it.
+ * must be among that sheet's children, or iOS will not show it. While it
+ * `hasWork` that is not saved, it asks before it closes.
  */
 export default function Sheet(props) {
   return useContext(InSightContext) ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet(props) {
+function OpenSheet({hasWork, onClose, ...props}) {
   const layer = useNewLayer();
+  const guard = useLeaveGuard(hasWork);
   return (
     <LayerContext value={layer}>
-      <Dialog {...props} />
+      <Dialog {...props} onClose={() => guard(onClose)} />
     </LayerContext>
   );
 }

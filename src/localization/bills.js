@@ -10,8 +10,6 @@ export const billsText = {
   allTables: 'All tables',
   onlyToday: "You can see today's bills.",
   onlyOwnToday: 'You can see your own bills of today.',
-  managersOnly: 'Bills are for managers',
-  managersOnlyHint: 'A manager can open them for you with their PIN.',
   seeAll: 'See all bills',
 
   none: 'No bills here',

@@ -71,9 +71,4 @@ export const editText = {
   leavesDue: amount => `${amount} will be left to pay.`,
   reopens: amount => `The bill will reopen with ${amount} due.`,
   save: 'Save changes',
-  discard: {
-    title: 'Discard these changes?',
-    message: 'The payments will stay as they were recorded.',
-    action: 'Discard',
-  },
 };

@@ -39,6 +39,7 @@ export const registerText = {
   openOrders: 'Open orders',
   switchTo: (name, total) => `Switch to ${name}, ${total}`,
   newOrder: 'New order',
+  toFloor: 'Back to the Floor',
   noTable: 'No table',
   pickTable: 'Pick a table on the Floor to start an order.',
   emptyCart: 'Tap a product to add it to the order.',

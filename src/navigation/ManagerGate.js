@@ -1,9 +1,6 @@
 import {useCallback, useEffect, useLayoutEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import Button from 'common/Button';
-import EmptyState from 'common/EmptyState';
-import Screen from 'common/Screen';
-import ScreenHeader from 'common/ScreenHeader';
+import ManagersOnly from 'common/ManagersOnly';
 import {navigationText} from 'localization/navigation';
 import {useFlow} from 'store/hooks';
 import {requireManager} from 'store/prompts/sagas';
@@ -28,22 +25,9 @@ export default function ManagerGate({name, children}) {
   // Before the next screen is painted, so that it never opens on this admission.
   useLayoutEffect(() => () => dispatch(managerAdmitted(null)), [dispatch]);
 
-  if (managerId) {
-    return children;
-  }
-  return (
-    <Screen>
-      <ScreenHeader title={title} />
-      <EmptyState
-        icon="lock"
-        title={navigationText.forManagers}
-        message={navigationText.askManager}>
-        <Button
-          variant="accent"
-          title={navigationText.enterPin}
-          onPress={askManager}
-        />
-      </EmptyState>
-    </Screen>
+  return managerId ? (
+    children
+  ) : (
+    <ManagersOnly title={title} onAskManager={askManager} />
   );
 }

@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import {getDrawerStatusFromState} from '@react-navigation/drawer';
+import {leaveByRail} from 'common/railGuard';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
 import {navigationText} from 'localization/navigation';
@@ -22,7 +23,7 @@ export default function Rail({state, navigation}) {
   const attentionCount = useSelector(selectAttentionCount);
   const open = useCallback(
     name => {
-      navigation.navigate(name);
+      leaveByRail(navigation, () => navigation.navigate(name));
       navigation.closeDrawer();
     },
     [navigation],

@@ -1,7 +1,7 @@
 import isEmpty from 'lodash/isEmpty';
 import {useCallback} from 'react';
-import Button from 'common/Button';
 import EmptyState from 'common/EmptyState';
+import ManagersOnly from 'common/ManagersOnly';
 import Screen from 'common/Screen';
 import ScreenHeader from 'common/ScreenHeader';
 import StatusBadges from 'common/StatusBadges';
@@ -29,19 +29,7 @@ export default function Bills({route, navigation}) {
       onSelect={select}
     />
   ) : (
-    <Screen>
-      <ScreenHeader title={billsText.title} />
-      <EmptyState
-        icon="lock"
-        title={billsText.managersOnly}
-        message={billsText.managersOnlyHint}>
-        <Button
-          variant="accent"
-          title={billsText.seeAll}
-          onPress={choices.liftLimits}
-        />
-      </EmptyState>
-    </Screen>
+    <ManagersOnly title={billsText.title} onAskManager={choices.liftLimits} />
   );
 }
 

@@ -24,6 +24,7 @@ export default function DiscountSheet({orderId, lineId, onClose}) {
   const perform = usePerform();
   const [refusal, setRefusal] = useState();
   const [reason, setReason] = useState();
+  const [text, setText] = useState('');
   const target = order && discountTarget(order, lineId);
   if (!target) {
     return (
@@ -50,7 +51,7 @@ export default function DiscountSheet({orderId, lineId, onClose}) {
         lineId ? target.name : discountText.wholeBill,
         format.money(baseCents),
       )}
-
+      hasWork={text !== ''}
       onClose={onClose}>
       {refusal && <Banner tone="red" message={refusal.message} />}
       {target.discount && (
@@ -68,7 +69,13 @@ export default function DiscountSheet({orderId, lineId, onClose}) {
         />
       )}
       {isAllowed && settings['discount.custom'] && (
-        <TypedDiscount order={order} lineId={lineId} onApply={give} />
+        <TypedDiscount
+          order={order}
+          lineId={lineId}
+          text={text}
+          onType={setText}
+          onApply={give}
+        />
       )}
     </Sheet>
   );

@@ -38,7 +38,9 @@ export default function RefundSheet({orderId, onClose}) {
     <Sheet
       title={refundText.title}
       subtitle={refundText.left(format.money(refundableCents(order)))}
+      hasWork={form.hasWork}
       onClose={onClose}
+      onSubmit={form.submit}
       footer={
         <>
           {form.errors.form && <Banner tone="red" message={form.errors.form} />}

@@ -12,10 +12,9 @@ const KINDS = Object.entries(discountText.kinds).map(([value, label]) => ({
   label,
 }));
 
-export default function TypedDiscount({order, lineId, onApply}) {
+export default function TypedDiscount({order, lineId, text, onType, onApply}) {
   const format = useFormat();
   const [type, setType] = useState('pct');
-  const [text, setText] = useState('');
   const [wasTried, setTried] = useState(false);
 
   const read =
@@ -40,7 +39,7 @@ export default function TypedDiscount({order, lineId, onApply}) {
         value={text}
         error={wasTried ? error : undefined}
         hint={totals && discountText.newTotal(format.money(totals.totalCents))}
-        onChangeText={setText}
+        onChangeText={onType}
         onSubmitEditing={apply}
       />
       <Button

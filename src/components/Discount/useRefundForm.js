@@ -101,5 +101,14 @@ export function useRefundForm(order, onDone) {
     error && attempt && !attempt.isBusy
       ? {[field]: error}
       : {form: attempt?.refusal?.message};
-  return {values, errors, cents, payouts, isBusy: attempt?.isBusy, set, submit};
+  return {
+    values,
+    errors,
+    cents,
+    payouts,
+    hasWork: Boolean(cents || values.amount || values.reason),
+    isBusy: attempt?.isBusy,
+    set,
+    submit,
+  };
 }

@@ -63,7 +63,6 @@ export default function RecordSheet({
 
   const otherAction = isNew ? (
     <Button
-      grow
       title={manageText.saveAndAdd}
       onPress={() => form.submit(startAnother)}
     />

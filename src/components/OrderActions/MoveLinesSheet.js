@@ -24,6 +24,7 @@ export default function MoveLinesSheet({order, onDone, onClose}) {
   const chosen = lines
     .filter(countOf)
     .map(line => ({lineId: line.id, qty: countOf(line)}));
+  const pickTable = () => setPickingTable(chosen.length > 0);
   const drawLine = ({item: line}) => (
     <ListRow
       title={`${quantityText(line)} ${line.name}`}
@@ -43,13 +44,14 @@ export default function MoveLinesSheet({order, onDone, onClose}) {
       scroll={false}
       title={orderActionsText.moveLines}
       onClose={onClose}
+      onSubmit={pickTable}
       footer={
         <Button
           large
           variant="accent"
           title={orderActionsText.chooseTable}
           disabled={chosen.length === 0}
-          onPress={() => setPickingTable(true)}
+          onPress={pickTable}
         />
       }>
       <FlatList data={lines} renderItem={drawLine} />

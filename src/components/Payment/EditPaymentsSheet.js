@@ -28,7 +28,12 @@ export default function EditPaymentsSheet({order, saveFlow, onClose}) {
     </>
   );
   return (
-    <Sheet title={editText.title} footer={footer} onClose={form.close}>
+    <Sheet
+      title={editText.title}
+      footer={footer}
+      hasWork={form.hasWork}
+      onClose={onClose}
+      onSubmit={form.save}>
       {order.payments.map((payment, index) => (
         <PaymentFields
           key={payment.id}

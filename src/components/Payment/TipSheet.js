@@ -18,6 +18,7 @@ export default function TipSheet({order, tender, onClose}) {
     text: tipCents ? format.typed(tipCents) : '',
   });
   const payingCents = Math.min(enteredCents, offeredCents);
+  const suggestions = tipSuggestions(order, settings, payingCents);
 
   function choose(cents) {
     tender.setTip(cents);
@@ -52,7 +53,7 @@ export default function TipSheet({order, tender, onClose}) {
       onSubmit={submit}
       onClose={onClose}>
       <Row wrap>
-        {tipSuggestions(order, settings, payingCents).map(tip => (
+        {suggestions.map(tip => (
           <Chip
             key={tip.pct}
             soft
@@ -66,8 +67,10 @@ export default function TipSheet({order, tender, onClose}) {
         ))}
       </Row>
       <Field
+        autoFocus={suggestions.length === 0}
         label={paymentText.tipAmount}
         inputMode="decimal"
+        suffix={format.sign}
         value={field.text}
         error={field.error}
         onChangeText={text => setField({text})}

@@ -4,7 +4,6 @@ import {altersPayment, editedPayment, methodOf} from 'domain/payments/edits';
 import {amountUnder, standingOf} from 'domain/payments/standing';
 import {editText} from 'localization/payment';
 import {useFlow, useFormat} from 'store/hooks';
-import {ask} from 'store/prompts/sagas';
 
 function readRow(payment, {method, amount, tip}, format) {
   const amountRead = format.parseAmount(amount);
@@ -91,21 +90,12 @@ export function usePaymentEdits(order, saveFlow, onClose) {
     }
   }
 
-  async function close() {
-    const isUntouched = !reason && rows.every(row => !row.edit && !row.errors);
-    if (
-      isUntouched ||
-      (await run(ask, {kind: 'confirm', ...editText.discard}))
-    ) {
-      onClose();
-    }
-  }
-
   return {
     valuesOf,
     reason,
     errors,
     isSaving,
+    hasWork: Boolean(reason) || rows.some(row => row.edit || row.errors),
     shortCents: shortfall(order, rows),
     change({id}, fields) {
       setTyped(old => ({...old, [id]: {...old[id], ...fields}}));
@@ -116,6 +106,5 @@ export function usePaymentEdits(order, saveFlow, onClose) {
       setErrors({});
     },
     save,
-    close,
   };
 }

@@ -76,7 +76,7 @@ export default function OrderStrip({onlyWithOthers}) {
   const scale = useTextScale() * useWindowDimensions().fontScale;
   const chips = useMemo(() => layOut(tabs, scale), [tabs, scale]);
   const keptInView = useKeptInView(tabs.findIndex(({id}) => id === currentId));
-  if (onlyWithOthers && tabs.every(({id}) => id === currentId)) {
+  if (tabs.every(({id}) => onlyWithOthers && id === currentId)) {
     return null;
   }
   return (

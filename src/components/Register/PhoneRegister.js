@@ -11,6 +11,8 @@ import Sheet from 'common/Sheet';
 import {useHardwareKeys} from 'common/useHardwareKeys';
 import {orderText} from 'localization/ordering';
 import {registerText} from 'localization/register';
+import {useFlow, useSetting} from 'store/hooks';
+import {goHome} from 'store/register/sagas';
 import {selectItemCount} from 'store/register/selectors';
 import {spacing} from 'theme';
 import CartFooter from './cart/CartFooter';
@@ -54,6 +56,7 @@ function SearchableMenu() {
     <>
       {query === null ? (
         <ScreenHeader {...heading}>
+          <FloorButton />
           <IconButton
             icon="search"
             label={registerText.search}
@@ -79,6 +82,17 @@ function SearchableMenu() {
       <Menu query={query} onQuery={setQuery} />
     </>
   );
+}
+
+function FloorButton() {
+  const run = useFlow();
+  return useSetting('floor.enabled') ? (
+    <IconButton
+      icon="layout-grid"
+      label={registerText.toFloor}
+      onPress={() => run(goHome)}
+    />
+  ) : null;
 }
 
 function CartButton({onPress}) {

@@ -24,19 +24,21 @@ export default function ShareSheet({
     setChosen([...chosen, draft.count]);
     actions.addBill();
   };
+  const share = () => chosen.length > 0 && actions.shareAmong(chosen);
   return (
     <Sheet
       title={splitText.shareTitle(name)}
       subtitle={splitText.shareHint}
       size="small"
       onClose={onClose}
+      onSubmit={share}
       footer={
         <Button
           variant="accent"
           large
           title={splitText.shareAmong(chosen.length)}
           disabled={chosen.length === 0}
-          onPress={() => actions.shareAmong(chosen)}
+          onPress={share}
         />
       }>
       <Row wrap>

@@ -1,9 +1,10 @@
 import Button from 'common/Button';
 import ChipRow from 'common/ChipRow';
+import {useRailGuard} from 'common/railGuard';
 import {useLayout} from 'common/useLayout';
+import {useLeaveGuard} from 'common/useLeaveGuard';
 import {splitText} from 'localization/split';
 import {useFlow, useFormat} from 'store/hooks';
-import {ask} from 'store/prompts/sagas';
 import {makeSplit, splitAndPay, splitAndPrint} from 'store/split/sagas';
 import AmountBills from './AmountBills';
 import DragArea from './DragArea';
@@ -52,15 +53,9 @@ export default function SplitPlanner({order, firstDraft, backTitle, onBack}) {
   const planning = usePlan(order, firstDraft);
   const {plan, bills, isReady, arrangement} = planning;
   const Bills = BILLS_BY_MODE[plan.mode];
+  const guard = useLeaveGuard(planning.hasWork, splitText.leavePrompt);
+  useRailGuard(guard);
 
-  const leave = async () => {
-    if (
-      !planning.hasWork ||
-      (await run(ask, {kind: 'confirm', ...splitText.leavePrompt}))
-    ) {
-      onBack();
-    }
-  };
   const cardOf = (bill, number) => ({
     number,
     bill: bill && {...order, ...bill, splitMode: plan.mode},
@@ -82,7 +77,7 @@ export default function SplitPlanner({order, firstDraft, backTitle, onBack}) {
       <SplitFrame
         order={order}
         backTitle={backTitle}
-        onBack={leave}
+        onBack={() => guard(onBack)}
         tabs={<Ways planning={planning} />}
         status={statusOf(planning, format.money(order.totals.totalCents))}
         bar={needsMoveBar && <MoveBar arrangement={arrangement} />}

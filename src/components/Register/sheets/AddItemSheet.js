@@ -47,6 +47,7 @@ export default function AddItemSheet({productId, onClose}) {
   return (
     <Sheet
       title={product.name}
+      hasWork={note !== ''}
       onClose={onClose}
       onSubmit={confirm}
       footer={

@@ -43,6 +43,7 @@ export default function EditLineSheet({line, onClose}) {
     <Sheet
       title={line.name}
       subtitle={isUnsent ? undefined : registerText.sentLineHint}
+      hasWork={item.note !== line.note}
       onClose={onClose}
       onSubmit={save}
       footer={

@@ -6,13 +6,14 @@ import {hasQuickNote, toggleQuickNote} from 'domain/orders/notes';
 import {registerText} from 'localization/register';
 import {useSetting} from 'store/hooks';
 
-export default function NoteField({note, onChange, onSubmit}) {
+export default function NoteField({note, autoFocus, onChange, onSubmit}) {
   const canType = useSetting('order.lineNotes');
   const quickNotes = useSetting('order.quickNotes');
   return (
     <>
       {canType && (
         <Field
+          autoFocus={autoFocus}
           label={registerText.note}
           value={note}
           onChangeText={onChange}

@@ -9,8 +9,12 @@ export default function NoteSheet({line, onClose}) {
   const [note, setNote] = useState(line.note);
   const save = () => submit(editLine, line.id, {note});
   return (
-    <FormSheet title={line.name} onClose={onClose} onSubmit={save}>
-      <NoteField note={note} onChange={setNote} onSubmit={save} />
+    <FormSheet
+      title={line.name}
+      hasWork={note !== line.note}
+      onClose={onClose}
+      onSubmit={save}>
+      <NoteField autoFocus note={note} onChange={setNote} onSubmit={save} />
     </FormSheet>
   );
 }

@@ -44,6 +44,7 @@ export default function OffMenuSheet({onClose}) {
     <FormSheet
       title={registerText.offMenuItem}
       action={registerText.addToOrder}
+      hasWork={Boolean(form.name || form.price)}
       onClose={onClose}
       onSubmit={add}>
       <Field autoFocus label={registerText.name} {...fieldProps('name')} />

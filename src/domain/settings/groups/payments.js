@@ -95,7 +95,7 @@ export const payments = defineGroup('Payments', [
   {
     key: 'pay.editDays',
     label: 'Payments can be edited for',
-    help: 'After this many days a payment can only be refunded, not changed.',
+    help: 'After this many days a bill can only be refunded, not edited or voided.',
     words: `correct a payment, fix wrong payment method, change payment
       afterwards, adjust tip later, amend, edit window, time limit, lock old
       bills, closed checks, reopen, edit a paid bill`,
