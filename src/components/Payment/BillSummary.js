@@ -4,6 +4,7 @@ import IconButton from 'common/IconButton';
 import Row from 'common/Row';
 import Text from 'common/Text';
 import Totals from 'common/Totals';
+import EditPaymentsSheet from 'components/EditPayments/EditPaymentsSheet';
 import {balanceCents, paidCents} from 'domain/orders/status';
 import {standingPayments} from 'domain/payments/records';
 import {billedLines} from 'domain/totals';
@@ -12,7 +13,6 @@ import {useFormat} from 'store/hooks';
 import {correctTenders} from 'store/payment/sagas';
 import {colors, radii, spacing} from 'theme';
 import BillLine from './BillLine';
-import EditPaymentsSheet from './EditPaymentsSheet';
 import PaymentRow from './PaymentRow';
 
 /** What is being paid for, and what has been paid so far. */

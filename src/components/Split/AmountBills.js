@@ -1,8 +1,8 @@
 import Field from 'common/Field';
 import {splitText} from 'localization/split';
 import {useFormat, useSetting} from 'store/hooks';
-import AddBill from './AddBill';
-import BillBoard from './BillBoard';
+import AddBill from './board/AddBill';
+import BillBoard from './board/BillBoard';
 
 export default function AmountBills({
   planning: {amounts, bills, setTexts},

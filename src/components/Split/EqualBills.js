@@ -7,7 +7,7 @@ import {useLayout} from 'common/useLayout';
 import {splitText} from 'localization/split';
 import {useSetting} from 'store/hooks';
 import {spacing} from 'theme';
-import BillBoard from './BillBoard';
+import BillBoard from './board/BillBoard';
 
 export default function EqualBills({
   planning: {bills, count, setCount},

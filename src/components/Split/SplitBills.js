@@ -13,10 +13,10 @@ import {showReceipt, startPayment} from 'store/payment/sagas';
 import {printPreBill} from 'store/printing/sagas';
 import {goHome} from 'store/register/sagas';
 import {selectCanUndoSplit} from 'store/split/selectors';
-import BillBoard from './BillBoard';
 import PayButton from './PayButton';
 import PrintAllButton from './PrintAllButton';
 import SplitFrame from './SplitFrame';
+import BillBoard from './board/BillBoard';
 
 function statusOf(bills, format) {
   const open = bills.filter(isOpen);

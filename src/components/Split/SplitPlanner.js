@@ -7,13 +7,13 @@ import {splitText} from 'localization/split';
 import {useFlow, useFormat} from 'store/hooks';
 import {makeSplit, splitAndPay, splitAndPrint} from 'store/split/sagas';
 import AmountBills from './AmountBills';
-import DragArea from './DragArea';
 import EqualBills from './EqualBills';
-import ItemBills from './ItemBills';
-import MoveBar from './MoveBar';
 import PayButton from './PayButton';
 import PrintAllButton from './PrintAllButton';
 import SplitFrame from './SplitFrame';
+import ItemBills from './byItem/ItemBills';
+import MoveBar from './byItem/MoveBar';
+import DragArea from './drag/DragArea';
 import {usePlan} from './usePlan';
 
 const BILLS_BY_MODE = {

@@ -6,7 +6,7 @@ import {amountError} from 'domain/splits/byAmount';
 import {EMPTY_DRAFT, draftBySeat, planOfDraft} from 'domain/splits/draft';
 import {useFormat} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
-import {useArrangement} from './useArrangement';
+import {useArrangement} from './byItem/useArrangement';
 
 /** Each typed amount as `{text, cents}` or `{text, error}`. A blank one makes no bill. */
 function readAmounts(order, texts, format) {

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import Keypad from 'common/Keypad';
 import Labelled from 'common/Labelled';
 import Text from 'common/Text';
-import FormSheet from './FormSheet';
+import SmallSheet from './SmallSheet';
 
 const MOST_KEYS = 12;
 
@@ -33,7 +33,7 @@ export default function KeypadSheet({
     }
   };
   return (
-    <FormSheet {...sheet} onSubmit={save}>
+    <SmallSheet {...sheet} onSubmit={save}>
       <Labelled label={label} error={error}>
         <Text
           aria-live="polite"
@@ -45,6 +45,6 @@ export default function KeypadSheet({
         </Text>
       </Labelled>
       <Keypad onKey={press} decimalMark={decimalMark} />
-    </FormSheet>
+    </SmallSheet>
   );
 }

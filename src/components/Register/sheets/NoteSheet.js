@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {editLine} from 'store/register/lineSagas';
-import FormSheet from './FormSheet';
 import NoteField from './NoteField';
+import SmallSheet from './SmallSheet';
 import {useSubmit} from './useSubmit';
 
 export default function NoteSheet({line, onClose}) {
@@ -9,12 +9,12 @@ export default function NoteSheet({line, onClose}) {
   const [note, setNote] = useState(line.note);
   const save = () => submit(editLine, line.id, {note});
   return (
-    <FormSheet
+    <SmallSheet
       title={line.name}
       hasWork={note !== line.note}
       onClose={onClose}
       onSubmit={save}>
       <NoteField autoFocus note={note} onChange={setNote} onSubmit={save} />
-    </FormSheet>
+    </SmallSheet>
   );
 }

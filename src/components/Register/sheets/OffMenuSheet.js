@@ -11,7 +11,7 @@ import {registerText} from 'localization/register';
 import {useFormat, useList} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
 import {addItem} from 'store/register/lineSagas';
-import FormSheet from './FormSheet';
+import SmallSheet from './SmallSheet';
 import {useSubmit} from './useSubmit';
 
 export default function OffMenuSheet({onClose}) {
@@ -41,7 +41,7 @@ export default function OffMenuSheet({onClose}) {
   });
 
   return (
-    <FormSheet
+    <SmallSheet
       title={registerText.offMenuItem}
       action={registerText.addToOrder}
       hasWork={Boolean(form.name || form.price)}
@@ -71,6 +71,6 @@ export default function OffMenuSheet({onClose}) {
           </Row>
         </Labelled>
       )}
-    </FormSheet>
+    </SmallSheet>
   );
 }

@@ -5,7 +5,7 @@ import Stepper from 'common/Stepper';
 import Text from 'common/Text';
 import {registerText} from 'localization/register';
 import {changeLine} from 'store/register/lineSagas';
-import FormSheet from './FormSheet';
+import SmallSheet from './SmallSheet';
 import {useSubmit} from './useSubmit';
 
 /** Asks how many of a line to void. It starts at one, as a void cannot be undone. */
@@ -13,7 +13,7 @@ export default function VoidSheet({line, onClose}) {
   const submit = useSubmit(onClose);
   const [qty, setQty] = useState(1);
   return (
-    <FormSheet
+    <SmallSheet
       title={line.name}
       action={registerText.voidSome(qty, line.qty)}
       onClose={onClose}
@@ -34,6 +34,6 @@ export default function VoidSheet({line, onClose}) {
           onPress={() => setQty(line.qty)}
         />
       </Row>
-    </FormSheet>
+    </SmallSheet>
   );
 }

@@ -7,8 +7,8 @@ import {quantityText} from 'domain/totalRows';
 import {splitText} from 'localization/split';
 import {useFormat} from 'store/hooks';
 import {colors, radii, sizes, spacing} from 'theme';
-import Draggable from './Draggable';
-import ItemFace from './ItemFace';
+import ItemFace from '../board/ItemFace';
+import Draggable from '../drag/Draggable';
 
 /** On a phone the bills lie the way the list scrolls, so only the grip drags. */
 function MovableItem({line, cents, from, units, isHeld, actions}) {

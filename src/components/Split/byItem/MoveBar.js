@@ -6,7 +6,7 @@ import {useLayout} from 'common/useLayout';
 import {splitText} from 'localization/split';
 import {useSetting} from 'store/hooks';
 import {spacing} from 'theme';
-import DropTarget from './DropTarget';
+import DropTarget from '../drag/DropTarget';
 
 /** Every other bill within reach of the item in hand, for when they are not all in sight. */
 export default function MoveBar({arrangement: {draft, piece, actions}}) {

@@ -3,8 +3,8 @@ import Icon from 'common/Icon';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
 import {splitText} from 'localization/split';
+import DropTarget from '../drag/DropTarget';
 import DashedButton from './DashedButton';
-import DropTarget from './DropTarget';
 
 export default function AddBill({
   position,

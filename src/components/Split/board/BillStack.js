@@ -2,9 +2,9 @@ import {SectionList, StyleSheet} from 'react-native';
 import Text from 'common/Text';
 import {useFormat} from 'store/hooks';
 import {colors, radii, spacing} from 'theme';
+import DropTarget from '../drag/DropTarget';
 import BillFigures from './BillFigures';
 import BillHeading from './BillHeading';
-import DropTarget from './DropTarget';
 
 // A card is cut into slices, so that a long bill draws only the rows in sight.
 const slice = (card, style, content) => (

@@ -3,7 +3,7 @@ import Sheet from 'common/Sheet';
 import {commonText} from 'localization/common';
 
 /** A small sheet with one main button. */
-export default function FormSheet({action = commonText.save, ...sheet}) {
+export default function SmallSheet({action = commonText.save, ...sheet}) {
   return (
     <Sheet
       size="small"

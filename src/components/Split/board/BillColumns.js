@@ -4,9 +4,9 @@ import Card from 'common/Card';
 import {useTextScale} from 'common/textSize';
 import {useLayout} from 'common/useLayout';
 import {sizes, spacing} from 'theme';
+import DropTarget from '../drag/DropTarget';
 import BillFigures from './BillFigures';
 import BillHeading from './BillHeading';
-import DropTarget from './DropTarget';
 
 // The edge of the next column shows that there are more.
 const PEEK = 0.25;
