@@ -62,5 +62,5 @@ export const reactNativePlugins = [
   ),
   dropdownTypes,
   quietBackHandler,
-  svgr({include: '**/src/**/*.svg', svgrOptions: {native: true}}),
+  svgr({include: '**/src/**/*.svg'}),
 ];

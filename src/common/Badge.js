@@ -1,11 +1,13 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import mapValues from 'lodash/mapValues.js';
 import {radii, spacing, tones} from 'theme';
 import Icon from './Icon';
 import Text from './Text';
 
-export default function Badge({title, tone = 'muted', icon, style}) {
+function Badge({title, tone = 'muted', icon, style}) {
   return (
-    <View style={[styles.badge, {backgroundColor: tones[tone].tint}, style]}>
+    <View style={[styles.badge, grounds[tone], style]}>
       {icon ? <Icon name={icon} size={14} tone={tone} /> : null}
       <Text variant="caption" weight="medium" tone={tone} numberOfLines={1}>
         {title}
@@ -13,6 +15,12 @@ export default function Badge({title, tone = 'muted', icon, style}) {
     </View>
   );
 }
+
+export default memo(Badge);
+
+const grounds = StyleSheet.create(
+  mapValues(tones, ({tint}) => ({backgroundColor: tint})),
+);
 
 const styles = StyleSheet.create({
   badge: {

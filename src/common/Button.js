@@ -1,4 +1,8 @@
+import {memo} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
+import {shallowEqual} from 'react-redux';
+import isEqual from 'lodash/isEqual.js';
+import useLatestCallback from 'use-latest-callback';
 import {colors, radii, sizes, spacing, tones} from 'theme';
 import Icon from './Icon';
 import Text from './Text';
@@ -13,7 +17,19 @@ const TONES = {
   plain: 'default',
 };
 
-export default function Button({
+/** It is drawn again only when it looks different, not for a new `onPress` or an equal style. */
+export default function Button(props) {
+  const onPress = useLatestCallback(event => props.onPress?.(event));
+  return <SteadyFace {...props} onPress={onPress} />;
+}
+
+const SteadyFace = memo(
+  Face,
+  ({style: oldStyle, ...old}, {style, ...props}) =>
+    shallowEqual(old, props) && isEqual(oldStyle, style),
+);
+
+function Face({
   title,
   icon,
   variant = 'outline',

@@ -1,7 +1,8 @@
-import {memo, useCallback, useLayoutEffect, useMemo, useRef} from 'react';
+import {memo, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import chunk from 'lodash/chunk.js';
 import shuffled from 'lodash/shuffle.js';
+import useLatestCallback from 'use-latest-callback';
 import {commonText} from 'localization/common';
 import {colors, radii, sizes, spacing} from 'theme';
 import Icon from './Icon';
@@ -24,11 +25,7 @@ export default function Keypad({
   style,
 }) {
   // The keys get one handler for life, so typing redraws none of them.
-  const latestOnKey = useRef(onKey);
-  useLayoutEffect(() => {
-    latestOnKey.current = onKey;
-  });
-  const press = useCallback(key => latestOnKey.current(key), []);
+  const press = useLatestCallback(onKey);
 
   const rows = useMemo(() => {
     const digits = shuffle ? shuffled(DIGITS) : DIGITS;
@@ -40,22 +37,24 @@ export default function Keypad({
     ...(!disabled && {...typingKeys(press, decimalMark), Enter: onEnter}),
   });
 
-  return (
-    <View style={[styles.pad, grow && styles.grow, style]}>
-      {rows.map((keys, index) => (
-        <View key={index} style={[styles.row, grow && styles.growingRow]}>
-          {keys.map(key =>
-            key ? (
-              <Key key={key} value={key} onPress={press} disabled={disabled} />
-            ) : (
-              <View key="gap" style={styles.gap} />
-            ),
-          )}
-        </View>
-      ))}
-    </View>
-  );
+  return <Keys {...{rows, press, grow, disabled, style}} />;
 }
+
+const Keys = memo(({rows, press, grow, disabled, style}) => (
+  <View style={[styles.pad, grow && styles.grow, style]}>
+    {rows.map((keys, index) => (
+      <View key={index} style={[styles.row, grow && styles.growingRow]}>
+        {keys.map(key =>
+          key ? (
+            <Key key={key} value={key} onPress={press} disabled={disabled} />
+          ) : (
+            <View key="gap" style={styles.gap} />
+          ),
+        )}
+      </View>
+    ))}
+  </View>
+));
 
 function typingKeys(press, decimalMark) {
   const pressMark = decimalMark ? () => press(decimalMark) : undefined;

@@ -1,4 +1,4 @@
-import {useContext} from 'react';
+import {memo, useContext, useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {commonText} from 'localization/common';
@@ -22,15 +22,16 @@ function selectSyncBadge(state) {
   return selectWaitingCount(state) > 0 ? SYNCING : SYNCED;
 }
 
+const Badges = memo(({syncBadge}) => (
+  <Row>
+    <Badge {...syncBadge} style={styles.sync} />
+    {useContext(PrinterBadgeContext)}
+  </Row>
+));
+
+// Every tap on an order turns it to "Syncing", which can wait until that tap is painted.
 export default function StatusBadges() {
-  const syncBadge = useSelector(selectSyncBadge);
-  const printerBadge = useContext(PrinterBadgeContext);
-  return (
-    <Row>
-      <Badge {...syncBadge} style={styles.sync} />
-      {printerBadge}
-    </Row>
-  );
+  return <Badges syncBadge={useDeferredValue(useSelector(selectSyncBadge))} />;
 }
 
 // Wide enough for each word, so that its neighbours do not move with every tap.

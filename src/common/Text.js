@@ -1,9 +1,10 @@
+import {memo} from 'react';
 import {StyleSheet, Text as NativeText} from 'react-native';
 import mapValues from 'lodash/mapValues.js';
 import {fonts, tones} from 'theme';
 import {useTypeStyle} from './textSize';
 
-export default function Text({
+function Text({
   variant = 'body',
   tone = 'default',
   weight,
@@ -19,6 +20,8 @@ export default function Text({
     />
   );
 }
+
+export default memo(Text);
 
 const toneStyles = StyleSheet.create(mapValues(tones, ({color}) => ({color})));
 const weights = StyleSheet.create(

@@ -1,6 +1,7 @@
-import {useSyncExternalStore} from 'react';
+import {useContext, useSyncExternalStore} from 'react';
 import {useSelector} from 'react-redux';
 import {selectClockOffset} from 'store/session/selectors';
+import {InSightContext} from './shellContexts';
 
 const TICK_MS = 15000;
 
@@ -11,8 +12,11 @@ function everyTick(onTick) {
   return () => clearInterval(timer);
 }
 
+const never = () => () => {};
+
 /** The server's time, to a quarter of a minute, for timers on the screen. */
 export function useNow() {
   const offset = useSelector(state => toTick(selectClockOffset(state)));
-  return useSyncExternalStore(everyTick, () => toTick(Date.now())) + offset;
+  const ticks = useContext(InSightContext) ? everyTick : never;
+  return useSyncExternalStore(ticks, () => toTick(Date.now())) + offset;
 }

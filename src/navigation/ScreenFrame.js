@@ -1,9 +1,8 @@
-import {Activity, useContext, useMemo} from 'react';
-import {ReactReduxContext} from 'react-redux';
 import {useIsFocused} from '@react-navigation/native';
-import {InSightContext, OpenDrawerContext} from 'common/shellContexts';
+import {OpenDrawerContext} from 'common/shellContexts';
 import {useLayout} from 'common/useLayout';
 import ErrorBoundary from './ErrorBoundary';
+import KeptScreen from './KeptScreen';
 import ManagerGate from './ManagerGate';
 import Notices from './Notices';
 import {ROUTES} from './routes';
@@ -27,28 +26,7 @@ export default function ScreenFrame({route, navigation, children}) {
     </OpenDrawerContext>
   );
   if (kept) {
-    return <Kept isInSight={isInSight}>{screen}</Kept>;
+    return <KeptScreen isInSight={isInSight}>{screen}</KeptScreen>;
   }
   return isInSight ? screen : null;
-}
-
-function Kept({isInSight, children}) {
-  // A hidden screen hears nothing from the store, and React does not note what
-  // it drew meanwhile. A new store object makes each selector start afresh.
-  const redux = useContext(ReactReduxContext);
-  const renewed = useMemo(
-    () => ({
-      ...redux,
-      store: {...redux.store, getState: () => redux.store.getState()},
-      isInSight,
-    }),
-    [redux, isInSight],
-  );
-  return (
-    <ReactReduxContext value={renewed}>
-      <InSightContext value={isInSight}>
-        <Activity mode={isInSight ? 'visible' : 'hidden'}>{children}</Activity>
-      </InSightContext>
-    </ReactReduxContext>
-  );
 }

@@ -1,5 +1,6 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useSelector} from 'react-redux';
+import {useFocusEffect} from '@react-navigation/native';
 import Banner from 'common/Banner';
 import Button from 'common/Button';
 import Chip from 'common/Chip';
@@ -27,9 +28,11 @@ export default function Floor({navigation}) {
   const startArea = useSetting('floor.startArea');
   const rearranging = useRearranging();
   const {enter, guestSheet} = useSeating();
-  useEffect(() => {
-    run(leaveOrder);
-  }, [run]);
+  useFocusEffect(
+    useCallback(() => {
+      run(leaveOrder);
+    }, [run]),
+  );
 
   const gridWidth =
     width - 2 * gutter - (isPhone ? 0 : sizes.rail + sizes.sidePanel);

@@ -5,12 +5,11 @@ import ChipRow from 'common/ChipRow';
 import Text from 'common/Text';
 import {useTextScale} from 'common/textSize';
 import {useLayout} from 'common/useLayout';
-import {useNow} from 'common/useNow';
 import {floorText} from 'localization/floor';
 import {selectAreas} from 'store/floor/selectors';
 import {useSetting} from 'store/hooks';
 import {gridRows, TILE_GAP, tileShape} from './gridRows';
-import TableTile from './TableTile';
+import TableTile, {TileClock} from './TableTile';
 
 const ALL = {value: 'all', label: floorText.allAreas};
 const placeOf = (rows, index) => rows[index];
@@ -26,7 +25,6 @@ function TableGrid({width, firstAreaId, chosenId, accepts, onPress}) {
     [area, areas, shape],
   );
   const {height} = useLayout();
-  const now = useNow();
 
   const drawTable = table => (
     <View
@@ -34,7 +32,6 @@ function TableGrid({width, firstAreaId, chosenId, accepts, onPress}) {
       style={[styles.cell, {width: `${100 / shape.columns}%`}]}>
       <TableTile
         table={table}
-        now={now}
         isNarrow={shape.isNarrow}
         isChosen={table.id === chosenId}
         accepts={accepts}
@@ -59,7 +56,7 @@ function TableGrid({width, firstAreaId, chosenId, accepts, onPress}) {
     );
 
   return (
-    <>
+    <TileClock>
       {areas.length > 1 && (
         <ChipRow
           label={floorText.areas}
@@ -78,10 +75,10 @@ function TableGrid({width, firstAreaId, chosenId, accepts, onPress}) {
         getItemLayout={placeOf}
         initialNumToRender={Math.ceil(height / shape.rowHeight) + 1}
         maxToRenderPerBatch={3}
-        windowSize={3}
+        windowSize={2}
         style={styles.list}
       />
-    </>
+    </TileClock>
   );
 }
 

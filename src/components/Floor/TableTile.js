@@ -1,10 +1,11 @@
-import {memo} from 'react';
+import {createContext, memo, useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 import Badge from 'common/Badge';
 import Icon from 'common/Icon';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
+import {useNow} from 'common/useNow';
 import {selectTableSummary} from 'store/floor/selectors';
 import {useFormat} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
@@ -14,20 +15,40 @@ import {tileFacts} from './tileFacts';
 const TONES = {free: 'green', occupied: 'blue', billing: 'amber'};
 const SHORT_LABEL = 5;
 
-function TableTile({
-  table,
-  now,
-  isNarrow,
-  isChosen,
-  accepts = Boolean,
-  onPress,
-}) {
+const NowContext = createContext(0);
+
+/** One clock for all the tiles inside it. Its ticks pass by the list that holds them. */
+export const TileClock = ({children}) => (
+  <NowContext value={useNow()}>{children}</NowContext>
+);
+
+function TableTile({table, ...props}) {
+  const now = useContext(NowContext);
   const summary = useSelector(
     state => selectTableSummary(state, table.id),
     shallowEqual,
   );
   const settings = useSelector(selectSettings);
   const facts = tileFacts(table, summary, {settings, format: useFormat(), now});
+  return <Face {...props} {...{table, summary, facts}} />;
+}
+
+export default memo(TableTile);
+
+const looksTheSame = ({facts: oldFacts, ...old}, {facts, ...props}) =>
+  shallowEqual(oldFacts, facts) && shallowEqual(old, props);
+
+const Face = memo(TileFace, looksTheSame);
+
+function TileFace({
+  table,
+  summary,
+  facts,
+  isNarrow,
+  isChosen,
+  accepts = Boolean,
+  onPress,
+}) {
   const tone = TONES[summary.status];
   // Where the label needs the whole first line, the status goes below it.
   const isStacked = isNarrow || table.label.length > SHORT_LABEL;
@@ -85,8 +106,6 @@ function TableTile({
     </Touchable>
   );
 }
-
-export default memo(TableTile);
 
 function Foot({facts: {people, timer, late}, guestCount, isNarrow}) {
   const timerTone = late ? 'inverse' : 'muted';

@@ -1,4 +1,5 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
 import {useHardwareKeys} from 'common/useHardwareKeys';
 import {tableName} from 'domain/orders/names';
 import {rearrangeText} from 'localization/floor';
@@ -14,7 +15,7 @@ export function useRearranging() {
   const [{kind, table, orderId}, setStep] = useState(IDLE);
   const start = chosen => setStep({kind: chosen});
   const stop = useCallback(() => setStep(IDLE), []);
-  useEffect(() => stop, [stop]);
+  useFocusEffect(useCallback(() => stop, [stop]));
   useHardwareKeys({Escape: kind && stop, GoBack: kind && stop});
 
   async function pick(tapped) {

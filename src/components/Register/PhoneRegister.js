@@ -1,6 +1,7 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
+import {useFocusEffect} from '@react-navigation/native';
 import Button from 'common/Button';
 import IconButton from 'common/IconButton';
 import Row from 'common/Row';
@@ -28,7 +29,7 @@ import {useOrderHeading} from './useOrderHeading';
 
 export default function PhoneRegister() {
   const [showsCart, setShowsCart] = useState(false);
-  useEffect(() => () => setShowsCart(false), []);
+  useFocusEffect(useCallback(() => () => setShowsCart(false), []));
   return (
     <Screen style={styles.screen}>
       <SearchableMenu />

@@ -1,6 +1,7 @@
-import {useEffect, useRef} from 'react';
+import {memo} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import Text from 'common/Text';
+import {useListFromTop} from 'common/useListFromTop';
 import {colors, radii, spacing} from 'theme';
 import AdminLink from './AdminLink';
 import SettingRow from './SettingRow';
@@ -9,54 +10,50 @@ const ROWS_ON_A_SCREEN = 8;
 const ROWS_PER_FRAME = 3;
 const SCREENS_KEPT = 3;
 
+const Entry = memo(({entry, opensCard, closesCard, ...row}) => (
+  <View
+    style={[
+      styles.slice,
+      opensCard ? styles.top : styles.ruled,
+      closesCard && styles.bottom,
+    ]}>
+    {opensCard ? (
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="strong"
+        tone="accent"
+        style={styles.group}>
+        {entry.group}
+      </Text>
+    ) : null}
+    {entry.section ? (
+      <AdminLink entry={entry} />
+    ) : (
+      <SettingRow setting={entry} {...row} />
+    )}
+  </View>
+));
+
 /** Settings and links to Manage. Neighbours of one group look like one card. */
 export default function EntryList({entries, changedKeys, markedKey, ...row}) {
-  const list = useRef(null);
-  useEffect(() => {
-    list.current.scrollToOffset({offset: 0, animated: false});
-  }, [entries]);
-
-  const renderEntry = ({item: entry, index}) => {
-    const opensCard = entries[index - 1]?.group !== entry.group;
-    const closesCard = entries[index + 1]?.group !== entry.group;
-    return (
-      <View
-        style={[
-          styles.slice,
-          opensCard ? styles.top : styles.ruled,
-          closesCard && styles.bottom,
-        ]}>
-        {opensCard ? (
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="strong"
-            tone="accent"
-            style={styles.group}>
-            {entry.group}
-          </Text>
-        ) : null}
-        {entry.section ? (
-          <AdminLink entry={entry} />
-        ) : (
-          <SettingRow
-            setting={entry}
-            isChanged={changedKeys.includes(entry.key)}
-            isMarked={entry.key === markedKey}
-            {...row}
-          />
-        )}
-      </View>
-    );
-  };
+  const {listProps} = useListFromTop(entries, entries, ROWS_ON_A_SCREEN);
+  const renderEntry = ({item: entry, index}) => (
+    <Entry
+      entry={entry}
+      opensCard={entries[index - 1]?.group !== entry.group}
+      closesCard={entries[index + 1]?.group !== entry.group}
+      isChanged={changedKeys.includes(entry.key)}
+      isMarked={entry.key === markedKey}
+      {...row}
+    />
+  );
 
   return (
     <FlatList
-      ref={list}
+      {...listProps}
       testID="settings"
-      data={entries}
       renderItem={renderEntry}
-      initialNumToRender={ROWS_ON_A_SCREEN}
       maxToRenderPerBatch={ROWS_PER_FRAME}
       windowSize={SCREENS_KEPT}
       keyboardShouldPersistTaps="handled"

@@ -8,13 +8,31 @@ import {GROUPS} from 'domain/settings/registry';
 import {settingsText} from 'localization/settings';
 import {colors, radii, sizes, spacing} from 'theme';
 
+const GroupLink = memo(({title, group, keys, isCurrent, isPhone, onShow}) => (
+  <Touchable
+    selected={isCurrent}
+    onPress={() => onShow({group, keys})}
+    style={[styles.link, isPhone && styles.ruled, isCurrent && styles.card]}>
+    <Text
+      variant={isCurrent ? 'strong' : 'body'}
+      tone={isCurrent ? 'accent' : 'default'}
+      style={styles.title}>
+      {title}
+    </Text>
+    {isPhone ? <Icon name="chevron-right" tone="muted" /> : null}
+  </Touchable>
+));
+
 function GroupList({current, changedKeys, onShow}) {
   const {isPhone} = useLayout();
-  // The keys as they are now, so that a row stays in its place after a reset.
-  const changed = {group: settingsText.changed, keys: changedKeys};
   const links = [
-    {title: settingsText.changedCount(changedKeys.length), view: changed},
-    ...GROUPS.map(({name}) => ({title: name, view: {group: name}})),
+    {
+      title: settingsText.changedCount(changedKeys.length),
+      group: settingsText.changed,
+      // The keys as they are now, so that a row stays in its place after a reset.
+      keys: changedKeys,
+    },
+    ...GROUPS.map(({name}) => ({title: name, group: name})),
   ];
   return (
     <ScrollView
@@ -22,28 +40,15 @@ function GroupList({current, changedKeys, onShow}) {
       aria-label={settingsText.groups}
       keyboardShouldPersistTaps="handled"
       style={isPhone && styles.card}>
-      {links.map(({title, view}) => {
-        const isCurrent = view.group === current;
-        return (
-          <Touchable
-            key={view.group}
-            selected={isCurrent}
-            onPress={() => onShow({...view})}
-            style={[
-              styles.link,
-              isPhone && styles.ruled,
-              isCurrent && styles.card,
-            ]}>
-            <Text
-              variant={isCurrent ? 'strong' : 'body'}
-              tone={isCurrent ? 'accent' : 'default'}
-              style={styles.title}>
-              {title}
-            </Text>
-            {isPhone ? <Icon name="chevron-right" tone="muted" /> : null}
-          </Touchable>
-        );
-      })}
+      {links.map(link => (
+        <GroupLink
+          key={link.group}
+          {...link}
+          isCurrent={link.group === current}
+          isPhone={isPhone}
+          onShow={onShow}
+        />
+      ))}
     </ScrollView>
   );
 }

@@ -1,18 +1,20 @@
-import {memo} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {ScrollView} from 'react-native';
 import Text from 'common/Text';
 import SamplePreview from 'components/Printing/SamplePreview';
 import {settingsText} from 'localization/settings';
 
+const SteadyPreview = memo(SamplePreview);
+
 function PreviewPanel({kind = 'receipt'}) {
+  // The settings are drawn first, and the paper when there is time.
+  const drawnKind = useDeferredValue(kind, null);
   return (
     <>
       <Text role="heading" aria-level={2} variant="strong">
         {settingsText.preview}
       </Text>
-      <ScrollView>
-        <SamplePreview kind={kind} />
-      </ScrollView>
+      <ScrollView>{drawnKind && <SteadyPreview kind={drawnKind} />}</ScrollView>
     </>
   );
 }

@@ -1,5 +1,4 @@
 import deburr from 'lodash/deburr.js';
-import sortBy from 'lodash/sortBy.js';
 
 // Accents of Latin, Greek and Cyrillic letters, Hebrew and Arabic vowel marks, and apostrophes.
 const IGNORED = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]|['’]/g;
@@ -24,11 +23,18 @@ export function searchMenu(index, query) {
   const typed = fold(query);
   const terms = typed.split(' ');
   const sought = terms.map(asSought);
-  const found = index.filter(({words}) =>
-    sought.every(term => words.includes(term)),
-  );
-  return sortBy(found, [
-    ({words}) => !words.startsWith(` ${typed}`),
-    ({words}) => !terms.every(term => words.includes(` ${term}`)),
-  ]).map(({product}) => product);
+  const [starting, atWordStarts, within] = [[], [], []];
+  for (const {product, words} of index) {
+    if (!sought.every(term => words.includes(term))) {
+      continue;
+    }
+    if (words.startsWith(` ${typed}`)) {
+      starting.push(product);
+    } else if (terms.every(term => words.includes(` ${term}`))) {
+      atWordStarts.push(product);
+    } else {
+      within.push(product);
+    }
+  }
+  return [...starting, ...atWordStarts, ...within];
 }

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import {call, getContext, put, select} from 'redux-saga/effects';
 import {SETUP_IDS} from 'domain/catalogue/setupPlan';
 import {settingOf} from 'domain/settings/registry';
@@ -15,12 +16,15 @@ import {selectOnline} from 'store/sync/selectors';
 import {toast, toastError} from 'store/toasts/sagas';
 import {deviceRenamed} from './deviceName';
 
+// Intl is slow to ask, and Settings would ask it at every visit.
+const regionOf = memoize(regionFromDevice);
+
 /** Every setting's default, with those that come from this device or from setup. */
 export function* readDefaults() {
   const device = yield getContext('device');
   const taxes = yield select(selectList, 'tax');
   const firstValues = {
-    ...regionFromDevice(device),
+    ...regionOf(device),
     'device.name': yield call([device, device.name]),
     'tax.defaultForNewProducts': taxes.find(({id}) => id === SETUP_IDS.tax)?.id,
   };

@@ -11,8 +11,9 @@ import {selectCartLine} from 'store/register/selectors';
 import {colors, radii, sizes, spacing} from 'theme';
 import LineControls from './LineControls';
 import {lineBadge, lineDetails} from './lineWords';
+import {useRevealed} from './useRevealed';
 
-function LineSummary({line, grossCents}) {
+const LineSummary = memo(({line, grossCents}) => {
   const format = useFormat();
   const badge = lineBadge(line, useSetting('kitchen.enabled'));
   const details = lineDetails(line, format).join(' · ');
@@ -47,20 +48,22 @@ function LineSummary({line, grossCents}) {
       ) : null}
     </>
   );
-}
+});
 
-function CartLine({lineId}) {
+function CartLine({lineId, cart}) {
   const run = useFlow();
   const {line, grossCents, canChange, isSelected} = useSelector(
     state => selectCartLine(state, lineId),
     shallowEqual,
   );
+  const revealed = useRevealed(Boolean(line) && isSelected, cart);
   if (!line) {
     return null;
   }
   const summary = <LineSummary line={line} grossCents={grossCents} />;
   return (
     <View
+      {...revealed}
       testID="cart-line"
       style={[styles.line, isSelected && styles.selected]}>
       {canChange ? (

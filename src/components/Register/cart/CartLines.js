@@ -1,5 +1,5 @@
-import {useCallback, useMemo, useState} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {useMemo, useRef} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import Button from 'common/Button';
 import EmptyState from 'common/EmptyState';
@@ -13,26 +13,21 @@ import {
 } from 'store/register/selectors';
 import {lineSelected} from 'store/register/slice';
 import {spacing} from 'theme';
-import {useKeptInView} from '../useKeptInView';
 import CartLine from './CartLine';
 import SameAgain from './SameAgain';
+import {useRowsDrawn} from './useRowsDrawn';
 
-const ROWS_ABOVE = 9;
-
-const renderRow = ({item: {key, heading}}) =>
-  heading === undefined ? (
-    <CartLine lineId={key} />
-  ) : (
-    <Text
-      role="heading"
-      aria-level={3}
-      variant="small"
-      weight="semibold"
-      tone="muted"
-      style={styles.heading}>
-      {heading}
-    </Text>
-  );
+const GroupHeading = ({title}) => (
+  <Text
+    role="heading"
+    aria-level={3}
+    variant="small"
+    weight="semibold"
+    tone="muted"
+    style={styles.heading}>
+    {title}
+  </Text>
+);
 
 function NoLines() {
   const canOrder = useSelector(
@@ -61,44 +56,38 @@ function EarlierLines({onShow}) {
   );
 }
 
-/** To reach a line far down a long order at once, it folds away the rows before it. */
 function Lines() {
   const rows = useSelector(selectCartRows);
   const selectedId = useSelector(selectSelectedLineId);
   const selected = rows.findIndex(row => row.key === selectedId);
-  const [folded, setFolded] = useState(0);
-  if (
-    folded > 0 &&
-    (folded >= rows.length || (selected >= 0 && selected < folded))
-  ) {
-    setFolded(0);
-  }
-  const foldUpTo = useCallback(
-    index => setFolded(count => count + index - ROWS_ABOVE),
-    [],
+  const {from, to, unfold, scrollProps, sizes} = useRowsDrawn(
+    rows.length,
+    selected,
   );
-  const keptInView = useKeptInView(selected - folded, {
-    onFar: foldUpTo,
-    rowGrows: true,
-  });
-  const shownRows = useMemo(() => rows.slice(folded), [rows, folded]);
+  const scroller = useRef(null);
+  const cart = useMemo(() => ({scroller, sizes}), [sizes]);
   return (
-    <FlatList
-      key={folded}
-      {...keptInView}
+    <ScrollView
+      key={from}
+      {...scrollProps}
+      ref={scroller}
       testID="cart"
-      data={shownRows}
-      ListHeaderComponent={
-        folded > 0 && <EarlierLines onShow={() => setFolded(0)} />
-      }
-      renderItem={renderRow}
-      windowSize={5}
       keyboardShouldPersistTaps="handled"
-      ListEmptyComponent={NoLines}
-      ListFooterComponent={SameAgain}
       style={styles.list}
-      contentContainerStyle={styles.content}
-    />
+      contentContainerStyle={styles.content}>
+      {from > 0 && <EarlierLines onShow={unfold} />}
+      {rows.length === 0 && <NoLines />}
+      {rows
+        .slice(from, to)
+        .map(({key, heading}) =>
+          heading === undefined ? (
+            <CartLine key={key} lineId={key} cart={cart} />
+          ) : (
+            <GroupHeading key={key} title={heading} />
+          ),
+        )}
+      {to >= rows.length && <SameAgain />}
+    </ScrollView>
   );
 }
 

@@ -1,5 +1,6 @@
-import {useDeferredValue, useEffect, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
+import {useFocusEffect} from '@react-navigation/native';
 import ChipRow from 'common/ChipRow';
 import {ALL, productsIn} from 'domain/menu/listing';
 import {searchMenu} from 'domain/menu/search';
@@ -42,16 +43,18 @@ export default function Menu({query, onQuery}) {
   const [chosenId, setChosenId] = useState(null);
   const categoryId =
     [chosenId, startId].find(id => tabs.some(tab => tab.value === id)) ?? ALL;
-  const typed = useDeferredValue(query?.trim() ?? '');
+  const typed = query?.trim() ?? '';
   const products = useProducts(categoryId, typed);
 
-  useEffect(() => {
-    run(findPopular);
-    return () => {
-      setChosenId(null);
-      onQuery(null);
-    };
-  }, [run, onQuery]);
+  useFocusEffect(
+    useCallback(() => {
+      run(findPopular);
+      return () => {
+        setChosenId(null);
+        onQuery(null);
+      };
+    }, [run, onQuery]),
+  );
 
   const choose = id => {
     setChosenId(id);

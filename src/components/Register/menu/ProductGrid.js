@@ -1,7 +1,9 @@
 import chunk from 'lodash/chunk';
-import {memo, useEffect, useRef} from 'react';
+import {memo} from 'react';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useFocusEffect} from '@react-navigation/native';
 import EmptyState from 'common/EmptyState';
+import {useListFromTop} from 'common/useListFromTop';
 import {registerText} from 'localization/register';
 import {useSetting} from 'store/hooks';
 import OffMenuTile from './OffMenuTile';
@@ -12,15 +14,13 @@ const OFF_MENU = {id: 'off menu'};
 
 /** Draws only the rows near the screen. It goes back to the top when `listKey` changes. */
 function ProductGrid({products, listKey, isSearch}) {
-  const list = useRef(null);
   const {isList, columns, size, row, onLayout} = useGridShape();
   const screenHeight = useWindowDimensions().height;
   const hasOffMenu = useSetting('order.openItems');
   const rows = chunk(hasOffMenu ? [...products, OFF_MENU] : products, columns);
-
-  useEffect(() => {
-    list.current?.scrollToOffset({offset: 0, animated: false});
-  }, [listKey]);
+  const rowsInSight = Math.floor(screenHeight / row.height);
+  const {listProps, toTop} = useListFromTop(rows, listKey, rowsInSight);
+  useFocusEffect(toTop);
 
   const renderRow = ({item}) => (
     <View style={[styles.row, row]}>
@@ -40,10 +40,9 @@ function ProductGrid({products, listKey, isSearch}) {
   );
   return (
     <FlatList
-      ref={list}
+      {...listProps}
       testID="menu"
       onLayout={onLayout}
-      data={rows}
       keyExtractor={(_, index) => String(index)}
       renderItem={renderRow}
       getItemLayout={(_, index) => ({
@@ -51,8 +50,8 @@ function ProductGrid({products, listKey, isSearch}) {
         length: row.height,
         offset: row.height * index,
       })}
-      initialNumToRender={Math.floor(screenHeight / row.height)}
-      windowSize={3}
+      maxToRenderPerBatch={2}
+      windowSize={2}
       showsVerticalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={

@@ -37,6 +37,26 @@ function ProductTile({product, size, isRow}) {
     badge?.title,
     orderedCount && registerText.ordered(orderedCount),
   ];
+  // Most tiles are only these two, which keeps a screenful of them quick to draw.
+  const name = (
+    <Text
+      variant={isLong ? 'caption' : 'label'}
+      weight="medium"
+      tone={tile.isSoldOut ? 'muted' : 'default'}
+      numberOfLines={isRow ? 2 : 3}
+      style={(isRow || orderedCount > 0) && styles.name}>
+      {product.name}
+    </Text>
+  );
+  const priceTag = (
+    <Text
+      variant="strong"
+      tone="accent"
+      numberOfLines={1}
+      style={badge && styles.price}>
+      {price}
+    </Text>
+  );
   return (
     <Touchable
       label={spoken.filter(Boolean).join(', ')}
@@ -49,33 +69,26 @@ function ProductTile({product, size, isRow}) {
         orderedCount > 0 && styles.ordered,
         size,
       ]}>
-      <View style={[styles.top, isRow && styles.rowStart]}>
-        <Text
-          variant={isLong ? 'caption' : 'label'}
-          weight="medium"
-          tone={tile.isSoldOut ? 'muted' : 'default'}
-          numberOfLines={isRow ? 2 : 3}
-          style={styles.name}>
-          {product.name}
-        </Text>
-        {orderedCount > 0 && (
+      {orderedCount > 0 ? (
+        <View style={[styles.top, isRow && styles.rowStart]}>
+          {name}
           <View style={styles.count}>
             <Text variant="strong" tone="inverse">
               {orderedCount}
             </Text>
           </View>
-        )}
-      </View>
-      <View style={[styles.bottom, isRow && styles.rowEnd]}>
-        {badge && <Badge {...badge} />}
-        <Text
-          variant="strong"
-          tone="accent"
-          numberOfLines={1}
-          style={styles.price}>
-          {price}
-        </Text>
-      </View>
+        </View>
+      ) : (
+        name
+      )}
+      {badge ? (
+        <View style={styles.bottom}>
+          <Badge {...badge} />
+          {priceTag}
+        </View>
+      ) : (
+        priceTag
+      )}
     </Touchable>
   );
 }
