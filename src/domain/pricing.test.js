@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import {anyOrder, priceByTheBook} from '../../test/pricingOracle.js';
 import publishedPrices from '../../test/publishedPrices.json';
 import {priceOrder} from './pricing.js';
 
@@ -28,6 +30,15 @@ test.each(publishedPrices)('published example: $name', example => {
     totals.taxes.map(row => [row.taxId, row.amountCents]),
   );
   expect({...totals, taxes}).toMatchObject(example.expect);
+});
+
+test('agrees with a second pricing, written apart in BigInt', () => {
+  fc.assert(
+    fc.property(anyOrder, order => {
+      expect(priceOrder(order)).toMatchObject(priceByTheBook(order));
+    }),
+    {numRuns: 1000},
+  );
 });
 
 test('an empty order costs nothing', () => {

@@ -5,7 +5,7 @@ import {quantityOf} from './splits/quantity.js';
 import {billedLines, taxKey} from './totals.js';
 
 // People often name a tax with its rate ("VAT 20%"); it is not said twice.
-function withRate(name, pct, format) {
+export function withRate(name, pct, format) {
   const rate = format.percent(pct);
   return ` ${name}`.endsWith(` ${rate}`)
     ? name

@@ -1,4 +1,15 @@
-const list = items => items.map(({qty, name}) => `${qty}× ${name}`).join(', ');
+const item = ({qty, name, instructions}) =>
+  instructions ? `${qty}× ${name} (${instructions})` : `${qty}× ${name}`;
+
+export const itemList = items => items.map(item).join(', ');
+
+/** What a refused change was about: "10% off 1× Soup". */
+function subject({items = [], discount}, {money, percent}) {
+  const write = discount?.type === 'pct' ? percent : money;
+  return [discount && `${write(discount.value)} off`, itemList(items)]
+    .filter(Boolean)
+    .join(' ');
+}
 
 const CHANGES = {
   order: 'A change to the order',
@@ -30,14 +41,14 @@ export const attentionEntryText = {
   }),
   followOn: ({items}) => ({
     title: 'Items went to a new bill',
-    happened: `Ordered while the bill was being settled on another device: ${list(items)}.`,
+    happened: `Ordered while the bill was being settled on another device: ${itemList(items)}.`,
     advice: 'Take payment for the new bill, or void it.',
   }),
   unseen: ({items, hadOtherCharges}) => ({
     title: 'A bill was settled without a change',
     happened: [
       items.length > 0 &&
-        `Another device had voided, removed or repriced: ${list(items)}.`,
+        `Another device had voided, removed or repriced: ${itemList(items)}.`,
       hadOtherCharges && 'Another device had changed its discount or charges.',
       'The bill stays as the guest saw it.',
     ]
@@ -45,11 +56,21 @@ export const attentionEntryText = {
       .join(' '),
     advice: 'If the guest paid too much, give a refund.',
   }),
-  refused: ({changeType, message, amountCents}, {money}) => ({
+  dishChanged: ({items}) => ({
+    title: 'The kitchen missed a change',
+    happened: `Changed on one device while another sent or settled it. It should now be: ${itemList(items)}.`,
+    advice: 'Tell the kitchen now.',
+  }),
+  surplus: ({items}) => ({
+    title: 'The kitchen was asked for too much',
+    happened: `Sent after another device had already sent, removed or voided it: ${itemList(items)}.`,
+    advice: 'Tell the kitchen not to make it.',
+  }),
+  refused: ({changeType, message, amountCents, ...entry}, format) => ({
     title: `${changeName(changeType)} was not applied`,
-    happened: message,
+    happened: [subject(entry, format), message].filter(Boolean).join('. '),
     advice: amountCents
-      ? `${money(amountCents)} may have been handed back for it. Check the bill and the drawer.`
+      ? `${format.money(amountCents)} may have been handed back for it. Check the bill and the drawer.`
       : 'Check the bill, and do it again if it is still needed.',
   }),
   restored: () => ({

@@ -1,3 +1,5 @@
+import {itemList} from './attention.js';
+
 export const syncText = {
   unreachable: "Can't reach server",
   signedOut: 'This device was signed out. Sign in again; nothing is lost.',
@@ -6,7 +8,19 @@ export const syncText = {
     "Not saved: this device's storage is full or failing. Free some space and try again.",
   changedTitle: 'Order updated on another device',
   changedBody: title => `${title} was changed on another device`,
-  followOnTitle: 'Items moved to a new bill',
-  followOnBody: title =>
-    `${title} was settled on another device. Items added meanwhile are on a new bill.`,
+  /** The entries of "Needs attention" that all staff hear of at once. */
+  urgent: {
+    followOn: bill => ({
+      title: 'Items moved to a new bill',
+      body: `${bill} was settled on another device. Items added meanwhile are on a new bill.`,
+    }),
+    dishChanged: (bill, items) => ({
+      title: 'Tell the kitchen',
+      body: `${bill}: the kitchen has not heard of ${itemList(items)}.`,
+    }),
+    surplus: (bill, items) => ({
+      title: 'Tell the kitchen',
+      body: `${bill}: the kitchen was asked for ${itemList(items)} too many.`,
+    }),
+  },
 };

@@ -1,8 +1,10 @@
+import differenceBy from 'lodash/differenceBy.js';
 import isEqual from 'lodash/isEqual.js';
 import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
+import {takeStock} from '../changes/ordering/stock.js';
 import {parseOrRefuse} from '../changes/refusal.js';
 import {withLinesAdded} from '../orders/lines.js';
 import {ClosingBillSchema} from '../orders/schema.js';
@@ -19,6 +21,7 @@ import {
   withdrawOverpayment,
   withOverpayments,
 } from './keptPayments.js';
+import {checkClosingBill} from './kitchenTickets.js';
 import {reclaim} from './reclaim.js';
 import {isBilled, linesBeyond} from './units.js';
 import {unknownOrder} from './unknownOrder.js';
@@ -70,6 +73,23 @@ function reportUnseenEdits(tx, current, bill, reclaimedLines) {
   }
 }
 
+/** What another device took off the bill and put back in stock is on the bill after all. */
+function takeStockAgain(tx, current, bill, reclaimedLines) {
+  const [billed, voided] = partition(current.lines, isBilled);
+  const neverReturned = tx.setting('stock.returnOnVoid')
+    ? []
+    : differenceBy(
+        voided,
+        bill.lines.filter(line => line.voided),
+        'id',
+      );
+  linesBeyond(bill.lines, [
+    ...billed,
+    ...reclaimedLines,
+    ...neverReturned,
+  ]).forEach(line => takeStock(tx, line));
+}
+
 function linesAsShown(current, bill, reclaimedLines) {
   const knownById = keyBy([...reclaimedLines, ...current.lines], 'id');
   const shownOrigins = new Set(bill.lines.map(line => line.originId));
@@ -89,6 +109,8 @@ function adoptContents(tx, current, isSeenPayment) {
   const bill = parseOrRefuse(ClosingBillSchema, tx.change.bill);
   const reclaimed = reclaim(tx, current, bill, isSeenPayment);
   reportUnseenEdits(tx, current, bill, reclaimed.lines);
+  checkClosingBill(tx, bill, [...current.lines, ...reclaimed.lines]);
+  takeStockAgain(tx, current, bill, reclaimed.lines);
   const order = {
     ...bill,
     ...pick(current, NEVER_ADOPTED),

@@ -1,3 +1,4 @@
+import {markSent} from '../changes/ordering/ticket.js';
 import {takenPayment} from '../changes/paying/takePayment.js';
 import {relatedOrders} from '../orders/related.js';
 import {isEditable} from '../orders/status.js';
@@ -6,11 +7,16 @@ import {followOnBill, reportFollowOn} from './followOn.js';
 import {withOverpayments} from './keptPayments.js';
 import {unknownOrder} from './unknownOrder.js';
 
-function addToFollowOn(tx, apply) {
+function keepItem(tx, apply) {
   const {payload} = tx.change;
-  const bill = tx.get('order', payload.orderId)
-    ? followOnBill(tx, tx.heirOf(payload.orderId))
-    : unknownOrder(tx);
+  const named = tx.get('order', payload.orderId) && tx.heirOf(payload.orderId);
+  // Another device saw nothing on the order and freed its table. Nothing was settled.
+  if (named?.status === 'dropped') {
+    tx.save({...named, status: 'open'});
+    apply();
+    return;
+  }
+  const bill = named ? followOnBill(tx, named) : unknownOrder(tx);
   payload.orderId = tx.save(bill).id;
   apply();
   reportFollowOn(tx, tx.order(bill.id));
@@ -48,6 +54,16 @@ function followLine(tx, apply, refusal) {
   apply();
 }
 
+function itemsNamed(order, {lineId, originId, units, note}) {
+  const line = order?.lines.find(
+    each =>
+      each.id === lineId || each.originId === (units?.originId ?? originId),
+  );
+  return line
+    ? [{name: line.name, qty: units?.qty ?? line.qty, instructions: note ?? ''}]
+    : [];
+}
+
 function report(tx, _, refusal) {
   const {type, payload, place} = tx.change;
   const order = [payload.orderId, place?.rootId]
@@ -56,13 +72,23 @@ function report(tx, _, refusal) {
   raiseAttention(tx, 'refused', order, {
     changeType: type,
     message: refusal.message,
+    items: itemsNamed(order, payload),
+    discount: payload.discount ?? null,
     amountCents: payload.givenCents ?? payload.handBackCents ?? null,
   });
 }
 
+/** A payment or a split that was refused has still printed its ticket, which must not go again. */
+function keepSentMarks(tx) {
+  const {orderId, billId = orderId, ticket = []} = tx.change.payload;
+  if (ticket.length > 0 && tx.get('order', billId)) {
+    markSent(tx, tx.heirOf(billId), ticket);
+  }
+}
+
 function rescueFor({type, payload}) {
   if (type === 'line.add') {
-    return addToFollowOn;
+    return keepItem;
   }
   if (type === 'payment.take') {
     return keepPayment;
@@ -76,7 +102,10 @@ function rescueFor({type, payload}) {
  */
 export function keepRefusedChange(change, outcome, transact) {
   const attempt = work =>
-    transact((tx, apply) => work(tx, apply, outcome.refusal));
+    transact((tx, apply) => {
+      work(tx, apply, outcome.refusal);
+      keepSentMarks(tx);
+    });
   const rescued = attempt(rescueFor(change));
   const {writes, stockMoves} = rescued.refusal ? attempt(report) : rescued;
   return {

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import {conflictText} from '../../localization/conflicts.js';
+import {SEND_FIELDS} from '../changes/ordering/index.js';
 import {payableOrder} from '../changes/paying/guards.js';
-import {closeSettled} from '../changes/paying/settling.js';
+import {closeSettled, readyToPay} from '../changes/paying/settling.js';
 import {Id} from '../limits.js';
 import {balanceCents} from '../orders/status.js';
 import {dueBy} from '../payments/cashRounding.js';
@@ -24,7 +25,7 @@ function replaceKept(tx, entry, replacements) {
 /** Pays as much of a bill as the kept payment covers. What is left of it stays on the list. */
 function putTowards(tx, entry, billId) {
   const kept = keptPayment(tx, entry);
-  const bill = payableOrder(tx, billId);
+  const bill = readyToPay(tx, payableOrder(tx, billId));
   const dueCents = dueBy(kept, bill, balanceCents(bill));
   const amountCents = Math.min(kept.amountCents, dueCents);
   const leftCents = kept.amountCents - amountCents;
@@ -66,7 +67,12 @@ export const resolveAttention = {
       attentionId: Id,
       resolution: v.picklist(['seen', 'handed back']),
     }),
-    v.object({attentionId: Id, resolution: v.literal('applied'), billId: Id}),
+    v.object({
+      attentionId: Id,
+      resolution: v.literal('applied'),
+      billId: Id,
+      ...SEND_FIELDS,
+    }),
   ]),
   storeFirst: true,
   apply(tx, {attentionId, resolution, billId}) {

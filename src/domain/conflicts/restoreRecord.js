@@ -28,7 +28,15 @@ const SCHEMAS = {
   }),
   attention: v.object({
     id: Id,
-    type: v.picklist(['payment', 'followOn', 'unseen', 'refused', 'restored']),
+    type: v.picklist([
+      'payment',
+      'followOn',
+      'unseen',
+      'dishChanged',
+      'surplus',
+      'refused',
+      'restored',
+    ]),
     at: Instant,
     resolvedAt: v.nullable(Instant),
   }),

@@ -28,6 +28,9 @@ describe('a typed amount', () => {
     ['12.5', 1250],
     ['12,50', 1250],
     ['12.', 1200],
+    ['12,-', 1200],
+    ['12.– $', 1200],
+    ['12。5', 1250],
     [',5', 50],
     ['007', 700],
     ['0.500', 50],
@@ -65,6 +68,8 @@ describe('a typed amount', () => {
       '1.234',
       {error: formatText.ambiguous('1.234', '1234', ',')},
     ],
+    ['VND', COMMA, '1500.000', {error: formatText.misplacedSeparator}],
+    ['USD', POINT, '1000,000', {error: formatText.misplacedSeparator}],
     ['DKK', COMMA, 'kr.50', {error: formatText.pointAfterSign}],
   ])('in %s as %s, %s', (currency, style, text, result) => {
     expect(formatOf(currency, style).parseAmount(text)).toEqual(result);

@@ -14,9 +14,11 @@ const tidy = text =>
     .normalize('NFKC')
     .replace(OTHER_DIGITS, digit => digit.charCodeAt(0) % 16)
     .replace(/[\u200e\u200f]/g, '')
-    .replace(/\u066b/g, '.')
+    .replace(/[\u066b。]/g, '.')
     .replace(/[‘’\u066c]/g, "'")
     .replace(/[−–]/g, '-')
+    // "12,-" is twelve and no cents in much of Europe.
+    .replace(/(\d)[.,]-{1,2}(?![\d-])/, '$1')
     .replace(/\s+/g, ' ')
     .trim();
 

@@ -3,7 +3,7 @@ import {formatText} from '../../localization/format.js';
 const MOST_DIGITS = 15; // Any more would not be exact in a JavaScript number.
 const WHOLE_PART = /^(\d*|[1-9]\d{0,2}([.,' ])(\d{3}\2)*\d{3})$/;
 const WHOLE_PART_IN_LAKHS = /^[1-9]\d?,(\d{2},)+\d{3}$/;
-const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const THOUSANDS_OR_DECIMALS = /^[1-9]\d*([.,])\d{3}$/;
 
 /** `1.234` can be read two ways, so the outlet's number format decides. */
 function splitByStyle(text, mark, style) {

@@ -19,6 +19,10 @@ export const isSent = line => line.sentToKitchen && !line.voided;
 
 export const unitCount = lines => sumBy(lines, 'qty');
 
+/** How the kitchen is to make it: "Cheese, No onion". */
+export const instructionsOf = ({modifiers, note}) =>
+  [...modifiers.map(({name}) => name), note].filter(Boolean).join(', ');
+
 /** One more of `other` can go on `line`. A discount was given for a quantity, so it never grows. */
 export const canJoin = (line, other) =>
   isUnsent(line) &&

@@ -16,13 +16,13 @@ const changedElsewhere = (before, after, deviceId) =>
     ([id, number]) => id !== deviceId && number !== before.seen[id],
   );
 
-function* notifyOnce(orderId, title, body) {
+function* notifyOnce(recordId, notice) {
   const local = yield getContext('local');
   const at = (yield getContext('clock')).now();
   local.notices = (local.notices ?? []).filter(told => at - told.at < QUIET_MS);
-  if (!local.notices.some(told => told.orderId === orderId)) {
-    local.notices.push({orderId, at});
-    (yield getContext('notifier')).notify(TOPIC, {orderId, title, body});
+  if (!local.notices.some(told => told.recordId === recordId)) {
+    local.notices.push({recordId, at});
+    (yield getContext('notifier')).notify(TOPIC, notice);
   }
 }
 
@@ -34,9 +34,10 @@ export function* tellStaff(store, records) {
   for (const record of records.filter(each => staff && store.isNewer(each))) {
     const {kind, id, data} = record;
     const before = store.replica.confirmed.get(keyOf(record))?.data;
-    if (kind === 'attention' && data.type === 'followOn' && !data.resolvedAt) {
-      const body = syncText.followOnBody(orderTitle(data.bill, settings));
-      yield call(notifyOnce, data.orderId, syncText.followOnTitle, body);
+    const urgent = kind === 'attention' && syncText.urgent[data.type];
+    if (urgent && !data.resolvedAt) {
+      const words = urgent(orderTitle(data.bill, settings), data.items);
+      yield call(notifyOnce, id, {orderId: data.orderId, ...words});
     } else if (
       kind === 'order' &&
       settings['device.notifyChanges'] &&
@@ -44,7 +45,11 @@ export function* tellStaff(store, records) {
       changedElsewhere(before, data, device.id)
     ) {
       const body = syncText.changedBody(orderTitle(before, settings));
-      yield call(notifyOnce, id, syncText.changedTitle, body);
+      yield call(notifyOnce, id, {
+        orderId: id,
+        title: syncText.changedTitle,
+        body,
+      });
     }
   }
 }

@@ -2,11 +2,12 @@ import * as v from 'valibot';
 import {chargesText} from '../../../localization/charges.js';
 import {withServiceRate} from '../../charges.js';
 import {Id, Note} from '../../limits.js';
+import {orderToChange} from '../ordering/guards.js';
 
 export const waiveService = {
   schema: v.object({orderId: Id, waived: v.boolean()}),
   apply(tx, {orderId, waived}) {
-    const order = tx.editableOrder(orderId);
+    const order = orderToChange(tx, orderId);
     if (waived && !tx.setting('service.removable')) {
       tx.refuse('serviceNotRemovable', chargesText.notRemovable);
     }
@@ -40,7 +41,7 @@ export const exemptFromTax = {
     reference: v.optional(Note),
   }),
   apply(tx, {orderId, exempt}) {
-    const order = tx.editableOrder(orderId);
+    const order = orderToChange(tx, orderId);
     tx.save({...order, taxExempt: exempt ? exemption(tx) : null});
   },
 };

@@ -9,6 +9,7 @@ import {
 } from '../../discounts.js';
 import {Id, LIMITS, Reason, wholeNumber} from '../../limits.js';
 import {basisPoints} from '../../money.js';
+import {orderToChange} from '../ordering/guards.js';
 
 const Percent = v.pipe(
   v.number(discountText.badPercent),
@@ -79,7 +80,7 @@ export const setDiscount = {
     reason: v.nullish(Reason),
   }),
   apply(tx, {orderId, lineId, discount, reason}) {
-    const order = tx.editableOrder(orderId);
+    const order = orderToChange(tx, orderId);
     if (!discountTarget(order, lineId)) {
       tx.refuse('lineMissing', discountText.lineGone);
     }

@@ -2,9 +2,14 @@ import * as v from 'valibot';
 import {orderingText} from '../../../localization/ordering.js';
 import {Price} from '../../catalogue/fields.js';
 import {checkDiscountLimit} from '../../charges.js';
+import {reportChangedDishes} from '../../conflicts/kitchenTickets.js';
 import {Id} from '../../limits.js';
 import {isCourseHeld} from '../../orders/courses.js';
-import {withLinesChanged, withoutLines} from '../../orders/lines.js';
+import {
+  instructionsOf,
+  withLinesChanged,
+  withoutLines,
+} from '../../orders/lines.js';
 import {checkUnsent, lineOn, orderToChange} from './guards.js';
 import {
   CHOICES,
@@ -54,6 +59,11 @@ export const editLine = {
       fields.seat = seatFor(tx, seat);
     }
     tx.save(checkDiscountLimit(tx, withLinesChanged(order, [line], fields)));
+
+    const edited = {...line, ...fields};
+    if (line.sentToKitchen && instructionsOf(edited) !== instructionsOf(line)) {
+      reportChangedDishes(tx, order, [edited]);
+    }
   },
 };
 

@@ -12,7 +12,7 @@ import {
 import {removeLine, voidLine} from './removeLine.js';
 import {setAvailable} from './stock.js';
 
-export {prepareToSettle, SEND_FIELDS} from './kitchen.js';
+export {prepareToSettle, SEND_FIELDS, sendOnPayment} from './kitchen.js';
 export {mergeOrders} from './moves.js';
 export {withdrawLines} from './removeLine.js';
 

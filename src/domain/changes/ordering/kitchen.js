@@ -6,11 +6,11 @@ import {isUnsent, withLinesChanged} from '../../orders/lines.js';
 import {listOfLines} from '../../orders/lineSchema.js';
 import {isEditable} from '../../orders/status.js';
 import {orderToChange} from './guards.js';
-import {findUnits, Units, unitsOfLine} from './units.js';
+import {markSent, pinTicket, Ticket} from './ticket.js';
 
-/** What sending keeps in a payload. A change that calls `prepareToSettle` declares these too. */
+/** What sending keeps in a payload. A change that can settle a bill declares these too. */
 export const SEND_FIELDS = {
-  lines: v.optional(listOfLines(Units)),
+  ticket: v.optional(Ticket),
   guestName: v.optional(textUpTo(LIMITS.nameLength)),
 };
 
@@ -37,35 +37,15 @@ function withGuestName(tx, order) {
   return {...order, guestName};
 }
 
-const pinUnits = (tx, chooseLines) =>
-  tx.pin('lines', () => chooseLines().map(line => unitsOfLine(tx, line)));
-
-/** Marks exactly the quantities that were on the ticket. */
-function markSent(tx, named, units, type) {
-  const roundId = tx.derivedId('round');
-  const mark = {sentToKitchen: true, isHeld: false, roundId};
-  for (const {order, lines} of findUnits(tx, named, units, isUnsent)) {
-    const saved = tx.save({
-      ...withLinesChanged(order, lines, mark),
-      lastRoundId: roundId,
-    });
-    tx.emit({
-      type,
-      order: saved,
-      lines: lines.map(line => ({...line, ...mark})),
-    });
-  }
-}
-
 function send(tx, order, chooseLines, type) {
   if (!tx.setting('kitchen.enabled')) {
     tx.refuse('notAllowed', orderingText.kitchenOff);
   }
-  const units = pinUnits(tx, chooseLines);
-  if (units.length === 0) {
+  const ticket = pinTicket(tx, chooseLines);
+  if (ticket.length === 0) {
     tx.refuse('nothingToSend', orderingText.nothingToSend);
   }
-  markSent(tx, withGuestName(tx, order), units, type);
+  markSent(tx, withGuestName(tx, order), ticket, type);
 }
 
 export const sendToKitchen = {
@@ -101,19 +81,32 @@ export const fireCourse = {
   },
 };
 
-/** What Pay and Split do first: the guest's name, and the unsent lines. Returns the order to save. */
-export function prepareToSettle(tx, unnamed) {
-  const rule = tx.setting('kitchen.enabled') && tx.setting('kitchen.beforePay');
-  const unsent = unnamed.lines.filter(isUnsent);
-  if (rule === 'required first' && tx.isFresh && unsent.length > 0) {
+const ruleBeforePay = tx =>
+  tx.setting('kitchen.enabled') && tx.setting('kitchen.beforePay');
+
+/** What Pay and Split need first: the guest's name, and perhaps a send. Returns the order to save. */
+export function prepareToSettle(tx, order) {
+  const unsent = order.lines.filter(isUnsent);
+  if (
+    tx.isFresh &&
+    unsent.length > 0 &&
+    ruleBeforePay(tx) === 'required first'
+  ) {
     const {sendFirst, fireFirst} = orderingText;
     tx.refuse('sendFirst', unsent.some(isNew) ? sendFirst : fireFirst);
   }
-  const order = withGuestName(tx, unnamed);
-  const units = rule === 'send on payment' ? pinUnits(tx, () => unsent) : [];
-  if (units.length === 0) {
+  return withGuestName(tx, order);
+}
+
+/** Sends all that is unsent, held courses too, where paying does that. Returns the order to save. */
+export function sendOnPayment(tx, order) {
+  const ticket =
+    ruleBeforePay(tx) === 'send on payment'
+      ? pinTicket(tx, () => order.lines.filter(isUnsent))
+      : [];
+  if (ticket.length === 0) {
     return order;
   }
-  markSent(tx, tx.save(order), units, 'kitchen.sent');
+  markSent(tx, tx.save(order), ticket);
   return tx.order(order.id);
 }

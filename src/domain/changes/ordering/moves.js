@@ -1,5 +1,6 @@
 import union from 'lodash/union.js';
 import * as v from 'valibot';
+import {chargesText} from '../../../localization/charges.js';
 import {orderingText} from '../../../localization/ordering.js';
 import {
   checkDiscountLimit,
@@ -24,11 +25,32 @@ const linesFor = (tx, from, to, lines) =>
     ? lines
     : lines.map(line => taxedFor(tx, to, line));
 
+const nameOf = (tx, order) =>
+  orderName(order, tx.setting('order.takeawayLabel'));
+
+/** An exemption or a waiver is the whole bill's, so items that change bills can gain or lose it. */
+function checkConcessions(tx, source, target) {
+  const differences = ['taxExempt', 'serviceWaived']
+    .filter(field => Boolean(source[field]) !== Boolean(target[field]))
+    .map(field =>
+      chargesText.onlyOn[field](nameOf(tx, source[field] ? source : target)),
+    );
+  if (differences.length > 0) {
+    tx.confirm(
+      'otherCharges',
+      chargesText.otherCharges(nameOf(tx, target), differences),
+    );
+  }
+  if (tx.isFresh && target.taxExempt && !source.taxExempt) {
+    tx.requireManager(chargesText.joinExempt);
+  }
+}
+
 function tellKitchen(tx, from, order, movedLines) {
   const lines = movedLines.filter(isSent);
   const isSameTable = from.tableId && from.tableId === order.tableId;
   if (lines.length > 0 && !isSameTable) {
-    const fromLabel = orderName(from, tx.setting('order.takeawayLabel'));
+    const fromLabel = nameOf(tx, from);
     tx.emit({type: 'kitchen.moved', order, lines, fromLabel});
   }
 }
@@ -64,6 +86,12 @@ export const moveOrder = {
   },
 };
 
+/** A payment fixes a bill's service rate, which a merge with a smaller party must not lower. */
+const mergedServicePct = (source, target) =>
+  hasPayments(source) && !hasPayments(target) && !target.serviceWaived
+    ? Math.max(source.serviceChargePct, target.serviceChargePct)
+    : target.serviceChargePct;
+
 /** Saves `source` as emptied, and returns `target` with all that it had, not yet saved. */
 export function mergeOrders(tx, source, target) {
   const {lines} = withDiscountOnLines(source);
@@ -78,6 +106,7 @@ export function mergeOrders(tx, source, target) {
     ...withArrivals(tx, withDiscountOnLines(target), source, lines),
     guestCount: Math.min(target.guestCount + source.guestCount, LIMITS.guests),
     payments: [...target.payments, ...source.payments],
+    serviceChargePct: mergedServicePct(source, target),
   });
 }
 
@@ -90,6 +119,7 @@ export const mergeOrder = {
       tx.refuse('sameOrder', orderingText.sameOrder);
     }
     allowMove(tx);
+    checkConcessions(tx, source, target);
     const merged = tx.save(
       checkDiscountLimit(tx, mergeOrders(tx, source, target)),
     );
@@ -132,6 +162,7 @@ export const moveLines = {
     );
     allowMove(tx);
     let target = receivingOrder(tx, named, tableId);
+    checkConcessions(tx, named, target);
     const found = findUnits(tx, named, units, line => !line.voided);
     for (const {order, lines} of found.filter(
       each => each.order.id !== target.id,

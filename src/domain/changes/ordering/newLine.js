@@ -76,13 +76,25 @@ function offMenu(tx, item) {
   };
 }
 
+/** More of a sent item is a new line, so it costs what the menu says now, unless its price was set. */
+function sameAgain(tx, line) {
+  const {productId, modifiers, unitPriceCents, menuPriceCents} = line;
+  const followsMenu =
+    line.sentToKitchen && productId && unitPriceCents === menuPriceCents;
+  const optionIds = modifiers.map(({optionId}) => optionId);
+  return {
+    ...pick(line, Object.keys(LineCopy.entries)),
+    ...(followsMenu && fromMenu(tx, {productId, optionIds})),
+    discount: null,
+  };
+}
+
 /** What `line.add` orders, as a `LineCopy`. */
 export function orderedItem(tx, order, payload) {
   if (payload.copy || payload.moreOf) {
-    return tx.pin('copy', () => ({
-      ...pick(lineOn(tx, order, payload.moreOf), Object.keys(LineCopy.entries)),
-      discount: null,
-    }));
+    return tx.pin('copy', () =>
+      sameAgain(tx, lineOn(tx, order, payload.moreOf)),
+    );
   }
   return {
     ...(payload.item ? offMenu(tx, payload.item) : fromMenu(tx, payload)),

@@ -201,9 +201,10 @@ settingEffect(
   },
 );
 
-function openPay(settings) {
+function payForSoup(settings) {
   const till = tillWith({soup: 1}, {settings});
-  return [outcomeOf(till, 'bill.beginSettling'), ...ticketsOf(till)];
+  const tender = {paymentId: 'p', methodId: 'card'};
+  return [outcomeOf(till, 'payment.take', tender), ...ticketsOf(till)];
 }
 
 settingEffect(
@@ -212,7 +213,7 @@ settingEffect(
     [true, ['done', 'sent: 1 Soup']],
     [false, ['done']],
   ],
-  openPay,
+  payForSoup,
 );
 
 settingEffect(
@@ -222,7 +223,7 @@ settingEffect(
     ['required first', ['sendFirst']],
     ['not needed', ['done']],
   ],
-  openPay,
+  payForSoup,
 );
 
 settingEffect(
@@ -281,3 +282,11 @@ settingEffect(
       {staffId: 'carl'},
     ),
 );
+
+test('a discount on another waiter’s table takes a manager, where opening it does', () => {
+  const till = tillWith({soup: 1}, {settings: {'staff.ownTablesOnly': true}});
+  const payload = {discount: {type: 'pct', value: 5}};
+  expect(outcomeOf(till, 'discount.set', payload, {staffId: 'carl'})).toBe(
+    'needsManager',
+  );
+});

@@ -7,7 +7,10 @@ import {unitCount} from '../../orders/lines.js';
 const SOUP = {lineId: 'soup'};
 const PLUS = ['line.add', {productId: 'soup'}];
 const SEND = ['kitchen.send'];
-const PAY = ['bill.beginSettling'];
+const PAY = [
+  'payment.take',
+  {paymentId: 'p', methodId: 'card', tenderedCents: 100},
+];
 const MINUS = ['line.remove', {...SOUP, qty: 1}];
 const REMOVE = ['line.remove', SOUP];
 const VOID = ['line.void', {...SOUP, reason: 'Cold'}];
@@ -45,7 +48,7 @@ test.each([
     ['2 Soup sent', '1 Soup new'],
   ],
   [
-    'Pay sends a line that was raised',
+    'a payment sends a line that was raised',
     [PLUS],
     [PAY],
     ['2 Soup sent', '1 Soup new'],

@@ -7,8 +7,9 @@ import {withoutCashRounding} from '../../payments/cashRounding.js';
 import {altersPayment, editedPayment, methodOf} from '../../payments/edits.js';
 import {refundedCents} from '../../payments/records.js';
 import {standingOf} from '../../payments/standing.js';
+import {SEND_FIELDS} from '../ordering/index.js';
 import {activeMethod, checkCorrectable, checkTipsTaken} from './guards.js';
-import {closeSettled} from './settling.js';
+import {closeSettled, readyToPay} from './settling.js';
 
 // What an edit leaves out stays as it is.
 const Edit = v.object({
@@ -76,7 +77,12 @@ function checkSums(tx, order, {state, cents}) {
 }
 
 export const editPayments = {
-  schema: v.object({orderId: Id, edits: Edits, reason: v.optional(Reason)}),
+  schema: v.object({
+    orderId: Id,
+    edits: Edits,
+    reason: v.optional(Reason),
+    ...SEND_FIELDS,
+  }),
   storeFirst: true,
   apply(tx, payload) {
     const before = tx.heirOf(payload.orderId);
@@ -94,7 +100,12 @@ export const editPayments = {
       tx.save({...after, status: 'billing', closedAt: null});
       return;
     }
-    const order = closeSettled(tx, after);
+    const {payments, totals} = after;
+    const order = closeSettled(tx, {
+      ...readyToPay(tx, before),
+      payments,
+      totals,
+    });
     if (isOpen(before)) {
       tx.emit({type: 'bill.closed', order});
     }

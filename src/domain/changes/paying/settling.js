@@ -9,21 +9,28 @@ import {
 } from '../../orders/status.js';
 import {roundedTo} from '../../totals.js';
 import {withStaffAdmitted} from '../ordering/guards.js';
-import {prepareToSettle, SEND_FIELDS} from '../ordering/index.js';
+import {
+  prepareToSettle,
+  SEND_FIELDS,
+  sendOnPayment,
+} from '../ordering/index.js';
 import {payableOrder} from './guards.js';
 
 const schema = v.object({orderId: Id, ...SEND_FIELDS});
 
-/** Every step of paying does this, as another device may add items while Pay is open. */
-export function readyToPay(tx, order) {
-  if (!isEditable(order)) {
-    return order;
-  }
+function checkedForSettling(tx, order) {
   if (tx.isFresh && order.lines.length === 0) {
     tx.refuse('emptyOrder', payingText.emptyOrder);
   }
   return prepareToSettle(tx, withStaffAdmitted(tx, order));
 }
+
+/**
+ * What comes before a payment or a split. Opening their screens sends nothing, so that a guest
+ * can still change their mind, and a look at the bill fires no held course.
+ */
+export const readyToPay = (tx, order) =>
+  isEditable(order) ? sendOnPayment(tx, checkedForSettling(tx, order)) : order;
 
 /** Closes a settled bill. What its payments differ from its total by is the cash rounding. */
 export function closeSettled(tx, order) {
@@ -37,7 +44,7 @@ export const beginSettling = {
     const order = tx.isFresh ? payableOrder(tx, orderId) : tx.heirOf(orderId);
     if (isEditable(order)) {
       tx.save({
-        ...readyToPay(tx, order),
+        ...checkedForSettling(tx, order),
         isSettling: true,
         settlingDeviceId: tx.change.deviceId ?? null,
       });

@@ -3,9 +3,8 @@ import * as v from 'valibot';
 import {payingText} from '../../../localization/paying.js';
 import {Cents, Id, Reason} from '../../limits.js';
 import {handBack, handBackText} from '../../payments/records.js';
-import {billedLines} from '../../totals.js';
-import {withdrawLines} from '../ordering/index.js';
 import {checkCorrectable} from './guards.js';
+import {withdrawFood} from './voidedFood.js';
 
 /** Money taken on another device, which the manager never saw, was not handed back. */
 function checkMoneySeen(tx, order) {
@@ -16,15 +15,6 @@ function checkMoneySeen(tx, order) {
   if (cents > 0) {
     const sums = handBackText(order, tx.format);
     tx.confirm('handBack', payingText.handBackPrompt(sums));
-  }
-}
-
-/** An earlier day's food is long gone, and what a split shares is still wanted by its other bills. */
-function withdrawFood(tx, order, today) {
-  const ownsItems = !order.parentOrderId || order.splitMode === 'by item';
-  if (ownsItems && (!order.closed || order.day === today)) {
-    const ownLines = billedLines(order).filter(line => !line.share);
-    withdrawLines(tx, order, ownLines);
   }
 }
 
@@ -46,8 +36,7 @@ export const voidBill = {
     checkMoneySeen(tx, order);
 
     const voidedBy = tx.stamp();
-    withdrawFood(tx, order, voidedBy.day);
-    tx.save({
+    const voided = tx.save({
       ...order,
       status: 'voided',
       isSettling: false,
@@ -57,5 +46,9 @@ export const voidBill = {
       closedAt: order.closed?.at ?? voidedBy.at,
       payments: order.payments.map(each => ({...each, returned: voidedBy})),
     });
+    // An earlier day's food is long gone.
+    if (voided.day === voidedBy.day) {
+      withdrawFood(tx, voided);
+    }
   },
 };

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import {reportText} from '../../../localization/reports.js';
 import {totalsText} from '../../../localization/totals.js';
+import {withRate} from '../../totalRows.js';
 import {dotted} from '../../printing/document.js';
 import {rowsOf, totalOf} from '../figures.js';
 import {columnsOf, largestFirst, money, number} from './cells.js';
@@ -57,7 +58,7 @@ export function drawer(figures) {
 }
 
 function taxLabel({name, rate}, format) {
-  const label = totalsText.withRate(name, format.percent(rate.pct));
+  const label = withRate(name, rate.pct, format);
   return rate.inclusive ? totalsText.included(label) : label;
 }
 

@@ -1,0 +1,49 @@
+import * as v from 'valibot';
+import {checkLateTicket} from '../../conflicts/kitchenTickets.js';
+import {
+  instructionsOf,
+  isUnsent,
+  withLinesChanged,
+} from '../../orders/lines.js';
+import {listOfLines, Text} from '../../orders/lineSchema.js';
+import {findUnits, Units, unitsOfLine} from './units.js';
+
+/** What a device told the kitchen to make. */
+export const Ticket = listOfLines(
+  v.object({...Units.entries, name: Text, instructions: v.string()}),
+);
+
+export const pinTicket = (tx, chooseLines) =>
+  tx.pin('ticket', () =>
+    chooseLines().map(line => ({
+      ...unitsOfLine(tx, line),
+      name: line.name,
+      instructions: instructionsOf(line),
+    })),
+  );
+
+/** Marks exactly the quantities that were on the ticket. */
+export function markSent(tx, named, ticket, type = 'kitchen.sent') {
+  const roundId = tx.derivedId('round');
+  const mark = {sentToKitchen: true, isHeld: false, roundId};
+  const found = findUnits(tx, named, ticket, isUnsent);
+  if (!tx.isFresh) {
+    checkLateTicket(
+      tx,
+      named,
+      ticket,
+      found.flatMap(({lines}) => lines),
+    );
+  }
+  for (const {order, lines} of found) {
+    const saved = tx.save({
+      ...withLinesChanged(order, lines, mark),
+      lastRoundId: roundId,
+    });
+    tx.emit({
+      type,
+      order: saved,
+      lines: lines.map(line => ({...line, ...mark})),
+    });
+  }
+}

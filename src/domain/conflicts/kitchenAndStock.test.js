@@ -1,0 +1,126 @@
+import {cartOf, change, tillWithSent} from '../../../test/ordering.js';
+import {tillWith} from '../../../test/settling/bills.js';
+import {attentionEntryText} from '../../localization/attention.js';
+
+const SOUP = {lineId: 'soup'};
+const SEND = ['kitchen.send'];
+const NOTE = ['line.edit', {...SOUP, note: 'Allergy'}];
+const REMOVE = ['line.remove', SOUP];
+const VOID = ['line.void', {...SOUP, reason: 'Cold'}];
+const VOID_BILL = ['bill.void', {reason: 'Walked out'}];
+const TEA = ['line.add', {productId: 'tea'}];
+const ONE_MORE = ['line.add', {productId: 'soup'}];
+const payBy = methodId => ['payment.take', {paymentId: methodId, methodId}];
+
+const PRINTER = {settings: {'printer.kitchen': 'kitchen.local'}};
+
+const entriesOn = server =>
+  server.list('attention').map(entry => {
+    const {happened} = attentionEntryText[entry.type](entry, server.format);
+    return `${entry.type}: ${happened.split(': ').at(-1)}`;
+  });
+
+describe.each([
+  ['the first', [0, 1]],
+  ['the second', [1, 0]],
+])('when %s device reconnects first', (_, turns) => {
+  function afterBoth(server, ...steps) {
+    const devices = [server.copy('B'), server.copy('C')];
+    for (const turn of turns) {
+      steps[turn].forEach(step => change(devices[turn], ...step));
+      devices[turn].changes.forEach(each => server.receive(each));
+    }
+    return server;
+  }
+
+  test.each([
+    ['a note and a send', [NOTE], [SEND], ['dishChanged: 2× Soup (Allergy).']],
+    [
+      'a note and a payment',
+      [NOTE],
+      [payBy('card')],
+      [expect.stringContaining('2× Soup (Allergy)')],
+    ],
+    ['two sends', [SEND], [ONE_MORE, SEND], ['surplus: 2× Soup.']],
+    ['a send and a payment', [SEND], [payBy('card')], ['surplus: 2× Soup.']],
+    [
+      'a send and a removal',
+      [SEND],
+      [REMOVE],
+      [expect.stringContaining('2× Soup')],
+    ],
+    [
+      'a send and a void of the bill',
+      [SEND],
+      [VOID_BILL],
+      ['surplus: 2× Soup.'],
+    ],
+    ['a send and one more', [SEND], [ONE_MORE], []],
+    ['the same note twice', [NOTE, SEND], [NOTE], []],
+  ])(
+    'the manager hears what the kitchen got wrong after %s',
+    (__, first, second, entries) => {
+      const server = afterBoth(tillWith({soup: 2}, PRINTER), first, second);
+      expect(entriesOn(server)).toEqual(entries);
+    },
+  );
+
+  test('two sends are no matter where no ticket is printed', () => {
+    expect(entriesOn(afterBoth(tillWith({soup: 2}), [SEND], [SEND]))).toEqual(
+      [],
+    );
+  });
+
+  test('what a second payment sent is not left to be sent again', () => {
+    const server = afterBoth(
+      tillWithSent({soup: 2}),
+      [payBy('card')],
+      [TEA, payBy('cash')],
+    );
+    expect(server.list('order').flatMap(cartOf)).toEqual([
+      '2 Soup sent',
+      '1 Tea sent',
+    ]);
+  });
+
+  test.each([
+    ['removed and paid', tillWith, REMOVE, payBy('card'), false, 8],
+    ['removed and its bill voided', tillWith, REMOVE, VOID_BILL, false, 10],
+    ['voided into stock and paid', tillWithSent, VOID, payBy('card'), true, 8],
+    ['voided as waste and paid', tillWithSent, VOID, payBy('card'), false, 8],
+  ])(
+    'stock counts once an item that was %s',
+    (__, open, first, second, returns, count) => {
+      const server = open(
+        {soup: 2},
+        {
+          settings: {'stock.track': true, 'stock.returnOnVoid': returns},
+          records: {stock: [{id: 'soup', count: 10}]},
+        },
+      );
+      expect(
+        afterBoth(server, [first], [second]).get('stock', 'soup').count,
+      ).toBe(count);
+    },
+  );
+
+  test('an order that looked empty to another device carries on', () => {
+    const server = afterBoth(tillWith({}), [['order.drop']], [TEA, SEND]);
+    expect(cartOf(server.order('bill'))).toEqual(['1 Tea sent']);
+    expect(entriesOn(server)).toEqual([]);
+  });
+});
+
+test('a refused discount is listed with its size and its item', () => {
+  const server = tillWithSent({soup: 2});
+  const late = server.copy('B');
+  change(server, ...payBy('card'));
+  change(late, 'discount.set', {
+    ...SOUP,
+    discount: {type: 'amount', value: 150},
+  });
+  server.receive(late.changes[0]);
+  expect(entriesOn(server)).toEqual([
+    expect.stringContaining('$1.50 off 2× Soup'),
+  ]);
+});
