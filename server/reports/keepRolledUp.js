@@ -1,8 +1,9 @@
 import {setTimeout} from 'node:timers/promises';
 import noop from 'lodash/noop.js';
+import {HOUR_MS} from '../../src/domain/calendar.js';
 import {figuresBetween} from './rollups.js';
 
-const PAUSE_MS = 6 * 60 * 60 * 1000;
+const PAUSE_MS = 6 * HOUR_MS;
 const ALL_TIME = {from: '0001-01-01', to: '9999-12-31'};
 
 async function rollUpOutlets(db, signal, onError) {

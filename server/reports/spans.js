@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
+import {DAY_MS} from '../../src/domain/calendar.js';
 
 /*
  * Days are rolled up in spans of 1, 2, 4, 8… days, each starting at a multiple of its length.
@@ -6,7 +7,6 @@ import groupBy from 'lodash/groupBy.js';
  * A span is given as its active days, `[{day}]`, earliest first.
  */
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const LENGTHS = [512, 256, 128, 64, 32, 16, 8, 4, 2, 1];
 
 const numberOf = day => Date.parse(day) / DAY_MS;

@@ -2,6 +2,7 @@ import chunk from 'lodash/chunk.js';
 import sumBy from 'lodash/sumBy.js';
 import times from 'lodash/times.js';
 import Papa from 'papaparse';
+import {MINUTE_MS} from '../../src/domain/calendar.js';
 import {LIMITS} from '../../src/domain/limits.js';
 import {reportCsv} from '../../src/domain/reports/csv.js';
 import {reportTables} from '../../src/domain/reports/tables/index.js';
@@ -14,7 +15,6 @@ import {daysOf, reportOn} from './reading.js';
 
 const SEEDS = Number(process.env.REPORT_SEEDS ?? 24);
 const BILLS = 12;
-const MINUTE_MS = 60 * 1000;
 const CLOCK_CHANGES = [
   ['America/New_York', '2027-03-14T07:00Z'],
   ['America/New_York', '2027-11-07T06:00Z'],

@@ -3,11 +3,11 @@ import {billToPay, CASH_ROUNDING} from '../../../test/billToPay.js';
 import {FIRST_DAY, reportOn, shownOn} from '../../../test/reports/reading.js';
 import {settingEffect} from '../../../test/settingEffect.js';
 import {BILL, pay, split, tillWith} from '../../../test/settling/bills.js';
+import {DAY_MS} from '../calendar.js';
 import {canBeReported, figuresOfDay} from './days.js';
 import {LONGEST_LOG} from './figures.js';
 
 const NEXT_DAY = '2027-03-11';
-const DAY_MS = 24 * 60 * 60 * 1000;
 const NOON = '10/03/2027 12:00';
 
 const payAll = (till, bills) => bills.forEach(({id}) => pay(till, id));
