@@ -31,7 +31,7 @@ export async function serve(config, webRoot) {
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustProxy,
     async prepare(bare) {
-      await addSecurityHeaders(bare, config.crashReportOrigins);
+      addSecurityHeaders(bare, config.crashReportOrigins);
       await limitAttempts(bare, config.attemptsPerMinute);
       await bare.register(compress, {
         globalDecompression: false,

@@ -14,7 +14,8 @@ const overTheWire = value => JSON.parse(JSON.stringify(value));
 
 /** The real rules over records in memory, with no store, screen or server. */
 class Till {
-  constructor({letter = 'A', staffId = 'mia', at, ...outlet}) {
+  constructor({letter = 'A', staffId = 'mia', at, newId, ...outlet}) {
+    this.newId = newId;
     this.letter = letter;
     this.staffId = staffId;
     this.now = at ?? Date.UTC(2027, 2, 10, 12);
@@ -70,7 +71,7 @@ class Till {
     const outcome = makeChange(
       this,
       {
-        id: `${letter}${number}`,
+        id: this.newId?.() ?? `${letter}${number}`,
         type,
         payload,
         at: now,
@@ -128,5 +129,5 @@ class Till {
   }
 }
 
-/** Takes `{settings, records, staffId, at, letter}`; see `outletRecords`. */
+/** Takes `{settings, records, staffId, at, letter, newId}`; see `outletRecords`. */
 export const createTill = (options = {}) => new Till(options);

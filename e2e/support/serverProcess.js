@@ -30,6 +30,7 @@ export async function startServer(environment = {}) {
   const server = {
     dataDir,
     url: null,
+    pid: null,
 
     /** Starts it again, at the same address and with the same data. */
     async start() {
@@ -46,6 +47,7 @@ export async function startServer(environment = {}) {
           ...environment,
         },
       });
+      server.pid = child.pid;
       server.url = await printedAddress(child);
     },
 

@@ -10,7 +10,7 @@ import {endSessions, startSession} from './sessions.js';
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** A…Z, then AA, AB and so on. */
-function letterAt(index) {
+export function letterAt(index) {
   const rounds = Math.floor(index / ALPHABET.length);
   const last = ALPHABET[index % ALPHABET.length];
   return rounds === 0 ? last : letterAt(rounds - 1) + last;

@@ -1,11 +1,29 @@
 import Database from 'better-sqlite3';
 import {Kysely, SqliteDialect} from 'kysely';
+import {LruMap} from 'toad-cache';
+
+const STATEMENTS_KEPT = 300;
+
+/** Kysely prepares a statement anew at each use, which costs about as much as running it. */
+function reusingStatements(connection) {
+  const statements = new LruMap(STATEMENTS_KEPT);
+  return {
+    prepare(text) {
+      const statement = statements.get(text) ?? connection.prepare(text);
+      statements.set(text, statement);
+      return statement;
+    },
+    close: () => connection.close(),
+  };
+}
 
 /** Wraps an open better-sqlite3 connection. One process serves it, so it has no peers to wake. */
 export function sqliteDatabase(connection) {
   return {
     dialect: 'sqlite',
-    db: new Kysely({dialect: new SqliteDialect({database: connection})}),
+    db: new Kysely({
+      dialect: new SqliteDialect({database: reusingStatements(connection)}),
+    }),
     joinPeers: async () => ({tell() {}, async leave() {}}),
   };
 }

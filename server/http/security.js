@@ -1,5 +1,5 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
+import helmet from 'helmet';
 import {serverText} from '../../src/localization/server.js';
 import {ApiError} from './errors.js';
 
@@ -27,8 +27,13 @@ const headersAllowing = otherOrigins => ({
   strictTransportSecurity: false,
 });
 
-export const addSecurityHeaders = (app, otherOrigins) =>
-  app.register(helmet, headersAllowing(otherOrigins));
+/** Helmet itself, since its Fastify plugin works the policy out again for every request. */
+export function addSecurityHeaders(app, otherOrigins) {
+  const setHeaders = helmet(headersAllowing(otherOrigins));
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, done),
+  );
+}
 
 /** Limits, for each address, the routes that opt in with `config.rateLimit`. */
 export const limitAttempts = (app, perMinute) =>

@@ -1,10 +1,7 @@
 import isString from 'lodash/isString.js';
-import * as v from 'valibot';
-import {Id} from '../../src/domain/limits.js';
+import {isId} from '../../src/domain/limits.js';
 import {isOpen} from '../../src/domain/orders/status.js';
 import {rowsWithKeys, selectLive} from './queries.js';
-
-export const isId = value => isString(value) && v.is(Id, value);
 
 const keyOf = (kind, id) => `${kind}/${id}`;
 
@@ -123,7 +120,7 @@ export class Ledger {
   #keep(rows) {
     for (const row of rows.filter(({kind, id}) => !this.entry(kind, id))) {
       const data = JSON.parse(row.json);
-      this.#index({...row, data, stored: data});
+      this.#index({data, stored: data, ...row});
     }
   }
 

@@ -32,7 +32,7 @@ export async function rowsWithKeys(db, outletId, keys) {
     },
     keys,
   );
-  return rows.map(({data, ...row}) => ({...row, json: data}));
+  return rows.map(({kind, id, seq, data}) => ({kind, id, seq, json: data}));
 }
 
 export const isOrder = ({kind}) => kind === 'order';

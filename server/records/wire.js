@@ -1,13 +1,17 @@
 const wireRecord = ({kind, id, seq, json}) =>
   `{"kind":${JSON.stringify(kind)},"id":${JSON.stringify(id)},"seq":${seq},"data":${json}}`;
 
-/** Answers `{records, ...rest}`, splicing in each row's stored JSON as it is. */
-export function sendRecords(reply, {rows, ...rest}) {
+/** The body `{records, ...rest}`, with each row's stored JSON spliced in as it is. */
+export function recordsBody({rows, ...rest}) {
   const members = [
     `"records":[${rows.map(wireRecord).join(',')}]`,
     JSON.stringify(rest).slice(1, -1),
   ];
-  return reply
-    .type('application/json; charset=utf-8')
-    .send(`{${members.filter(Boolean).join(',')}}`);
+  return Buffer.from(`{${members.filter(Boolean).join(',')}}`);
 }
+
+export const sendBody = (reply, body) =>
+  reply.type('application/json; charset=utf-8').send(body);
+
+export const sendRecords = (reply, answer) =>
+  sendBody(reply, recordsBody(answer));

@@ -46,7 +46,7 @@ async function store(ledger) {
     table_id: occupiedTable(entry),
     data: ledger.row(entry).json,
   }));
-  await inChunks(rows, part => upsertRecords(db, part));
+  await inChunks(db, rows, part => upsertRecords(db, part));
 
   const orders = written
     .filter(isOrder)

@@ -19,13 +19,13 @@ export async function updateReportDays(db, outletId, orders) {
       listed.push({outlet_id: outletId, day, order_id: after.id}),
     );
   }
-  await inChunks(listed, rows =>
+  await inChunks(db, listed, rows =>
     db
       .insertInto('report_orders')
       .values(rows)
       .onConflict(conflict => conflict.doNothing()),
   );
-  await inChunks([...written], days =>
+  await inChunks(db, [...written], days =>
     db
       .insertInto('report_days')
       .values(days.map(day => ({outlet_id: outletId, day, writes: 1})))

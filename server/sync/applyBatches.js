@@ -1,11 +1,12 @@
 import isPlainObject from 'lodash/isPlainObject.js';
 import {applyChange} from '../../src/domain/changes/apply.js';
 import {joinDoubledOrders} from '../../src/domain/conflicts/doubledTable.js';
+import {isId} from '../../src/domain/limits.js';
 import {settingOf} from '../../src/domain/settings/registry.js';
 import {movedStock} from '../../src/domain/sync/stock.js';
 import {serverText} from '../../src/localization/server.js';
 import {addToAuditTrail} from '../records/auditTrail.js';
-import {isId, occupiedTable} from '../records/ledger.js';
+import {occupiedTable} from '../records/ledger.js';
 import {loadOutcomes} from './outcomes.js';
 import {loadTablesToJoin} from './tablesToJoin.js';
 
@@ -151,8 +152,8 @@ export async function applyBatches(ledger, batches) {
   await outcomes.store();
   await tablesToJoin.store();
   return answers.map(({entries = [], ...answer}) => ({
-    ...answer,
     epoch,
     rows: entries.map(entry => ledger.row(entry)),
+    ...answer,
   }));
 }

@@ -4,7 +4,7 @@ import {serverText} from '../../src/localization/server.js';
 import {createBatcher} from '../database/batcher.js';
 import {ApiError} from '../http/errors.js';
 import {Digits, listOfAtMost} from '../http/validation.js';
-import {sendRecords} from '../records/wire.js';
+import {recordsBody, sendBody, sendRecords} from '../records/wire.js';
 import {writeOutlet} from '../records/writeOutlet.js';
 import {applyBatches} from './applyBatches.js';
 import {readSnapshot} from './reads.js';
@@ -25,7 +25,20 @@ const Batch = v.object({
 export async function syncRoutes(app, {context}) {
   const {db, clock, feed} = context;
   const answer = (reply, body) =>
-    sendRecords(reply, {...body, now: clock.now()});
+    sendRecords(reply, {now: clock.now(), ...body});
+
+  // The devices that one write wakes get the same page, one after another.
+  let last = {};
+  function bodyOfPage(page, epoch) {
+    if (last.page !== page || last.epoch !== epoch) {
+      last = {
+        page,
+        epoch,
+        body: recordsBody({epoch, now: clock.now(), ...page}),
+      };
+    }
+    return last.body;
+  }
 
   const commit = createBatcher({
     run: (outletId, batches) =>
@@ -43,7 +56,7 @@ export async function syncRoutes(app, {context}) {
     {schema: {querystring: Poll}},
     async ({session, query: {since, wait}}, reply) => {
       const page = await feed.next(session, {since, mayWait: wait !== 0});
-      return answer(reply, {...page, epoch: session.epoch});
+      return sendBody(reply, bodyOfPage(page, session.epoch));
     },
   );
 

@@ -20,12 +20,9 @@ export const LIMITS = {
 const LAST_INSTANT = Date.UTC(2200, 0, 1);
 
 export const wholeNumber = (min, max) =>
-  v.pipe(
-    v.number(changeText.wholeNumber(min, max)),
-    v.check(
-      value => Number.isInteger(value) && value >= min && value <= max,
-      changeText.wholeNumber(min, max),
-    ),
+  v.custom(
+    value => Number.isInteger(value) && value >= min && value <= max,
+    changeText.wholeNumber(min, max),
   );
 
 export const textUpTo = max =>
@@ -36,13 +33,14 @@ export const listUpTo = (max, item) => v.pipe(v.array(item), v.maxLength(max));
 const ID_PATTERN = new RegExp(`^[\\w.:~-]{1,${LIMITS.idLength}}$`);
 
 // Ids are keys of plain objects, so "constructor" and its kin are not ids.
-export const Id = v.pipe(
-  v.string(changeText.badId),
-  v.check(
-    id => ID_PATTERN.test(id) && !(id in Object.prototype),
-    changeText.badId,
-  ),
-);
+const INHERITED_KEYS = new Set(Object.getOwnPropertyNames(Object.prototype));
+
+export const isId = value =>
+  typeof value === 'string' &&
+  ID_PATTERN.test(value) &&
+  !INHERITED_KEYS.has(value);
+
+export const Id = v.custom(isId, changeText.badId);
 export const Cents = wholeNumber(0, LIMITS.amountCents);
 export const PriceCents = wholeNumber(0, LIMITS.priceCents);
 export const Qty = wholeNumber(1, LIMITS.qty);

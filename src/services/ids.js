@@ -1,6 +1,4 @@
 import './randomSource';
-import {nanoid} from 'nanoid';
+import {newId} from './newId';
 
-const ID_LENGTH = 16;
-
-export const ids = {next: () => nanoid(ID_LENGTH)};
+export const ids = {next: () => newId()};

@@ -55,11 +55,14 @@ export function blankOrder(tx, fields) {
     movedTo: [],
     movedFrom: [],
     isSettling: false,
+    settlingDeviceId: null,
     isFurther: false,
     parentOrderId: null,
     childOrderIds: [],
     part: null,
     lines: [],
+    lastRoundId: null,
+    totals: null,
     discount: null,
     serviceChargePct: 0,
     serviceTaxed: false,
@@ -78,6 +81,8 @@ export function blankOrder(tx, fields) {
     voidReason: null,
     voidedBy: null,
     day,
+    updatedAt: at,
+    seen: {},
     ...fields,
   };
 }

@@ -5,7 +5,7 @@ import {Counter, Id, LIMITS, Qty} from '../../limits.js';
 import {isCourseHeld} from '../../orders/courses.js';
 import {canJoin, withLinesChanged} from '../../orders/lines.js';
 import {orderToChange} from './guards.js';
-import {CHOICES, taxedFor} from './lineParts.js';
+import {CHOICES, taxesFor} from './lineParts.js';
 import {LineCopy, OffMenuItem, orderedItem} from './newLine.js';
 import {takeStock} from './stock.js';
 
@@ -35,9 +35,10 @@ function withNewLine(tx, order, item, {lineId, joins, position}) {
   const id = isFree ? lineId : tx.derivedId('line');
   const lines = [...order.lines];
   lines.splice(position ?? lines.length, 0, {
-    ...taxedFor(tx, order, item),
     id,
     originId: joins?.originId ?? id,
+    ...item,
+    taxes: taxesFor(tx, order, item),
     isHeld: isCourseHeld(order, item.course),
     sentToKitchen: false,
     roundId: null,
@@ -67,7 +68,7 @@ export const addLine = {
   }),
   apply(tx, payload) {
     const order = orderToChange(tx, payload.orderId);
-    const item = {...orderedItem(tx, order, payload), qty: payload.qty};
+    const item = {qty: payload.qty, ...orderedItem(tx, order, payload)};
     const candidates = order.lines.filter(hasRoomFor(item));
     const joins = tx.pin('joins', () =>
       chooseJoin(tx, candidates, payload.moreOf),

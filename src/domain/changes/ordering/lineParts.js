@@ -54,10 +54,15 @@ export function courseFor(tx, course) {
   return courseName ? {course, courseName} : {course: null, courseName: null};
 }
 
-export function taxedFor(tx, order, line) {
+export function taxesFor(tx, order, line) {
   const instead =
     order.type === 'takeaway'
       ? takeawayTaxes(tx.setting('tax.takeaway'), id => tx.held('tax', id))
       : undefined;
-  return {...line, taxes: instead ?? line.ownTaxes};
+  return instead ?? line.ownTaxes;
 }
+
+export const taxedFor = (tx, order, line) => ({
+  ...line,
+  taxes: taxesFor(tx, order, line),
+});

@@ -55,11 +55,11 @@ const priced = (tx, {name, priceCents, taxIds}) => ({
 function fromMenu(tx, {productId, optionIds}) {
   const product = heldProduct(tx, productId);
   return {
-    ...priced(tx, product),
     productId,
     categoryId: product.categoryId,
     categoryName: tx.held('category', product.categoryId)?.name ?? '',
     modifiers: modifiersFor(tx, product, optionIds),
+    ...priced(tx, product),
   };
 }
 
@@ -68,11 +68,11 @@ function offMenu(tx, item) {
     tx.refuse('notAllowed', orderingText.offMenuOff);
   }
   return {
-    ...priced(tx, item),
     productId: null,
     categoryId: null,
     categoryName: orderText.offMenu,
     modifiers: [],
+    ...priced(tx, item),
   };
 }
 
@@ -97,10 +97,10 @@ export function orderedItem(tx, order, payload) {
     );
   }
   return {
+    discount: null,
     ...(payload.item ? offMenu(tx, payload.item) : fromMenu(tx, payload)),
     note: noteFor(tx, payload.note),
     seat: seatFor(tx, payload.seat),
     ...courseFor(tx, payload.course),
-    discount: null,
   };
 }

@@ -50,8 +50,8 @@ function gather(order, wanted, isEligible) {
  */
 export function findUnits(tx, order, units, isEligible) {
   const wanted = units.map((each, index) => ({
-    ...each,
     cutId: tx.derivedId(`cut${index}`),
+    ...each,
   }));
   const search = orders =>
     orders.filter(isEditable).map(each => gather(each, wanted, isEligible));

@@ -1,0 +1,3 @@
+import {SqliteIntrospector} from 'kysely';
+
+export const isSqlite = db => db.introspection instanceof SqliteIntrospector;
