@@ -90,12 +90,15 @@ function takeStockAgain(tx, current, bill, reclaimedLines) {
   ]).forEach(line => takeStock(tx, line));
 }
 
-function linesAsShown(current, bill, reclaimedLines) {
+function linesAsShown(tx, current, bill, reclaimedLines) {
   const knownById = keyBy([...reclaimedLines, ...current.lines], 'id');
   const shownOrigins = new Set(bill.lines.map(line => line.originId));
+  // A change with a ticket of its own goes on to mark every line.
+  const isSentUnseen = ({id}) =>
+    knownById[id]?.sentToKitchen && !tx.change.payload.ticket?.length;
   return [
     ...bill.lines.map(line =>
-      knownById[line.id]?.sentToKitchen ? {...line, sentToKitchen: true} : line,
+      isSentUnseen(line) ? {...line, sentToKitchen: true} : line,
     ),
     // Added and voided elsewhere: they change no figure, and stay for the record.
     ...current.lines.filter(
@@ -108,8 +111,9 @@ function linesAsShown(current, bill, reclaimedLines) {
 function adoptContents(tx, current, isSeenPayment) {
   const bill = parseOrRefuse(ClosingBillSchema, tx.change.bill);
   const reclaimed = reclaim(tx, current, bill, isSeenPayment);
+  const unseen = linesBeyond(current.lines, bill.lines.filter(isBilled));
   reportUnseenEdits(tx, current, bill, reclaimed.lines);
-  checkClosingBill(tx, bill, [...current.lines, ...reclaimed.lines]);
+  checkClosingBill(tx, bill, [...current.lines, ...reclaimed.lines], unseen);
   takeStockAgain(tx, current, bill, reclaimed.lines);
   const order = {
     ...bill,
@@ -117,10 +121,9 @@ function adoptContents(tx, current, isSeenPayment) {
     status: 'billing',
     mergedInto: null,
     movedFrom: [...new Set([...current.movedFrom, ...bill.movedFrom])],
-    lines: linesAsShown(current, bill, reclaimed.lines),
+    lines: linesAsShown(tx, current, bill, reclaimed.lines),
     payments: [...current.payments, ...reclaimed.payments],
   };
-  const unseen = linesBeyond(current.lines, bill.lines.filter(isBilled));
   if (unseen.length === 0) {
     return {order};
   }

@@ -55,6 +55,12 @@ describe.each([
       [VOID_BILL],
       ['surplus: 2× Soup.'],
     ],
+    [
+      'a send and a payment for more',
+      [SEND],
+      [ONE_MORE, payBy('card')],
+      ['surplus: 2× Soup.'],
+    ],
     ['a send and one more', [SEND], [ONE_MORE], []],
     ['the same note twice', [NOTE, SEND], [NOTE], []],
   ])(
@@ -69,6 +75,18 @@ describe.each([
     expect(entriesOn(afterBoth(tillWith({soup: 2}), [SEND], [SEND]))).toEqual(
       [],
     );
+  });
+
+  test('one more of a dish that was sent and paid elsewhere is still to be sent', () => {
+    const server = afterBoth(
+      tillWith({soup: 2}),
+      [ONE_MORE],
+      [SEND, payBy('card')],
+    );
+    expect(server.list('order').flatMap(cartOf)).toEqual([
+      '2 Soup sent',
+      '1 Soup new',
+    ]);
   });
 
   test('what a second payment sent is not left to be sent again', () => {

@@ -27,13 +27,15 @@ function reportSurplus(tx, order, lines) {
   }
 }
 
+/** With no printer, a second send puts no second ticket in the kitchen. */
+const printsTickets = tx =>
+  Boolean(tx.setting('printer.kitchen') || tx.setting('printer.bar'));
+
 function surplusOn(tx, order, ticket) {
-  // With no printer, a second send puts no second ticket in the kitchen.
-  const isPrinted = tx.setting('printer.kitchen') || tx.setting('printer.bar');
   const wanted = [order, ...relatedOrders(tx, order)]
     .filter(({status}) => status !== 'voided')
     .flatMap(billedLines)
-    .filter(line => !(isPrinted && line.sentToKitchen));
+    .filter(line => !(line.sentToKitchen && printsTickets(tx)));
   return linesBeyond(ticket, wanted);
 }
 
@@ -54,22 +56,25 @@ export function checkLateTicket(tx, order, ticket, lines) {
   }
 }
 
-/** Compares a bill, as the device that settles it held it, with its lines as others left them. */
-export function checkClosingBill(tx, bill, knownLines) {
+/**
+ * Compares a bill, as the device that settles it held it, with its lines as others left them.
+ * Those that are `unseen` go to another bill.
+ */
+export function checkClosingBill(tx, bill, knownLines, unseen) {
   const shown = keyBy(bill.lines, 'id');
-  const known = knownLines.filter(line => shown[line.id]);
   const hasUnseenNote = line =>
-    isUnsent(line) && instructionsOf(line) !== instructionsOf(shown[line.id]);
-  reportChangedDishes(tx, bill, known.filter(hasUnseenNote));
-  // A void calls off only what its device knew to be in the kitchen.
-  if (tx.change.type === 'bill.void') {
-    reportSurplus(
-      tx,
-      bill,
-      known
-        .filter(isSent)
-        .map(({id}) => shown[id])
-        .filter(isUnsent),
-    );
+    isUnsent(line) &&
+    shown[line.id] &&
+    instructionsOf(line) !== instructionsOf(shown[line.id]);
+  reportChangedDishes(tx, bill, knownLines.filter(hasUnseenNote));
+
+  // What was sent unseen is on this change's ticket again, or missing from its void ticket.
+  const {type, payload} = tx.change;
+  if (
+    type === 'bill.void' ||
+    (payload.ticket?.length > 0 && printsTickets(tx))
+  ) {
+    const expected = [...bill.lines, ...unseen].filter(isSent);
+    reportSurplus(tx, bill, linesBeyond(knownLines.filter(isSent), expected));
   }
 }

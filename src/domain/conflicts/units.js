@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
-import {cutLine} from '../orders/lines.js';
+import {cutLine, isSent} from '../orders/lines.js';
 
 // Sending, voiding and moving cut a line differently on each device. All its pieces keep its
 // `originId`, so two copies of a bill are compared by the units of each origin.
@@ -15,11 +15,11 @@ export const unitsOf = (lines, originId) =>
 
 /**
  * Takes billed units off `lines`, as many of each origin as `wanted` still asks for, and
- * counts them off it. `wanted` is a Map; lines for which `isSpared` holds are taken last.
+ * counts them off it. `wanted` is a Map; lines for which `spared` tests hold are taken last.
  */
-export function takeUnits(lines, wanted, isSpared = () => false) {
+export function takeUnits(lines, wanted, spared = []) {
   const pieces = new Map();
-  for (const line of sortBy(lines.filter(isBilled), isSpared)) {
+  for (const line of sortBy(lines.filter(isBilled), spared)) {
     const qty = Math.min(line.qty, wanted.get(line.originId) ?? 0);
     if (qty > 0) {
       wanted.set(line.originId, wanted.get(line.originId) - qty);
@@ -40,9 +40,13 @@ export const unitsBeyond = (lines, others) =>
     originsOf(lines).map(id => [id, unitsOf(lines, id) - unitsOf(others, id)]),
   );
 
-/** The billed lines, or parts of them, that `others` has no units for. */
+/**
+ * The billed lines, or parts of them, that `others` has no units for. Unsent pieces are chosen
+ * first, so that no dish passes for sent that the kitchen never had.
+ */
 export function linesBeyond(lines, others) {
   const otherIds = new Set(others.map(line => line.id));
   const wanted = unitsBeyond(lines.filter(isBilled), others);
-  return takeUnits(lines, wanted, line => otherIds.has(line.id)).taken;
+  return takeUnits(lines, wanted, [isSent, line => otherIds.has(line.id)])
+    .taken;
 }

@@ -22,7 +22,11 @@ import {taxTableRows} from './taxTable.js';
 
 // A context is `{outlet, settings, format, at}`, where `at` is the time of printing.
 
-function billDocument(order, context, {title, at, marks = [], closing = []}) {
+function billDocument(
+  order,
+  context,
+  {title, at, items = order.lines, marks = [], closing = []},
+) {
   const {outlet, settings, format} = context;
   const {receiptNumber} = order;
   return documentOf(
@@ -35,7 +39,7 @@ function billDocument(order, context, {title, at, marks = [], closing = []}) {
         centred(format.dateTime(at)),
         ...serviceRows(order, context),
       ],
-      itemRows(order, context),
+      itemRows({...order, lines: items}, context),
       sumRows(order, context),
       moneyRows(order, context),
       settings['receipt.taxTable'] && taxTableRows(order, format),
@@ -67,12 +71,11 @@ export const preBillOf = (order, context) =>
 
 export function refundSlipOf(order, refund, context) {
   const refunded = keyBy(refund.lines, 'lineId');
-  const lines = order.lines
+  const items = order.lines
     .filter(line => refunded[line.id])
     .map(line => ({...line, ...refunded[line.id]}));
   const slip = {
     ...order,
-    lines,
     totals: refund.totals,
     payments: [],
     refunds: [refund],
@@ -80,6 +83,7 @@ export function refundSlipOf(order, refund, context) {
   return billDocument(slip, context, {
     title: receiptText.refund,
     at: refund.by.at,
+    items,
     marks: [
       order.printedRefundIds?.includes(refund.id) && heading(receiptText.copy),
     ],

@@ -124,6 +124,19 @@ test('a refund’s slip has what was taken back', () => {
   ]);
 });
 
+test('the slip of a refund by amount has no items, but its tax table', () => {
+  const till = tillWith({pasta: 1}, {settings: {'receipt.taxTable': true}});
+  pay(till, 'bill');
+  const order = till.make('refund.give', {
+    ...BILL,
+    refundId: 'r',
+    amountCents: 530,
+    reason: 'Late',
+  });
+  const slip = refundSlipOf(order, order.refunds[0], printContextOf(till));
+  expect(rowsMatching(slip, /Pasta|^A /)).toEqual(['A 6% 5.00 0.30 5.30']);
+});
+
 test('a reprint says that it is a copy, on another device too', () => {
   const till = dinner();
   const marks = device =>
