@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import mapValues from 'lodash/mapValues.js';
 import {fonts, textScales, typeStyles} from 'theme';
 
@@ -15,8 +15,9 @@ const stylesBySize = mapValues(textScales, scale =>
   ),
 );
 
-/** The factor by which this device enlarges text, for sizes that follow it. */
-export const useTextScale = () => textScales[useContext(TextSizeContext)];
+/** The factor by which the setting and the system enlarge text, for sizes that follow it. */
+export const useTextScale = () =>
+  textScales[useContext(TextSizeContext)] * useWindowDimensions().fontScale;
 
 export const useTypeStyle = variant =>
   stylesBySize[useContext(TextSizeContext)][variant];

@@ -1,15 +1,13 @@
-import {useLayoutEffect, useRef} from 'react';
+import {useLayoutEffect} from 'react';
 import {BackHandler} from 'react-native';
+import {useLatest} from './useLatest';
 
 /**
  * A phone or tablet has one key, Android's Back, which runs `GoBack`. With no such
  * handler it closes the drawer or leads home. The browser twin hears every key.
  */
 export function useHardwareKeys({GoBack}) {
-  const latest = useRef(GoBack);
-  useLayoutEffect(() => {
-    latest.current = GoBack;
-  });
+  const latest = useLatest(GoBack);
   const isHandled = Boolean(GoBack);
   useLayoutEffect(() => {
     if (isHandled) {
@@ -19,5 +17,5 @@ export function useHardwareKeys({GoBack}) {
       });
       return () => listener.remove();
     }
-  }, [isHandled]);
+  }, [isHandled, latest]);
 }

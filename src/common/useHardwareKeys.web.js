@@ -1,5 +1,6 @@
-import {useLayoutEffect, useRef} from 'react';
+import {useLayoutEffect} from 'react';
 import {useIsOnTop} from './layers';
+import {useLatest} from './useLatest';
 
 const listeners = [];
 
@@ -33,15 +34,11 @@ window.addEventListener('pointerdown', () => (isTabbing = false), true);
 
 /** Runs `handlers[event.key]` while no sheet covers the caller and no field is being typed in. */
 export function useHardwareKeys(handlers) {
-  const isOnTop = useIsOnTop();
-  const latest = useRef(handlers);
-  useLayoutEffect(() => {
-    latest.current = isOnTop ? handlers : {};
-  });
+  const latest = useLatest(useIsOnTop() ? handlers : {});
   useLayoutEffect(() => {
     listeners.push(latest);
     return () => {
       listeners.splice(listeners.indexOf(latest), 1);
     };
-  }, []);
+  }, [latest]);
 }

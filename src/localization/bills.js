@@ -1,5 +1,3 @@
-import {counted} from './common.js';
-
 export const billsText = {
   title: 'Bills',
   search: 'Receipt, slip or amount',
@@ -23,17 +21,13 @@ export const billsText = {
     "This bill isn't on this device. Connect to the server and open it again.",
   readOnly: 'Connect to the server to change this bill.',
 
-  synced: 'Synced',
   pending: 'Pending',
   refunded: 'Refunded',
   edited: 'Edited',
   due: amount => `${amount} due`,
 
-  guests: count => counted(count, 'guest'),
   servedBy: name => `served by ${name}`,
   closedOn: device => `closed on ${device}`,
-  by: (name, approver) =>
-    approver && approver !== name ? `${name}, approved by ${approver}` : name,
   voided: reason => (reason ? `Voided: ${reason}` : 'Voided'),
   handBack: sums => `Hand back ${sums}.`,
   discount: (size, reason) => `Discount ${size}${reason ? `: ${reason}` : ''}`,
@@ -42,8 +36,6 @@ export const billsText = {
     reference ? `Tax exempt: ${reference}` : 'Tax exempt',
   payments: 'Payments',
   takenBy: name => `Taken by ${name}`,
-  paymentValues: (method, amount, tip) =>
-    `${method} ${amount}${tip ? ` + ${tip} tip` : ''}`,
   edit: (before, after, reason) => `${before} → ${after}: ${reason}`,
   balanceDue: 'Balance due',
   overpayments: 'Overpayments',

@@ -21,6 +21,12 @@ export const commonText = {
   increase: label => `Increase ${label}`,
   typeValue: (label, value) => `Type ${label}, now ${value}`,
   minutes: count => `${count} min`,
+  doneBy: ({staffName, approverName}) =>
+    approverName && approverName !== staffName
+      ? `${staffName}, approved by ${approverName}`
+      : staffName,
+  payment: (method, amount, tip) =>
+    tip ? `${method} ${amount} + ${tip} tip` : `${method} ${amount}`,
   synced: 'Synced',
   syncing: 'Syncing',
   offline: 'Offline',

@@ -52,7 +52,6 @@ export const paymentText = {
   changedElsewhere: 'This bill is no longer open here',
   merged: 'Its items moved to another bill. Open that one from the Floor.',
   receipt: 'Receipt',
-  done: 'Done',
 };
 
 export const editText = {

@@ -9,8 +9,6 @@ export const receiptText = {
   servedBy: name => `Served by ${name}`,
   part: part => `Bill ${part}`,
   each: amount => `${amount} each`,
-  off: discount => `${discount} off`,
-  onTheHouse: 'On the house',
   taxExempt: reference => `Tax exempt: ${reference}`,
   taxColumns: ['Rate', 'Net', 'Tax', 'Gross'],
   tip: 'Tip',
@@ -80,6 +78,5 @@ export const printingText = {
   print: 'Print',
   printCopy: 'Print a copy',
   share: 'Share as image',
-  done: 'Done',
   gone: 'This bill is no longer here. Find it under Bills.',
 };

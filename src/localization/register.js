@@ -90,7 +90,6 @@ export const registerText = {
   priceOfOne: 'Price of one, before options',
   menuPrice: amount => `Menu price ${amount}`,
   onTheHouse: 'On the house',
-  off: size => `${size} off`,
   offMenuItem: 'Off-menu item',
   name: 'Name',
   taxes: 'Taxes',

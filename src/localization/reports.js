@@ -80,9 +80,6 @@ export const reportText = {
     wholeBill: 'Whole bill',
     netOf: method => `${method} in all`,
     earlier: count => `${count} earlier`,
-    approved: (staff, manager) => `${staff}, approved by ${manager}`,
-    payment: (method, amount, tip) =>
-      tip ? `${method} ${amount} + ${tip} tip` : `${method} ${amount}`,
     edited: (was, became) => `${was} → ${became}`,
     handedBack: method => `${method}, handed back`,
   },

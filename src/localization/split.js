@@ -39,7 +39,6 @@ export const splitText = {
   addBill: 'Add a bill',
   pay: total => `Pay ${total}`,
   onBill: (what, number) => `${what}, bill ${number}`,
-  item: (quantity, name) => `${quantity} ${name}`,
   emptyBill: 'Tap or drag an item to put it here',
   moveHere: 'Drop or tap to move here',
   moveTo: number => `Move to bill ${number}`,

@@ -3,9 +3,10 @@ import Badge from 'common/Badge';
 import OrderStatusBadge from 'common/OrderStatusBadge';
 import Row from 'common/Row';
 import {billsText} from 'localization/bills';
+import {commonText} from 'localization/common';
 import {selectIsWaiting} from 'store/sync/selectors';
 
-const SYNCED = {title: billsText.synced, icon: 'cloud'};
+const SYNCED = {title: commonText.synced, icon: 'cloud'};
 const PENDING = {title: billsText.pending, icon: 'cloud-upload', tone: 'amber'};
 
 export default function BillBadges({order}) {

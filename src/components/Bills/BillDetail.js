@@ -8,13 +8,14 @@ import {billTime} from 'domain/history';
 import {wasSplit} from 'domain/orders/status';
 import {handBackText} from 'domain/payments/records';
 import {billsText} from 'localization/bills';
+import {orderText} from 'localization/ordering';
 import {useFormat, useRecord} from 'store/hooks';
 import {spacing} from 'theme';
 import BillBadges from './BillBadges';
 import MoneyTrail from './MoneyTrail';
 import SplitParts from './SplitParts';
 import Stamped from './Stamped';
-import {discountText, lineRemarks} from './wording';
+import {discountRemark, lineRemarks} from './wording';
 
 function BillDetail({order, onSelect}) {
   return (
@@ -38,7 +39,7 @@ function Circumstances({order}) {
   const device = useRecord('device', order.closed?.deviceId);
   const facts = [
     format.dateTime(billTime(order)),
-    order.tableId && order.guestCount > 0 && billsText.guests(order.guestCount),
+    order.tableId && order.guestCount > 0 && orderText.guests(order.guestCount),
     order.waiterName && billsText.servedBy(order.waiterName),
     device && billsText.closedOn(`${device.name} (${device.letter})`),
   ];
@@ -83,7 +84,7 @@ function Adjustments({order: {discount, serviceWaived, taxExempt}}) {
   return (
     <>
       {discount && (
-        <Stamped text={discountText(discount, format)} by={discount.by} />
+        <Stamped text={discountRemark(discount, format)} by={discount.by} />
       )}
       {serviceWaived && (
         <Stamped text={billsText.serviceWaived} by={serviceWaived.by} />

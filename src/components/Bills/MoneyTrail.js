@@ -2,8 +2,8 @@ import IconButton from 'common/IconButton';
 import Row from 'common/Row';
 import Text from 'common/Text';
 import PaymentRow from 'components/Payment/PaymentRow';
+import {itemText} from 'domain/orders/lineText';
 import {balanceCents, isOpen} from 'domain/orders/status';
-import {quantityText} from 'domain/totalRows';
 import {billsText} from 'localization/bills';
 import {useFlow, useFormat, useRecord} from 'store/hooks';
 import {printReceipt} from 'store/printing/sagas';
@@ -69,8 +69,8 @@ function Refund({refund, order}) {
   const amount = useFormat().amount(refund.amountCents);
   const isHeld = Boolean(useRecord('order', order.id));
   const nameOf = lineId => order.lines.find(({id}) => id === lineId).name;
-  const items = refund.lines.map(
-    part => `${quantityText(part)} ${nameOf(part.lineId)}`,
+  const items = refund.lines.map(part =>
+    itemText({...part, name: nameOf(part.lineId)}),
   );
   return (
     <Row spread>

@@ -1,23 +1,18 @@
+import {discountSize} from 'domain/orders/lineText';
 import {billsText} from 'localization/bills';
+import {commonText} from 'localization/common';
 
 /** "Carl, approved by Mia · 10/03/2027 19:30" */
-export const stampText = ({staffName, approverName, at}, format) =>
-  `${billsText.by(staffName, approverName)} · ${format.dateTime(at)}`;
+export const stampText = (stamp, format) =>
+  `${commonText.doneBy(stamp)} · ${format.dateTime(stamp.at)}`;
 
-export const discountText = ({type, value, reason}, format) =>
-  billsText.discount(
-    type === 'pct' ? format.percent(value) : format.amount(value),
-    reason,
-  );
+export const discountRemark = (discount, format) =>
+  billsText.discount(discountSize(discount, format), discount.reason);
 
 /** "Card 64.00 → Card 40.00: Wrong amount" */
 export function editText(edit, {amount}) {
   const values = (method, cents, tipCents) =>
-    billsText.paymentValues(
-      method,
-      amount(cents),
-      tipCents > 0 && amount(tipCents),
-    );
+    commonText.payment(method, amount(cents), tipCents > 0 && amount(tipCents));
   return billsText.edit(
     values(edit.oldMethodName, edit.oldAmountCents, edit.oldTipCents),
     values(edit.newMethodName, edit.newAmountCents, edit.newTipCents),
@@ -31,7 +26,7 @@ export function lineRemarks({voided, voidReason, voidedBy, discount}, format) {
   return [
     voided
       ? billsText.voided(voidReason)
-      : discount && discountText(discount, format),
+      : discount && discountRemark(discount, format),
     by && stampText(by, format),
   ];
 }

@@ -11,6 +11,7 @@ import {
   discountableCents,
 } from 'domain/discounts';
 import {discountText} from 'localization/discount';
+import {QUIET} from 'store/changes/sagas';
 import {useFormat, usePerform, useRecord, useSetting} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
 import QuickDiscounts from './QuickDiscounts';
@@ -38,7 +39,7 @@ export default function DiscountSheet({orderId, lineId, onClose}) {
     const result = await perform(
       'discount.set',
       {orderId, lineId, discount, reason},
-      {quiet: true},
+      QUIET,
     );
     return result.ok ? onClose() : setRefusal(result.refusal);
   };

@@ -3,6 +3,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import ChipRow from 'common/ChipRow';
 import Text from 'common/Text';
+import {itemLayout} from 'common/listLayout';
 import {useTextScale} from 'common/textSize';
 import {useLayout} from 'common/useLayout';
 import {floorText} from 'localization/floor';
@@ -12,7 +13,6 @@ import {gridRows, TILE_GAP, tileShape} from './gridRows';
 import TableTile, {TileClock} from './TableTile';
 
 const ALL = {value: 'all', label: floorText.allAreas};
-const placeOf = (rows, index) => rows[index];
 
 /** The tables by area. With `accepts`, only those whose summary passes it can be tapped. */
 function TableGrid({width, firstAreaId, chosenId, accepts, onPress}) {
@@ -72,7 +72,7 @@ function TableGrid({width, firstAreaId, chosenId, accepts, onPress}) {
         key={area?.id}
         data={rows}
         renderItem={drawRow}
-        getItemLayout={placeOf}
+        getItemLayout={itemLayout}
         initialNumToRender={Math.ceil(height / shape.rowHeight) + 1}
         maxToRenderPerBatch={3}
         windowSize={2}

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import {withOffsets} from 'common/listLayout';
 import {spacing} from 'theme';
 
 export const TILE_GAP = spacing.md;
@@ -28,20 +29,15 @@ export function tileShape(size, width, textScale) {
   };
 }
 
-/** Headings and rows of tables, each with its place in the list, so that scrolling measures nothing. */
-export function gridRows(areas, {columns, rowHeight, headingHeight}) {
-  let end = 0;
-  return areas
-    .flatMap(area => [
+/** Each area as a heading and its rows of tables. */
+export const gridRows = (areas, {columns, rowHeight, headingHeight}) =>
+  withOffsets(
+    areas.flatMap(area => [
       {key: `area:${area.id}`, heading: area.name, length: headingHeight},
       ...chunk(area.tables, columns).map(tables => ({
         key: tables[0].id,
         tables,
         length: rowHeight,
       })),
-    ])
-    .map((row, index) => {
-      end += row.length;
-      return {...row, index, offset: end - row.length};
-    });
-}
+    ]),
+  );

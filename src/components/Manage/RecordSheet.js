@@ -7,7 +7,7 @@ import {manageText} from 'localization/manage';
 import {deleteRecord, saveWrites} from 'store/admin/sagas';
 import {useFlow} from 'store/hooks';
 import {newId} from 'store/session/device';
-import {toast} from 'store/toasts/sagas';
+import {toastSuccess} from 'store/toasts/sagas';
 import {useCatalogue} from './useCatalogue';
 import {useDraft} from './useDraft';
 
@@ -46,10 +46,7 @@ export default function RecordSheet({
     onNext({record: next, isNew});
     form.reset(values, {keepFieldsRef: true});
     form.setFocus(Object.keys(values)[0]);
-    run(toast, {
-      tone: 'success',
-      message: manageText.saved(nameOf(saved).trim()),
-    });
+    run(toastSuccess, manageText.saved(nameOf(saved).trim()));
   }
 
   async function remove() {

@@ -4,7 +4,7 @@ import Button from 'common/Button';
 import ListRow from 'common/ListRow';
 import Sheet from 'common/Sheet';
 import Stepper from 'common/Stepper';
-import {quantityText} from 'domain/totalRows';
+import {itemText} from 'domain/orders/lineText';
 import {billedLines} from 'domain/totals';
 import {orderActionsText} from 'localization/floor';
 import {orderText} from 'localization/ordering';
@@ -27,7 +27,7 @@ export default function MoveLinesSheet({order, onDone, onClose}) {
   const pickTable = () => setPickingTable(chosen.length > 0);
   const drawLine = ({item: line}) => (
     <ListRow
-      title={`${quantityText(line)} ${line.name}`}
+      title={itemText(line)}
       subtitle={detailsOf(line)}
       actions={
         <Stepper

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import Text from 'common/Text';
+import {modifierNames} from 'domain/orders/lineText';
 import {quantityText} from 'domain/totalRows';
 import {useFormat} from 'store/hooks';
 import {colors, spacing} from 'theme';
@@ -7,7 +8,7 @@ import {colors, spacing} from 'theme';
 /** A line that is read, not edited. A voided one has no `figures`; `remarks` go under its name. */
 export default function BillLine({line, figures, remarks = []}) {
   const format = useFormat();
-  const options = line.modifiers.map(({name}) => name).join(' · ');
+  const options = modifierNames(line).join(' · ');
   return (
     <View testID="bill-line" style={styles.line}>
       <Text variant="strong" style={styles.quantity}>

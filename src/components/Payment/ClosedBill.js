@@ -2,6 +2,7 @@ import {useSelector} from 'react-redux';
 import Button from 'common/Button';
 import EmptyState from 'common/EmptyState';
 import Screen from 'common/Screen';
+import {commonText} from 'localization/common';
 import {payingText} from 'localization/paying';
 import {paymentText} from 'localization/payment';
 import {useFlow} from 'store/hooks';
@@ -33,7 +34,7 @@ export default function ClosedBill({order = {status: 'dropped'}}) {
         ) : null}
         <Button
           variant="accent"
-          title={paymentText.done}
+          title={commonText.done}
           onPress={() => run(afterReceipt, order.id)}
         />
       </EmptyState>

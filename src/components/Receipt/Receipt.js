@@ -11,6 +11,7 @@ import {useLayout} from 'common/useLayout';
 import PaperPreview from 'components/Printing/PaperPreview';
 import {orderTitle} from 'domain/orderTitle';
 import {receiptOf} from 'domain/printing/receipts';
+import {commonText} from 'localization/common';
 import {printingText} from 'localization/printing';
 import {useFlow, useRecord} from 'store/hooks';
 import {afterReceipt} from 'store/payment/sagas';
@@ -28,7 +29,7 @@ export default function Receipt({route}) {
   const leave = () => run(afterReceipt, orderId);
   useHardwareKeys({Enter: leave, Escape: leave, GoBack: leave});
   const done = (
-    <Button large variant="accent" title={printingText.done} onPress={leave} />
+    <Button large variant="accent" title={commonText.done} onPress={leave} />
   );
   if (!order?.closedAt) {
     return (

@@ -3,8 +3,8 @@ import Badge from 'common/Badge';
 import Button from 'common/Button';
 import ListRow from 'common/ListRow';
 import Stepper from 'common/Stepper';
+import {itemText, modifierNames} from 'domain/orders/lineText';
 import {refundableQty} from 'domain/refunds/remaining';
-import {quantityText} from 'domain/totalRows';
 import {billedLines} from 'domain/totals';
 import {refundText} from 'localization/refund';
 
@@ -20,8 +20,8 @@ export default function RefundItems({order, chosen, onChange}) {
         {lines.map(line => (
           <ListRow
             key={line.id}
-            title={`${quantityText(line)} ${line.name}`}
-            subtitle={line.modifiers.map(({name}) => name).join(', ')}
+            title={itemText(line)}
+            subtitle={modifierNames(line).join(', ')}
             actions={
               most[line.id] > 0 ? (
                 <Stepper

@@ -2,6 +2,7 @@ import sumBy from 'lodash/sumBy';
 import {useRef, useState} from 'react';
 import {planRefund, refundMethod} from 'domain/refunds';
 import {refundText} from 'localization/refund';
+import {QUIET} from 'store/changes/sagas';
 import {
   useFlow,
   useFormat,
@@ -10,7 +11,7 @@ import {
   useSetting,
 } from 'store/hooks';
 import {newId} from 'store/session/device';
-import {toast} from 'store/toasts/sagas';
+import {toastSuccess} from 'store/toasts/sagas';
 
 const BLANK = {
   kind: 'items',
@@ -81,11 +82,11 @@ export function useRefundForm(order, onDone) {
         reason,
         ...request,
       },
-      {quiet: true},
+      QUIET,
     );
     if (ok) {
       onDone();
-      run(toast, {tone: 'success', message: refundText.given(payouts)});
+      run(toastSuccess, refundText.given(payouts));
     } else {
       setAttempt({refusal});
     }

@@ -1,11 +1,12 @@
 import clamp from 'lodash/clamp';
 import {memo, useMemo} from 'react';
-import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Chip from 'common/Chip';
 import IconButton from 'common/IconButton';
 import Row from 'common/Row';
 import Text from 'common/Text';
+import {itemLayout, withOffsets} from 'common/listLayout';
 import {useTextScale} from 'common/textSize';
 import {registerText} from 'localization/register';
 import {useFlow, useFormat} from 'store/hooks';
@@ -23,15 +24,10 @@ const WIDTH = {perLetter: 11, least: 104, most: 208};
 
 /** Widths known beforehand let the strip jump to any chip without drawing those before it. */
 function layOut(tabs, scale) {
-  let end = 0;
-  return tabs.map((tab, index) => {
-    const {perLetter, least, most} = WIDTH;
-    const length = Math.round(
-      scale * clamp(tab.title.length * perLetter, least, most),
-    );
-    end += length;
-    return {...tab, index, length, offset: end - length};
-  });
+  const {perLetter, least, most} = WIDTH;
+  const widthOf = ({title}) =>
+    Math.round(scale * clamp(title.length * perLetter, least, most));
+  return withOffsets(tabs.map(tab => ({...tab, length: widthOf(tab)})));
 }
 
 const OrderChip = memo(({orderId, title, width}) => {
@@ -65,15 +61,13 @@ const renderChip = ({item: {id, title, length}}) => (
   <OrderChip orderId={id} title={title} width={length - spacing.sm} />
 );
 
-const layoutOf = (chips, index) => chips[index];
-
 /** Every open order, one tap away. */
 export default function OrderStrip({onlyWithOthers}) {
   const run = useFlow();
   const tabs = useSelector(selectOrderTabs);
   const currentId = useSelector(selectCurrentOrderId);
   const offersTakeaway = useSelector(selectOffersTakeaway);
-  const scale = useTextScale() * useWindowDimensions().fontScale;
+  const scale = useTextScale();
   const chips = useMemo(() => layOut(tabs, scale), [tabs, scale]);
   const keptInView = useKeptInView(tabs.findIndex(({id}) => id === currentId));
   if (tabs.every(({id}) => onlyWithOthers && id === currentId)) {
@@ -86,7 +80,7 @@ export default function OrderStrip({onlyWithOthers}) {
         horizontal
         data={chips}
         renderItem={renderChip}
-        getItemLayout={layoutOf}
+        getItemLayout={itemLayout}
         windowSize={3}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

@@ -21,6 +21,7 @@ function signAffixes(sign, position) {
 }
 
 function numberWriters({decimals, style, affixes: [prefix, suffix]}) {
+  const decimal = value => String(value).replace('.', style.decimalMark);
   const minus = cents => (cents < 0 ? '-' : '');
 
   function digits(cents, groupMark) {
@@ -35,7 +36,8 @@ function numberWriters({decimals, style, affixes: [prefix, suffix]}) {
     money: cents =>
       minus(cents) + prefix + digits(cents, style.groupMark) + suffix,
     typed: cents => minus(cents) + digits(cents, ''),
-    percent: value => `${String(value).replace('.', style.decimalMark)}%`,
+    decimal,
+    percent: value => `${decimal(value)}%`,
   };
 }
 

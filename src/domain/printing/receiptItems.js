@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
 import {receiptText} from '../../localization/printing.js';
-import {isOnTheHouse} from '../discounts.js';
+import {lineDiscountText} from '../orders/lineText.js';
 import {unitCents} from '../pricing.js';
 import {quantityText} from '../totalRows.js';
 import {taxKey} from '../totals.js';
@@ -19,14 +19,6 @@ function modifierText({name, priceDeltaCents: cents}, format) {
   return cents
     ? `${name} ${cents > 0 ? '+' : ''}${format.amount(cents)}`
     : name;
-}
-
-function discountText(discount, format) {
-  if (isOnTheHouse(discount)) {
-    return receiptText.onTheHouse;
-  }
-  const write = discount.type === 'pct' ? format.percent : format.amount;
-  return receiptText.off(write(discount.value));
 }
 
 function combined(items, settings) {
@@ -63,7 +55,7 @@ function rowsOf(item, totals, {settings, format}) {
       .map(modifier => detail(modifierText(modifier, format))),
     showsUnit && detail(receiptText.each(format.amount(unitCents(item)))),
     settings['receipt.showNotes'] && detail(item.note),
-    item.discount && detail(discountText(item.discount, format)),
+    item.discount && detail(lineDiscountText(item.discount, format)),
   ];
 }
 

@@ -1,6 +1,6 @@
 const WRITERS = {
   money: (cents, format) => format.typed(cents),
-  percent: (value, format) => String(value).replace('.', format.decimalMark),
+  percent: (value, format) => format.decimal(value),
   time: (time, format) => format.clock(time),
 };
 

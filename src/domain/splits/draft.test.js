@@ -1,5 +1,5 @@
 import {BILL, split, tillWith} from '../../../test/settling/bills.js';
-import {quantityText} from '../totalRows.js';
+import {itemText} from '../orders/lineText.js';
 import {
   EMPTY_DRAFT,
   draftBySeat,
@@ -13,7 +13,7 @@ import {splitBills} from './index.js';
 
 const shown = (draft, order) =>
   splitBills(order, planOfDraft(draft, order)).bills.map(bill =>
-    bill.lines.map(line => `${quantityText(line)} ${line.name}`).join(', '),
+    bill.lines.map(line => itemText(line)).join(', '),
   );
 
 function wines(qty) {

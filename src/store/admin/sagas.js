@@ -8,7 +8,7 @@ import {
 } from 'domain/catalogue/sampleMenu';
 import {UNLOCKED} from 'domain/staff/lockout';
 import {manageText} from 'localization/manage';
-import {ask, requireManager} from 'store/prompts/sagas';
+import {askToConfirm, requireManager} from 'store/prompts/sagas';
 import {saveRecords} from 'store/records/sagas';
 import {selectOutlet, selectSettings} from 'store/records/selectors';
 import {toastError, toastSuccess} from 'store/toasts/sagas';
@@ -43,8 +43,7 @@ export function* deleteRecord(kind, record) {
     record,
     yield select(selectLists),
   );
-  const isSure = yield call(ask, {
-    kind: 'confirm',
+  const isSure = yield call(askToConfirm, {
     title: manageText.deleteTitle(nameOf(record)),
     message: manageText.deleteMessage(kind, affected),
     action: manageText.delete,
@@ -78,7 +77,7 @@ export function* addSampleMenu() {
 }
 
 export function* removeSampleMenu() {
-  if (yield call(ask, {kind: 'confirm', ...manageText.sample.confirmRemoval})) {
+  if (yield call(askToConfirm, manageText.sample.confirmRemoval)) {
     const writes = sampleRemovalWrites(yield select(selectLists));
     yield call(saveAndTell, writes, {success: manageText.sample.removed});
   }

@@ -20,6 +20,11 @@ export function* ask(prompt) {
   }
 }
 
+/** `prompt` is `{title, message, action}`. */
+export function* askToConfirm(prompt) {
+  return yield call(ask, {kind: 'confirm', ...prompt});
+}
+
 /** A manager's id: of the one at the till, or else of one who enters their PIN. */
 export function* requireManager(title) {
   return (

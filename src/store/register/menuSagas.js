@@ -6,7 +6,7 @@ import {orderingText} from 'localization/ordering';
 import {registerText} from 'localization/register';
 import {perform} from 'store/changes/sagas';
 import {goTo} from 'store/navigation/sagas';
-import {ask} from 'store/prompts/sagas';
+import {askToConfirm} from 'store/prompts/sagas';
 import {readHeldBills} from 'store/records/sagas';
 import {selectSetting, selectSettings} from 'store/records/selectors';
 import {now, today} from 'store/session/device';
@@ -19,7 +19,7 @@ export function* toggleSoldOut({id: productId, name, available}) {
   const prompt = available
     ? registerText.soldOutPrompt(name)
     : registerText.onSalePrompt(name);
-  if (yield call(ask, {kind: 'confirm', ...prompt})) {
+  if (yield call(askToConfirm, prompt)) {
     yield call(perform, 'product.setAvailable', {
       productId,
       available: !available,

@@ -48,7 +48,7 @@ export const taxes = {
     {format, settings},
   ) => ({
     name,
-    ratePct: String(ratePct).replace('.', format.decimalMark),
+    ratePct: format.decimal(ratePct),
     inclusive: inclusive ?? settings['tax.newTaxesInclusive'],
     active,
   }),

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
-import {isOnTheHouse} from 'domain/discounts';
 import {isHeld} from 'domain/orders/courses';
+import {lineDiscountText} from 'domain/orders/lineText';
 import {orderText} from 'localization/ordering';
 import {registerText} from 'localization/register';
 
@@ -18,16 +18,6 @@ function modifierWords(picks, format) {
     .join(' ');
 }
 
-function discountWords(discount, format) {
-  if (isOnTheHouse(discount)) {
-    return registerText.onTheHouse;
-  }
-  const {type, value} = discount;
-  return registerText.off(
-    type === 'pct' ? format.percent(value) : format.amount(value),
-  );
-}
-
 /** What stands under a line's name, apart from its note. */
 export const lineDetails = (line, format) =>
   [
@@ -38,7 +28,7 @@ export const lineDetails = (line, format) =>
     ),
     line.unitPriceCents !== line.menuPriceCents &&
       registerText.menuPrice(format.amount(line.menuPriceCents)),
-    line.discount && discountWords(line.discount, format),
+    line.discount && lineDiscountText(line.discount, format),
     line.voidReason,
   ].filter(Boolean);
 

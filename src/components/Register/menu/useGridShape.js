@@ -1,6 +1,5 @@
 import clamp from 'lodash/clamp';
 import {useMemo, useState} from 'react';
-import {useWindowDimensions} from 'react-native';
 import {useTextScale} from 'common/textSize';
 import {useLayout} from 'common/useLayout';
 import {useSetting} from 'store/hooks';
@@ -24,7 +23,7 @@ export function useGridShape() {
   const [width, onLayout] = useGridWidth();
   const isList = useSetting('menu.layout') === 'list';
   const wanted = useSetting('menu.columns');
-  const scale = useTextScale() * useWindowDimensions().fontScale;
+  const scale = useTextScale();
   const shape = useMemo(() => {
     const {height, gap} = isList ? LIST_ROW : TILE;
     const fitting = tileWidth => Math.floor((width + gap) / (tileWidth + gap));

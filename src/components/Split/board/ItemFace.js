@@ -2,12 +2,13 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Row from 'common/Row';
 import Text from 'common/Text';
+import {modifierNames} from 'domain/orders/lineText';
 import {quantityText} from 'domain/totalRows';
 import {useFormat} from 'store/hooks';
 
 function ItemFace({line, cents, tone, style}) {
   const format = useFormat();
-  const details = line.modifiers.map(({name}) => name).join(', ');
+  const details = modifierNames(line).join(', ');
   return (
     <Row style={style}>
       <Text variant="strong" tone={tone}>

@@ -4,6 +4,7 @@ import Button from 'common/Button';
 import Chip from 'common/Chip';
 import Row from 'common/Row';
 import Stepper from 'common/Stepper';
+import {itemText} from 'domain/orders/lineText';
 import {quantityText} from 'domain/totalRows';
 import {splitText} from 'localization/split';
 import {spacing} from 'theme';
@@ -44,10 +45,7 @@ export default function HeldActions({line, arrangement}) {
       )}
       {isSharing && (
         <ShareSheet
-          name={splitText.item(
-            quantityText(units ? {qty: units} : line),
-            line.name,
-          )}
+          name={itemText(units ? {qty: units, name: line.name} : line)}
           arrangement={arrangement}
           onClose={() => setSharing(false)}
         />

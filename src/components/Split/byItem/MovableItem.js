@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Icon from 'common/Icon';
 import Touchable from 'common/Touchable';
 import {useLayout} from 'common/useLayout';
-import {quantityText} from 'domain/totalRows';
+import {itemText} from 'domain/orders/lineText';
 import {splitText} from 'localization/split';
 import {useFormat} from 'store/hooks';
 import {colors, radii, sizes, spacing} from 'theme';
@@ -15,9 +15,9 @@ function MovableItem({line, cents, from, units, isHeld, actions}) {
   const {isPhone} = useLayout();
   const format = useFormat();
   const item = {lineId: line.id, from};
-  const name = splitText.item(quantityText(line), line.name);
+  const name = itemText(line);
   const dragging = {
-    name: units ? splitText.item(quantityText({qty: units}), line.name) : name,
+    name: units ? itemText({qty: units, name: line.name}) : name,
     onLift: () => actions.lift(item),
     onDrop: position =>
       position === undefined || position === from

@@ -231,3 +231,11 @@ settingEffect(
     return refusal?.message ?? order.payments[0].tipCents;
   },
 );
+
+test('the longest slip number that its prompt takes is kept', () => {
+  const {pay} = billToPay(500, {'pay.reference': 'required'});
+  const reference = '7'.repeat(pay('card').refusal.question.maxLength);
+  expect(pay('card', 500, {reference}).order.payments).toMatchObject([
+    {reference},
+  ]);
+});

@@ -57,6 +57,7 @@ function askForSlip(tx, {methodName}) {
     tx.askText('reference', {
       ...payingText.slipPrompt(methodName),
       optional: rule === 'optional',
+      maxLength: LIMITS.nameLength,
     });
   }
 }

@@ -1,9 +1,9 @@
 import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
 import {fractionOf} from '../../money.js';
+import {itemText} from '../../orders/lineText.js';
 import {wasSplit} from '../../orders/status.js';
 import {discountOn, lineCents, unitCents} from '../../pricing.js';
-import {quantityText} from '../../totalRows.js';
 import {billedLines} from '../../totals.js';
 import {addEntry} from '../figures.js';
 import {isSale} from './sale.js';
@@ -12,8 +12,6 @@ import {isSale} from './sale.js';
 // An entry belongs to the day of its stamp `by`, unless it names another.
 
 const NAMING_FIELDS = ['receiptNumber', 'tableLabel', 'callNumber', 'part'];
-
-const itemText = line => `${quantityText(line)} ${line.name}`;
 
 /** The part of a line's discount that is its own, and not its share of the bill's. */
 function ownDiscountCents(order, line, {grossCents, discountCents}) {

@@ -41,6 +41,6 @@ export function cellText(cell, format) {
     case 'clock':
       return format.clock(cell.value);
     default:
-      return String(cell.value).replace('.', format.decimalMark);
+      return format.decimal(cell.value);
   }
 }

@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy.js';
+import {commonText} from '../../../localization/common.js';
 import {reportText} from '../../../localization/reports.js';
 import {totalsText} from '../../../localization/totals.js';
 import {orderTitle} from '../../orderTitle.js';
@@ -8,11 +9,6 @@ import {columnsOf, instant, money} from './cells.js';
 const {columns: heads, rows: labels} = reportText;
 
 const DETAILS = [heads.time, heads.bill, heads.who, heads.why];
-
-const who = ({staffName, approverName}) =>
-  approverName && approverName !== staffName
-    ? labels.approved(staffName, approverName)
-    : staffName;
 
 const footerRow = (label, cents) => [
   label,
@@ -31,7 +27,7 @@ const logOf =
         describe(entry, format),
         instant(entry.at),
         entry.bill.receiptNumber ?? orderTitle(entry.bill, settings),
-        who(entry),
+        commonText.doneBy(entry),
         entry.reason,
         money(entry.cents),
       ]),
@@ -49,7 +45,7 @@ const itemOrBill = ({item}) => item ?? labels.wholeBill;
 
 function editText({was, became}, {amount}) {
   const payment = ([method, cents, tipCents]) =>
-    labels.payment(method, amount(cents), tipCents > 0 && amount(tipCents));
+    commonText.payment(method, amount(cents), tipCents > 0 && amount(tipCents));
   return labels.edited(payment(was), payment(became));
 }
 
