@@ -1,8 +1,4 @@
-<<<<<<< Updated upstream
 import {memo, useMemo} from 'react';
-=======
-import {memo, useCallback, useMemo} from 'react';
->>>>>>> Stashed changes
 import {StyleSheet, View} from 'react-native';
 import chunk from 'lodash/chunk.js';
 import shuffled from 'lodash/shuffle.js';
@@ -13,7 +9,6 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 import {useHardwareKeys} from './useHardwareKeys';
-import {useLatest} from './useLatest';
 
 const DIGITS = [...'1234567890'];
 const BACKSPACE = 'backspace';
@@ -30,12 +25,7 @@ export default function Keypad({
   style,
 }) {
   // The keys get one handler for life, so typing redraws none of them.
-<<<<<<< Updated upstream
   const press = useLatestCallback(onKey);
-=======
-  const latestOnKey = useLatest(onKey);
-  const press = useCallback(key => latestOnKey.current(key), [latestOnKey]);
->>>>>>> Stashed changes
 
   const rows = useMemo(() => {
     const digits = shuffle ? shuffled(DIGITS) : DIGITS;
