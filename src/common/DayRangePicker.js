@@ -17,7 +17,6 @@ export default function DayRangePicker({
   onChange,
   today,
   presets = PRESETS,
-  style,
 }) {
   const weekStart = useSetting('region.weekStart');
   const {preset, from, to} = value;
@@ -35,7 +34,7 @@ export default function DayRangePicker({
   const setTo = day =>
     onChange({preset, from: day < from ? day : from, to: day});
   return (
-    <View style={[styles.picker, style]}>
+    <View style={styles.picker}>
       <ChipRow options={options} value={preset} onChange={choose} />
       {preset === CUSTOM && (
         <Row>

@@ -17,12 +17,10 @@ const BACKSPACE = 'backspace';
 export default function Keypad({
   onKey,
   onEnter,
-  onEscape,
   decimalMark,
   shuffle,
   grow,
   disabled,
-  style,
 }) {
   // The keys get one handler for life, so typing redraws none of them.
   const press = useLatestCallback(onKey);
@@ -32,16 +30,15 @@ export default function Keypad({
     return chunk([...digits.slice(0, 9), decimalMark, digits[9], BACKSPACE], 3);
   }, [shuffle, decimalMark]);
 
-  useHardwareKeys({
-    Escape: onEscape,
-    ...(!disabled && {...typingKeys(press, decimalMark), Enter: onEnter}),
-  });
+  useHardwareKeys(
+    disabled ? {} : {...typingKeys(press, decimalMark), Enter: onEnter},
+  );
 
-  return <Keys {...{rows, press, grow, disabled, style}} />;
+  return <Keys {...{rows, press, grow, disabled}} />;
 }
 
-const Keys = memo(({rows, press, grow, disabled, style}) => (
-  <View style={[styles.pad, grow && styles.grow, style]}>
+const Keys = memo(({rows, press, grow, disabled}) => (
+  <View style={[styles.pad, grow && styles.grow]}>
     {rows.map((keys, index) => (
       <View key={index} style={[styles.row, grow && styles.growingRow]}>
         {keys.map(key =>

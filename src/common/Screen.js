@@ -6,7 +6,6 @@ import {useLayout} from './useLayout';
 /** A grey page clear of the system bars and the keyboard, with an optional white `side` column. */
 export default function Screen({
   scroll,
-  padded = true,
   side,
   sideWidth = sizes.sidePanel,
   sideFirst,
@@ -15,16 +14,12 @@ export default function Screen({
 }) {
   const {gutter, isPhone} = useLayout();
   const insets = useSafeAreaInsets();
-  const clearBy = margin => ({
-    paddingTop: insets.top + margin,
-    paddingBottom: insets.bottom + margin,
-    paddingHorizontal: margin,
-  });
-  const content = [
-    padded && styles.spaced,
-    clearBy(padded ? gutter : 0),
-    style,
-  ];
+  const margins = {
+    paddingTop: insets.top + gutter,
+    paddingBottom: insets.bottom + gutter,
+    paddingHorizontal: gutter,
+  };
+  const content = [styles.spaced, margins, style];
   const edges = {
     paddingLeft: isPhone ? insets.left : 0,
     paddingRight: insets.right,
@@ -45,13 +40,7 @@ export default function Screen({
         <View style={[styles.main, content]}>{children}</View>
       )}
       {side ? (
-        <View
-          style={[
-            styles.side,
-            styles.spaced,
-            clearBy(gutter),
-            {width: sideWidth},
-          ]}>
+        <View style={[styles.side, styles.spaced, margins, {width: sideWidth}]}>
           {side}
         </View>
       ) : null}

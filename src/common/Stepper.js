@@ -14,7 +14,6 @@ export default function Stepper({
   min = 0,
   max = Infinity,
   onPressValue,
-  disabled,
   style,
 }) {
   return (
@@ -22,7 +21,7 @@ export default function Stepper({
       <IconButton
         icon="minus"
         label={commonText.decrease(label)}
-        disabled={disabled || value <= min}
+        disabled={value <= min}
         onPress={() => onChange(value - 1, -1)}
       />
       {onPressValue ? (
@@ -30,7 +29,6 @@ export default function Stepper({
           variant="plain"
           title={String(value)}
           label={commonText.typeValue(label, value)}
-          disabled={disabled}
           onPress={onPressValue}
           style={styles.typed}
         />
@@ -46,7 +44,7 @@ export default function Stepper({
       <IconButton
         icon="plus"
         label={commonText.increase(label)}
-        disabled={disabled || value >= max}
+        disabled={value >= max}
         onPress={() => onChange(value + 1, 1)}
       />
     </Row>

@@ -6,10 +6,10 @@ import Row from './Row';
 import Text from './Text';
 
 /** A bill's subtotal, discount, service, taxes and rounding, over its total. */
-export default function Totals({order, hideTotal, style}) {
+export default function Totals({order, hideTotal}) {
   const format = useFormat();
   return (
-    <View testID="totals" style={[styles.totals, style]}>
+    <View testID="totals" style={styles.totals}>
       {totalRows(order, format).map(row => (
         <Row key={row.key} spread>
           <Text variant="small" tone="muted" style={styles.label}>

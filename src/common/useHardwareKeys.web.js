@@ -1,6 +1,6 @@
 import {useLayoutEffect} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {useIsOnTop} from './layers';
-import {useLatest} from './useLatest';
 
 const listeners = [];
 
@@ -15,7 +15,7 @@ function dispatchKey(event) {
     return;
   }
   const handle = listeners
-    .map(({current}) => current[event.key])
+    .map(handlerFor => handlerFor(event.key))
     .findLast(Boolean);
   if (!handle) {
     return;
@@ -34,11 +34,12 @@ window.addEventListener('pointerdown', () => (isTabbing = false), true);
 
 /** Runs `handlers[event.key]` while no sheet covers the caller and no field is being typed in. */
 export function useHardwareKeys(handlers) {
-  const latest = useLatest(useIsOnTop() ? handlers : {});
+  const isOnTop = useIsOnTop();
+  const handlerFor = useLatestCallback(key => isOnTop && handlers[key]);
   useLayoutEffect(() => {
-    listeners.push(latest);
+    listeners.push(handlerFor);
     return () => {
-      listeners.splice(listeners.indexOf(latest), 1);
+      listeners.splice(listeners.indexOf(handlerFor), 1);
     };
-  }, [latest]);
+  }, [handlerFor]);
 }

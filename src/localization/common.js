@@ -1,6 +1,9 @@
 export const counted = (count, one, many = `${one}s`) =>
   `${count} ${count === 1 ? one : many}`;
 
+/** "T4 · 2 guests", leaving out the parts that are empty. */
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
 export const commonText = {
   back: 'Back',
   cancel: 'Cancel',

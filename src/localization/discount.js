@@ -1,3 +1,5 @@
+import {dotted} from './common.js';
+
 export const discountText = {
   overLimit: limit => `Discount above ${limit}`,
   badPercent:
@@ -23,8 +25,7 @@ export const discountText = {
   quick: 'Quick discounts',
   takeOff: size => `${size} off`,
   onTheHouse: 'On the house',
-  current: (size, reason) =>
-    [`Now ${size} off`, reason].filter(Boolean).join(' · '),
+  current: (size, reason) => dotted(`Now ${size} off`, reason),
   remove: 'Remove',
   kind: 'Kind of discount',
   kinds: {pct: 'Percent', amount: 'Amount'},

@@ -17,7 +17,6 @@ export const manageText = {
   offline:
     'Changes here need the server, which cannot be reached now. Selling still works.',
   section: 'Section',
-  details: (...parts) => parts.filter(Boolean).join(' · '),
   name: 'Name',
   active: 'In use',
   inactive: 'Not in use',

@@ -4,6 +4,7 @@ import Card from 'common/Card';
 import Row from 'common/Row';
 import Text from 'common/Text';
 import {attentionEntryText, attentionText} from 'localization/attention';
+import {dotted} from 'localization/common';
 import {showEntryBill} from 'store/attention/sagas';
 import {useFlow, useFormat, useOrderTitle, usePerform} from 'store/hooks';
 import BillChooser from './BillChooser';
@@ -31,7 +32,7 @@ export default function AttentionEntry({entry}) {
   return (
     <Card role="group" aria-label={title} title={title}>
       <Text variant="small" tone="muted">
-        {facts.filter(Boolean).join(' · ')}
+        {dotted(...facts)}
       </Text>
       <Text>{happened}</Text>
       <Text variant="label">{advice}</Text>

@@ -8,6 +8,7 @@ import {billTime} from 'domain/history';
 import {wasSplit} from 'domain/orders/status';
 import {handBackText} from 'domain/payments/records';
 import {billsText} from 'localization/bills';
+import {dotted} from 'localization/common';
 import {orderText} from 'localization/ordering';
 import {useFormat, useRecord} from 'store/hooks';
 import {spacing} from 'theme';
@@ -45,7 +46,7 @@ function Circumstances({order}) {
   ];
   return (
     <Text variant="small" tone="muted">
-      {facts.filter(Boolean).join(' · ')}
+      {dotted(...facts)}
     </Text>
   );
 }

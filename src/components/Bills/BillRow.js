@@ -9,6 +9,7 @@ import {billTime} from 'domain/history';
 import {balanceCents, hasPayments, isOpen} from 'domain/orders/status';
 import {standingPayments} from 'domain/payments/records';
 import {billsText} from 'localization/bills';
+import {dotted} from 'localization/common';
 import {useFormat, useOrderTitle} from 'store/hooks';
 import {colors, radii, spacing} from 'theme';
 import BillBadges from './BillBadges';
@@ -30,10 +31,10 @@ function BillRow({order, isSelected, onSelect}) {
       <Row>
         <View style={styles.words}>
           <Text variant="label" numberOfLines={1}>
-            {[order.receiptNumber, titleOf(order)].filter(Boolean).join(' · ')}
+            {dotted(order.receiptNumber, titleOf(order))}
           </Text>
           <Text variant="small" tone="muted" numberOfLines={1}>
-            {[when, methods.join(' + ')].filter(Boolean).join(' · ')}
+            {dotted(when, methods.join(' + '))}
           </Text>
         </View>
         {isWide && <BillBadges order={order} />}

@@ -6,6 +6,7 @@ import Icon from 'common/Icon';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
 import {useNow} from 'common/useNow';
+import {dotted} from 'localization/common';
 import {selectTableSummary} from 'store/floor/selectors';
 import {useFormat} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
@@ -52,9 +53,7 @@ function TileFace({
   const tone = TONES[summary.status];
   // Where the label needs the whole first line, the status goes below it.
   const isStacked = isNarrow || table.label.length > SHORT_LABEL;
-  const note = [isStacked && facts.status, facts.split, facts.waiter]
-    .filter(Boolean)
-    .join(' · ');
+  const note = dotted(isStacked && facts.status, facts.split, facts.waiter);
   return (
     <Touchable
       label={[table.label, ...Object.values(facts)].filter(Boolean).join(', ')}

@@ -6,14 +6,17 @@ import Sheet from 'common/Sheet';
 import Stepper from 'common/Stepper';
 import {itemText} from 'domain/orders/lineText';
 import {billedLines} from 'domain/totals';
+import {dotted} from 'localization/common';
 import {orderActionsText} from 'localization/floor';
 import {orderText} from 'localization/ordering';
 import TargetSheet from './TargetSheet';
 
 const detailsOf = ({seat, modifiers, note}) =>
-  [seat && orderText.seat(seat), ...modifiers.map(({name}) => name), note]
-    .filter(Boolean)
-    .join(' · ');
+  dotted(
+    seat && orderText.seat(seat),
+    ...modifiers.map(({name}) => name),
+    note,
+  );
 
 /** Picks how many of each line go to another table, and then the table. */
 export default function MoveLinesSheet({order, onDone, onClose}) {

@@ -6,7 +6,7 @@ import Sheet from 'common/Sheet';
 import Text from 'common/Text';
 import GuestSheet from 'components/Floor/GuestSheet';
 import {isInUse} from 'domain/catalogue/records';
-import {orderTitle} from 'domain/orderTitle';
+import {orderTitle} from 'domain/orders/names';
 import {orderActionsText} from 'localization/floor';
 import {useList, usePerform, useRecord} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';

@@ -9,7 +9,7 @@ import StatusBadges from 'common/StatusBadges';
 import {useHardwareKeys} from 'common/useHardwareKeys';
 import {useLayout} from 'common/useLayout';
 import PaperPreview from 'components/Printing/PaperPreview';
-import {orderTitle} from 'domain/orderTitle';
+import {orderTitle} from 'domain/orders/names';
 import {receiptOf} from 'domain/printing/receipts';
 import {commonText} from 'localization/common';
 import {printingText} from 'localization/printing';

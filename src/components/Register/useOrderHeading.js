@@ -1,8 +1,8 @@
 import {shallowEqual, useSelector} from 'react-redux';
 import {useNow} from 'common/useNow';
 import {minutesBetween} from 'domain/calendar';
+import {orderTitle} from 'domain/orders/names';
 import {isOpen} from 'domain/orders/status';
-import {orderTitle} from 'domain/orderTitle';
 import {commonText, orderStatusText} from 'localization/common';
 import {orderText} from 'localization/ordering';
 import {registerText} from 'localization/register';

@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import {StyleSheet, View} from 'react-native';
 import {Cell} from 'react-native-table-component';
 import Text from 'common/Text';
-import {dotted} from 'domain/printing/document';
+import {dotted} from 'localization/common';
 import {colors, spacing} from 'theme';
 
 const LOOKS = {

@@ -4,6 +4,7 @@ import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
+import union from 'lodash/union.js';
 import {takeStock} from '../changes/ordering/stock.js';
 import {parseOrRefuse} from '../changes/refusal.js';
 import {withLinesAdded} from '../orders/lines.js';
@@ -14,6 +15,7 @@ import {
   isEditable,
   isOpen,
 } from '../orders/status.js';
+import {billedLines, isBilled} from '../totals.js';
 import {itemsOf, raiseAttention} from './attention.js';
 import {followOnBill, reportFollowOn} from './followOn.js';
 import {
@@ -23,7 +25,7 @@ import {
 } from './keptPayments.js';
 import {checkClosingBill} from './kitchenTickets.js';
 import {reclaim} from './reclaim.js';
-import {isBilled, linesBeyond} from './units.js';
+import {linesBeyond} from './units.js';
 import {unknownOrder} from './unknownOrder.js';
 
 const CHARGES = [
@@ -57,7 +59,7 @@ const NEVER_ADOPTED = [
 const differ = (a, b, fields) => fields.some(key => !isEqual(a[key], b[key]));
 
 function reportUnseenEdits(tx, current, bill, reclaimedLines) {
-  const known = [...current.lines.filter(isBilled), ...reclaimedLines];
+  const known = [...billedLines(current), ...reclaimedLines];
   const knownById = keyBy(current.lines, 'id');
   const removed = linesBeyond(bill.lines, known);
   const repriced = bill.lines.filter(
@@ -111,7 +113,7 @@ function linesAsShown(tx, current, bill, reclaimedLines) {
 function adoptContents(tx, current, isSeenPayment) {
   const bill = parseOrRefuse(ClosingBillSchema, tx.change.bill);
   const reclaimed = reclaim(tx, current, bill, isSeenPayment);
-  const unseen = linesBeyond(current.lines, bill.lines.filter(isBilled));
+  const unseen = linesBeyond(current.lines, billedLines(bill));
   reportUnseenEdits(tx, current, bill, reclaimed.lines);
   checkClosingBill(tx, bill, [...current.lines, ...reclaimed.lines], unseen);
   takeStockAgain(tx, current, bill, reclaimed.lines);
@@ -120,7 +122,7 @@ function adoptContents(tx, current, isSeenPayment) {
     ...pick(current, NEVER_ADOPTED),
     status: 'billing',
     mergedInto: null,
-    movedFrom: [...new Set([...current.movedFrom, ...bill.movedFrom])],
+    movedFrom: union(current.movedFrom, bill.movedFrom),
     lines: linesAsShown(tx, current, bill, reclaimed.lines),
     payments: [...current.payments, ...reclaimed.payments],
   };

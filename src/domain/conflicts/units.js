@@ -2,11 +2,10 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import {cutLine, isSent} from '../orders/lines.js';
+import {isBilled} from '../totals.js';
 
 // Sending, voiding and moving cut a line differently on each device. All its pieces keep its
 // `originId`, so two copies of a bill are compared by the units of each origin.
-
-export const isBilled = line => !line.voided;
 
 const originsOf = lines => uniq(lines.map(line => line.originId));
 

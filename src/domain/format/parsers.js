@@ -1,9 +1,9 @@
 import escapeRegExp from 'lodash/escapeRegExp.js';
 import {formatText} from '../../localization/format.js';
+import {WHOLE_IN_BASIS_POINTS} from '../money.js';
 import {readNumber} from './readNumber.js';
 
 const LONGEST_INPUT = 60;
-const HUNDRED_PERCENT = 10000;
 
 // Arabic, Persian and Thai keyboards. Each run starts at a multiple of 16.
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0e50-\u0e59]/g;
@@ -79,7 +79,7 @@ export function createParsers({decimals, signs, style}) {
       if (error) {
         return {error};
       }
-      return basisPoints < 0 || basisPoints > HUNDRED_PERCENT
+      return basisPoints < 0 || basisPoints > WHOLE_IN_BASIS_POINTS
         ? {error: formatText.percentRange}
         : {value: basisPoints / 100};
     },

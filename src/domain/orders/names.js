@@ -1,14 +1,17 @@
+import {dotted} from '../../localization/common.js';
 import {orderText} from '../../localization/ordering.js';
 
 /** "T4", "Takeaway A12 · Sam" or "T4 · bill 2". A bare number reads as "Table 4". */
 export function orderName(order, takeawayLabel) {
   const {tableLabel, callNumber, guestName, part} = order;
   const takeaway = [takeawayLabel, callNumber].filter(Boolean).join(' ');
-  const name = tableLabel
-    ? tableName(tableLabel)
-    : [takeaway, guestName].filter(Boolean).join(' · ');
+  const name = tableLabel ? tableName(tableLabel) : dotted(takeaway, guestName);
   return part ? orderText.part(name, part) : name;
 }
+
+/** `orderName` under the outlet's own word for takeaway. */
+export const orderTitle = (order, settings) =>
+  orderName(order, settings['order.takeawayLabel']);
 
 export const tableName = label =>
   /^\d+$/.test(label) ? orderText.table(label) : label;

@@ -19,8 +19,6 @@ export const columnsRow = cells => ({type: 'columns', cells});
 
 export const qrRow = text => text && {type: 'qr', text};
 
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
-
 /** Sections are lists of rows, with a rule between them. Empty rows and sections are left out. */
 export function documentOf(title, sections) {
   const rows = sections

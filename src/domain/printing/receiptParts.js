@@ -1,12 +1,13 @@
+import {dotted} from '../../localization/common.js';
 import {orderText} from '../../localization/ordering.js';
 import {receiptText} from '../../localization/printing.js';
 import {totalsText} from '../../localization/totals.js';
+import {orderTitle} from '../orders/names.js';
 import {balanceCents, hasPayments, isOpen} from '../orders/status.js';
-import {orderTitle} from '../orderTitle.js';
 import {standingPayments} from '../payments/records.js';
 import {tipSuggestions} from '../payments/suggestions.js';
 import {totalRows} from '../totalRows.js';
-import {centred, detail, dotted, heading, textRow} from './document.js';
+import {centred, detail, heading, textRow} from './document.js';
 
 export function outletRows({outlet, settings}) {
   const number = settings['tax.registrationNumber'];

@@ -1,14 +1,8 @@
 import keyBy from 'lodash/keyBy.js';
+import {dotted} from '../../localization/common.js';
 import {receiptText} from '../../localization/printing.js';
-import {orderTitle} from '../orderTitle.js';
-import {
-  centred,
-  documentOf,
-  dotted,
-  heading,
-  qrRow,
-  textRow,
-} from './document.js';
+import {orderTitle} from '../orders/names.js';
+import {centred, documentOf, heading, qrRow, textRow} from './document.js';
 import {itemRows} from './receiptItems.js';
 import {
   moneyRows,

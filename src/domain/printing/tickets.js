@@ -1,12 +1,13 @@
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import times from 'lodash/times.js';
+import {dotted} from '../../localization/common.js';
 import {orderText} from '../../localization/ordering.js';
 import {ticketText} from '../../localization/printing.js';
-import {orderTitle} from '../orderTitle.js';
+import {orderTitle} from '../orders/names.js';
 import {lineCents} from '../pricing.js';
 import {quantityText} from '../totalRows.js';
-import {centred, documentOf, dotted, heading, textRow} from './document.js';
+import {centred, documentOf, heading, textRow} from './document.js';
 
 // Past this, a ticket for each unit would only empty the roll.
 const MOST_SINGLE_TICKETS = 20;

@@ -1,9 +1,8 @@
 import {call, select} from 'redux-saga/effects';
 import sumBy from 'lodash/sumBy';
 import {unitCount} from 'domain/orders/lines';
-import {tableName} from 'domain/orders/names';
+import {orderTitle, tableName} from 'domain/orders/names';
 import {balanceCents, isEditable, isOpen} from 'domain/orders/status';
-import {orderTitle} from 'domain/orderTitle';
 import {billedLines} from 'domain/totals';
 import {floorText, rearrangeText} from 'localization/floor';
 import {orderText} from 'localization/ordering';

@@ -5,9 +5,9 @@ import uniq from 'lodash/uniq';
 import {cartRows} from 'domain/orders/cart';
 import {isNew, nextToFire, planSend} from 'domain/orders/courses';
 import {lastRound, orderedCounts, unitCount} from 'domain/orders/lines';
+import {orderTitle} from 'domain/orders/names';
 import {isEditable, isOpen} from 'domain/orders/status';
 import {offersTakeaway} from 'domain/orders/tables';
-import {orderTitle} from 'domain/orderTitle';
 import {descendantsOf, rootOf} from 'domain/splits/family';
 import {isBilled} from 'domain/totals';
 import {

@@ -1,6 +1,6 @@
 import {eventChannel} from 'redux-saga';
 import {call, getContext, select, takeEvery} from 'redux-saga/effects';
-import {orderTitle} from 'domain/orderTitle';
+import {orderTitle} from 'domain/orders/names';
 import {keyOf} from 'domain/sync/replica';
 import {syncText} from 'localization/sync';
 import {selectSettings} from 'store/records/selectors';

@@ -1,6 +1,7 @@
 import truncate from 'lodash/truncate.js';
 import {orBlank, readTypedRecord} from 'domain/catalogue/typedRecord';
 import {ruleText} from 'domain/menu/modifiers';
+import {dotted} from 'localization/common';
 import {manageText} from 'localization/manage';
 import CountField from '../fields/CountField';
 import NameField from '../fields/NameField';
@@ -37,10 +38,7 @@ function Fields({form, isNew}) {
 function describe(group) {
   const names = group.options.map(option => option.name).join(', ');
   return {
-    subtitle: manageText.details(
-      ruleText(group),
-      truncate(names, OPTION_SUMMARY),
-    ),
+    subtitle: dotted(ruleText(group), truncate(names, OPTION_SUMMARY)),
   };
 }
 

@@ -5,6 +5,7 @@ import FormPicker from 'common/form/FormPicker';
 import FormToggle from 'common/form/FormToggle';
 import {startingTaxIds} from 'domain/catalogue/records';
 import {orBlank, readTypedRecord} from 'domain/catalogue/typedRecord';
+import {dotted} from 'localization/common';
 import {manageText} from 'localization/manage';
 import {useFormat, useList, useSetting} from 'store/hooks';
 import {containerValues, readContainer} from '../fields/container';
@@ -68,7 +69,7 @@ function describe(product, {list, stock, settings, format}) {
   const category = list('category').find(({id}) => id === product.categoryId);
   const count = settings['stock.track'] ? stock[product.id]?.count : null;
   return {
-    subtitle: manageText.details(
+    subtitle: dotted(
       category?.name,
       Number.isInteger(count) && text.inStock(count),
       product.sample && manageText.sample.mark,

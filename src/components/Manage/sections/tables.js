@@ -1,3 +1,4 @@
+import {dotted} from 'localization/common';
 import {manageText} from 'localization/manage';
 import NameField from '../fields/NameField';
 import SeatingFields, {readTable, seatingValues} from '../fields/SeatingFields';
@@ -29,7 +30,7 @@ export const tables = {
   Action: NumberedTables,
   Fields,
   describe: ({areaId, seats}, {list}) => ({
-    subtitle: manageText.details(
+    subtitle: dotted(
       list('area').find(({id}) => id === areaId).name,
       text.seatCount(seats),
     ),

@@ -12,6 +12,7 @@ import {isSent, withLinesAdded} from '../../orders/lines.js';
 import {listOfLines} from '../../orders/lineSchema.js';
 import {orderName} from '../../orders/names.js';
 import {hasPayments, isEditable} from '../../orders/status.js';
+import {isBilled} from '../../totals.js';
 import {lineOn, orderToChange, withStaffAdmitted} from './guards.js';
 import {taxedFor} from './lineParts.js';
 import {billsAt, newOrder, placeOf} from './place.js';
@@ -163,7 +164,7 @@ export const moveLines = {
     allowMove(tx);
     let target = receivingOrder(tx, named, tableId);
     checkConcessions(tx, named, target);
-    const found = findUnits(tx, named, units, line => !line.voided);
+    const found = findUnits(tx, named, units, isBilled);
     for (const {order, lines} of found.filter(
       each => each.order.id !== target.id,
     )) {

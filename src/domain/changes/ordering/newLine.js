@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import {orderingText, orderText} from '../../../localization/ordering.js';
 import {Name, Price} from '../../catalogue/fields.js';
 import {CATALOGUE_LIMITS} from '../../catalogue/limits.js';
-import {Id, Note, PriceCents} from '../../limits.js';
+import {Id, listUpTo, Note, PriceCents} from '../../limits.js';
 import {copyTaxes} from '../../menu/taxes.js';
 import {LineSchema} from '../../orders/lineSchema.js';
 import {lineOn} from './guards.js';
@@ -20,10 +20,7 @@ import {
 export const OffMenuItem = v.object({
   name: Name,
   priceCents: Price,
-  taxIds: v.optional(
-    v.pipe(v.array(Id), v.maxLength(CATALOGUE_LIMITS.taxesPerProduct)),
-    () => [],
-  ),
+  taxIds: v.optional(listUpTo(CATALOGUE_LIMITS.taxesPerProduct, Id), () => []),
 });
 
 /** All that a line says of what was ordered, and nothing of how many or what became of it. */

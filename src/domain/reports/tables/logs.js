@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy.js';
 import {commonText} from '../../../localization/common.js';
 import {reportText} from '../../../localization/reports.js';
 import {totalsText} from '../../../localization/totals.js';
-import {orderTitle} from '../../orderTitle.js';
+import {orderTitle} from '../../orders/names.js';
 import {loggedOf} from '../figures.js';
 import {columnsOf, instant, money} from './cells.js';
 

@@ -1,9 +1,9 @@
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
+import {dotted} from '../../../localization/common.js';
 import {reportText} from '../../../localization/reports.js';
 import {totalsText} from '../../../localization/totals.js';
 import {withRate} from '../../totalRows.js';
-import {dotted} from '../../printing/document.js';
 import {rowsOf, totalOf} from '../figures.js';
 import {columnsOf, largestFirst, money, number} from './cells.js';
 
