@@ -13,7 +13,7 @@ import {useHardwareKeys} from './useHardwareKeys';
 const DIGITS = [...'1234567890'];
 const BACKSPACE = 'backspace';
 
-/** Calls `onKey` with a digit, the `decimalMark` if one is given, or 'backspace'. */
+/** Calls `onKey` with a digit, 'backspace' or, where there is a `decimalMark`, a point or comma. */
 export default function Keypad({
   onKey,
   onEnter,
@@ -54,11 +54,9 @@ const Keys = memo(({rows, press, grow, disabled}) => (
 ));
 
 function typingKeys(press, decimalMark) {
-  const pressMark = decimalMark ? () => press(decimalMark) : undefined;
+  const keys = decimalMark ? [...DIGITS, '.', ','] : DIGITS;
   return {
-    ...Object.fromEntries(DIGITS.map(digit => [digit, () => press(digit)])),
-    '.': pressMark,
-    ',': pressMark,
+    ...Object.fromEntries(keys.map(key => [key, () => press(key)])),
     Backspace: () => press(BACKSPACE),
   };
 }

@@ -9,6 +9,10 @@ export function afterKey(text, key, {decimals, decimalMark}) {
   if (key === decimalMark) {
     return fraction === undefined ? `${text || '0'}${key}` : text;
   }
+  // From a keyboard. It may mark decimals or thousands, which the whole amount will show.
+  if (key === '.' || key === ',') {
+    return `${text || '0'}${key}`;
+  }
   const isFull = fraction?.length >= decimals || text.length >= LONGEST_AMOUNT;
   return isFull ? text : `${text === '0' ? '' : text}${key}`;
 }

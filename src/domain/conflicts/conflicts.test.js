@@ -232,6 +232,13 @@ describe('two devices open the same free table', () => {
     expect(orders[0].guestCount).toBe(3);
   });
 
+  test('a service charge that one of them removed stays removed', () => {
+    const [order] = openTwice(b =>
+      b.make('service.waive', {orderId: 'B', waived: true}),
+    );
+    expect(order.serviceWaived).toMatchObject({by: {deviceId: 'B'}});
+  });
+
   test('they stay two once one has a payment', () => {
     const orders = openTwice(b => pay(b, {orderId: 'B', tenderedCents: 100}));
     expect(orders.map(items)).toEqual([['1 Tea'], ['1 Dumplings']]);

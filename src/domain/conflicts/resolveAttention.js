@@ -89,9 +89,9 @@ export const resolveAttention = {
       return;
     }
     if (resolution === 'handed back') {
-      replaceKept(tx, entry, [
-        {...keptPayment(tx, entry), returned: tx.stamp()},
-      ]);
+      const payment = {...keptPayment(tx, entry), returned: tx.stamp()};
+      const order = replaceKept(tx, entry, [payment]);
+      tx.emit({type: 'payment.returned', order, payment});
     }
     closeAttention(tx, entry, resolution);
   },

@@ -186,3 +186,16 @@ settingEffect(
         requests(settings, till => pay(till, 'bill', method))[0]?.opensDrawer,
     ),
 );
+
+test('the drawer opens for the cash that a void hands back', () => {
+  const all = requests({}, till => {
+    pay(till, 'bill', 'cash');
+    till.events = [];
+    till.make(
+      'bill.void',
+      {...BILL, reason: 'Wrong table'},
+      {confirmed: ['handBack']},
+    );
+  });
+  expect(all.filter(request => request.opensDrawer)).toHaveLength(1);
+});

@@ -12,6 +12,15 @@ const NOON = '10/03/2027 12:00';
 
 const payAll = (till, bills) => bills.forEach(({id}) => pay(till, id));
 
+settingEffect(
+  'tip.enabled',
+  [
+    [true, 'Tips | 0.00'],
+    [false, 'Refunds | 0.00'],
+  ],
+  settings => shownOn(tillWith({}, {settings})).summary.at(-1),
+);
+
 describe('sales', () => {
   test('an open bill is no sale: the summary has zeros, and there is nothing else', () => {
     const shown = shownOn(tillWith({soup: 1}));

@@ -3,7 +3,7 @@ import {rowsMatching} from '../../../test/documents.js';
 import {cardPayment, orderSoup, sellSoup} from '../../../test/sales.js';
 import {settingEffect} from '../../../test/settingEffect.js';
 import {retryJob} from './queue';
-import {printReceipt} from './sagas';
+import {printPreBill, printReceipt} from './sagas';
 import {
   selectFailedTicketCount,
   selectPrinterState,
@@ -35,6 +35,18 @@ test('a ticket is printed once, by the device that sent it', async () => {
   await sender.restart();
   expect(await printedRows(sender, /Soup/)).toEqual(['1× Soup']);
   expect(await printedRows(other, /Soup/)).toEqual([]);
+});
+
+test('the bill of a split table asks only for the parts that are unpaid', async () => {
+  const device = await deviceWith({'printer.receipt': 'counter'});
+  await orderSoup(device, 'o', 't1');
+  const {childOrderIds} = await device.make('split.make', {
+    orderId: 'o',
+    plan: {mode: 'by amount', amounts: [200]},
+  });
+  await device.make('payment.take', cardPayment(childOrderIds[0]));
+  await device.run(printPreBill, 'o');
+  expect(await printedRows(device, /^Total/)).toEqual(['Total $3.00']);
 });
 
 test('a failed ticket blocks no sale, and stays through a restart until it is printed', async () => {

@@ -1,11 +1,14 @@
-import {all, call, getContext, select, takeEvery} from 'redux-saga/effects';
+import {call, getContext, select, takeEvery} from 'redux-saga/effects';
+import {isOpen} from 'domain/orders/status';
 import {addressOf, jobOf, PAPERS, receiptJob} from 'domain/printing/jobs';
 import {preBillOf, receiptOf, refundSlipOf} from 'domain/printing/receipts';
 import {testPageOf} from 'domain/printing/samples';
+import {descendantsOf} from 'domain/splits/family';
 import {printingText} from 'localization/printing';
 import {perform} from 'store/changes/sagas';
 import {goTo} from 'store/navigation/sagas';
 import {
+  selectAll,
   selectOrder,
   selectSetting,
   selectSettings,
@@ -28,10 +31,16 @@ function* requirePrinter(station = 'receipt') {
   return isThere;
 }
 
+/** A bill that was split prints as those of its parts that are still to pay. */
 export function* printPreBill(...orderIds) {
-  if (yield call(requirePrinter)) {
+  const byId = yield select(selectAll, 'order');
+  const getOrder = id => byId[id];
+  const orders = orderIds
+    .map(getOrder)
+    .flatMap(order => [order, ...descendantsOf(order, getOrder)])
+    .filter(isOpen);
+  if (orders.length > 0 && (yield call(requirePrinter))) {
     const context = yield call(printContext);
-    const orders = yield all(orderIds.map(id => select(selectOrder, id)));
     yield call(
       enqueue,
       jobOf(

@@ -2,7 +2,11 @@ import sumBy from 'lodash/sumBy.js';
 import * as v from 'valibot';
 import {payingText} from '../../../localization/paying.js';
 import {Cents, Id, Reason} from '../../limits.js';
-import {handBack, handBackText} from '../../payments/records.js';
+import {
+  handBack,
+  handBackText,
+  standingPayments,
+} from '../../payments/records.js';
 import {checkCorrectable} from './guards.js';
 import {withdrawFood} from './voidedFood.js';
 
@@ -46,6 +50,9 @@ export const voidBill = {
       closedAt: order.closed?.at ?? voidedBy.at,
       payments: order.payments.map(each => ({...each, returned: voidedBy})),
     });
+    for (const payment of standingPayments(voided)) {
+      tx.emit({type: 'payment.returned', order: voided, payment});
+    }
     // An earlier day's food is long gone.
     if (voided.day === voidedBy.day) {
       withdrawFood(tx, voided);

@@ -11,7 +11,8 @@ import {columnsOf, day, hour, largestFirst, money, number} from './cells.js';
 
 const {columns: heads, rows: labels} = reportText;
 
-export function summary(figures) {
+export function summary(figures, settings) {
+  const tips = totalOf(figures, 'tipCents');
   const sales = totalOf(figures, 'salesCents');
   const bills = totalOf(figures, 'bills');
   return {
@@ -25,7 +26,9 @@ export function summary(figures) {
         reportText.tables[kind],
         money(loggedOf(figures, kind).cents),
       ]),
-      [labels.tips, money(totalOf(figures, 'tipCents'))],
+      ...(settings['tip.enabled'] || tips !== 0
+        ? [[labels.tips, money(tips)]]
+        : []),
     ],
     footer: [],
   };

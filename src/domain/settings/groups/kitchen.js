@@ -12,7 +12,7 @@ export const kitchen = defineGroup('Kitchen', [
   {
     key: 'kitchen.beforePay',
     label: 'Kitchen send before pay',
-    help: 'What Pay and Split do with items that have not been sent yet.',
+    help: 'What paying or splitting a bill does with items that have not been sent yet.',
     words: `must send before paying, send automatically on payment, pay first
       then cook, fire when paid, prepay, unsent items at checkout, block
       payment until sent, pay without sending`,

@@ -15,7 +15,7 @@ export const splitting = defineGroup('Splitting bills', [
     label: 'Split equally',
     help: 'Lets a bill be divided into equal parts.',
     words: `split evenly, even split, equal shares, in half, 50/50, three
-      ways, per person, by number of guests, split the bill`,
+      ways, per person, by number of guests, split the bill, go Dutch`,
     ...toggle(true),
   },
   {

@@ -59,6 +59,7 @@ export const SAME_MEANING = rows(`
   send, sent;
   show, shown, display, visible;
   hide, hidden;
+  remove, get rid;
   forget, forgot, forgotten;
   wrong, incorrect;
   keep, kept;
