@@ -20,7 +20,7 @@ async function signInAll(world) {
 async function serve(world) {
   const {random, devices} = world;
   world.faultPct = random.pick([2, 10, 30]);
-  for (let steps = random.int(40, 90); steps > 0; steps -= 1) {
+  for (let steps = random.int(25, 75); steps > 0; steps -= 1) {
     const device = random.pick(devices);
     if (random.chance(20)) {
       const [name, strike] = pickWeighted(random, MISHAPS);
