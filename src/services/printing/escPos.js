@@ -6,6 +6,8 @@ import {toByteArray} from 'base64-js';
 // Above the middle, so that the soft edges of small letters print too.
 const INK_THRESHOLD = 176;
 const FEED_LINES = [0x1b, 0x64];
+// The encoder's own pulse() gives no bytes in a job that prints nothing.
+const OPEN_DRAWER = [0x1b, 0x70, 0, 50, 250];
 
 function pixelsOf(dataUri) {
   const png = UPNG.decode(
@@ -24,7 +26,7 @@ export function encodeEscPos(pictures, {paper, feedLines, cuts, opensDrawer}) {
     newline: '',
   }).initialize();
   if (opensDrawer) {
-    encoder.pulse();
+    encoder.raw(OPEN_DRAWER);
   }
   for (const picture of pictures) {
     encoder.image(pixelsOf(picture), {
