@@ -15,6 +15,7 @@ import {
   askForTheBill,
   billsOnServer,
   outletSelling,
+  settle,
   tender,
 } from './support/payment.js';
 import {addItems} from './support/register.js';
@@ -24,10 +25,7 @@ const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 async function sell(page, table, ...tenders) {
   await askForTheBill(page, table);
-  for (const [method, amount] of tenders) {
-    await tender(page, method, amount);
-  }
-  await button(page, 'Done').click();
+  await settle(page, ...tenders);
 }
 
 test('editing a payment reopens the bill and leaves a history @acceptance @settling', async ({
@@ -175,7 +173,7 @@ async function sellLastYear(outlet, count) {
     till.make('line.add', {orderId, productId: 'soup'});
     till.make('payment.take', {orderId, paymentId: orderId, methodId: 'card'});
   }
-  await outlet.api('POST', '/sync', {changes: till.changes});
+  await outlet.call('POST', '/sync', {changes: till.changes});
 }
 
 test('bills that the device does not hold come from the server in pages, and can be put right @settling', async ({

@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures.js';
-import {openTable, seatGuests, tableTile} from './support/floor.js';
+import {openTable, orderAt, seatGuests, tableTile} from './support/floor.js';
 import {
   addItems,
   cartLine,
@@ -7,12 +7,6 @@ import {
   openOrderActions,
 } from './support/register.js';
 import {button, goTo, sheet} from './support/shell.js';
-
-async function serve(page, table, guests, ...items) {
-  await seatGuests(page, table, guests);
-  await addItems(page, ...items);
-  await goTo(page, 'Floor');
-}
 
 const expectTable = (page, label, words) =>
   expect(tableTile(page, label)).toHaveAccessibleName(words);
@@ -23,8 +17,8 @@ for (const size of ['tablet', 'phone']) {
     openTill,
   }) => {
     const page = await openTill(await createOutlet(), {size});
-    await serve(page, 'T1', 3, 'Soup', 'Salad');
-    await serve(page, 'T2', 2, 'Tea');
+    await orderAt(page, 'T1', 3, 'Soup', 'Salad');
+    await orderAt(page, 'T2', 2, 'Tea');
 
     await button(page, 'Move').click();
     await openTable(page, 'T1');

@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {expect, test} from './support/fixtures.js';
 import {seatGuests} from './support/floor.js';
-import {billsOnServer, outletSelling, tender} from './support/payment.js';
+import {billsOnServer, outletSelling, settle} from './support/payment.js';
 import {printed, recordPrints} from './support/printing.js';
 import {addItems, startPayment} from './support/register.js';
 import {settingEffect} from './support/settingEffect.js';
@@ -11,10 +11,7 @@ async function sell(page, items, tenders = {Card: undefined}) {
   await seatGuests(page, 'T1');
   await addItems(page, ...items);
   await startPayment(page);
-  for (const [method, amount] of Object.entries(tenders)) {
-    await tender(page, method, amount);
-  }
-  await button(page, 'Done').click();
+  await settle(page, ...Object.entries(tenders));
 }
 
 const tiles = page =>

@@ -22,7 +22,7 @@ async function atSettings(opening) {
 }
 
 const onServer = (outlet, key) => async () => {
-  const {records} = await outlet.api('GET', '/snapshot');
+  const {records} = await outlet.call('GET', '/snapshot');
   return records.find(({id}) => id === key)?.data.value;
 };
 
@@ -85,7 +85,7 @@ test.describe('Settings @settings', () => {
   }) => {
     const outlet = await createOutlet();
     const put = (id, value) =>
-      outlet.api('PUT', '/settings', {records: [{id, value}]});
+      outlet.call('PUT', '/settings', {records: [{id, value}]});
     await expect(put('service.pct', 125)).rejects.toThrow('from 0 to 100');
     await expect(put('service.percent', 10)).rejects.toThrow('no such setting');
   });

@@ -75,7 +75,7 @@ for (const size of ['tablet', 'phone']) {
       settings: {'service.pct': 10, 'tip.enabled': true},
     });
     const firstBill = async () =>
-      (await outlet.api('GET', '/bills?text=A-000001')).records[0]?.data;
+      (await outlet.call('GET', '/bills?text=A-000001')).records[0]?.data;
 
     // Offline, the till goes by its own clock, so the meal can be yesterday's.
     const waiter = await openTill(outlet, {size, staff: null});

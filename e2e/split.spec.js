@@ -42,7 +42,7 @@ async function splitThreeWaysAndPay(page) {
 }
 
 async function billsOn(outlet) {
-  const {records} = await outlet.api('GET', '/sync?since=0');
+  const {records} = await outlet.call('GET', '/sync?since=0');
   return Object.fromEntries(
     records
       .filter(({kind}) => kind === 'order')

@@ -1,13 +1,8 @@
-import {ordersOnServer} from '../test/sales.js';
+import {ordersOnServer} from '../test/outletOnServer.js';
 import {enterPin} from './support/admin.js';
 import {expect, test} from './support/fixtures.js';
-import {
-  openTable,
-  seatGuests,
-  startTakeaway,
-  tableTile,
-} from './support/floor.js';
-import {tender} from './support/payment.js';
+import {openTable, orderAt, startTakeaway, tableTile} from './support/floor.js';
+import {settle} from './support/payment.js';
 import {addItems, startPayment} from './support/register.js';
 import {button, goTo} from './support/shell.js';
 
@@ -23,7 +18,6 @@ const PRODUCTS = [
 const setOffline = (page, isOffline) => page.context().setOffline(isOffline);
 const expectWaiting = (page, text) =>
   expect(page.getByText(`Offline – ${text} waiting`)).toBeVisible();
-const billsOf = outlet => ordersOnServer({call: outlet.api});
 
 /** A start with no network needs the service worker to have stored the app. */
 async function goOfflineForGood(page) {
@@ -38,20 +32,13 @@ async function restart(page) {
 
 async function payBy(page, method) {
   await startPayment(page);
-  await tender(page, method);
-  await button(page, 'Done').click();
+  await settle(page, [method]);
 }
 
 async function sellTakeaway(page, product) {
   await startTakeaway(page);
   await addItems(page, product);
   await payBy(page, 'Cash');
-}
-
-async function orderAt(page, table, product) {
-  await seatGuests(page, table);
-  await addItems(page, product);
-  await goTo(page, 'Floor');
 }
 
 async function twoTills({createOutlet, openTill}, options) {
@@ -86,7 +73,7 @@ test('an offline payment survives a restart, and the server’s older copy never
     {createOutlet, openTill},
     STORING_THE_APP,
   );
-  await orderAt(b, 'T5', 'Feast');
+  await orderAt(b, 'T5', 2, 'Feast');
   await expect(tableTile(a, 'T5')).toHaveAccessibleName(/27\.50/);
   await goOfflineForGood(a);
   await openTable(a, 'T5');
@@ -94,7 +81,7 @@ test('an offline payment survives a restart, and the server’s older copy never
   await restart(a);
   await expect(tableTile(a, 'T5')).toHaveAccessibleName(/Free/);
   await expectWaiting(a, '1 change');
-  await orderAt(b, 'T6', 'Soup');
+  await orderAt(b, 'T6', 2, 'Soup');
 
   await setOffline(a, false);
   await expect(tableTile(b, 'T5')).toHaveAccessibleName(
@@ -104,7 +91,7 @@ test('an offline payment survives a restart, and the server’s older copy never
   await expect(tableTile(a, 'T6')).toHaveAccessibleName(/Occupied/);
   await expect(tableTile(a, 'T5')).toHaveAccessibleName(/Free/);
   expect(
-    (await billsOf(outlet)).find(({tableId}) => tableId === 't5'),
+    (await ordersOnServer(outlet)).find(({tableId}) => tableId === 't5'),
   ).toMatchObject({
     status: 'paid',
     payments: [{amountCents: 2750}],
@@ -128,7 +115,7 @@ test('receipt numbers given offline are unique, and unchanged by the sync @sync'
 
   await Promise.all([a, b].map(page => setOffline(page, false)));
   const receipts = async () =>
-    (await billsOf(outlet))
+    (await ordersOnServer(outlet))
       .map(bill => `${bill.receiptNumber} ${bill.totals.totalCents}`)
       .sort();
   await expect
@@ -142,7 +129,7 @@ for (const size of ['tablet', 'phone']) {
     openTill,
   }) => {
     const {a, b} = await twoTills({createOutlet, openTill}, {size});
-    await orderAt(b, 'T1', 'Lunch');
+    await orderAt(b, 'T1', 2, 'Lunch');
     await expect(tableTile(a, 'T1')).toHaveAccessibleName(/12\.00/);
     await setOffline(a, true);
     await openTable(a, 'T1');
@@ -181,6 +168,8 @@ test('two tabs of one browser never share a receipt number @sync', async ({
   await enterPin(second, MIA);
   await sellTakeaway(second, 'Soup');
   await expect
-    .poll(async () => (await billsOf(outlet)).map(bill => bill.receiptNumber))
+    .poll(async () =>
+      (await ordersOnServer(outlet)).map(bill => bill.receiptNumber),
+    )
     .toEqual(['A-000001', 'A-000002']);
 });

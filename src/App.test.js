@@ -6,12 +6,14 @@ import {openDevice, openOutlet} from '../test/device.js';
 import {createFakeServices} from '../test/fakeServices.js';
 import {
   eventually,
+  fillIn,
   findButton,
   press,
   renderApp,
+  see,
   startApp,
 } from '../test/renderApp.js';
-import {cardPayment, orderSoup} from '../test/sales.js';
+import {orderSoup, payTwice} from '../test/sales.js';
 
 const SLOWEST_MS = 240_000;
 
@@ -32,25 +34,11 @@ beforeEach(() => {
 const pressBack = () =>
   act(async () => [...backListeners].reverse().some(listener => listener()));
 
-const see = text => eventually(() => screen.getAllByText(text));
-
-const type = (label, text) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
-
 /** Leaves a paid bill, an entry that needs attention, and an open order at T2. */
 async function tradeALittle(device, outlet) {
   await orderSoup(device, 'paid', 't1');
   await orderSoup(device, 'open', 't2');
-  await device.synced();
-  const other = await openDevice(outlet);
-  device.setOffline(true);
-  await other.make('payment.take', cardPayment('paid'));
-  await device.make('payment.take', {
-    ...cardPayment('paid'),
-    paymentId: 'again',
-  });
-  await other.synced();
-  device.setOffline(false);
+  await payTwice(device, await openDevice(outlet), 'paid');
 }
 
 async function expectChartToDraw() {
@@ -85,14 +73,14 @@ describe.each(['tablet', 'phone'])('on a %s', size => {
       const {server} = await openOutlet();
       startApp(createFakeServices({httpAdapter: server.httpAdapter}), size);
       await press('Create an account');
-      type('Server address', 'localhost');
-      type('E-mail', 'noor@example.com');
-      type('Password', 'a long password');
+      await fillIn('Server address', 'localhost');
+      await fillIn('E-mail', 'noor@example.com');
+      await fillIn('Password', 'a long password');
       await press('Create account');
       await see('Step 1 of 3');
-      type('Outlet name', 'Noor’s');
-      type('Your name', 'Noor');
-      type('Your PIN', '2468');
+      await fillIn('Outlet name', 'Noor’s');
+      await fillIn('Your name', 'Noor');
+      await fillIn('Your PIN', '2468');
       await press('Next');
       await findButton('Skip');
       await pressBack();

@@ -4,7 +4,7 @@ import {outletRecords, PINS} from './menu.js';
 // Leaves the letter A, and so receipt A-000001, to the first till.
 const device = {id: 'back-office', name: 'Back office', letter: 'Z'};
 
-const withPin = staff => ({pin: PINS[staff.id], ...staff});
+export const withPin = staff => ({pin: PINS[staff.id], ...staff});
 
 /**
  * Signs up an outlet and fills it through the admin routes.
@@ -49,4 +49,9 @@ export async function allRecords(outlet) {
     records.push(...page.records);
   }
   return records;
+}
+
+export async function ordersOnServer(outlet) {
+  const records = await allRecords(outlet);
+  return records.filter(({kind}) => kind === 'order').map(({data}) => data);
 }

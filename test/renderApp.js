@@ -4,12 +4,11 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
 import App from '../src/App.js';
 import {openDevice, openOutlet} from './device.js';
 import {DEFAULT_RECORDS, PINS} from './menu.js';
+import {setWindow} from './renderScreen.js';
 
-const WIDTHS = {tablet: 1280, phone: 390};
 // Generous, for a busy machine: nothing here is about speed.
 const PATIENCE = {timeout: 20_000};
 
@@ -20,21 +19,35 @@ export const press = async name => fireEvent.press(await findButton(name));
 
 export const eventually = check => waitFor(check, PATIENCE);
 
-export async function enterPin(staffId) {
-  await press(DEFAULT_RECORDS.staff.find(({id}) => id === staffId).name);
-  for (const digit of PINS[staffId]) {
-    await press(digit);
+export async function pressAll(...names) {
+  for (const name of names) {
+    await press(name);
   }
 }
+
+/** Waits until the text is on the screen. */
+export const see = text => eventually(() => screen.getAllByText(text));
+
+/** Types into the innermost element with this label, as a group may share its field's. */
+export const fillIn = async (label, text) =>
+  fireEvent.changeText(
+    await eventually(() => screen.getAllByLabelText(label).at(-1)),
+    text,
+  );
+
+export const enterPin = staffId =>
+  pressAll(
+    DEFAULT_RECORDS.staff.find(({id}) => id === staffId).name,
+    ...PINS[staffId],
+  );
 
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = true;
 });
 
 /** Starts the app on a device with whatever its `services` have stored. */
-export function startApp(services, size = 'tablet') {
-  const window = {width: WIDTHS[size], height: 800, scale: 1, fontScale: 1};
-  Dimensions.set({window, screen: window});
+export function startApp(services, size) {
+  setWindow(size);
   // Sagas, timers and the server update the app between a test's steps, where no act() can
   // reach, so React schedules those updates as on a device. Each step still runs in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -46,7 +59,7 @@ export function startApp(services, size = 'tablet') {
  * `staffId` is null. `prepare(device)` makes orders first, without screens.
  */
 export async function renderApp({
-  size = 'tablet',
+  size,
   staffId = 'mia',
   prepare,
   services,

@@ -1,4 +1,4 @@
-import {allRecords} from './outletOnServer.js';
+import {selectOrder} from '../src/store/records/selectors.js';
 
 /** Opens an order on a device of `device.js`, with one soup on it. */
 export async function orderSoup(device, orderId, tableId = null) {
@@ -17,7 +17,16 @@ export async function sellSoup(device, orderId, tableId) {
   return device.make('payment.take', cardPayment(orderId));
 }
 
-export async function ordersOnServer(outlet) {
-  const records = await allRecords(outlet);
-  return records.filter(({kind}) => kind === 'order').map(({data}) => data);
+/** Another device pays the bill while this one is offline, and then this one does too. */
+export async function payTwice(device, other, orderId) {
+  await other.until(state => selectOrder(state, orderId));
+  await device.synced();
+  device.setOffline(true);
+  await other.make('payment.take', cardPayment(orderId));
+  await device.make('payment.take', {
+    ...cardPayment(orderId),
+    paymentId: 'again',
+  });
+  await other.synced();
+  device.setOffline(false);
 }

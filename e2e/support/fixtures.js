@@ -1,7 +1,7 @@
 import {test as base, expect} from '@playwright/test';
 import {enterPin, signIn} from './admin.js';
 import {SIZES} from './browser.js';
-import {signUpOutlet} from './outlet.js';
+import {createOutletAt} from './outlet.js';
 import {startServer} from './serverProcess.js';
 
 export {expect};
@@ -24,9 +24,9 @@ export const test = base.extend({
 
   baseURL: ({server}, provide) => provide(server.url),
 
-  /** `createOutlet({products, settings, …})`: see `signUpOutlet`. */
+  /** `createOutlet({products, settings, …})`: see `createOutletAt`. */
   createOutlet: ({server}, provide) =>
-    provide(contents => signUpOutlet(server.url, contents)),
+    provide(contents => createOutletAt(server.url, contents)),
 
   /** Makes any uncaught error in a browser context fail the test. */
   async watchForErrors({}, provide) {

@@ -1,4 +1,5 @@
-import {button} from './shell.js';
+import {addItems} from './register.js';
+import {button, goTo} from './shell.js';
 
 /** Its accessible name says all that it shows: "T1, Occupied, $5.00, 2 guests, …". */
 export const tableTile = (scope, label) =>
@@ -12,3 +13,10 @@ export async function seatGuests(page, label, count = 2) {
 }
 
 export const startTakeaway = page => button(page, 'Takeaway').click();
+
+/** Seats guests, takes their order, and goes back to the Floor. */
+export async function orderAt(page, table, guests, ...items) {
+  await seatGuests(page, table, guests);
+  await addItems(page, ...items);
+  await goTo(page, 'Floor');
+}

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import mapKeys from 'lodash/mapKeys.js';
-import {outletRecords, PINS} from '../../test/menu.js';
-import {signUpOutlet as signUpThrough} from '../../test/outletOnServer.js';
+import {outletRecords} from '../../test/menu.js';
+import {signUpOutlet, withPin} from '../../test/outletOnServer.js';
 
 const KIND_OF_LIST = {
   areas: 'area',
@@ -43,7 +43,7 @@ export const sendTo =
  * Signs up a new outlet and fills it with the records of test/menu.js. Each list
  * (`products`, `taxes`…) adds records, or changes the default that has the same id.
  */
-export async function signUpOutlet(
+export async function createOutletAt(
   serverUrl,
   {outlet, settings, ...lists} = {},
 ) {
@@ -54,15 +54,12 @@ export async function signUpOutlet(
       outlet: [{id: 'outlet', ...outlet}],
     },
   };
-  const {call, ...account} = await signUpThrough(
+  const account = await signUpOutlet(
     sendTo(serverUrl),
     `${randomUUID()}@example.com`,
     contents,
   );
   const records = outletRecords(contents);
-  const staff = records.staff.map(person => ({
-    pin: PINS[person.id],
-    ...person,
-  }));
-  return {...account, api: call, records: {...records, staff}};
+  const staff = records.staff.map(withPin);
+  return {...account, records: {...records, staff}};
 }

@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import {setMenuAt} from '../../test/billToPay.js';
 import {seatGuests} from './floor.js';
 import {addItems, startPayment} from './register.js';
+import {button} from './shell.js';
 
 export const amountGiven = page => page.getByLabel('Amount given');
 
@@ -24,10 +25,18 @@ export async function tender(page, method, amount) {
   await methodButton(page, method).click();
 }
 
+/** Takes each `[method, amount]`, the last of which closes the bill, and leaves its receipt. */
+export async function settle(page, ...tenders) {
+  for (const [method, amount] of tenders) {
+    await tender(page, method, amount);
+  }
+  await button(page, 'Done').click();
+}
+
 export async function keyIn(page, amount) {
   for (const key of amount) {
     const name = /\d/.test(key) ? key : 'Decimal mark';
-    await page.getByRole('button', {name, exact: true}).click();
+    await button(page, name).click();
   }
 }
 
@@ -76,7 +85,7 @@ export async function askForTheBill(page, table = 'T1') {
 export async function billsOnServer(outlet, count, status = 'paid') {
   let bills;
   await expect(async () => {
-    const {records} = await outlet.api('GET', `/bills?status=${status}`);
+    const {records} = await outlet.call('GET', `/bills?status=${status}`);
     bills = sortBy(
       records.map(({data}) => data),
       'receiptNumber',

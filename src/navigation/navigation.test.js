@@ -5,8 +5,11 @@ import {
   eventually,
   findButton,
   press,
+  pressAll,
   renderApp,
+  see,
 } from '../../test/renderApp.js';
+import {orderSoup} from '../../test/sales.js';
 import {settingEffect} from '../../test/settingEffect.js';
 
 const FOR_MANAGERS = 'This screen is for managers';
@@ -50,10 +53,8 @@ settingEffect(
   ],
   async settings => {
     const {seen} = await renderApp({settings, staffId: null});
-    for (const name of ['Mia', ...'999999']) {
-      await press(name);
-    }
-    await eventually(() => screen.getByText(/wrong/i));
+    await pressAll('Mia', ...'999999');
+    await see(/wrong/i);
     return seen.vibrations.length;
   },
 );
@@ -75,14 +76,9 @@ test("a manager's PIN lets a cashier into one screen, until they leave it", asyn
 
 test('a prompt over a sheet is drawn inside it, where iOS can present it', async () => {
   await renderApp({
-    async prepare(device) {
-      await device.make('order.open', {orderId: 'o', tableId: 't1'});
-      await device.make('line.add', {orderId: 'o', productId: 'soup'});
-    },
+    prepare: device => orderSoup(device, 'o', 't1'),
   });
-  for (const name of [/^T1, /, 'Order actions', 'Void bill']) {
-    await press(name);
-  }
+  await pressAll(/^T1, /, 'Order actions', 'Void bill');
   await findButton('Confirm');
   const [outer] = screen.UNSAFE_getAllByType(Modal);
   expect(within(outer).getByText('Change guests')).toBeOnTheScreen();
@@ -106,7 +102,7 @@ test('a second tab says so, and starts once the first has closed', async () => {
       device.services.soleInstance.acquire = async () => false;
     },
   });
-  await eventually(() => screen.getByText('The till is open in another tab'));
+  await see('The till is open in another tab');
   services.soleInstance.acquire = async () => true;
   await press('Try again');
   expect(await findButton('Mia')).toBeOnTheScreen();

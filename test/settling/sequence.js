@@ -1,12 +1,12 @@
 import omitBy from 'lodash/omitBy.js';
 import times from 'lodash/times.js';
+import {MINUTE_MS} from '../../src/domain/calendar.js';
 import {createRandom} from '../random.js';
 import {createTill} from '../till.js';
 import {PRODUCT_IDS, randomOutlet} from './outlet.js';
 import {STEPS} from './steps.js';
 
 const AGREED = {confirmed: ['largeChange', 'handBack', 'largeQty']};
-const MINUTE_MS = 60 * 1000;
 
 function orderSomething(random, till, orderId) {
   till.make('order.open', {

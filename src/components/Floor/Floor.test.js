@@ -1,13 +1,16 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
+import {MINUTE_MS} from 'domain/calendar';
+import {openDevice, openOutlet} from '../../../test/device.js';
 import {
   eventually,
   findButton,
   press,
+  pressAll,
   renderApp,
 } from '../../../test/renderApp.js';
+import {renderScreen} from '../../../test/renderScreen.js';
 import {settingEffect} from '../../../test/settingEffect.js';
-
-const MINUTE_MS = 60_000;
+import Floor from './Floor';
 
 const tile = label => findButton(new RegExp(`^${label}, `));
 const hasButton = name => Boolean(screen.queryByRole('button', {name}));
@@ -20,14 +23,15 @@ async function seat(device, orderId, tableId) {
 const pay = (device, orderId) =>
   device.make('payment.take', {orderId, paymentId: 'p', methodId: 'card'});
 
+const renderFloor = async contents =>
+  renderScreen(await openDevice(await openOutlet(contents)), <Floor />);
+
 /** The Floor, with three guests who sat down at T1 half an hour ago. */
 async function busyTable(settings) {
   const clock = {now: () => Date.now() - 30.5 * MINUTE_MS};
-  await renderApp({
-    settings,
-    clock,
-    prepare: device => seat(device, 'o1', 't1'),
-  });
+  const device = await openDevice(await openOutlet({settings, clock}));
+  await seat(device, 'o1', 't1');
+  await renderScreen(device, <Floor />);
   return tile('T1');
 }
 
@@ -105,9 +109,7 @@ describe('seating guests', () => {
 
   test('a large party is typed on a keypad', async () => {
     await renderApp({size: 'phone'});
-    for (const name of [/^T1, Free/, 'More guests', '2', '5', 'Confirm']) {
-      await press(name);
-    }
+    await pressAll(/^T1, Free/, 'More guests', '2', '5', 'Confirm');
     expect(await seated()).toBe('25 guests · 0 min');
   });
 });
@@ -124,7 +126,7 @@ settingEffect(
       area: [{id: 'patio', name: 'Patio', sort: 1}],
       table: [{id: 'p1', areaId: 'patio', label: 'P1', seats: 2}],
     };
-    await renderApp({settings, records});
+    await renderFloor({settings, records});
     await tile('P1');
     return ['T1', 'P1'].filter(hasButton);
   },
@@ -138,7 +140,7 @@ settingEffect(
     ['large', 3],
   ],
   async settings => {
-    await renderApp({settings});
+    await renderFloor({settings});
     await tile('T1');
     const [firstRow] = screen.getAllByTestId('table-row');
     return within(firstRow).getAllByRole('button').length;
@@ -147,7 +149,7 @@ settingEffect(
 
 describe('bills without a table', () => {
   const offered = async settings => {
-    await renderApp({settings});
+    await renderFloor({settings});
     await tile('T1');
     return ['Takeaway', 'To go'].filter(hasButton);
   };

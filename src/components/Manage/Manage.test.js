@@ -3,15 +3,14 @@ import {
   eventually,
   findButton,
   press,
+  pressAll,
   renderApp,
 } from '../../../test/renderApp.js';
 import {settingEffect} from '../../../test/settingEffect.js';
 
 async function openManage(settings, ...buttons) {
   await renderApp({settings});
-  for (const name of ['Manage', ...buttons]) {
-    await press(name);
-  }
+  await pressAll('Manage', ...buttons);
 }
 
 settingEffect(

@@ -5,6 +5,7 @@ import {
   eventually,
   findButton,
   press,
+  pressAll,
   renderApp,
 } from '../../../test/renderApp.js';
 
@@ -36,9 +37,7 @@ test.each([
   [['Remove service charge'], /^T1, Occupied, \$10\.60/],
 ])('%s shows on the Floor', async (taps, outcome) => {
   await openActions({settings: {'service.pct': 10}});
-  for (const name of taps) {
-    await press(name);
-  }
+  await pressAll(...taps);
   await expectOnFloor(outcome);
 });
 

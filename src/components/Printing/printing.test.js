@@ -1,5 +1,11 @@
 import {screen} from '@testing-library/react-native';
-import {eventually, press, renderApp} from '../../../test/renderApp.js';
+import {
+  eventually,
+  press,
+  pressAll,
+  renderApp,
+  see,
+} from '../../../test/renderApp.js';
 import {orderSoup} from '../../../test/sales.js';
 import {settingEffect} from '../../../test/settingEffect.js';
 import {selectFailedTicketCount} from 'store/printing/selectors';
@@ -15,9 +21,9 @@ test('a ticket that failed stays in sight, and can be read out, until it is dism
     },
   });
   const warning = /Printer not reachable. The kitchen has not got 1 ticket/;
-  await eventually(() => screen.getByText(warning));
+  await see(warning);
   await press('Show');
-  await eventually(() => screen.getByText('Soup'));
+  await see('Soup');
   await press('Dismiss');
   await eventually(() =>
     expect(screen.queryByText(warning, {hidden: true})).toBeNull(),
@@ -32,16 +38,14 @@ settingEffect(
   ],
   async settings => {
     const {services, seen} = await renderApp({settings});
-    for (const name of [
+    await pressAll(
       'Takeaway',
       /^Soup/,
       /^Pay/,
       'Card',
       'Print',
       'Share as image',
-    ]) {
-      await press(name);
-    }
+    );
     await eventually(() =>
       expect(seen.shared).toMatchObject([{name: 'Receipt A-000001.png'}]),
     );

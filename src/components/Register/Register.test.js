@@ -1,13 +1,11 @@
-import {act, render, screen, within} from '@testing-library/react-native';
-import {Dimensions, StyleSheet} from 'react-native';
-import {Provider} from 'react-redux';
+import {act, screen, within} from '@testing-library/react-native';
+import {StyleSheet} from 'react-native';
 import {selectRecord} from 'store/records/selectors';
 import {pickProduct} from 'store/register/menuSagas';
 import {openDevice, openOutlet} from '../../../test/device';
+import {renderScreen} from '../../../test/renderScreen.js';
 import {settingEffect} from '../../../test/settingEffect';
 import Register from './Register';
-
-const TABLET = {width: 1280, height: 800, scale: 1, fontScale: 1};
 
 const STOCK = [
   {id: 'steak', count: 3},
@@ -36,13 +34,7 @@ async function renderRegister(productIds, settings) {
   });
   const till = await openDevice(outlet);
   await Promise.all(productIds.map(id => tap(till, id)));
-  await till.synced();
-  Dimensions.set({window: TABLET, screen: TABLET});
-  render(
-    <Provider store={till.store}>
-      <Register />
-    </Provider>,
-  );
+  await renderScreen(till, <Register />);
   return till;
 }
 

@@ -1,8 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {MINUTE_MS} from 'domain/calendar';
 import {findButton, press, renderApp} from '../../../test/renderApp.js';
 import {settingEffect} from '../../../test/settingEffect.js';
-
-const MINUTE = 60000;
 
 /** Who is at the till after a touch at each of these minutes. */
 async function afterTouchesAt(minutes, settings) {
@@ -11,7 +10,7 @@ async function afterTouchesAt(minutes, settings) {
   const start = Date.now();
   const clock = jest.spyOn(Date, 'now');
   for (const minute of minutes) {
-    clock.mockReturnValue(start + minute * MINUTE);
+    clock.mockReturnValue(start + minute * MINUTE_MS);
     await act(async () => fireEvent(lockButton, 'touchStart'));
   }
   const shown = screen.queryByText('Who is serving?') ? 'nobody' : 'Mia';

@@ -2,7 +2,8 @@ import {readFileSync} from 'node:fs';
 import range from 'lodash/range.js';
 import {openDevice, openOutlet} from '../../../test/device.js';
 import {createMemoryStorage} from '../../../test/fakeServices.js';
-import {ordersOnServer, sellSoup} from '../../../test/sales.js';
+import {ordersOnServer} from '../../../test/outletOnServer.js';
+import {sellSoup} from '../../../test/sales.js';
 import {selectSetting} from 'store/records/selectors';
 import {DEVICE_FORMAT} from './deviceRows';
 

@@ -1,11 +1,6 @@
 import {openDevice, openOutlet} from '../../../test/device.js';
-import {allRecords} from '../../../test/outletOnServer.js';
-import {
-  cardPayment,
-  orderSoup,
-  ordersOnServer,
-  sellSoup,
-} from '../../../test/sales.js';
+import {allRecords, ordersOnServer} from '../../../test/outletOnServer.js';
+import {cardPayment, orderSoup, sellSoup} from '../../../test/sales.js';
 import {saveRecords} from 'store/records/sagas';
 import {selectOrder} from 'store/records/selectors';
 import {selectOpenAttention} from './selectors';

@@ -1,6 +1,10 @@
 import {openDevice, openOutlet} from '../../../test/device.js';
-import {sendToFake, signUpOutlet} from '../../../test/outletOnServer.js';
-import {orderSoup, ordersOnServer, sellSoup} from '../../../test/sales.js';
+import {
+  ordersOnServer,
+  sendToFake,
+  signUpOutlet,
+} from '../../../test/outletOnServer.js';
+import {orderSoup, sellSoup} from '../../../test/sales.js';
 import {settingEffect} from '../../../test/settingEffect.js';
 import {selectOrder} from 'store/records/selectors';
 import {signOut} from 'store/session/sagas';
