@@ -1,4 +1,4 @@
-import {BILL, tillWith} from './settling/bills.js';
+import {BILL, tillWith} from './bills.js';
 
 function stateOf(line) {
   if (line.voided || line.sentToKitchen) {

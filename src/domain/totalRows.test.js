@@ -1,5 +1,5 @@
-import {BILL, tillWith} from '../../test/settling/bills.js';
-import {quantityText, totalRows} from './totalRows.js';
+import {BILL, tillWith} from '../../test/bills.js';
+import {totalRows} from './totalRows.js';
 
 test('the rows name each figure above the total', () => {
   const till = tillWith(
@@ -24,15 +24,4 @@ test('the rows name each figure above the total', () => {
     ['Rounding', 1],
   ]);
   expect(order.totals.totalCents).toBe(3025);
-});
-
-test.each([
-  [null, '2×'],
-  [{num: 1, den: 3}, '1/3'],
-  [{num: 3, den: 2}, '1+1/2'],
-  [{num: 107, den: 431}, '≈1/4'],
-  [{num: 430, den: 431}, '≈1×'],
-  [{num: 10, den: 431}, '≈1/44'],
-])('a share of %j reads %s', (share, text) => {
-  expect(quantityText({qty: 2, share})).toBe(text);
 });

@@ -45,8 +45,7 @@ export const manageText = {
     furtherTax: n => `Tax ${n}`,
     noTax: 'No tax',
     noTaxesHint: 'Rates are added under Taxes.',
-    taxOption: ({name, active}, rate) =>
-      `${name} ${rate}${active ? '' : ' (not in use)'}`,
+    taxOption: (label, active) => (active ? label : `${label} (not in use)`),
     addTax: 'Add another tax',
     groups: 'Modifier groups',
     noGroups: 'None',

@@ -1,6 +1,6 @@
 import {Component} from 'react';
 import {ReactReduxContext} from 'react-redux';
-import {reportFault} from 'store/session/device';
+import {reportFault} from 'store/context';
 import TroublePage from './TroublePage';
 
 export default class ErrorBoundary extends Component {

@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
 import once from 'lodash/once.js';
 import Loading from 'common/Loading';
+import {reportFault} from 'store/context';
 import {useFlow} from 'store/hooks';
-import {reportFault} from 'store/session/device';
 import TroublePage from './TroublePage';
 
 const PREFETCH_AFTER_MS = 400;
@@ -34,5 +34,7 @@ function NotLoaded({error}) {
   useEffect(() => {
     run(reportFault, error, 'screen');
   }, [run, error]);
-  return <TroublePage trouble="notLoaded" onRetry={() => window.location.reload()} />;
+  return (
+    <TroublePage trouble="notLoaded" onRetry={() => window.location.reload()} />
+  );
 }

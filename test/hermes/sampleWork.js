@@ -9,8 +9,8 @@ import {figuresOfDay} from '../../src/domain/reports/days.js';
 import {searchSettings} from '../../src/domain/settings/index.js';
 import {hashPin} from '../../src/domain/staff/pin.js';
 import {encodeEscPos} from '../../src/services/printing/escPos.js';
+import {pay, split, tillWith} from '../bills.js';
 import {printContextOf} from '../documents.js';
-import {pay, split, tillWith} from '../settling/bills.js';
 import {playSequence} from '../settling/sequence.js';
 
 const RANDOM_BILLS = 25;

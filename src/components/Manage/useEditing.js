@@ -2,8 +2,8 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 import {useCallback, useEffect, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {selectDraft} from 'store/admin/slice';
+import {newId} from 'store/context';
 import {useFlow} from 'store/hooks';
-import {newId} from 'store/session/device';
 
 /** Which record's form is open. A draft, or the route's `add`, opens one at once. */
 export function useEditing(kind) {

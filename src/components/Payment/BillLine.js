@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import Text from 'common/Text';
-import {modifierNames} from 'domain/orders/lineText';
-import {quantityText} from 'domain/totalRows';
+import {modifierNames, quantityText} from 'domain/orders/lineText';
 import {useFormat} from 'store/hooks';
 import {colors, spacing} from 'theme';
 

@@ -3,6 +3,7 @@ import {useRef, useState} from 'react';
 import {planRefund, refundMethod} from 'domain/refunds';
 import {refundText} from 'localization/refund';
 import {QUIET} from 'store/changes/sagas';
+import {newId} from 'store/context';
 import {
   useFlow,
   useFormat,
@@ -10,7 +11,6 @@ import {
   useRecord,
   useSetting,
 } from 'store/hooks';
-import {newId} from 'store/session/device';
 import {toastSuccess} from 'store/toasts/sagas';
 
 const BLANK = {

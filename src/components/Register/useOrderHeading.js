@@ -3,7 +3,7 @@ import {useNow} from 'common/useNow';
 import {minutesBetween} from 'domain/calendar';
 import {orderTitle} from 'domain/orders/names';
 import {isOpen} from 'domain/orders/status';
-import {commonText, orderStatusText} from 'localization/common';
+import {commonText, dotted, orderStatusText} from 'localization/common';
 import {orderText} from 'localization/ordering';
 import {registerText} from 'localization/register';
 import {selectSettings} from 'store/records/selectors';
@@ -26,13 +26,11 @@ function selectHeading(state, now) {
   const minutes = commonText.minutes(minutesBetween(order.openedAt, now));
   return {
     title: orderTitle(order, settings),
-    subtitle: [
+    subtitle: dotted(
       order.tableId && orderText.guests(order.guestCount),
       minutes,
       !isOpen(order) && orderStatusText[order.status],
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ),
   };
 }
 

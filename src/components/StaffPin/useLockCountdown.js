@@ -2,8 +2,8 @@ import moment from 'moment';
 import {useEffect, useState} from 'react';
 import {lockTimeLeft} from 'domain/staff/lockout';
 import {staffText} from 'localization/staff';
+import {now} from 'store/context';
 import {useFlow} from 'store/hooks';
-import {now} from 'store/session/device';
 
 const SECOND = 1000;
 

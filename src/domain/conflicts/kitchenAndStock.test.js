@@ -1,5 +1,5 @@
+import {tillWith} from '../../../test/bills.js';
 import {cartOf, change, tillWithSent} from '../../../test/ordering.js';
-import {tillWith} from '../../../test/settling/bills.js';
 import {attentionEntryText} from '../../localization/attention.js';
 
 const SOUP = {lineId: 'soup'};

@@ -1,6 +1,6 @@
+import {tillWith} from '../../../test/bills.js';
 import {add, change, tillWithSent} from '../../../test/ordering.js';
 import {settingEffect} from '../../../test/settingEffect.js';
-import {tillWith} from '../../../test/settling/bills.js';
 import {cartRows} from './cart.js';
 
 const rowsOf = till =>

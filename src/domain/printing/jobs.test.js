@@ -1,6 +1,6 @@
+import {BILL, pay, split, tillWith} from '../../../test/bills.js';
 import {printContextOf, rowsMatching, rowsOf} from '../../../test/documents.js';
 import {settingEffect} from '../../../test/settingEffect.js';
-import {BILL, pay, split, tillWith} from '../../../test/settling/bills.js';
 import {jobsFor, printRequest} from './jobs.js';
 
 const PRINTERS = {'printer.kitchen': 'kitchen', 'printer.receipt': 'counter'};

@@ -1,12 +1,6 @@
+import {BILL, byItem, pay, split, tillWith} from '../../../test/bills.js';
 import {printContextOf, rowsMatching, rowsOf} from '../../../test/documents.js';
 import {settingEffect} from '../../../test/settingEffect.js';
-import {
-  BILL,
-  byItem,
-  pay,
-  split,
-  tillWith,
-} from '../../../test/settling/bills.js';
 import {preBillOf, receiptOf, refundSlipOf} from './receipts.js';
 
 const records = {

@@ -4,9 +4,9 @@ import times from 'lodash/times.js';
 import {dotted} from '../../localization/common.js';
 import {orderText} from '../../localization/ordering.js';
 import {ticketText} from '../../localization/printing.js';
+import {quantityText} from '../orders/lineText.js';
 import {orderTitle} from '../orders/names.js';
 import {lineCents} from '../pricing.js';
-import {quantityText} from '../totalRows.js';
 import {centred, documentOf, heading, textRow} from './document.js';
 
 // Past this, a ticket for each unit would only empty the roll.

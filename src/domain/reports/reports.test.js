@@ -1,8 +1,8 @@
 import times from 'lodash/times.js';
 import {billToPay, CASH_ROUNDING} from '../../../test/billToPay.js';
+import {BILL, pay, split, tillWith} from '../../../test/bills.js';
 import {FIRST_DAY, reportOn, shownOn} from '../../../test/reports/reading.js';
 import {settingEffect} from '../../../test/settingEffect.js';
-import {BILL, pay, split, tillWith} from '../../../test/settling/bills.js';
 import {DAY_MS} from '../calendar.js';
 import {canBeReported, figuresOfDay} from './days.js';
 import {LONGEST_LOG} from './figures.js';

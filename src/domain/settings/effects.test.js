@@ -1,8 +1,8 @@
 import range from 'lodash/range.js';
+import {pay, tillWith} from '../../../test/bills.js';
 import {createRandom} from '../../../test/random.js';
 import {randomSettings} from '../../../test/randomSettings.js';
 import {settingEffect} from '../../../test/settingEffect.js';
-import {pay, tillWith} from '../../../test/settling/bills.js';
 import {createTill} from '../../../test/till.js';
 import {dayRange} from '../calendar.js';
 import {matchesBillFilter} from '../history/index.js';

@@ -1,4 +1,4 @@
-import {BILL, split, tillWith} from '../../../test/settling/bills.js';
+import {BILL, split, tillWith} from '../../../test/bills.js';
 import {itemText} from '../orders/lineText.js';
 import {
   EMPTY_DRAFT,

@@ -2,6 +2,7 @@ import {call, delay, put, select, spawn, takeEvery} from 'redux-saga/effects';
 import {nextOpenPart} from 'domain/payments/parts';
 import {paymentText} from 'localization/payment';
 import {perform, QUIET} from 'store/changes/sagas';
+import {newId} from 'store/context';
 import {goTo} from 'store/navigation/sagas';
 import {
   selectOpenOrders,
@@ -9,7 +10,6 @@ import {
   selectSetting,
 } from 'store/records/selectors';
 import {goHome, lockTill, showOrder, startTakeaway} from 'store/register/sagas';
-import {newId} from 'store/session/device';
 import {selectDevice} from 'store/session/selectors';
 import {phaseReached} from 'store/session/slice';
 import {selectParts} from 'store/split/selectors';

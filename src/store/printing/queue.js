@@ -11,10 +11,10 @@ import {
 } from 'redux-saga/effects';
 import {jobsFor, printRequest, STATIONS} from 'domain/printing/jobs';
 import {printingText} from 'localization/printing';
+import {newId, now, reportFault} from 'store/context';
 import {outletStore} from 'store/local/sagas';
 import {selectSettings} from 'store/records/selectors';
 import {outletOpened} from 'store/records/slice';
-import {newId, now, reportFault} from 'store/session/device';
 import {toastError} from 'store/toasts/sagas';
 import {selectPrintContext, selectPrintJobs} from './selectors';
 import {jobChanged, jobFinished, jobsQueued} from './slice';

@@ -6,6 +6,7 @@ import {testPageOf} from 'domain/printing/samples';
 import {descendantsOf} from 'domain/splits/family';
 import {printingText} from 'localization/printing';
 import {perform} from 'store/changes/sagas';
+import {reportFault} from 'store/context';
 import {goTo} from 'store/navigation/sagas';
 import {
   selectAll,
@@ -13,7 +14,6 @@ import {
   selectSetting,
   selectSettings,
 } from 'store/records/selectors';
-import {reportFault} from 'store/session/device';
 import {changeStored} from 'store/sync/slice';
 import {toastError} from 'store/toasts/sagas';
 import {enqueue, printContext} from './queue';

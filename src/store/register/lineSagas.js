@@ -3,12 +3,12 @@ import {lastRound} from 'domain/orders/lines';
 import {isEditable} from 'domain/orders/status';
 import {registerText} from 'localization/register';
 import {perform} from 'store/changes/sagas';
+import {newId} from 'store/context';
 import {
   selectOpenOrders,
   selectOrder,
   selectSettings,
 } from 'store/records/selectors';
-import {newId} from 'store/session/device';
 import {toast} from 'store/toasts/sagas';
 import {selectModifierGroups} from './menuSelectors';
 import {

@@ -6,6 +6,7 @@ import {totalOf} from 'domain/reports/figures';
 import {summaryDocument} from 'domain/reports/summaryDocument';
 import {reportTables} from 'domain/reports/tables';
 import {reportText} from 'localization/reports';
+import {now, reportFault, today} from 'store/context';
 import {printDocument} from 'store/printing/sagas';
 import {readHeldBills} from 'store/records/sagas';
 import {
@@ -13,7 +14,6 @@ import {
   selectOutlet,
   selectSettings,
 } from 'store/records/selectors';
-import {now, reportFault, today} from 'store/session/device';
 import {request} from 'store/session/request';
 import {selectOnline, selectWaitingCount} from 'store/sync/selectors';
 import {toastError} from 'store/toasts/sagas';

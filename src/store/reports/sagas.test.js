@@ -1,9 +1,9 @@
+import {today} from 'store/context';
 import {VOUCHER} from '../../../test/billToPay.js';
 import {openDevice, openOutlet} from '../../../test/device.js';
 import {linesOf} from '../../../test/reports/reading.js';
 import {settingEffect} from '../../../test/settingEffect.js';
 import {selectFormat} from 'store/records/selectors';
-import {today} from 'store/session/device';
 import {exportReport, loadReport} from './sagas';
 
 const records = {paymentMethod: [VOUCHER]};

@@ -7,12 +7,12 @@ import {
   takeLeading,
 } from 'redux-saga/effects';
 import {syncText} from 'localization/sync';
+import {reportFault} from 'store/context';
 import {openDevice, saveDevice} from 'store/local/deviceRows';
 import {openOutletStore} from 'store/local/sagas';
 import {selectDeviceSettings} from 'store/records/selectors';
 import {downloadSnapshot} from 'store/sync/pull';
 import {toast} from 'store/toasts/sagas';
-import {reportFault} from './device';
 import {request, tokenRejected} from './request';
 import {selectDevice} from './selectors';
 import {deviceKnown, phaseReached} from './slice';

@@ -1,8 +1,8 @@
 import {call, delay, race, select, take} from 'redux-saga/effects';
 import {addDays, DAY_MS, HOUR_MS} from 'domain/calendar';
+import {now, today} from 'store/context';
 import {selectSetting} from 'store/records/selectors';
 import {deviceSettingsSaved} from 'store/records/slice';
-import {now, today} from 'store/session/device';
 import {request} from 'store/session/request';
 import {untilDone} from './retry';
 

@@ -1,6 +1,6 @@
 import {call} from 'redux-saga/effects';
 import {keyOf} from 'domain/sync/replica';
-import {newId, now} from 'store/session/device';
+import {newId, now} from 'store/context';
 import {request} from 'store/session/request';
 import {firstBatch} from './batch';
 import {postChanges} from './push';

@@ -1,5 +1,5 @@
 import {call, delay, race, take} from 'redux-saga/effects';
-import {reportFault} from 'store/session/device';
+import {reportFault} from 'store/context';
 import {networkChanged, wentOnline} from './slice';
 
 const FIRST_PAUSE_MS = 500;

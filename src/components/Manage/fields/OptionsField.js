@@ -7,8 +7,8 @@ import Labelled from 'common/Labelled';
 import Row from 'common/Row';
 import {CATALOGUE_LIMITS} from 'domain/catalogue/limits';
 import {manageText} from 'localization/manage';
+import {newId} from 'store/context';
 import {useFlow, useFormat} from 'store/hooks';
-import {newId} from 'store/session/device';
 import {spacing} from 'theme';
 
 const text = manageText.modifiers;

@@ -1,6 +1,7 @@
 import {useController} from 'react-hook-form';
 import Button from 'common/Button';
 import Picker from 'common/Picker';
+import {withRate} from 'domain/totalRows';
 import {manageText} from 'localization/manage';
 import {useFormat, useList} from 'store/hooks';
 
@@ -25,7 +26,10 @@ export default function TaxesField({form}) {
       .filter(tax => tax.id === taxId || isFree(tax))
       .map(tax => ({
         value: tax.id,
-        label: text.taxOption(tax, format.percent(tax.ratePct)),
+        label: text.taxOption(
+          withRate(tax.name, tax.ratePct, format),
+          tax.active,
+        ),
       }));
   const replace = (oldId, newId) =>
     field.onChange(

@@ -4,7 +4,7 @@ import {shallowEqual, useSelector} from 'react-redux';
 import Badge from 'common/Badge';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
-import {quantityText} from 'domain/totalRows';
+import {quantityText} from 'domain/orders/lineText';
 import {useFlow, useFormat, useSetting} from 'store/hooks';
 import {pickLine} from 'store/register/lineSagas';
 import {selectCartLine} from 'store/register/selectors';

@@ -7,6 +7,7 @@ import Labelled from 'common/Labelled';
 import Row from 'common/Row';
 import {startingTaxIds} from 'domain/catalogue/records';
 import {readOffMenuItem} from 'domain/orders/typed';
+import {withRate} from 'domain/totalRows';
 import {registerText} from 'localization/register';
 import {useFormat, useList} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
@@ -61,7 +62,7 @@ export default function OffMenuSheet({onClose}) {
               <Chip
                 soft
                 key={id}
-                title={`${name} ${format.percent(ratePct)}`}
+                title={withRate(name, ratePct, format)}
                 selected={form.taxIds.includes(id)}
                 onPress={() =>
                   setForm({...form, taxIds: xor(form.taxIds, [id])})

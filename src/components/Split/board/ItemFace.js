@@ -2,8 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Row from 'common/Row';
 import Text from 'common/Text';
-import {modifierNames} from 'domain/orders/lineText';
-import {quantityText} from 'domain/totalRows';
+import {modifierNames, quantityText} from 'domain/orders/lineText';
 import {useFormat} from 'store/hooks';
 
 function ItemFace({line, cents, tone, style}) {

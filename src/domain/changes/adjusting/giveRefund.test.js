@@ -1,4 +1,3 @@
-import {settingEffect} from '../../../../test/settingEffect.js';
 import {
   BILL,
   byItem,
@@ -6,7 +5,8 @@ import {
   pay,
   split,
   tillWith,
-} from '../../../../test/settling/bills.js';
+} from '../../../../test/bills.js';
+import {settingEffect} from '../../../../test/settingEffect.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

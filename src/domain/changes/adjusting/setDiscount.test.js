@@ -1,10 +1,5 @@
+import {BILL, outcomeOf, pay, tillWith} from '../../../../test/bills.js';
 import {settingEffect} from '../../../../test/settingEffect.js';
-import {
-  BILL,
-  outcomeOf,
-  pay,
-  tillWith,
-} from '../../../../test/settling/bills.js';
 import {ON_THE_HOUSE} from '../../discounts.js';
 
 const pct = value => ({discount: {type: 'pct', value}});

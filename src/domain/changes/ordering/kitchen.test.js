@@ -1,3 +1,4 @@
+import {outcomeOf, pay, split, tillWith} from '../../../../test/bills.js';
 import {
   add,
   cartOf,
@@ -7,12 +8,6 @@ import {
   tillWithSent,
   totalOf,
 } from '../../../../test/ordering.js';
-import {
-  outcomeOf,
-  pay,
-  split,
-  tillWith,
-} from '../../../../test/settling/bills.js';
 
 test('a second round does not repeat the first', () => {
   const till = tillWithSent({soup: 2});

@@ -1,3 +1,4 @@
+import {outcomeOf, pay, tillWith} from '../../../../test/bills.js';
 import {
   add,
   cartOf,
@@ -6,7 +7,6 @@ import {
   tillWithSent,
   totalOf,
 } from '../../../../test/ordering.js';
-import {outcomeOf, pay, tillWith} from '../../../../test/settling/bills.js';
 import {LIMITS} from '../../limits.js';
 
 const amountsOf = order => order.totals.lines.map(line => line.grossCents);

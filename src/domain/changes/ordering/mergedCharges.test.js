@@ -1,10 +1,5 @@
+import {BILL, outcomeOf, pay, tillWith} from '../../../../test/bills.js';
 import {add, change, totalOf} from '../../../../test/ordering.js';
-import {
-  BILL,
-  outcomeOf,
-  pay,
-  tillWith,
-} from '../../../../test/settling/bills.js';
 
 const MERGE = {intoOrderId: 'other'};
 const AGREED = {confirmed: ['otherCharges']};

@@ -1,3 +1,4 @@
+import {BILL, outcomeOf, tillWith} from '../../../../test/bills.js';
 import {
   add,
   cartOf,
@@ -8,7 +9,6 @@ import {
   totalOf,
 } from '../../../../test/ordering.js';
 import {settingEffect} from '../../../../test/settingEffect.js';
-import {BILL, outcomeOf, tillWith} from '../../../../test/settling/bills.js';
 import {createTill} from '../../../../test/till.js';
 
 const BY_ROLE = [

@@ -1,3 +1,4 @@
+import {outcomeOf, pay, split, tillWith} from '../../../../test/bills.js';
 import {
   add,
   cartOf,
@@ -6,12 +7,6 @@ import {
   ticketsOf,
   tillWithSent,
 } from '../../../../test/ordering.js';
-import {
-  outcomeOf,
-  pay,
-  split,
-  tillWith,
-} from '../../../../test/settling/bills.js';
 import {balanceCents} from '../../orders/status.js';
 import {billsByTable, tableSummary} from '../../orders/tables.js';
 

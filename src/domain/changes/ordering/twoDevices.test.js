@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import sumBy from 'lodash/sumBy.js';
+import {BILL, tillWith} from '../../../../test/bills.js';
 import {cartOf, change, tillWithSent} from '../../../../test/ordering.js';
-import {BILL, tillWith} from '../../../../test/settling/bills.js';
 import {unitCount} from '../../orders/lines.js';
 
 const SOUP = {lineId: 'soup'};

@@ -1,5 +1,5 @@
+import {byItem, pay, split} from '../../../../test/bills.js';
 import {change, ticketsOf, tillWithSent} from '../../../../test/ordering.js';
-import {byItem, pay, split} from '../../../../test/settling/bills.js';
 
 const threeOfTenSoups = () =>
   tillWithSent(

@@ -1,4 +1,3 @@
-import {settingEffect} from '../../../../test/settingEffect.js';
 import {
   BILL,
   byItem,
@@ -6,8 +5,9 @@ import {
   pay,
   split,
   tillWith,
-} from '../../../../test/settling/bills.js';
-import {quantityText} from '../../totalRows.js';
+} from '../../../../test/bills.js';
+import {settingEffect} from '../../../../test/settingEffect.js';
+import {quantityText} from '../../orders/lineText.js';
 
 const equally = count => ({mode: 'equal', count});
 const byAmount = (...amounts) => ({mode: 'by amount', amounts});

@@ -1,4 +1,4 @@
-import {createTill} from '../till.js';
+import {createTill} from './till.js';
 
 export const BILL = {orderId: 'bill'};
 

@@ -1,7 +1,7 @@
 import {call, getContext, select} from 'redux-saga/effects';
 import {businessTime} from 'domain/calendar';
 import {selectSettings} from 'store/records/selectors';
-import {selectClockOffset} from './selectors';
+import {selectClockOffset} from 'store/session/selectors';
 
 export function* newId() {
   return (yield getContext('ids')).next();
