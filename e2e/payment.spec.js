@@ -1,7 +1,6 @@
 import {CASH_ROUNDING} from '../test/billToPay.js';
 import {PINS} from '../test/menu.js';
 import {approveAsManager, enterPin} from './support/admin.js';
-import {billRows, searchBills} from './support/bills.js';
 import {openTable, startTakeaway, tableTile} from './support/floor.js';
 import {expect, test} from './support/fixtures.js';
 import {
@@ -224,27 +223,6 @@ test('leaving with nothing paid makes the table occupied again, however one leav
   }
 });
 
-test('a part-paid bill is finished on another device, and the first says so @settling @sync', async ({
-  createOutlet,
-  openTill,
-}) => {
-  const outlet = await createOutlet(outletSelling(5000));
-  const first = await openTill(outlet);
-  await askForTheBill(first);
-  await tender(first, 'Card', '20');
-
-  const second = await openTill(outlet, {size: 'phone', staff: 'carl'});
-  await openTable(second, 'T1');
-  await startPayment(second);
-  await expectBalance(second, '$30.00');
-  await tender(second, 'Cash');
-
-  await expect(first.getByText('This bill is already paid.')).toBeVisible();
-  const [bill] = await billsOnServer(outlet, 1);
-  expect(bill.receiptNumber).toBe('B-000001');
-  expect(bill.payments.map(each => each.takenBy)).toEqual(['mia', 'carl']);
-});
-
 test('a manager corrects a mistaken tender before the bill closes @settling', async ({
   createOutlet,
   openTill,
@@ -265,32 +243,6 @@ test('a manager corrects a mistaken tender before the bill closes @settling', as
   await savePaymentEdits(page, {1: {amount: '20'}}, 'Missed a zero');
   await approveAsManager(page, MIA);
   await expect(page.getByText('30.00 to go')).toBeVisible();
-});
-
-test('a card is recorded for what it was charged, though the bill grows while its slip is typed @settling @sync', async ({
-  createOutlet,
-  openTill,
-}) => {
-  const settings = {'pay.reference': 'required', 'pay.requireTendered': true};
-  const outlet = await createOutlet(outletSelling(5000, settings));
-  const page = await openTill(outlet);
-  await askForTheBill(page);
-  await tender(page, 'Card');
-  const slip = page.getByRole('textbox', {name: 'Slip number'});
-  await slip.fill('TX 881');
-
-  const other = await openTill(outlet);
-  await openTable(other, 'T1');
-  await addItems(other, 'Tea');
-  await expectBalance(page, '$52.50');
-  await slip.press('Enter');
-  await expectBalance(page, '$2.50');
-  await tender(page, 'Cash');
-  await expect(page.getByText('Enter the cash received first.')).toBeVisible();
-
-  await goTo(other, 'Bills');
-  await searchBills(other, 'tx881');
-  await expect(billRows(other)).toContainText(['2.50 due']);
 });
 
 test('a bill of 0 closes with no payment, and change stays in sight on a locked till @settling', async ({

@@ -12,7 +12,7 @@ const COMMANDS = {
 };
 
 /** Reads ESC/POS as a printer would: `{width, dots, commands}`, with 1 for a black dot. */
-export function decodeEscPos(bytes) {
+function decodeEscPos(bytes) {
   const job = {width: 0, dots: [], commands: []};
   for (let at = 0; at < bytes.length;) {
     const start = bytes.toString('hex', at, at + 2);

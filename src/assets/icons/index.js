@@ -22,7 +22,6 @@ import Cloud from './cloud.svg';
 import CloudOff from './cloud-off.svg';
 import CloudUpload from './cloud-upload.svg';
 import Coins from './coins.svg';
-import Copy from './copy.svg';
 import CreditCard from './credit-card.svg';
 import Delete from './delete.svg';
 import Divide from './divide.svg';
@@ -55,7 +54,6 @@ import Settings from './settings.svg';
 import Share2 from './share-2.svg';
 import ShoppingBag from './shopping-bag.svg';
 import Split from './split.svg';
-import Tablet from './tablet.svg';
 import Tag from './tag.svg';
 import Trash from './trash.svg';
 import TriangleAlert from './triangle-alert.svg';
@@ -92,7 +90,6 @@ export const icons = {
   'cloud-off': CloudOff,
   'cloud-upload': CloudUpload,
   coins: Coins,
-  copy: Copy,
   'credit-card': CreditCard,
   delete: Delete,
   divide: Divide,
@@ -125,7 +122,6 @@ export const icons = {
   'share-2': Share2,
   'shopping-bag': ShoppingBag,
   split: Split,
-  tablet: Tablet,
   tag: Tag,
   trash: Trash,
   'triangle-alert': TriangleAlert,

@@ -1,10 +1,11 @@
 /**
- * A printer is `{hasDialog, print(request), capture(document, paper)}`. This one keeps what it
- * is given in `printed`, and fails while `isReachable` is false.
+ * A printer is `{hasDialog, retryPauseMs?, print(request), capture(document, paper)}`. This one
+ * keeps what it is given in `printed`, and fails while `isReachable` is false.
  */
 export function createLocalPrinter() {
   const printer = {
     hasDialog: false,
+    retryPauseMs: 0,
     isReachable: true,
     printed: [],
     async print(request) {

@@ -82,6 +82,7 @@ export function* dismissJob(job) {
 
 function* print(queued) {
   const printer = yield getContext('printer');
+  const {retryPauseMs = PAUSE_MS} = printer;
   let job = queued;
   for (let tries = 1; tries <= TRIES; tries += 1) {
     try {
@@ -93,7 +94,7 @@ function* print(queued) {
       return;
     } catch (error) {
       job = error.mayHavePrinted ? {...job, mayRepeat: true} : job;
-      yield delay(tries < TRIES ? PAUSE_MS : 0);
+      yield delay(tries < TRIES ? retryPauseMs : 0);
     }
   }
   yield call(job.opensDrawer ? dismissJob : change, {...job, hasFailed: true});
