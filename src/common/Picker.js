@@ -1,4 +1,4 @@
-import {useMemo, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import {Dropdown} from 'react-native-element-dropdown';
 import xor from 'lodash/xor.js';
@@ -28,7 +28,11 @@ export default function Picker({
 }) {
   const list = useRef(null);
   const {height} = useLayout();
-  const [side, setSide] = useState('auto');
+  // The dropdown is slow to draw, so it is left out until it is first opened.
+  const [opening, setOpening] = useState(null);
+  useEffect(() => {
+    list.current?.open();
+  }, [opening]);
   // The dropdown writes to its items, so it gets copies.
   const items = useMemo(() => options.map(option => ({...option})), [options]);
   const isChosen = option =>
@@ -38,46 +42,48 @@ export default function Picker({
     .map(option => option.label)
     .join(', ');
 
-  const open = event => {
-    setSide(event?.nativeEvent.pageY > height * 0.6 ? 'top' : 'auto');
-    list.current.open();
-  };
+  const open = event =>
+    setOpening({
+      side: event?.nativeEvent.pageY > height * 0.6 ? 'top' : 'auto',
+    });
 
   return (
     <Labelled {...labelling}>
       <View>
-        <Dropdown
-          ref={list}
-          mode="auto"
-          data={items}
-          labelField="label"
-          valueField="value"
-          placeholder=""
-          disable={disabled}
-          search={searchable}
-          autoScroll={false}
-          inverted={false}
-          dropdownPosition={side}
-          closeModalWhenSelectedItem={!multiple}
-          onChange={item =>
-            onChange(multiple ? xor(value, [item.value]) : item.value)
-          }
-          renderRightIcon={() => null}
-          renderItem={item => (
-            <Option
-              label={item.label}
-              multiple={multiple}
-              isChosen={isChosen(item)}
-            />
-          )}
-          renderInputSearch={search => <OptionSearch onSearch={search} />}
-          flatListProps={{
-            ListEmptyComponent: NoMatches,
-            initialNumToRender: 20,
-          }}
-          style={styles.anchor}
-          containerStyle={styles.list}
-        />
+        {opening && (
+          <Dropdown
+            ref={list}
+            mode="auto"
+            data={items}
+            labelField="label"
+            valueField="value"
+            placeholder=""
+            disable={disabled}
+            search={searchable}
+            autoScroll={false}
+            inverted={false}
+            dropdownPosition={opening.side}
+            closeModalWhenSelectedItem={!multiple}
+            onChange={item =>
+              onChange(multiple ? xor(value, [item.value]) : item.value)
+            }
+            renderRightIcon={() => null}
+            renderItem={item => (
+              <Option
+                label={item.label}
+                multiple={multiple}
+                isChosen={isChosen(item)}
+              />
+            )}
+            renderInputSearch={search => <OptionSearch onSearch={search} />}
+            flatListProps={{
+              ListEmptyComponent: NoMatches,
+              initialNumToRender: 20,
+            }}
+            style={styles.anchor}
+            containerStyle={styles.list}
+          />
+        )}
         <Touchable
           label={`${labelling.label}: ${summary || placeholder}`}
           aria-haspopup="dialog"

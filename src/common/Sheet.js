@@ -1,4 +1,4 @@
-import {useContext, useState} from 'react';
+import {createContext, memo, useContext, useState} from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import {commonText} from 'localization/common';
 import {colors, radii, spacing} from 'theme';
 import Heading from './Heading';
@@ -24,6 +25,9 @@ import {useLeaveGuard} from './useLeaveGuard';
 const DOUBLE_TAP_MS = 400;
 const AT_ONCE = {from: {opacity: 1}, to: {opacity: 1}};
 
+// Carries a sheet's props past its modal, which need not be drawn again at each tap inside it.
+const PanelContext = createContext(null);
+
 /**
  * A dialog that is open while it is mounted. One opened from another sheet
  * must be among that sheet's children, or iOS will not show it. While it
@@ -36,34 +40,39 @@ export default function Sheet(props) {
 function OpenSheet({hasWork, onClose, ...props}) {
   const layer = useNewLayer();
   const guard = useLeaveGuard(hasWork);
+  const close = useLatestCallback(() => guard(onClose));
   return (
     <LayerContext value={layer}>
-      <Dialog {...props} onClose={() => guard(onClose)} />
+      <PanelContext value={props}>
+        <Dialog title={props.title} onClose={close} />
+      </PanelContext>
     </LayerContext>
   );
 }
 
-function Dialog(props) {
+const Dialog = memo(({title, onClose}) => {
   // A phone's screen reader keeps to the topmost modal by itself.
   const isHidden = !useIsOnTop() && Platform.OS === 'web';
   return (
     <Modal
       isVisible
-      aria-label={props.title}
+      aria-label={title}
       aria-hidden={isHidden}
       hasBackdrop={false}
       animationIn={AT_ONCE}
       animationInTiming={1}
       statusBarTranslucent
-      onBackButtonPress={props.onClose}
+      onBackButtonPress={onClose}
       style={styles.modal}>
-      <Stage onClose={props.onClose}>
-        <Panel {...props} />
+      <Stage onClose={onClose}>
+        <PanelContext.Consumer>
+          {props => <Panel {...props} onClose={onClose} />}
+        </PanelContext.Consumer>
       </Stage>
       <Overlays />
     </Modal>
   );
-}
+});
 
 function Stage({onClose, children}) {
   const {isPhone} = useLayout();

@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Spinner from 'react-native-loading-spinner-overlay';
 import {useSelector} from 'react-redux';
@@ -15,7 +16,7 @@ import {navigationText} from 'localization/navigation';
 import {useSetting} from 'store/hooks';
 import {selectStage} from 'store/session/selectors';
 import {colors, fonts} from 'theme';
-import {Setup, Till} from './laterStages';
+import {prefetchScreens, Setup, Till} from './laterStages';
 import Notices from './Notices';
 import TroublePage from './TroublePage';
 
@@ -68,6 +69,7 @@ export default function Root({onRestart}) {
 }
 
 function Stage({stage, onRestart}) {
+  useEffect(prefetchScreens, []);
   const screen = SCREEN_OF_STAGE[stage];
   if (!screen) {
     return <TroublePage trouble={stage} onRetry={onRestart} />;

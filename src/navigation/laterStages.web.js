@@ -1,4 +1,6 @@
 import {lazyScreen} from './lazyScreen.web';
 
+export {prefetchScreens} from './lazyScreen.web';
+
 export const Setup = lazyScreen(() => import('components/Setup/Setup'));
 export const Till = lazyScreen(() => import('./Till'));

@@ -5,7 +5,18 @@ import {reportFault} from 'store/context';
 import {useFlow} from 'store/hooks';
 import TroublePage from './TroublePage';
 
-const PREFETCH_AFTER_MS = 400;
+const PREFETCH_AFTER_MS = 150;
+const toPrefetch = [];
+
+/** Fetches the lazy screens one by one. Call it once the first screen is drawn. */
+export const prefetchScreens = once(() => {
+  setTimeout(async () => {
+    // A screen that arrives may add more of them.
+    for (const load of toPrefetch) {
+      await load();
+    }
+  }, PREFETCH_AFTER_MS);
+});
 
 /**
  * A screen in a file of its own, fetched in the background so that it opens
@@ -17,7 +28,7 @@ export function lazyScreen(importScreen) {
     loaded = await importScreen().catch(error => ({error}));
     return loaded;
   });
-  setTimeout(load, PREFETCH_AFTER_MS);
+  toPrefetch.push(load);
 
   return function LazyScreen(props) {
     const [{default: Screen, error}, setLoaded] = useState(loaded);

@@ -2,6 +2,9 @@ import {createContext} from 'react';
 
 export const NavigatorContext = createContext(null);
 
+const isPlainlyShown = ({routes, index}, name) =>
+  routes[index].name === name && !routes[index].params;
+
 /** The service through which sagas move between the selling screens. */
 export function createNavigator() {
   let drawer = null;
@@ -9,10 +12,10 @@ export function createNavigator() {
   let waiting = null;
   return {
     go(name, params) {
-      if (drawer) {
-        drawer.navigate(name, params);
-      } else {
+      if (!drawer) {
         waiting = {name, params};
+      } else if (params || !isPlainlyShown(drawer.getState(), name)) {
+        drawer.navigate(name, params);
       }
     },
 

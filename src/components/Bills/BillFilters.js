@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import Button from 'common/Button';
 import DayRangePicker from 'common/DayRangePicker';
@@ -31,7 +31,7 @@ function useTableOptions() {
   );
 }
 
-export default function BillFilters({choices}) {
+function BillFilters({choices}) {
   const {choose} = choices;
   return (
     <>
@@ -65,6 +65,8 @@ export default function BillFilters({choices}) {
     </>
   );
 }
+
+export default memo(BillFilters);
 
 function Dates({choices: {limits, filter, days, today, choose, liftLimits}}) {
   if (!limits.from && !filter.text) {

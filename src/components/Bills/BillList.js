@@ -40,6 +40,8 @@ export default function BillList({list, isSearch, selectedId, onSelect}) {
             onSelect={onSelect}
           />
         )}
+        maxToRenderPerBatch={3}
+        windowSize={3}
         onEndReached={loadMore}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={isLoading ? null : empty}

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -68,4 +69,5 @@ const styles = StyleSheet.create({
   sums: {minWidth: 88},
 });
 
-export default memo(BillRow);
+// The same bill comes from memory, from the disk and from the server.
+export default memo(BillRow, isEqual);

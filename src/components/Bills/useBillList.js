@@ -9,33 +9,38 @@ import {selectAll} from 'store/records/selectors';
 import {selectOnline} from 'store/sync/selectors';
 
 const TYPING_PAUSE_MS = 250;
+const SERVER_PATIENCE_MS = 300;
 const NO_PAGES = {bills: [], next: null, state: 'loading'};
 
-/** Runs `load` once typing has paused, and `keep`s its result unless it was called off by then. */
-function loadFor(filter, load, keep) {
+const typingPause = filter => (filter.text ? TYPING_PAUSE_MS : 0);
+
+/** Runs `load` after a pause, and `keep`s its result unless it was called off by then. */
+function loadAfter(pauseMs, load, keep) {
   let isWanted = true;
-  const timer = setTimeout(
-    async () => {
-      const result = await load();
-      if (isWanted) {
-        keep(result);
-      }
-    },
-    filter.text ? TYPING_PAUSE_MS : 0,
-  );
+  const timer = setTimeout(async () => {
+    const result = await load();
+    if (isWanted) {
+      keep(result);
+    }
+  }, pauseMs);
   return () => {
     isWanted = false;
     clearTimeout(timer);
   };
 }
 
-function useHeldBills(filter) {
+/** The server has every bill that is on the disk, so days of them are read only if it is slow or away. */
+function useHeldBills(filter, serverState) {
   const run = useFlow();
   const [held, setHeld] = useState([]);
-  useEffect(
-    () => loadFor(filter, () => run(findHeldBills, filter), setHeld),
-    [run, filter],
-  );
+  useEffect(() => {
+    if (serverState === 'ready') {
+      return undefined;
+    }
+    const patience = serverState === 'loading' ? SERVER_PATIENCE_MS : 0;
+    const read = () => run(findHeldBills, filter);
+    return loadAfter(typingPause(filter) + patience, read, setHeld);
+  }, [run, filter, serverState]);
   return held;
 }
 
@@ -71,7 +76,11 @@ function useServerPages(filter) {
             }
           : {...pages, filter, state: 'failed'},
       );
-    return loadFor(filter, () => run(fetchBillPage, filter, pages.next), keep);
+    return loadAfter(
+      typingPause(filter),
+      () => run(fetchBillPage, filter, pages.next),
+      keep,
+    );
   }, [run, filter, pages, isOnline]);
 
   const load = () => setLoaded({...pages, filter, state: 'loading'});
@@ -84,10 +93,10 @@ function useServerPages(filter) {
   };
 }
 
-/** The bills that match: the device's own at once, and the server's page by page. */
+/** The bills that match: those in memory at once, and the server's page by page. */
 export function useBillList(filter) {
-  const held = useHeldBills(filter);
   const {bills: fetched, next, state, loadMore, retry} = useServerPages(filter);
+  const held = useHeldBills(filter, state);
   const inMemory = useLiveBills();
   const bills = useMemo(() => {
     const live = Object.values(inMemory);

@@ -1,4 +1,4 @@
-import {call, put, select} from 'redux-saga/effects';
+import {call, fork, join, put, select} from 'redux-saga/effects';
 import {makeChange} from 'domain/changes/apply';
 import {HANDLERS} from 'domain/changes/registry';
 import {countersAfter, nextNumbers} from 'domain/numbering';
@@ -7,6 +7,7 @@ import {newId, now, reportFault, today} from 'store/context';
 import {outletStore} from 'store/local/sagas';
 import {jobRows, jobsOfEvents} from 'store/printing/queue';
 import {jobsQueued} from 'store/printing/slice';
+import {selectOrder} from 'store/records/selectors';
 import {selectDevice, selectStaff} from 'store/session/selectors';
 import {changeStored} from 'store/sync/slice';
 import {toastError} from 'store/toasts/sagas';
@@ -76,4 +77,15 @@ export function* perform(type, payload, {quiet = false} = {}) {
     attempt = yield call(answered, attempt, refusal.question);
   }
   return {ok: false};
+}
+
+/**
+ * As `perform`, but returns whether it was made as soon as it shows on its order, while it is
+ * still being stored. Use it with `yield*`, as a `call` would wait for the storing too.
+ */
+export function* performUntilShown(type, payload) {
+  const before = yield select(selectOrder, payload.orderId);
+  const performing = yield fork(perform, type, payload);
+  const isShown = before !== (yield select(selectOrder, payload.orderId));
+  return isShown || (yield join(performing)).ok;
 }

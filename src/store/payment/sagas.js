@@ -1,7 +1,7 @@
 import {call, delay, put, select, spawn, takeEvery} from 'redux-saga/effects';
 import {nextOpenPart} from 'domain/payments/parts';
 import {paymentText} from 'localization/payment';
-import {perform, QUIET} from 'store/changes/sagas';
+import {perform, performUntilShown, QUIET} from 'store/changes/sagas';
 import {newId} from 'store/context';
 import {goTo} from 'store/navigation/sagas';
 import {
@@ -45,8 +45,7 @@ function* holdingTenders(flow, ...args) {
 }
 
 export function* startPayment(orderId) {
-  const {ok} = yield call(perform, 'bill.beginSettling', {orderId});
-  if (ok) {
+  if (yield* performUntilShown('bill.beginSettling', {orderId})) {
     yield put(changeGiven());
     yield put(cameFromHistory(null));
     yield call(holdingTenders, goTo, 'Payment', {orderId});

@@ -2,7 +2,7 @@ import {call, fork, join, put, select} from 'redux-saga/effects';
 import {lastRound} from 'domain/orders/lines';
 import {isEditable} from 'domain/orders/status';
 import {registerText} from 'localization/register';
-import {perform} from 'store/changes/sagas';
+import {perform, performUntilShown} from 'store/changes/sagas';
 import {newId} from 'store/context';
 import {
   selectOpenOrders,
@@ -24,9 +24,10 @@ import {lineSelected, orderFollowed, sheetOpened} from './slice';
 /** Goes on as soon as the order shows, so that items tapped while it is stored keep their turn. */
 function* openWithoutWaiting(payload) {
   const orderId = yield call(newId);
-  const opening = yield fork(perform, 'order.open', {orderId, ...payload});
-  const isOpened =
-    (yield select(selectOrder, orderId)) || (yield join(opening)).ok;
+  const isOpened = yield* performUntilShown('order.open', {
+    orderId,
+    ...payload,
+  });
   return isOpened ? orderId : undefined;
 }
 

@@ -1,7 +1,7 @@
 import {call, select} from 'redux-saga/effects';
 import {wasSplit} from 'domain/orders/status';
 import {splitObstacle} from 'domain/splits/family';
-import {perform} from 'store/changes/sagas';
+import {perform, performUntilShown} from 'store/changes/sagas';
 import {goTo} from 'store/navigation/sagas';
 import {startPayment} from 'store/payment/sagas';
 import {printPreBill} from 'store/printing/sagas';
@@ -14,15 +14,14 @@ function* beginSplitting(order) {
     yield call(toastError, obstacle);
     return false;
   }
-  const {ok} = yield call(perform, 'bill.beginSettling', {orderId: order.id});
-  return ok;
+  return yield* performUntilShown('bill.beginSettling', {orderId: order.id});
 }
 
 /** Opens Split: to plan one, or for a bill that is part of one, to see its bills. */
 export function* startSplit(orderId) {
   const order = yield select(selectOrder, orderId);
   const isSplit = order.parentOrderId || wasSplit(order);
-  if (isSplit || (yield call(beginSplitting, order))) {
+  if (isSplit || (yield* beginSplitting(order))) {
     yield call(goTo, 'Split', {orderId});
   }
 }

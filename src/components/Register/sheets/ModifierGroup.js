@@ -1,5 +1,6 @@
 import without from 'lodash/without';
 import {StyleSheet, View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import Badge from 'common/Badge';
 import Row from 'common/Row';
 import Text from 'common/Text';
@@ -31,10 +32,14 @@ export default function ModifierGroup({group, optionIds, onChange}) {
     group.options.some(({name}) => name.length > LONG_NAME);
   const isBlocked = takesSeveral && isFull(group, optionIds);
   const add = id => onChange(withPick(group, optionIds, id));
-  const toggle = id =>
+  const toggle = useLatestCallback(id =>
     takesSeveral && optionIds.includes(id)
       ? onChange(without(optionIds, id))
-      : add(id);
+      : add(id),
+  );
+  const step = useLatestCallback((id, by) =>
+    by > 0 ? add(id) : onChange(withoutPick(optionIds, id)),
+  );
   return (
     <View role="group" aria-label={group.name} style={styles.group}>
       <Row spread>
@@ -52,12 +57,8 @@ export default function ModifierGroup({group, optionIds, onChange}) {
             canRepeat={takesSeveral}
             isBlocked={isBlocked}
             isWide={isWide}
-            onToggle={() => toggle(option.id)}
-            onStep={step =>
-              step > 0
-                ? add(option.id)
-                : onChange(withoutPick(optionIds, option.id))
-            }
+            onToggle={toggle}
+            onStep={step}
           />
         ))}
       </View>

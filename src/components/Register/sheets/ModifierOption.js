@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Icon from 'common/Icon';
 import Stepper from 'common/Stepper';
@@ -8,7 +9,7 @@ import {colors, radii, sizes, spacing} from 'theme';
 import {priceDeltaText} from '../cart/lineWords';
 
 /** A tap picks it or drops it. Once picked, a stepper repeats it where the group allows. */
-export default function ModifierOption({
+function ModifierOption({
   option,
   count,
   canRepeat,
@@ -27,7 +28,7 @@ export default function ModifierOption({
       <Touchable
         selected={isPicked}
         disabled={isBlocked && !isPicked}
-        onPress={onToggle}
+        onPress={() => onToggle(option.id)}
         style={styles.body}>
         <View
           style={[
@@ -51,13 +52,15 @@ export default function ModifierOption({
           label={option.name}
           value={count}
           max={isBlocked ? count : undefined}
-          onChange={(_, step) => onStep(step)}
+          onChange={(_, step) => onStep(option.id, step)}
           style={styles.stepper}
         />
       )}
     </View>
   );
 }
+
+export default memo(ModifierOption);
 
 const styles = StyleSheet.create({
   option: {
