@@ -5,7 +5,11 @@ import uniq from 'lodash/uniq';
 import {isEditable, isOpen} from 'domain/orders/status';
 import {billsByTable, holdsTable, tableSummary} from 'domain/orders/tables';
 import {payableBillsOf, rootOf} from 'domain/splits/family';
-import {selectAll, selectList, selectOpenOrders} from 'store/records/selectors';
+import {
+  selectList,
+  selectOpenOrders,
+  selectOrderFinder,
+} from 'store/records/selectors';
 
 const selectTables = state => selectList(state, 'table');
 
@@ -38,9 +42,9 @@ function seatingOf(bills, getOrder) {
 const FREE = seatingOf([]);
 
 const selectSeatings = createSelector(
-  [selectOpenOrders, state => selectAll(state, 'order')],
-  (open, byId) =>
-    mapValues(billsByTable(open), bills => seatingOf(bills, id => byId[id])),
+  [selectOpenOrders, selectOrderFinder],
+  (open, getOrder) =>
+    mapValues(billsByTable(open), bills => seatingOf(bills, getOrder)),
 );
 
 const selectSeating = (state, tableId) =>

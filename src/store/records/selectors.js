@@ -20,6 +20,12 @@ export const selectAll = (state, kind) =>
 export const selectOrder = (state, id) =>
   selectOpenById(state)[id] ?? selectSettledById(state)[id];
 
+/** `id => order`, which copies nothing, though thousands of bills may be waiting to sync. */
+export const selectOrderFinder = createSelector(
+  [selectOpenById, selectSettledById],
+  (open, settled) => id => open[id] ?? settled[id],
+);
+
 export const selectRecord = (state, kind, id) =>
   kind === 'order' ? selectOrder(state, id) : selectAll(state, kind)[id];
 

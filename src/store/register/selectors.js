@@ -11,9 +11,9 @@ import {offersTakeaway} from 'domain/orders/tables';
 import {descendantsOf, rootOf} from 'domain/splits/family';
 import {isBilled} from 'domain/totals';
 import {
-  selectAll,
   selectOpenOrders,
   selectOrder,
+  selectOrderFinder,
   selectSetting,
   selectSettings,
 } from 'store/records/selectors';
@@ -127,9 +127,9 @@ export const selectOrderedCounts = createSelector([selectLines], orderedCounts);
 
 /** `{id, title}` of each open order, with the bills of a split as one. */
 export const selectOrderTabs = createSelector(
-  [selectOpenOrders, state => selectAll(state, 'order'), selectSettings],
-  (orders, byId, settings) =>
-    uniq(orders.map(order => rootOf(order, id => byId[id]))).map(root => ({
+  [selectOpenOrders, selectOrderFinder, selectSettings],
+  (orders, getOrder, settings) =>
+    uniq(orders.map(order => rootOf(order, getOrder))).map(root => ({
       id: root.id,
       title: orderTitle(root, settings),
     })),
