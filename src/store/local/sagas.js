@@ -1,4 +1,4 @@
-import {call, getContext, put} from 'redux-saga/effects';
+import {all, call, getContext, put} from 'redux-saga/effects';
 import {shownRecords} from 'store/records/shown';
 import {outletOpened, recordsShown} from 'store/records/slice';
 import {outletRows} from './deviceRows';
@@ -21,8 +21,10 @@ export function* openOutletStore(outletId) {
       local.dispatch(recordsShown(shown));
     }
   });
-  yield call([store, store.load]);
-  const [deviceSettings = {}] = yield call(rows.read, ['deviceSettings']);
+  const [[deviceSettings = {}]] = yield all([
+    call(rows.read, ['deviceSettings']),
+    call([store, store.load]),
+  ]);
   Object.assign(local, {outletId, store});
   const {clockOffset} = store.synced;
   yield put(outletOpened({deviceSettings, clockOffset}));

@@ -1,4 +1,5 @@
 import {
+  all,
   call,
   fork,
   getContext,
@@ -32,8 +33,12 @@ function* resume() {
   if (!device.account) {
     return 'signIn';
   }
-  const store = yield call(openOutletStore, device.account.outletId);
-  local.token = yield call(storedToken, device.account.outletId);
+  const {outletId} = device.account;
+  const [store, token] = yield all([
+    call(openOutletStore, outletId),
+    call(storedToken, outletId),
+  ]);
+  local.token = token;
   return local.token && store.synced.epoch !== null ? 'signedIn' : 'signIn';
 }
 
