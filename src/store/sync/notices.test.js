@@ -1,0 +1,26 @@
+import {openDevice, openOutlet} from '../../../test/device.js';
+import {selectOpenAttention} from './selectors';
+
+const SOUP = {orderId: 'o', lineId: 'soup'};
+
+test('a waiter whose offline note came after the send is asked to tell the kitchen', async () => {
+  const outlet = await openOutlet();
+  const sender = await openDevice(outlet);
+  await sender.make('order.open', {orderId: 'o', tableId: 't1'});
+  await sender.make('line.add', {...SOUP, productId: 'soup'});
+  await sender.synced();
+  const waiter = await openDevice(outlet, {staffId: 'carl'});
+  waiter.setOffline(true);
+  await waiter.make('line.edit', {...SOUP, note: 'Allergy'});
+  await sender.make('kitchen.send', {orderId: 'o'});
+  await sender.synced();
+
+  waiter.setOffline(false);
+  await waiter.synced();
+  expect(waiter.select(selectOpenAttention)).toMatchObject([
+    {type: 'dishChanged'},
+  ]);
+  expect(waiter.seen.toasts).toMatchObject([
+    {message: 'T1: the kitchen has not heard of 1× Soup (Allergy).'},
+  ]);
+});
