@@ -54,7 +54,7 @@ export const paymentText = {
   receipt: 'Receipt',
 };
 
-export const editText = {
+export const paymentEditText = {
   title: 'Edit payments',
   edit: (method, amount) => `Edit the ${method} payment of ${amount}`,
   payment: number => `Payment ${number}`,

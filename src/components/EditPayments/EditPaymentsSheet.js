@@ -5,7 +5,7 @@ import ChipRow from 'common/ChipRow';
 import Field from 'common/Field';
 import Sheet from 'common/Sheet';
 import {LIMITS} from 'domain/limits';
-import {editText} from 'localization/payment';
+import {paymentEditText} from 'localization/payment';
 import {useFormat, useSetting} from 'store/hooks';
 import {radii} from 'theme';
 import PaymentFields from './PaymentFields';
@@ -21,7 +21,7 @@ export default function EditPaymentsSheet({order, saveFlow, onClose}) {
       <Button
         large
         variant="accent"
-        title={editText.save}
+        title={paymentEditText.save}
         busy={form.isSaving}
         onPress={form.save}
       />
@@ -29,7 +29,7 @@ export default function EditPaymentsSheet({order, saveFlow, onClose}) {
   );
   return (
     <Sheet
-      title={editText.title}
+      title={paymentEditText.title}
       footer={footer}
       hasWork={form.hasWork}
       onClose={onClose}
@@ -45,7 +45,7 @@ export default function EditPaymentsSheet({order, saveFlow, onClose}) {
         />
       ))}
       <Field
-        label={editText.reason}
+        label={paymentEditText.reason}
         maxLength={LIMITS.noteLength}
         value={form.reason}
         error={form.errors.reason}
@@ -69,7 +69,9 @@ function Outcome({order, form: {errors, shortCents}}) {
     return <Banner tone="red" message={errors.whole} style={styles.banner} />;
   }
   const warning =
-    order.status === 'paid' ? editText.reopens : editText.leavesDue;
+    order.status === 'paid'
+      ? paymentEditText.reopens
+      : paymentEditText.leavesDue;
   return (
     shortCents > 0 && (
       <Banner

@@ -6,7 +6,7 @@ import Field from 'common/Field';
 import Row from 'common/Row';
 import Text from 'common/Text';
 import {methodOf} from 'domain/payments/edits';
-import {editText} from 'localization/payment';
+import {paymentEditText} from 'localization/payment';
 import {useFormat, useSetting} from 'store/hooks';
 import {selectTenderMethods} from 'store/payment/selectors';
 import {colors, spacing} from 'theme';
@@ -26,7 +26,7 @@ export default function PaymentFields({
     'id',
   );
   const moneyField = name => ({
-    label: editText[name],
+    label: paymentEditText[name],
     inputMode: 'decimal',
     selectTextOnFocus: true,
     value: values[name],
@@ -37,17 +37,17 @@ export default function PaymentFields({
   return (
     <View
       role="group"
-      aria-label={editText.payment(number)}
+      aria-label={paymentEditText.payment(number)}
       style={styles.payment}>
       <Text variant="strong">
-        {editText.recordedAs(
+        {paymentEditText.recordedAs(
           number,
           payment.methodName,
           format.amount(payment.amountCents),
         )}
       </Text>
       <ChipRow
-        label={editText.method}
+        label={paymentEditText.method}
         layout="wrap"
         options={methods.map(({id, name}) => ({value: id, label: name}))}
         value={values.method.id}
@@ -56,7 +56,7 @@ export default function PaymentFields({
         }
       />
       <Row style={styles.fields}>
-        <Field {...moneyField('amount')} hint={editText.amountHint} />
+        <Field {...moneyField('amount')} hint={paymentEditText.amountHint} />
         {hasTip && <Field {...moneyField('tip')} />}
       </Row>
     </View>

@@ -2,7 +2,7 @@ import isEmpty from 'lodash/isEmpty';
 import {useState} from 'react';
 import {altersPayment, editedPayment, methodOf} from 'domain/payments/edits';
 import {amountUnder, standingOf} from 'domain/payments/standing';
-import {editText} from 'localization/payment';
+import {paymentEditText} from 'localization/payment';
 import {useFlow, useFormat} from 'store/hooks';
 
 function readRow(payment, {method, amount, tip}, format) {
@@ -34,7 +34,7 @@ function errorsIn(rows, reason) {
   const unread = rows.filter(row => row.errors);
   return {
     ...Object.fromEntries(unread.map(row => [row.payment.id, row.errors])),
-    ...(!reason.trim() && {reason: editText.needsReason}),
+    ...(!reason.trim() && {reason: paymentEditText.needsReason}),
   };
 }
 
@@ -74,7 +74,7 @@ export function usePaymentEdits(order, saveFlow, onClose) {
   async function save() {
     const found = errorsIn(rows, reason);
     if (!isEmpty(found)) {
-      setErrors({...found, whole: editText.checkFields});
+      setErrors({...found, whole: paymentEditText.checkFields});
       return;
     }
     setSaving(true);

@@ -8,7 +8,7 @@ import EditPaymentsSheet from 'components/EditPayments/EditPaymentsSheet';
 import {balanceCents, paidCents} from 'domain/orders/status';
 import {standingPayments} from 'domain/payments/records';
 import {billedLines} from 'domain/totals';
-import {editText, paymentText} from 'localization/payment';
+import {paymentEditText, paymentText} from 'localization/payment';
 import {useFormat} from 'store/hooks';
 import {correctTenders} from 'store/payment/sagas';
 import {colors, radii, spacing} from 'theme';
@@ -54,7 +54,7 @@ function Payments({order}) {
               <IconButton
                 icon="pencil"
                 variant="plain"
-                label={editText.edit(
+                label={paymentEditText.edit(
                   payment.methodName,
                   amount(payment.amountCents),
                 )}
