@@ -2,7 +2,7 @@ import {randomBytes, scrypt, timingSafeEqual} from 'node:crypto';
 import {promisify} from 'node:util';
 
 /** One of OWASP's equivalent settings for scrypt, which takes 16 MB a hash. */
-export const PASSWORD_COST = {N: 2 ** 14, r: 8, p: 5};
+const PASSWORD_COST = {N: 2 ** 14, r: 8, p: 5};
 
 const SALT_BYTES = 16;
 const KEY_BYTES = 32;

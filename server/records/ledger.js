@@ -1,9 +1,7 @@
-import isString from 'lodash/isString.js';
+import memoize from 'lodash/memoize.js';
 import {isId} from '../../src/domain/limits.js';
 import {isOpen} from '../../src/domain/orders/status.js';
 import {rowsWithKeys, selectLive} from './queries.js';
-
-const keyOf = (kind, id) => `${kind}/${id}`;
 
 const addIfNew = (set, item) => !set.has(item) && Boolean(set.add(item));
 
@@ -25,8 +23,9 @@ class NotLoaded extends Error {
  * domain needs them; writes gather here, so that each record is stored once.
  */
 export class Ledger {
-  #entries = new Map();
-  #loadedKeys = new Set();
+  // A kind's entries by id. An id that was looked for in vain holds undefined.
+  #entriesOf = memoize(() => new Map());
+  #written = new Set();
   #loadedTables = new Set();
   #seenAtTable = new Map();
 
@@ -36,10 +35,13 @@ export class Ledger {
 
   /** Loads records by `[kind, id]`. A pair without a valid id is skipped. */
   async load(keys) {
-    const wanted = keys.filter(
-      ([kind, id]) =>
-        isString(id) && addIfNew(this.#loadedKeys, keyOf(kind, id)) && isId(id),
-    );
+    const wanted = [];
+    for (const [kind, id] of keys) {
+      if (this.#needsLoading(kind, id)) {
+        this.#entriesOf(kind).set(id, undefined);
+        wanted.push([kind, id]);
+      }
+    }
     if (wanted.length > 0) {
       this.#keep(await rowsWithKeys(this.db, this.outletId, wanted));
     }
@@ -78,7 +80,7 @@ export class Ledger {
 
   get = (kind, id) => {
     const entry = this.entry(kind, id);
-    if (!entry && !this.#loadedKeys.has(keyOf(kind, id)) && isId(id)) {
+    if (!entry && this.#needsLoading(kind, id)) {
       throw new NotLoaded(() => this.load([[kind, id]]));
     }
     return entry?.data;
@@ -95,7 +97,7 @@ export class Ledger {
 
   /** `{kind, id, seq, data, stored}`, where `stored` is the data that the database holds. */
   entry(kind, id) {
-    return this.#entries.get(keyOf(kind, id));
+    return this.#entriesOf(kind).get(id);
   }
 
   /** The record as the queries give it, with its data as JSON. */
@@ -108,13 +110,18 @@ export class Ledger {
   put(kind, id, data) {
     this.seq += 1;
     const entry = this.entry(kind, id) ?? {kind, id};
-    Object.assign(entry, {seq: this.seq, data, json: null, isWritten: true});
+    Object.assign(entry, {seq: this.seq, data, json: null});
+    this.#written.add(entry);
     this.#index(entry);
     return entry;
   }
 
   written() {
-    return [...this.#entries.values()].filter(({isWritten}) => isWritten);
+    return [...this.#written];
+  }
+
+  #needsLoading(kind, id) {
+    return !this.#entriesOf(kind).has(id) && isId(id);
   }
 
   #keep(rows) {
@@ -125,7 +132,7 @@ export class Ledger {
   }
 
   #index(entry) {
-    this.#entries.set(keyOf(entry.kind, entry.id), entry);
+    this.#entriesOf(entry.kind).set(entry.id, entry);
     const tableId = occupiedTable(entry);
     if (tableId) {
       const seen = this.#seenAtTable.get(tableId) ?? new Set();
