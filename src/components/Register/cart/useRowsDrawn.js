@@ -1,4 +1,5 @@
-import {useRef, useState} from 'react';
+import {useEffect, useLayoutEffect, useRef, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 const PAGE = 12;
 const ROWS_ABOVE = 9;
@@ -29,12 +30,18 @@ export function useRowsDrawn(count, selected) {
   }
 
   const sizes = useRef({offset: 0, height: 0, content: Infinity});
-  function drawAhead(measured) {
+  const drawAhead = useLatestCallback(measured => {
     const {offset, height, content} = Object.assign(sizes.current, measured);
     if (span.to < count && offset + 2 * height > content) {
       setSpan({...span, to: span.to + PAGE});
     }
-  }
+  });
+  // Lines also arrive with no scroll and no selection, as from another device.
+  useEffect(() => drawAhead(), [count, drawAhead]);
+  // Folding or unfolding starts a new scroller.
+  useLayoutEffect(() => {
+    sizes.current.offset = 0;
+  }, [span.from]);
 
   return {
     ...span,
