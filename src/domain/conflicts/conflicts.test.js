@@ -290,3 +290,23 @@ describe('a kept payment', () => {
     expect(refusal.code).toBe('needsManager');
   });
 });
+
+test('a follow-on bill that only its device made never bills paid food again', () => {
+  const {server, a, b, sync} = twoDevices();
+  add(a, 'tea');
+  pay(b);
+  // B hears of the tea, and lays its payment over it.
+  const later = server.copy('C');
+  [...a.changes, ...b.changes].forEach(change => later.receive(change));
+  pay(later, {orderId: later.openOrdersAt('t1')[0].id});
+  pay(a);
+  sync(a, b, later);
+  expect(server.list('order').flatMap(items)).toEqual([
+    '1 Soup',
+    '1 Salad',
+    '1 Tea',
+  ]);
+  expect(
+    server.list('order').flatMap(order => amounts(order.overpayments)),
+  ).toEqual([1200, 250]);
+});
