@@ -1,4 +1,5 @@
 import pick from 'lodash/pick.js';
+import union from 'lodash/union.js';
 import {followOnId} from '../orders/related.js';
 import {blankOrder, isEditable} from '../orders/status.js';
 import {billedLines} from '../totals.js';
@@ -25,10 +26,18 @@ const INHERITED = [
 export function followOnBill(tx, order) {
   const id = followOnId(order.id);
   const existing = tx.get('order', id);
+  const movedFrom = union(order.movedFrom, [order.id]);
   if (!existing) {
-    return blankOrder(tx, {...pick(order, INHERITED), id, isFurther: true});
+    return blankOrder(tx, {
+      ...pick(order, INHERITED),
+      id,
+      movedFrom,
+      isFurther: true,
+    });
   }
-  return isEditable(existing) ? existing : followOnBill(tx, {...order, id});
+  return isEditable(existing)
+    ? existing
+    : followOnBill(tx, {...order, id, movedFrom});
 }
 
 /** One entry for a follow-on bill, however many changes fill it. */
