@@ -4,6 +4,7 @@ import {Dropdown} from 'react-native-element-dropdown';
 import xor from 'lodash/xor.js';
 import {commonText} from 'localization/common';
 import {colors, radii, sizes, spacing} from 'theme';
+import DialogName from './DialogName';
 import Icon from './Icon';
 import {inputStyles} from './inputStyles';
 import Labelled from './Labelled';
@@ -77,6 +78,7 @@ export default function Picker({
             )}
             renderInputSearch={search => <OptionSearch onSearch={search} />}
             flatListProps={{
+              ListHeaderComponent: <DialogName label={labelling.label} />,
               ListEmptyComponent: NoMatches,
               initialNumToRender: 20,
             }}

@@ -134,6 +134,7 @@ function Panel({
       </Row>
       {scroll ? (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.body}>
           {children}

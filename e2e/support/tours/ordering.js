@@ -71,6 +71,6 @@ export async function ordering({createOutlet, openTill, device, stop}) {
     'Move some items',
     'Hand over to another waiter',
   ]) {
-    await peek(stop, action, button(page, action));
+    await peek(stop, action, button(page, new RegExp(`^${action}`)));
   }
 }

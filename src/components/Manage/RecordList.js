@@ -49,6 +49,7 @@ function RecordList({section, query, isArranging, onEdit}) {
   return (
     <FlatList
       role="group"
+      tabIndex={0}
       aria-label={text.title}
       data={records}
       renderItem={renderRow}
