@@ -8,7 +8,6 @@ import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
 import {resumeToast} from './toaster';
-import {useLayout} from './useLayout';
 
 const LOOKS = {
   success: {icon: 'circle-check', backgroundColor: colors.green},
@@ -23,15 +22,13 @@ const CONFIG = {
 
 export default function ToastHost() {
   const {top} = useSafeAreaInsets();
-  // A phone's toast is as wide as the header, which names the table.
-  const belowHeader = useLayout().isPhone ? sizes.touch + spacing.md : 0;
   useEffect(resumeToast, []);
   return (
     <Toast
       type="message"
       config={CONFIG}
       swipeable={false}
-      topOffset={top + spacing.md + belowHeader}
+      topOffset={top + spacing.md}
     />
   );
 }
