@@ -21,15 +21,13 @@ test('random discounts, splits, payments, edits, voids and refunds keep every bi
 
 test('the server comes to the same bills from the changes alone', () => {
   const money = till =>
-    till
-      .list('order')
-      .map(({id, status, totals, payments, refunds}) => ({
-        id,
-        status,
-        totals,
-        payments,
-        refunds,
-      }));
+    till.list('order').map(({id, status, totals, payments, refunds}) => ({
+      id,
+      status,
+      totals,
+      payments,
+      refunds,
+    }));
   for (let seed = 1; seed <= 200; seed += 1) {
     const till = playSequence(seed);
     const server = till.copy('S');
