@@ -13,12 +13,29 @@ const everything = {
   links: [],
   countries: [],
 };
-const data = moment.tz.filterLinkPack(everything, FIRST_YEAR, LAST_YEAR);
+const {version, zones, links} = moment.tz.filterLinkPack(
+  everything,
+  FIRST_YEAR,
+  LAST_YEAR,
+);
+
+const ownNames = zones.map(zone => zone.split('|')[0]);
+const sameAs = new Map(links.map(link => link.split('|').reverse()));
+const positions = Object.fromEntries(
+  moment.tz
+    .names()
+    .map(name => [name, ownNames.indexOf(sameAs.get(name) ?? name)]),
+);
+
+const literal = value => JSON.stringify(value).replaceAll('"', "'");
 
 writeFileSync(
   new URL('../src/domain/timeZoneData.js', import.meta.url),
   `// Written by scripts/generateTimeZones.js: IANA zones, ${FIRST_YEAR} to ${LAST_YEAR}.
+export const ZONES_VERSION = ${literal(version)};
 // prettier-ignore
-export const TIME_ZONE_DATA = ${JSON.stringify(data).replaceAll('"', "'")};
+export const PACKED_ZONES = ${literal(zones)};
+// prettier-ignore
+export const ZONE_POSITIONS = ${literal(positions)};
 `,
 );

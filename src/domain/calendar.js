@@ -1,8 +1,7 @@
+import memoize from 'lodash/memoize.js';
 // The library without its own data, of which timeZoneData.js is a small cut.
 import moment from 'moment-timezone/moment-timezone.js';
-import {TIME_ZONE_DATA} from './timeZoneData.js';
-
-moment.tz.load(TIME_ZONE_DATA);
+import {PACKED_ZONES, ZONE_POSITIONS} from './timeZoneData.js';
 
 export const MINUTE_MS = 60 * 1000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -11,11 +10,18 @@ export const DAY_MS = 24 * HOUR_MS;
 const DAY_PATTERN = 'YYYY-MM-DD';
 const WEEKDAYS = {sunday: 0, monday: 1, saturday: 6};
 
-export const TIME_ZONES = moment.tz.names();
+export const TIME_ZONES = Object.keys(ZONE_POSITIONS);
+
+// A till needs one zone, and loading them all would slow its start.
+const zoneNamed = memoize(name => {
+  const packed = PACKED_ZONES[ZONE_POSITIONS[name]];
+  moment.tz.add(packed);
+  return moment.tz.zone(packed.split('|')[0]);
+});
 
 /** The instant, shifted so that its UTC fields read as the zone's clock. */
 const wallClock = (ms, timeZone) =>
-  ms - moment.tz.zone(timeZone).utcOffset(ms) * MINUTE_MS;
+  ms - zoneNamed(timeZone).utcOffset(ms) * MINUTE_MS;
 
 export const formatInstant = (ms, timeZone, pattern) =>
   moment.utc(wallClock(ms, timeZone)).format(pattern);
@@ -23,6 +29,10 @@ export const formatInstant = (ms, timeZone, pattern) =>
 export const formatDay = (day, pattern) => moment.utc(day).format(pattern);
 
 export const isDay = text => moment.utc(text, DAY_PATTERN, true).isValid();
+
+const dayNumbered = memoize(daysSince1970 =>
+  new Date(daysSince1970 * DAY_MS).toISOString().slice(0, 10),
+);
 
 /**
  * The business day of an instant, and the hour (0-23) on the outlet's clock.
@@ -33,7 +43,7 @@ export function businessTime(ms, timeZone, dayStart) {
   const [hours, minutes] = dayStart.split(':').map(Number);
   const sinceDayStart = clock - (hours * 60 + minutes) * MINUTE_MS;
   return {
-    day: new Date(sinceDayStart).toISOString().slice(0, 10),
+    day: dayNumbered(Math.floor(sinceDayStart / DAY_MS)),
     hour: new Date(clock).getUTCHours(),
   };
 }

@@ -9,7 +9,7 @@ import {
   isDay,
   minutesBetween,
 } from './calendar.js';
-import {TIME_ZONE_DATA} from './timeZoneData.js';
+import {ZONES_VERSION} from './timeZoneData.js';
 
 describe('businessTime', () => {
   test.each([
@@ -55,7 +55,7 @@ describe('time zones', () => {
 
   test('are as new as the library (run scripts/generateTimeZones.js)', () => {
     const packed = 'node_modules/moment-timezone/data/packed/latest.json';
-    expect(TIME_ZONE_DATA.version).toBe(
+    expect(ZONES_VERSION).toBe(
       JSON.parse(readFileSync(packed, 'utf8')).version,
     );
   });

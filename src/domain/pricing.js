@@ -46,7 +46,8 @@ function includedTaxes(baseCents, taxes) {
 }
 
 function taxesOn(baseCents, taxes) {
-  const included = includedTaxes(baseCents, taxes);
+  const included =
+    taxes.some(tax => tax.inclusive) && includedTaxes(baseCents, taxes);
   return taxes.map(({taxId, ratePct, inclusive}, index) => ({
     taxId,
     amountCents: inclusive ? included[index] : percentOf(baseCents, ratePct),

@@ -6,6 +6,10 @@ import sumBy from 'lodash/sumBy.js';
  */
 export const taxKey = tax => `${tax.taxId}:${tax.ratePct}:${tax.inclusive}`;
 
+/** Whether two taxes have the same `taxKey`, without the cost of writing either. */
+export const isSameTax = (a, b) =>
+  a.taxId === b.taxId && a.ratePct === b.ratePct && a.inclusive === b.inclusive;
+
 export const taxOnLine = (line, taxId) =>
   line.taxes.find(tax => tax.taxId === taxId);
 
@@ -38,19 +42,20 @@ export const billRounding = order =>
 export const billStep = order => billRounding(order)?.stepCents ?? 1;
 
 function taxRows(lines, figures) {
-  const rows = new Map();
+  const rows = [];
   figures.forEach(({taxes}, index) => {
     for (const {taxId, amountCents} of taxes) {
       const tax = taxOnLine(lines[index], taxId);
-      const key = taxKey(tax);
-      if (!rows.has(key)) {
+      const row = rows.find(each => isSameTax(each, tax));
+      if (row) {
+        row.amountCents += amountCents;
+      } else {
         const {name, ratePct, inclusive} = tax;
-        rows.set(key, {taxId, name, ratePct, inclusive, amountCents: 0});
+        rows.push({taxId, name, ratePct, inclusive, amountCents});
       }
-      rows.get(key).amountCents += amountCents;
     }
   });
-  return Array.from(rows.values());
+  return rows;
 }
 
 /** Adds up the figures of lines (one entry for each) into unrounded totals. */

@@ -1,5 +1,6 @@
-import isEqual from 'lodash/isEqual.js';
+import memoize from 'lodash/memoize.js';
 import {CATALOGUE_SCHEMAS} from '../catalogue/schemas.js';
+import {isSameData} from '../sameData.js';
 import {checkSetting, settingValue} from '../settings/values.js';
 import {parseOrRefuse, Refusal} from './refusal.js';
 
@@ -24,13 +25,31 @@ export function recordingReader(source, change) {
   };
 }
 
+// By source, the copy of each record that was checked last. Changes in a row carry the same ones.
+const checkedCopies = new WeakMap();
+
+function checkedCopy(source, kind, id, carried) {
+  if (!checkedCopies.has(source)) {
+    checkedCopies.set(
+      source,
+      memoize(() => new Map()),
+    );
+  }
+  const copies = checkedCopies.get(source)(kind);
+  if (!isSameData(copies.get(id)?.carried, carried)) {
+    const checked = parseOrRefuse(CATALOGUE_SCHEMAS[kind], carried);
+    copies.set(id, {carried, checked});
+  }
+  return copies.get(id).checked;
+}
+
 /** Reads what the change's device held; where it says nothing, what the outlet has now. */
 export function carriedReader(source, change) {
   return {
     setting(key) {
       const current = currentSetting(source, key);
       const carried = change.held?.setting?.[key];
-      if (carried === undefined || isEqual(carried, current)) {
+      if (carried === undefined || isSameData(carried, current)) {
         return current;
       }
       const outlet = source.get('outlet', 'outlet');
@@ -47,7 +66,7 @@ export function carriedReader(source, change) {
       }
       return carried === null
         ? undefined
-        : parseOrRefuse(CATALOGUE_SCHEMAS[kind], carried);
+        : checkedCopy(source, kind, id, carried);
     },
   };
 }

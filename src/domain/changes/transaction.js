@@ -23,13 +23,17 @@ export class Transaction {
     this.isFresh = Boolean(making);
     this.at = change.at;
     this.reader = (making ? recordingReader : carriedReader)(source, change);
-    this.written = new Map();
+    this.writes = [];
     this.stockMoves = [];
     this.events = [];
   }
 
   get(kind, id) {
-    return this.written.get(`${kind}/${id}`)?.data ?? this.source.get(kind, id);
+    return this.writeOf(kind, id)?.data ?? this.source.get(kind, id);
+  }
+
+  writeOf(kind, id) {
+    return this.writes.find(write => write.id === id && write.kind === kind);
   }
 
   order(id) {
@@ -56,7 +60,7 @@ export class Transaction {
 
   openOrdersAt(tableId) {
     const ids = new Set(this.source.openOrdersAt(tableId).map(({id}) => id));
-    this.written.forEach(({kind, id}) => kind === 'order' && ids.add(id));
+    this.writes.forEach(({kind, id}) => kind === 'order' && ids.add(id));
     return [...ids]
       .map(id => this.order(id))
       .filter(order => isOpen(order) && order.tableId === tableId);
@@ -179,7 +183,12 @@ export class Transaction {
   }
 
   put(kind, data) {
-    this.written.set(`${kind}/${data.id}`, {kind, id: data.id, data});
+    const earlier = this.writeOf(kind, data.id);
+    if (earlier) {
+      earlier.data = data;
+    } else {
+      this.writes.push({kind, id: data.id, data});
+    }
     return data;
   }
 
@@ -211,7 +220,7 @@ export class Transaction {
   }
 
   outcome() {
-    const {stockMoves, events} = this;
-    return {writes: [...this.written.values()], stockMoves, events};
+    const {writes, stockMoves, events} = this;
+    return {writes, stockMoves, events};
   }
 }

@@ -1,5 +1,4 @@
 import differenceBy from 'lodash/differenceBy.js';
-import isEqual from 'lodash/isEqual.js';
 import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
@@ -15,6 +14,7 @@ import {
   isEditable,
   isOpen,
 } from '../orders/status.js';
+import {isSameData} from '../sameData.js';
 import {billedLines, isBilled} from '../totals.js';
 import {itemsOf, raiseAttention} from './attention.js';
 import {followOnBill, reportFollowOn} from './followOn.js';
@@ -56,7 +56,8 @@ const NEVER_ADOPTED = [
   'restoredSeen',
 ];
 
-const differ = (a, b, fields) => fields.some(key => !isEqual(a[key], b[key]));
+const differ = (a, b, fields) =>
+  fields.some(key => !isSameData(a[key], b[key]));
 
 function reportUnseenEdits(tx, current, bill, reclaimedLines) {
   const known = [...billedLines(current), ...reclaimedLines];

@@ -1,6 +1,6 @@
-import isEqual from 'lodash/isEqual.js';
 import sumBy from 'lodash/sumBy.js';
 import {share} from '../money.js';
+import {isSameData} from '../sameData.js';
 
 const ITEM_FIELDS = [
   'productId',
@@ -28,7 +28,7 @@ export const canJoin = (line, other) =>
   isUnsent(line) &&
   !line.discount &&
   !other.discount &&
-  ITEM_FIELDS.every(field => isEqual(line[field], other[field]));
+  ITEM_FIELDS.every(field => isSameData(line[field], other[field]));
 
 /** `qty` of a line, and the rest of it. An amount off the line is shared between the two. */
 export function cutLine(line, qty) {

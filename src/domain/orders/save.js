@@ -48,11 +48,10 @@ function seenAfter(tx, id) {
 
 /** The one way that an order is written: priced, with its status derived and its parents told. */
 export function saveOrder(tx, draft) {
-  const order = {
-    ...draft,
-    updatedAt: Math.max(tx.at, draft.updatedAt ?? 0),
-    seen: seenAfter(tx, draft.id),
-  };
+  // A spread is several times slower here, where drafts of every shape meet.
+  const order = Object.assign({}, draft);
+  order.updatedAt = Math.max(tx.at, draft.updatedAt ?? 0);
+  order.seen = seenAfter(tx, draft.id);
   if (isEditable(order)) {
     order.totals = priceOrder(order);
   }

@@ -1,13 +1,12 @@
 import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
 import {receiptText} from '../../localization/printing.js';
-import {taxedCents, taxKey} from '../totals.js';
+import {isSameTax, taxedCents} from '../totals.js';
 import {columnsRow} from './document.js';
 
 const letterAt = index => String.fromCharCode('A'.charCodeAt(0) + index);
 
-const bears = (line, tax) =>
-  line.taxes.some(own => taxKey(own) === taxKey(tax));
+const bears = (line, tax) => line.taxes.some(own => isSameTax(own, tax));
 
 export const taxLetters = (line, totals) =>
   totals.taxes
