@@ -7,6 +7,7 @@ const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
 
 function launch(place, args, env) {
   const child = spawn(process.execPath, [CLI, ...args], {
+    // Nothing is inherited: a DATABASE_URL in the shell may be a real outlet's.
     env: {
       PORT: '0',
       DATA_DIR: place.dataDir,
@@ -19,7 +20,12 @@ function launch(place, args, env) {
   for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', text => (output += text));
   }
-  const ended = once(child, 'close').then(([code]) => ({code, output}));
+  const kill = () => child.kill('SIGKILL');
+  process.once('exit', kill);
+  const ended = once(child, 'close').then(([code]) => {
+    process.off('exit', kill);
+    return {code, output};
+  });
 
   /** Resolves with the first text of this pattern that the command prints. */
   const printed = pattern =>
@@ -43,6 +49,7 @@ export async function startServer(place, env) {
   const url = await printed(/(?<=Open the till at )\S+/);
   return {
     url,
+    child,
     printed,
     client: createClient({baseURL: url}),
     /** The same signed-in device, now talking to this server. */
