@@ -4,6 +4,9 @@ import {SETTINGS} from '../src/domain/settings/registry.js';
 import {checkSetting} from '../src/domain/settings/values.js';
 import {DEFAULT_RECORDS} from './menu.js';
 
+/** The id of a record that was deleted after a setting named it. */
+export const SINCE_DELETED = 'since-deleted';
+
 const LETTERS = [...'abcxyzé1%$<&"茶ش'];
 
 /** Half the time at a limit, where trouble is likeliest. */
@@ -21,7 +24,7 @@ const VALUES = {
     times(within(random, min, max), () => random.pick(LETTERS)).join(''),
   choice(random, {options, recordKind}) {
     const ids = DEFAULT_RECORDS[recordKind]?.map(({id}) => id);
-    return random.pick(ids ? [...options, ...ids, 'since-deleted'] : options);
+    return random.pick(ids ? [...options, ...ids, SINCE_DELETED] : options);
   },
   list: (random, {min, max, item}) =>
     uniq(

@@ -14,7 +14,7 @@ import {tryPin} from 'store/staff/sagas';
 import {openDevice, openOutlet} from './device.js';
 import {PINS} from './menu.js';
 import {createRandom} from './random.js';
-import {randomSettings} from './randomSettings.js';
+import {randomSettings, SINCE_DELETED} from './randomSettings.js';
 
 const COMBINATIONS = 200;
 const PER_TEST = 20;
@@ -34,10 +34,18 @@ function answerPrompts({store}) {
   });
 }
 
+async function setPassingRecords(till, {deleted}) {
+  const record = {id: SINCE_DELETED, name: 'Passing', ratePct: 5, deleted};
+  await till.run(saveRecords, 'tax', [record]);
+  await till.run(saveRecords, 'category', [record]);
+}
+
 async function saveAll(till, settings) {
   const [shared, own] = partition(SETTINGS, {scope: 'outlet'});
   const records = shared.map(({key}) => ({id: key, value: settings[key]}));
+  await setPassingRecords(till, {deleted: false});
   await till.run(saveRecords, 'setting', records);
+  await setPassingRecords(till, {deleted: true});
   for (const {key} of own) {
     await till.run(saveDeviceSetting, key, settings[key]);
   }

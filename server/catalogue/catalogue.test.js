@@ -76,4 +76,27 @@ describeServer('admin writes', server => {
       {id: 'rounding.step', value: 5},
     ]);
   });
+
+  test('a setting names only records that the outlet has', async () => {
+    await put('/taxes', {id: 'tax8', deleted: true});
+    await put('/menu/categories', {id: 'old', name: 'Old', deleted: true});
+    for (const [id, value, saved] of [
+      ['tax.takeaway', 'tax6', 'tax6'],
+      ['tax.takeaway', 'none', 'none'],
+      ['tax.takeaway', null, null],
+      ['tax.takeaway', 'unknown'],
+      ['tax.takeaway', 'tax8'],
+      ['tax.defaultForNewProducts', 'food'],
+      ['kitchen.barCategories', ['drinks', 'old'], ['drinks']],
+      ['kitchen.barCategories', ['drinks', 'unknown']],
+      ['kitchen.skipCategories', ['tax6']],
+    ]) {
+      const {data} = await put('/settings', {id, value});
+      expect(data).toMatchObject(
+        saved === undefined
+          ? {fields: {[id]: 'Choose one from the list.'}}
+          : {records: [{data: {id, value: saved}}]},
+      );
+    }
+  });
 });

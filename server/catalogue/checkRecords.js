@@ -1,10 +1,15 @@
+import keyBy from 'lodash/keyBy.js';
+import memoize from 'lodash/memoize.js';
 import * as v from 'valibot';
 import {
   checkCatalogueWrite,
   worldNeededFor,
 } from '../../src/domain/catalogue/check.js';
 import {SETTINGS} from '../../src/domain/settings/registry.js';
-import {checkSetting} from '../../src/domain/settings/values.js';
+import {
+  checkChosenSetting,
+  kindNamedBy,
+} from '../../src/domain/settings/values.js';
 import {serverText} from '../../src/localization/server.js';
 import {hasBills} from '../bills/billKeys.js';
 import {ApiError, fieldError} from '../http/errors.js';
@@ -18,16 +23,24 @@ const OutletSetting = v.object({
 
 async function checkSettings(ledger, records) {
   const outlet = await ledger.read('outlet', 'outlet');
-  return records.map(record => {
+  const recordsOf = memoize(
+    async kind =>
+      kind && keyBy(await liveData(ledger.db, ledger.outletId, kind), 'id'),
+  );
+  const checked = [];
+  for (const record of records) {
     if (!v.is(OutletSetting, record)) {
       throw fieldError(400, 'invalid', 'id', serverText.settingUnknown);
     }
-    const {value, error} = checkSetting(record.id, record.value, outlet);
+    const {id} = record;
+    const named = await recordsOf(kindNamedBy(id));
+    const {value, error} = checkChosenSetting(id, record.value, outlet, named);
     if (error) {
-      throw fieldError(400, 'invalid', record.id, error);
+      throw fieldError(400, 'invalid', id, error);
     }
-    return {id: record.id, value};
-  });
+    checked.push({id, value});
+  }
+  return checked;
 }
 
 function loadPart({db, outletId}, name) {

@@ -17,6 +17,7 @@ function floorWrites(tableCount, list) {
     id: TABLE_PREFIX + label,
     areaId: area.id,
     label,
+    deleted: false,
   }));
   const unwanted = list('table').filter(
     ({id, label}) => id.startsWith(TABLE_PREFIX) && Number(label) > tableCount,

@@ -32,7 +32,7 @@ export const resolveSettings = (storedByKey, outlet) =>
   );
 
 /**
- * The one check for device and server: `{value}`, cleaned, or `{error}`.
+ * The one check of a value's form, for device and server: `{value}`, cleaned, or `{error}`.
  * Null passes, and puts the setting back to its default.
  */
 export function checkSetting(key, value, outlet) {
@@ -42,4 +42,31 @@ export function checkSetting(key, value, outlet) {
   }
   const schema = schemaFor(setting, createFormat(outlet?.currency));
   return checkValue(v.nullable(schema), value);
+}
+
+/** The kind of record that a setting's value names, if it names any. */
+export function kindNamedBy(key) {
+  const setting = settingOf(key);
+  return (setting?.item ?? setting)?.recordKind;
+}
+
+/**
+ * As `checkSetting`, for a value that is being chosen now: what it names must be among
+ * `recordsById`, those of `kindNamedBy(key)`. A list drops what has been deleted since.
+ */
+export function checkChosenSetting(key, input, outlet, recordsById) {
+  const checked = checkSetting(key, input, outlet);
+  if (!checked.value || !kindNamedBy(key)) {
+    return checked;
+  }
+  const {value} = checked;
+  const isKnown = id => Boolean(recordsById[id]);
+  const isLive = id => isKnown(id) && !recordsById[id].deleted;
+  const unknown = {error: settingRuleText.record};
+  if (Array.isArray(value)) {
+    return value.every(isKnown) ? {value: value.filter(isLive)} : unknown;
+  }
+  return isLive(value) || settingOf(key).options.includes(value)
+    ? checked
+    : unknown;
 }
