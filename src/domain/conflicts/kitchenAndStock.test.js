@@ -1,4 +1,5 @@
-import {tillWith} from '../../../test/bills.js';
+import sumBy from 'lodash/sumBy.js';
+import {byItem, split, tillWith} from '../../../test/bills.js';
 import {cartOf, change, tillWithSent} from '../../../test/ordering.js';
 import {attentionEntryText} from '../../localization/attention.js';
 
@@ -39,7 +40,7 @@ describe.each([
       'a note and a payment',
       [NOTE],
       [payBy('card')],
-      [expect.stringContaining('2× Soup (Allergy)')],
+      ['dishChanged: 2× Soup (Allergy).'],
     ],
     ['two sends', [SEND], [ONE_MORE, SEND], ['surplus: 2× Soup.']],
     ['a send and a payment', [SEND], [payBy('card')], ['surplus: 2× Soup.']],
@@ -70,6 +71,79 @@ describe.each([
       expect(entriesOn(server)).toEqual(entries);
     },
   );
+
+  test.each([
+    ['equally', {mode: 'equal', count: 2}, ['surplus: 3× Soup.']],
+    ['with a dish shared', byItem({soup: [1, 1]}), ['surplus: 3× Soup.']],
+    ['with no dish shared', byItem({soup: [2, 1]}), []],
+  ])('each voids a part of a bill split %s', (__, plan, entries) => {
+    const server = tillWithSent({soup: 3});
+    const voids = split(server, plan).map(({id}) => [
+      ['bill.void', {orderId: id, reason: 'Walked out'}],
+    ]);
+    expect(entriesOn(afterBoth(server, ...voids))).toEqual(entries);
+  });
+
+  describe('a change to a line of which the other device', () => {
+    const soupsOn = server => server.list('order').flatMap(({lines}) => lines);
+    const subtotalOn = server =>
+      sumBy(
+        server.list('order'),
+        ({totals}) => totals.subtotalCents - totals.discountCents,
+      );
+    const off = discount => ['discount.set', {...SOUP, discount}];
+    const MOVE_ONE = [
+      'order.moveLines',
+      {tableId: 't2', lines: [{...SOUP, qty: 1}]},
+    ];
+
+    test('sent a part: a note is on all of it, and the kitchen hears', () => {
+      const server = afterBoth(tillWith({soup: 2}), [ONE_MORE, NOTE], [SEND]);
+      expect(soupsOn(server)).toMatchObject([
+        {qty: 2, note: 'Allergy', sentToKitchen: true},
+        {qty: 1, note: 'Allergy', sentToKitchen: false},
+      ]);
+      expect(entriesOn(server)).toEqual(['dishChanged: 2× Soup (Allergy).']);
+    });
+
+    test('paid for a part: the kitchen hears of a note', () => {
+      const server = afterBoth(
+        tillWith({soup: 2}),
+        [ONE_MORE, NOTE],
+        [payBy('card')],
+      );
+      expect(soupsOn(server).at(-1)).toMatchObject({qty: 1, note: 'Allergy'});
+      expect(entriesOn(server)).toContainEqual(
+        expect.stringMatching(/^dishChanged: .*Soup \(Allergy\)/),
+      );
+    });
+
+    test('paid for a part: the manager hears of a discount', () => {
+      const server = afterBoth(
+        tillWith({soup: 2}),
+        [ONE_MORE, off({type: 'pct', value: 100})],
+        [payBy('card')],
+      );
+      expect(server.list('attention').map(({type}) => type)).toContain(
+        'unseen',
+      );
+    });
+
+    test.each([
+      ['a price', ['line.setPrice', {...SOUP, unitPriceCents: 100}], 300],
+      ['a comp', off({type: 'pct', value: 100}), 0],
+      ['an amount off', off({type: 'amount', value: 1400}), 100],
+    ])('sent or moved a part: %s covers all of it', (__, step, cents) => {
+      for (const cut of [SEND, MOVE_ONE]) {
+        const server = afterBoth(
+          tillWith({soup: 2}, {settings: {'order.priceOverride': 'anyone'}}),
+          [ONE_MORE, step],
+          [cut],
+        );
+        expect(subtotalOn(server)).toBe(cents);
+      }
+    });
+  });
 
   test('two sends are no matter where no ticket is printed', () => {
     expect(entriesOn(afterBoth(tillWith({soup: 2}), [SEND], [SEND]))).toEqual(
@@ -141,4 +215,34 @@ test('a refused discount is listed with its size and its item', () => {
   expect(entriesOn(server)).toEqual([
     expect.stringContaining('$1.50 off 2× Soup'),
   ]);
+});
+
+describe('a late note on a line that was cut by a send', () => {
+  function cutBySend() {
+    const server = tillWith({soup: 2});
+    const sender = server.copy('B');
+    change(server, 'line.add', {productId: 'soup', qty: 2});
+    const before = server.copy('C');
+    change(sender, ...SEND);
+    server.receive(sender.changes[0]);
+    return {server, before, after: server.copy('D')};
+  }
+  const notesOn = server => server.order('bill').lines.map(({note}) => note);
+
+  test('reaches the sent piece if its device saw one line', () => {
+    const {server, before} = cutBySend();
+    change(before, ...NOTE);
+    server.receive(before.changes[0]);
+    expect(notesOn(server)).toEqual(['Allergy', 'Allergy']);
+    expect(entriesOn(server)).toEqual(['dishChanged: 2× Soup (Allergy).']);
+  });
+
+  test('leaves it alone if its device saw two', () => {
+    const {server, after} = cutBySend();
+    change(server, 'line.remove', {...SOUP, qty: 1});
+    change(after, ...NOTE);
+    server.receive(after.changes[0]);
+    expect(notesOn(server)).toEqual(['', 'Allergy']);
+    expect(entriesOn(server)).toEqual([]);
+  });
 });

@@ -21,7 +21,8 @@ export function reportChangedDishes(tx, order, lines) {
   }
 }
 
-function reportSurplus(tx, order, lines) {
+/** The kitchen is making these, and no bill wants them. */
+export function reportSurplus(tx, order, lines) {
   if (lines.length > 0) {
     raiseAttention(tx, 'surplus', order, {items: itemsOf(lines)});
   }

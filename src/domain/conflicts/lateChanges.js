@@ -1,3 +1,4 @@
+import {editPieces} from '../changes/ordering/editLine.js';
 import {markSent} from '../changes/ordering/ticket.js';
 import {takenPayment} from '../changes/paying/takePayment.js';
 import {relatedOrders} from '../orders/related.js';
@@ -42,25 +43,34 @@ function keepPayment(tx, _, refusal) {
   tx.save(withOverpayments(tx, holder, [takenPayment(tx)]));
 }
 
+const isNamedBy =
+  ({lineId, units, seen = units}) =>
+  line =>
+    line.id === lineId || line.originId === seen?.originId;
+
+function keepEdit(tx, _, refusal) {
+  const {payload} = tx.change;
+  if (refusal.code !== 'billLocked') {
+    tx.refuse(refusal.code, refusal.message);
+  }
+  editPieces(tx, tx.heirOf(payload.orderId), payload);
+}
+
 // The line may have gone to a follow-on bill, or been moved, since its device last heard.
 function followLine(tx, apply, refusal) {
   const {payload} = tx.change;
-  const {originId} = payload.units ?? payload;
-  const isIt = line => line.id === payload.lineId || line.originId === originId;
   const holder = relatedOrders(tx, tx.order(payload.orderId)).find(
-    order => isEditable(order) && order.lines.some(isIt),
+    order => isEditable(order) && order.lines.some(isNamedBy(payload)),
   );
   payload.orderId = holder?.id ?? tx.refuse(refusal.code, refusal.message);
   apply();
 }
 
-function itemsNamed(order, {lineId, originId, units, note}) {
-  const line = order?.lines.find(
-    each =>
-      each.id === lineId || each.originId === (units?.originId ?? originId),
-  );
+function itemsNamed(order, payload) {
+  const {units, seen = units, note} = payload;
+  const line = order?.lines.find(isNamedBy(payload));
   return line
-    ? [{name: line.name, qty: units?.qty ?? line.qty, instructions: note ?? ''}]
+    ? [{name: line.name, qty: seen?.qty ?? line.qty, instructions: note ?? ''}]
     : [];
 }
 
@@ -86,15 +96,14 @@ function keepSentMarks(tx) {
   }
 }
 
-function rescueFor({type, payload}) {
-  if (type === 'line.add') {
-    return keepItem;
-  }
-  if (type === 'payment.take') {
-    return keepPayment;
-  }
-  return payload.lineId ? followLine : report;
-}
+const RESCUES = new Map([
+  ['line.add', keepItem],
+  ['line.edit', keepEdit],
+  ['payment.take', keepPayment],
+]);
+
+const rescueFor = ({type, payload}) =>
+  RESCUES.get(type) ?? (payload.lineId ? followLine : report);
 
 /**
  * A change that was refused had already happened on its device. Its food and money are kept,

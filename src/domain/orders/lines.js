@@ -30,15 +30,19 @@ export const canJoin = (line, other) =>
   !other.discount &&
   ITEM_FIELDS.every(field => isSameData(line[field], other[field]));
 
-/** `qty` of a line, and the rest of it. An amount off the line is shared between the two. */
+/** A line's discount for pieces of these quantities. An amount is shared between them. */
+export const discountParts = (discount, quantities) =>
+  discount?.type === 'amount'
+    ? share(discount.value, quantities).map(value => ({...discount, value}))
+    : quantities.map(() => discount);
+
+/** `qty` of a line, and the rest of it. */
 export function cutLine(line, qty) {
   const quantities = [qty, line.qty - qty];
-  const amounts =
-    line.discount?.type === 'amount' && share(line.discount.value, quantities);
-  return quantities.map((each, index) => ({
+  return discountParts(line.discount, quantities).map((discount, index) => ({
     ...line,
-    qty: each,
-    ...(amounts && {discount: {...line.discount, value: amounts[index]}}),
+    qty: quantities[index],
+    discount,
   }));
 }
 

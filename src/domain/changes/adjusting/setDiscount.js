@@ -1,15 +1,12 @@
 import * as v from 'valibot';
 import {discountText} from '../../../localization/discount.js';
 import {checkDiscountLimit, requireDiscountApproval} from '../../charges.js';
-import {
-  discountTarget,
-  isOnTheHouse,
-  sizeError,
-  withDiscount,
-} from '../../discounts.js';
+import {isOnTheHouse, sizeError, withDiscount} from '../../discounts.js';
 import {Id, LIMITS, Reason, wholeNumber} from '../../limits.js';
 import {basisPoints} from '../../money.js';
+import {discountParts} from '../../orders/lines.js';
 import {orderToChange} from '../ordering/guards.js';
+import {findPieces, linesIn, SeenLine, toReprice} from '../ordering/pieces.js';
 
 const Percent = v.pipe(
   v.number(discountText.badPercent),
@@ -72,27 +69,47 @@ const reasonFor = (tx, given) =>
       })
     : given || null;
 
+function withLineDiscount(tx, pieces, discount) {
+  const all = linesIn(pieces);
+  const parts = discountParts(
+    discount,
+    all.map(({qty}) => qty),
+  );
+  const withPart = (order, line) =>
+    withDiscount(order, line.id, parts[all.indexOf(line)]);
+  return toReprice(tx, pieces).map(({order, lines}) =>
+    lines.reduce(withPart, order),
+  );
+}
+
+function asGiven(tx, order, {lineId, discount, reason}) {
+  checkAllowed(tx, lineId, discount);
+  checkSize(tx, order, lineId, discount);
+  return {...discount, reason: reasonFor(tx, reason), by: tx.stamp()};
+}
+
 export const setDiscount = {
   schema: v.object({
     orderId: Id,
     lineId: v.nullish(Id),
+    seen: v.optional(SeenLine),
     discount: v.nullable(Discount),
     reason: v.nullish(Reason),
   }),
-  apply(tx, {orderId, lineId, discount, reason}) {
-    const order = orderToChange(tx, orderId);
-    if (!discountTarget(order, lineId)) {
-      tx.refuse('lineMissing', discountText.lineGone);
+  apply(tx, payload) {
+    const named = orderToChange(tx, payload.orderId);
+    const pieces = payload.lineId && findPieces(tx, named, payload.lineId);
+    const discount = payload.discount && asGiven(tx, named, payload);
+    const orders = pieces
+      ? withLineDiscount(tx, pieces, discount)
+      : [{...named, discount}];
+    for (const order of orders) {
+      // An approval covers the discounts that the manager saw, never a new one.
+      tx.save(
+        discount
+          ? checkDiscountLimit(tx, {...order, discountApproval: null})
+          : order,
+      );
     }
-    if (!discount) {
-      tx.save(withDiscount(order, lineId, null));
-      return;
-    }
-    checkAllowed(tx, lineId, discount);
-    checkSize(tx, order, lineId, discount);
-    const given = {...discount, reason: reasonFor(tx, reason), by: tx.stamp()};
-    // An approval covers the discounts that the manager saw, never a new one.
-    const unapproved = {...order, discountApproval: null};
-    tx.save(checkDiscountLimit(tx, withDiscount(unapproved, lineId, given)));
   },
 };

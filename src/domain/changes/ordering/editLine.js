@@ -10,7 +10,8 @@ import {
   withLinesChanged,
   withoutLines,
 } from '../../orders/lines.js';
-import {checkUnsent, lineOn, orderToChange} from './guards.js';
+import {isEditable} from '../../orders/status.js';
+import {checkUnsent, orderToChange} from './guards.js';
 import {
   CHOICES,
   courseFor,
@@ -19,61 +20,72 @@ import {
   noteFor,
   seatFor,
 } from './lineParts.js';
+import {findPieces, linesIn, SeenLine, toReprice} from './pieces.js';
 
-const TARGET = {orderId: Id, lineId: Id, originId: v.optional(Id)};
+const TARGET = {orderId: Id, lineId: Id, seen: v.optional(SeenLine)};
 
-/** The line, or the piece of it that is left where its id did not survive another device's change. */
-function targetLine(tx, order, lineId) {
-  const originId = tx.pin('originId', () => lineOn(tx, order, lineId).originId);
-  const pieces = order.lines.filter(
-    line => line.originId === originId && !line.voided,
-  );
-  const isKnown = order.lines.some(line => line.id === lineId);
-  return lineOn(tx, order, isKnown ? lineId : pieces[0]?.id);
-}
-
-function dishFields(tx, order, line, {optionIds, note, course}) {
+function dishFields(tx, {order, lines}, {optionIds, note, course}) {
+  const [{productId}] = lines;
   return {
     ...(optionIds && {
-      modifiers: modifiersFor(tx, heldProduct(tx, line.productId), optionIds),
+      modifiers: modifiersFor(tx, heldProduct(tx, productId), optionIds),
     }),
     ...(note !== undefined && {note: noteFor(tx, note)}),
     ...(course !== undefined && {
       ...courseFor(tx, course),
-      isHeld: isCourseHeld(withoutLines(order, [line]), course),
+      isHeld: isCourseHeld(withoutLines(order, lines), course),
     }),
   };
 }
 
+/** Edits the pieces on one bill, and returns those whose new instructions no ticket will carry. */
+function editOnBill(tx, {order, lines}, {seat, ...choices}) {
+  const fields = dishFields(tx, {order, lines}, choices);
+  // A guest may change seats at any time; the dish is fixed once the kitchen has it.
+  if (tx.isFresh && Object.keys(fields).length > 0) {
+    lines.forEach(line => checkUnsent(tx, line));
+  }
+  if (seat !== undefined) {
+    fields.seat = seatFor(tx, seat);
+  }
+  if (isEditable(order)) {
+    tx.save(checkDiscountLimit(tx, withLinesChanged(order, lines, fields)));
+  }
+  const edited = line => ({...line, ...fields});
+  const isUnheard = line =>
+    (line.sentToKitchen || !isEditable(order)) &&
+    instructionsOf(edited(line)) !== instructionsOf(line);
+  return {order, lines: lines.filter(isUnheard).map(edited)};
+}
+
+/** `named` may be settled, since the kitchen has to hear of a note all the same. */
+export function editPieces(tx, named, payload) {
+  const pieces = findPieces(tx, named, payload.lineId);
+  const unheard = pieces
+    .map(each => editOnBill(tx, each, payload))
+    .filter(({lines}) => lines.length > 0);
+  if (unheard.length > 0) {
+    reportChangedDishes(tx, unheard[0].order, linesIn(unheard));
+  } else if (!pieces.some(({order}) => isEditable(order))) {
+    tx.refuse('lineMissing', orderingText.lineMissing);
+  }
+}
+
 export const editLine = {
   schema: v.object({...TARGET, ...CHOICES}),
-  apply(tx, {orderId, lineId, seat, ...choices}) {
-    const order = orderToChange(tx, orderId);
-    const line = targetLine(tx, order, lineId);
-    const fields = dishFields(tx, order, line, choices);
-    // A guest may change seats at any time; the dish is fixed once the kitchen has it.
-    if (tx.isFresh && Object.keys(fields).length > 0) {
-      checkUnsent(tx, line);
-    }
-    if (seat !== undefined) {
-      fields.seat = seatFor(tx, seat);
-    }
-    tx.save(checkDiscountLimit(tx, withLinesChanged(order, [line], fields)));
-
-    const edited = {...line, ...fields};
-    if (line.sentToKitchen && instructionsOf(edited) !== instructionsOf(line)) {
-      reportChangedDishes(tx, order, [edited]);
-    }
+  apply(tx, payload) {
+    editPieces(tx, orderToChange(tx, payload.orderId), payload);
   },
 };
 
 export const setPrice = {
   schema: v.object({...TARGET, unitPriceCents: Price}),
   apply(tx, {orderId, lineId, unitPriceCents}) {
-    const order = orderToChange(tx, orderId);
-    const line = targetLine(tx, order, lineId);
+    const pieces = findPieces(tx, orderToChange(tx, orderId), lineId);
     tx.allow('order.priceOverride', orderingText.priceTitle);
-    const changed = withLinesChanged(order, [line], {unitPriceCents});
-    tx.save(checkDiscountLimit(tx, changed));
+    for (const {order, lines} of toReprice(tx, pieces)) {
+      const changed = withLinesChanged(order, lines, {unitPriceCents});
+      tx.save(checkDiscountLimit(tx, changed));
+    }
   },
 };

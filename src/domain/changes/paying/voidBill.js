@@ -27,6 +27,7 @@ export const voidBill = {
     orderId: Id,
     reason: v.optional(Reason),
     handBackCents: v.optional(Cents),
+    isLastPart: v.optional(v.boolean()),
   }),
   storeFirst: true,
   apply(tx, {orderId}) {

@@ -1,4 +1,6 @@
 import sumBy from 'lodash/sumBy.js';
+import {reportSurplus} from '../../conflicts/kitchenTickets.js';
+import {isSent} from '../../orders/lines.js';
 import {payableBillsOf, rootOf} from '../../splits/family.js';
 import {wholeUnits} from '../../splits/quantity.js';
 import {billedLines} from '../../totals.js';
@@ -38,11 +40,17 @@ export function withdrawFood(tx, bill) {
 
   const getOrder = id => tx.get('order', id);
   const root = rootOf(bill, getOrder);
-  if (root !== bill && root.status === 'voided') {
+  const isLast = root !== bill && root.status === 'voided';
+  const seemedLast = tx.pin('isLastPart', () => isLast);
+  if (isLast) {
     const parts = payableBillsOf(root, getOrder);
     const shared = less(billedLines(root), line =>
       sumBy(parts, part => unitsDealtWith(part, line)),
     );
     withdrawLines(tx, root, shared);
+    // Its device still saw another part open, so it printed no ticket for these.
+    if (!seemedLast) {
+      reportSurplus(tx, root, shared.filter(isSent));
+    }
   }
 }
