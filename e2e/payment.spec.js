@@ -12,6 +12,7 @@ import {
   keyIn,
   methodButton,
   outletSelling,
+  returnToPayment,
   savePaymentEdits,
   tender,
 } from './support/payment.js';
@@ -193,6 +194,50 @@ test('three people divide the rest on a phone, with tips and change @settling', 
     ['Cash', 1666, 0],
   ]);
   expect(bill.payments.map(each => each.tipCents)).toEqual([0, 200, 334]);
+});
+
+test('a waiter who steps away finds the same share, amount and tip @settling', async ({
+  createOutlet,
+  openTill,
+}) => {
+  const outlet = await createOutlet(outletSelling(5000, {'tip.enabled': true}));
+  const page = await openTill(outlet);
+  await askForTheBill(page);
+  await button(page, 'Divide the rest').click();
+  await button(page, /^3 people/).click();
+  await tender(page, 'Card');
+  await expectBalance(page, '$33.33');
+  await addTip(page, '2');
+  await keyIn(page, '2');
+
+  await goTo(page, 'Floor');
+  await askForTheBill(page, 'T2');
+  await expect(amountGiven(page)).toBeEmpty();
+  await lockTill(page);
+  await enterPin(page, MIA);
+  await returnToPayment(page, 'T1');
+
+  await expect(page.getByText('Person 2 of 3 pays 16.67.')).toBeVisible();
+  await keyIn(page, '0');
+  await expect(page.getByTestId('change')).toHaveText('$1.33');
+});
+
+test('an amount that was left is dropped once another device takes a payment @settling', async ({
+  createOutlet,
+  openTill,
+}) => {
+  const outlet = await createOutlet(outletSelling(5000));
+  const [page, other] = [await openTill(outlet), await openTill(outlet)];
+  await askForTheBill(page);
+  await keyIn(page, '20');
+  await goTo(page, 'Floor');
+
+  await returnToPayment(other, 'T1');
+  await tender(other, 'Card', '20');
+  await openTable(page, 'T1');
+  await button(page, 'Pay $30.00').click();
+  await expectBalance(page, '$30.00');
+  await expect(amountGiven(page)).toBeEmpty();
 });
 
 test('leaving with nothing paid makes the table occupied again, however one leaves @settling', async ({

@@ -1,9 +1,9 @@
 import {expect} from '@playwright/test';
 import sortBy from 'lodash/sortBy.js';
 import {setMenuAt} from '../../test/billToPay.js';
-import {seatGuests} from './floor.js';
+import {openTable, seatGuests} from './floor.js';
 import {addItems, startPayment} from './register.js';
-import {button} from './shell.js';
+import {button, goTo} from './shell.js';
 
 export const amountGiven = page => page.getByLabel('Amount given');
 
@@ -78,6 +78,12 @@ export function outletSelling(priceCents, settings) {
 export async function askForTheBill(page, table = 'T1') {
   await seatGuests(page, table);
   await addItems(page, 'Set menu');
+  await startPayment(page);
+}
+
+export async function returnToPayment(page, table) {
+  await goTo(page, 'Floor');
+  await openTable(page, table);
   await startPayment(page);
 }
 

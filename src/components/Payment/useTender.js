@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {balanceCents} from 'domain/orders/status';
 import {
   askedCents,
@@ -10,6 +9,8 @@ import {useFlow, useFormat} from 'store/hooks';
 import {takePayment} from 'store/payment/sagas';
 import {buzz} from 'store/toasts/sagas';
 import {afterKey} from './afterKey';
+import {divisionAmong, progressOf} from './division';
+import {useKeptEntry} from './useKeptEntry';
 
 const CASH = {isCash: true};
 
@@ -22,15 +23,28 @@ const BLANK = {
   error: null,
 };
 
+// An amount and a tip were meant for one payment, so they do not outlast it.
+const resumed = (kept, order) =>
+  kept?.paymentCount === order.payments.length ? kept : {...kept, ...BLANK};
+
 /** The tender being entered for a bill. With nothing entered, it is exactly what is asked for. */
 export function useTender(order) {
   const format = useFormat();
   const run = useFlow();
-  const [draft, setDraft] = useState(BLANK);
-  const [sharing, setSharing] = useState(null);
-  const update = fields => setDraft(old => ({...old, error: null, ...fields}));
+  const [draft, setDraft] = useKeptEntry(order.id, kept =>
+    resumed(kept, order),
+  );
+  const edit = fieldsFrom =>
+    setDraft(old => ({
+      ...old,
+      error: null,
+      paymentCount: order.payments.length,
+      ...fieldsFrom(old),
+    }));
+  const update = fields => edit(() => fields);
 
-  const {tipCents, keepsChange} = draft;
+  const {tipCents, keepsChange, division} = draft;
+  const sharing = division && progressOf(division, order);
   const entered = draft.text.trim() ? format.parseAmount(draft.text) : {};
   const portionCents = sharing
     ? nextPortionCents(order, sharing.count - sharing.paid)
@@ -69,8 +83,7 @@ export function useTender(order) {
     };
     const {ok, refusal} = await run(takePayment, tender);
     if (ok) {
-      setDraft(BLANK);
-      setSharing(afterOnePaid);
+      update(BLANK);
     } else if (refusal) {
       refuse(refusal.message);
     }
@@ -91,23 +104,14 @@ export function useTender(order) {
     pick: cents =>
       update({text: cents ? format.typed(cents) : '', isPicked: true}),
     press: key =>
-      setDraft(old => ({
-        ...old,
+      edit(old => ({
         text: afterKey(old.isPicked ? '' : old.text, key, format),
         isPicked: false,
-        error: null,
       })),
     setTip: cents => update({tipCents: cents}),
     toggleKeepChange: () => update({keepsChange: !keepsChange}),
-    shareAmong(count) {
-      setSharing(count ? {count, paid: 0} : null);
-      update({text: ''});
-    },
+    shareAmong: count =>
+      update({text: '', division: count && divisionAmong(count, order)}),
     payBy,
   };
 }
-
-const afterOnePaid = sharing =>
-  sharing && sharing.paid + 1 < sharing.count
-    ? {...sharing, paid: sharing.paid + 1}
-    : null;

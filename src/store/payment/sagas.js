@@ -1,3 +1,4 @@
+import pickBy from 'lodash/pickBy.js';
 import {call, delay, put, select, spawn, takeEvery} from 'redux-saga/effects';
 import {nextOpenPart} from 'domain/payments/parts';
 import {paymentText} from 'localization/payment';
@@ -17,12 +18,14 @@ import {toastSuccess} from 'store/toasts/sagas';
 import {
   selectAreTendersHeld,
   selectIsFromHistory,
+  selectKeptEntries,
   selectTenderMethods,
 } from './selectors';
 import {
   cameFromHistory,
   changeGiven,
   changeOwed,
+  entriesKept,
   tendersHeld,
   tendersReleased,
 } from './slice';
@@ -151,6 +154,13 @@ export function* backFromPayment(orderId) {
   } else {
     yield call(showOrder, orderId);
   }
+}
+
+/** Keeps what was entered for a bill, and forgets it for those that are no longer open. */
+export function* keepEntry(orderId, entry) {
+  const entries = {...(yield select(selectKeptEntries)), [orderId]: entry};
+  const openIds = (yield select(selectOpenOrders)).map(order => order.id);
+  yield put(entriesKept(pickBy(entries, (_, id) => openIds.includes(id))));
 }
 
 export function* stopSettling(orderId) {

@@ -9,6 +9,8 @@ export const selectChangeDue = state => state.payment.changeDue;
 export const selectIsFromHistory = (state, orderId) =>
   state.payment.billFromHistory === orderId;
 
+export const selectKeptEntries = state => state.payment.keptEntries;
+
 export const selectTenderMethods = createSelector(
   [state => selectList(state, 'paymentMethod'), selectSettings],
   tenderMethods,

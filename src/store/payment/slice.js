@@ -3,7 +3,12 @@ import {outletOpened} from 'store/records/slice';
 
 const {actions, reducer} = createSlice({
   name: 'payment',
-  initialState: {holds: 0, changeDue: null, billFromHistory: null},
+  initialState: {
+    holds: 0,
+    changeDue: null,
+    billFromHistory: null,
+    keptEntries: {},
+  },
   reducers: {
     tendersHeld(state) {
       state.holds += 1;
@@ -22,10 +27,15 @@ const {actions, reducer} = createSlice({
     cameFromHistory(state, {payload}) {
       state.billFromHistory = payload;
     },
+    /** By bill id: what had been entered on its Payment screen when that was left. */
+    entriesKept(state, {payload}) {
+      state.keptEntries = payload;
+    },
   },
   extraReducers: builder =>
     builder.addCase(outletOpened, state => {
       state.changeDue = null;
+      state.keptEntries = {};
     }),
 });
 
@@ -36,4 +46,5 @@ export const {
   changeOwed,
   changeGiven,
   cameFromHistory,
+  entriesKept,
 } = actions;
