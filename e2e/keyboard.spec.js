@@ -1,9 +1,21 @@
 import {PINS} from '../test/menu.js';
 import {field} from './support/admin.js';
+import {billDetail, openBill} from './support/bills.js';
 import {expect, test} from './support/fixtures.js';
 import {openTable, seatGuests, tableTile} from './support/floor.js';
-import {amountGiven, tender} from './support/payment.js';
-import {addItems, cartLine, startPayment} from './support/register.js';
+import {
+  amountGiven,
+  expectBalance,
+  methodButton,
+  settle,
+} from './support/payment.js';
+import {
+  addItems,
+  cartLine,
+  lineAction,
+  sendToKitchen,
+  startPayment,
+} from './support/register.js';
 import {button, goTo, sheet} from './support/shell.js';
 import {expectBills, splitItem} from './support/split.js';
 
@@ -45,9 +57,65 @@ test('digits and Enter work in every keypad of a sale @accessibility', async ({
   await typeOnceShown(page, 'Balance due', '95.55');
   await page.keyboard.press('Backspace');
   await expect(amountGiven(page)).toHaveValue('95.5');
-  await tender(page, 'Cash');
+  await expect(methodButton(page, 'Cash')).toBeEnabled();
+  await page.keyboard.press('Enter');
   await typeOnceShown(page, 'Share as image', '\n');
   await expect(tableTile(page, 'T1')).toContainText('Free');
+});
+
+test('a void and a discount take digits and Enter @accessibility', async ({
+  createOutlet,
+  openTill,
+}) => {
+  const page = await openTill(await createOutlet());
+  await seatGuests(page, 'T1');
+  await addItems(page, 'Soup', 'Soup', 'Soup');
+  await sendToKitchen(page);
+  await lineAction(page, 'Soup', 'Void');
+  await typeOnceShown(page, 'Void 1 of 3', '92\n');
+  await expect(field(page, 'Reason')).toBeVisible();
+  await page.keyboard.type('Spilt\n');
+  await expect(button(page, 'Pay $5.00')).toBeVisible();
+
+  await typeInSheet(button(page, 'Discount'), '12\n');
+  await expect(button(page, 'Pay $4.40')).toBeVisible();
+});
+
+test('Payment takes shares, a tip and an amount from the keys, and Escape leaves it @accessibility', async ({
+  openPayment,
+}) => {
+  const page = await openPayment(6000, {'tip.enabled': true});
+  await typeInSheet(button(page, 'Divide the rest'), '12\n');
+  await typeInSheet(button(page, 'Person 1 of 12'), '3\n');
+  await typeInSheet(button(page, 'Add tip'), '9\n');
+  await typeInSheet(button(page, 'Tip 9.00'), '2.5\n');
+  await expect(methodButton(page, 'Cash')).toBeEnabled();
+
+  // With no amount typed, the first Enter records nothing.
+  await typeOnceShown(page, 'Tip 2.50', '\n25\n');
+  await expect(page.getByText('Change due $2.50')).toBeVisible();
+  await expectBalance(page, '$40.00');
+  await amountGiven(page).press('Escape');
+  await expect(button(page, 'Pay $40.00')).toBeVisible();
+});
+
+test('a payment edit and a refund go on to their reasons by Enter @accessibility', async ({
+  openPayment,
+}) => {
+  const page = await openPayment(5000, {'tip.enabled': true});
+  await settle(page, ['Card']);
+  await openBill(page, 'A-000001');
+
+  await button(page, 'Edit payments').click();
+  await field(page, 'Tip').fill('4');
+  await page.keyboard.type('\nLeft on the slip\n');
+  await expect(billDetail(page)).toContainText('Left on the slip');
+
+  await button(page, 'Refund').click();
+  await button(page, 'Amount').click();
+  await page.keyboard.type('7\n');
+  await typeOnceShown(page, 'Why this refund?', 'Cold soup\n');
+  await expect(billDetail(page)).toContainText(/7\.00.*Cold soup/);
 });
 
 test('Escape asks before it drops what was typed in a sheet @accessibility', async ({

@@ -197,12 +197,9 @@ test('three people divide the rest on a phone, with tips and change @settling', 
 });
 
 test('a waiter who steps away finds the same share, amount and tip @settling', async ({
-  createOutlet,
-  openTill,
+  openPayment,
 }) => {
-  const outlet = await createOutlet(outletSelling(5000, {'tip.enabled': true}));
-  const page = await openTill(outlet);
-  await askForTheBill(page);
+  const page = await openPayment(5000, {'tip.enabled': true});
   await button(page, 'Divide the rest').click();
   await button(page, /^3 people/).click();
   await tender(page, 'Card');

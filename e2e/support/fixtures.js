@@ -2,6 +2,7 @@ import {test as base, expect} from '@playwright/test';
 import {enterPin, signIn} from './admin.js';
 import {SIZES} from './browser.js';
 import {createOutletAt} from './outlet.js';
+import {askForTheBill, outletSelling} from './payment.js';
 import {startServer} from './serverProcess.js';
 
 export {expect};
@@ -77,6 +78,15 @@ export const test = base.extend({
           ),
         );
       }
+      return page;
+    }),
+
+  /** `openPayment(cents, settings)`: a till of a new outlet, at Payment for T1's bill of that sum. */
+  openPayment: ({createOutlet, openTill}, provide) =>
+    provide(async (cents, settings) => {
+      const outlet = await createOutlet(outletSelling(cents, settings));
+      const page = await openTill(outlet);
+      await askForTheBill(page);
       return page;
     }),
 });

@@ -2,22 +2,38 @@ import {useLayoutEffect} from 'react';
 import useLatestCallback from 'use-latest-callback';
 import {useIsOnTop} from './layers';
 
+const FIELDS = 'input, textarea';
+const CHARACTER = /^\S$/u;
+
 const listeners = [];
 
 // After Tab, Enter belongs to the control that has the focus.
 let isTabbing = false;
 
+/** What is typed in a sheet with one text field goes there, as if Tab had led to it. */
+function enterSoleField() {
+  const sheet = [...document.querySelectorAll('[aria-modal]')].at(-1);
+  const fields = sheet?.querySelectorAll(FIELDS);
+  if (fields?.length === 1) {
+    fields[0].focus();
+    fields[0].select();
+  }
+}
+
 function dispatchKey(event) {
   const isForBrowser = event.ctrlKey || event.metaKey || event.altKey;
-  const isInField = event.target.matches?.('input, textarea');
+  const isForField = event.target.matches?.(FIELDS) && event.key !== 'Escape';
   isTabbing ||= event.key === 'Tab';
-  if (isForBrowser || isInField || (isTabbing && event.key === 'Enter')) {
+  if (isForBrowser || isForField || (isTabbing && event.key === 'Enter')) {
     return;
   }
   const handle = listeners
     .map(handlerFor => handlerFor(event.key))
     .findLast(Boolean);
   if (!handle) {
+    if (CHARACTER.test(event.key)) {
+      enterSoleField();
+    }
     return;
   }
   isTabbing = false;

@@ -2,7 +2,10 @@ import range from 'lodash/range.js';
 import {useRef} from 'react';
 import {useHardwareKeys} from './useHardwareKeys';
 
-/** Lets a keyboard set a count that has no field. A digit that would pass `max` starts afresh. */
+/**
+ * Lets a keyboard set a count that has no field. A digit that would pass `max` starts afresh.
+ * In a sheet, call it from a child: the sheet covers the component that draws it.
+ */
 export function useTypedCount({value, min, max, onChange}) {
   const last = useRef({});
 

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import Button from 'common/Button';
 import ChipRow from 'common/ChipRow';
 import Field from 'common/Field';
+import {useHardwareKeys} from 'common/useHardwareKeys';
 import {sizeError, withDiscount} from 'domain/discounts';
 import {priceOrder} from 'domain/pricing';
 import {discountText} from 'localization/discount';
@@ -23,6 +24,7 @@ export default function TypedDiscount({order, lineId, text, onType, onApply}) {
   const error = read.error ?? sizeError(order, lineId, discount, format);
   const totals = !error && priceOrder(withDiscount(order, lineId, discount));
   const apply = () => (error ? setTried(true) : onApply(discount));
+  useHardwareKeys({Enter: apply});
   return (
     <>
       <ChipRow

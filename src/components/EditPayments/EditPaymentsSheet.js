@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import Banner from 'common/Banner';
 import Button from 'common/Button';
@@ -15,6 +16,9 @@ import {usePaymentEdits} from './usePaymentEdits';
 export default function EditPaymentsSheet({order, saveFlow, onClose}) {
   const form = usePaymentEdits(order, saveFlow, onClose);
   const reasons = useSetting('pay.editReasons');
+  const reasonField = useRef();
+  const saveOrAskWhy = () =>
+    form.reason ? form.save() : reasonField.current.focus();
   const footer = (
     <>
       <Outcome order={order} form={form} />
@@ -42,9 +46,11 @@ export default function EditPaymentsSheet({order, saveFlow, onClose}) {
           values={form.valuesOf(payment)}
           errors={form.errors[payment.id]}
           onChange={fields => form.change(payment, fields)}
+          onSubmit={saveOrAskWhy}
         />
       ))}
       <Field
+        ref={reasonField}
         label={paymentEditText.reason}
         maxLength={LIMITS.noteLength}
         value={form.reason}

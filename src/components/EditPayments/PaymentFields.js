@@ -17,6 +17,7 @@ export default function PaymentFields({
   values,
   errors = {},
   onChange,
+  onSubmit,
 }) {
   const format = useFormat();
   const hasTip = useSetting('tip.enabled') || payment.tipCents > 0;
@@ -32,6 +33,8 @@ export default function PaymentFields({
     value: values[name],
     error: errors[name],
     onChangeText: text => onChange({[name]: text}),
+    blurOnSubmit: false,
+    onSubmitEditing: onSubmit,
     style: styles.field,
   });
   return (

@@ -88,6 +88,7 @@ function AmountGiven({tender}) {
         aria-invalid={Boolean(tender.error)}
         value={tender.text}
         onChangeText={tender.type}
+        onSubmitEditing={tender.submit}
         placeholder={offered}
         placeholderTextColor={colors.muted}
         maxLength={LONGEST_INPUT}

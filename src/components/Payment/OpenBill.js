@@ -6,6 +6,7 @@ import ScreenHeader from 'common/ScreenHeader';
 import Sheet from 'common/Sheet';
 import StatusBadges from 'common/StatusBadges';
 import Text from 'common/Text';
+import {useHardwareKeys} from 'common/useHardwareKeys';
 import {useLayout} from 'common/useLayout';
 import {balanceCents, hasPayments, isEditable} from 'domain/orders/status';
 import {paymentText} from 'localization/payment';
@@ -70,11 +71,13 @@ function Header({order, onShowBill}) {
   const {isPhone} = useLayout();
   const run = useFlow();
   const titleOf = useOrderTitle();
+  const goBack = () => run(backFromPayment, order.id);
+  useHardwareKeys({Escape: goBack});
   return (
     <ScreenHeader
       title={paymentText.title(titleOf(order))}
       backTitle={isEditable(order) ? paymentText.order : undefined}
-      onBack={() => run(backFromPayment, order.id)}>
+      onBack={goBack}>
       {isPhone ? (
         <IconButton
           icon="receipt-text"

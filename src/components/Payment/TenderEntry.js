@@ -44,6 +44,7 @@ export default function TenderEntry({order, tender, children}) {
             grow
             decimalMark={decimals > 0 ? decimalMark : undefined}
             onKey={tender.press}
+            onEnter={tender.submit}
           />
           {children}
         </ScrollView>

@@ -1,3 +1,4 @@
+import {useSelector} from 'react-redux';
 import {balanceCents} from 'domain/orders/status';
 import {
   askedCents,
@@ -7,6 +8,7 @@ import {
 } from 'domain/payments/tender';
 import {useFlow, useFormat} from 'store/hooks';
 import {takePayment} from 'store/payment/sagas';
+import {selectTenderMethods} from 'store/payment/selectors';
 import {buzz} from 'store/toasts/sagas';
 import {afterKey} from './afterKey';
 import {divisionAmong, progressOf} from './division';
@@ -31,6 +33,7 @@ const resumed = (kept, order) =>
 export function useTender(order) {
   const format = useFormat();
   const run = useFlow();
+  const [firstMethod] = useSelector(selectTenderMethods);
   const [draft, setDraft] = useKeptEntry(order.id, kept =>
     resumed(kept, order),
   );
@@ -113,5 +116,7 @@ export function useTender(order) {
     shareAmong: count =>
       update({text: '', division: count && divisionAmong(count, order)}),
     payBy,
+    // For Enter. It needs an amount, so that one press too many records no money.
+    submit: () => draft.text.trim() && firstMethod && payBy(firstMethod),
   };
 }

@@ -77,12 +77,14 @@ function RefundFields({order, form: {values, errors, payouts, set, submit}}) {
         />
       ) : (
         <Field
+          autoFocus
           label={refundText.amount}
           inputMode="decimal"
           suffix={format.sign}
           value={values.amount}
           error={errors.amount}
           onChangeText={amount => set({amount})}
+          onSubmitEditing={submit}
         />
       )}
       <RefundMethods

@@ -3,6 +3,7 @@ import Chip from 'common/Chip';
 import Row from 'common/Row';
 import Stepper from 'common/Stepper';
 import Text from 'common/Text';
+import {useTypedCount} from 'common/useTypedCount';
 import {registerText} from 'localization/register';
 import {changeLine} from 'store/register/lineSagas';
 import SmallSheet from './SmallSheet';
@@ -19,21 +20,23 @@ export default function VoidSheet({line, onClose}) {
       onClose={onClose}
       onSubmit={() => submit(changeLine, 'line.void', line.id, {qty})}>
       <Text variant="label">{registerText.howMany}</Text>
-      <Row spread>
-        <Stepper
-          label={registerText.quantity}
-          value={qty}
-          min={1}
-          max={line.qty}
-          onChange={next => setQty(next)}
-        />
-        <Chip
-          soft
-          title={registerText.allOf(line.qty)}
-          selected={qty === line.qty}
-          onPress={() => setQty(line.qty)}
-        />
-      </Row>
+      <HowMany value={qty} max={line.qty} onChange={next => setQty(next)} />
     </SmallSheet>
+  );
+}
+
+function HowMany({value, max, onChange}) {
+  const count = {value, min: 1, max, onChange};
+  useTypedCount(count);
+  return (
+    <Row spread>
+      <Stepper label={registerText.quantity} {...count} />
+      <Chip
+        soft
+        title={registerText.allOf(max)}
+        selected={value === max}
+        onPress={() => onChange(max)}
+      />
+    </Row>
   );
 }
