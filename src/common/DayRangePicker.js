@@ -1,15 +1,18 @@
 import {StyleSheet, View} from 'react-native';
 import upperFirst from 'lodash/upperFirst.js';
-import {dayRange} from 'domain/calendar';
+import {businessTime, dayRange} from 'domain/calendar';
 import {commonText} from 'localization/common';
-import {useSetting} from 'store/hooks';
+import {useFormat, useSetting} from 'store/hooks';
 import {spacing} from 'theme';
 import ChipRow from './ChipRow';
 import DayField from './DayField';
 import Row from './Row';
+import Text from './Text';
+import {useNow} from './useNow';
 
 const PRESETS = ['today', 'yesterday', 'this week', 'this month'];
 const CUSTOM = 'custom';
+const MIDNIGHT = '00:00';
 
 /** Picks `{preset, from, to}`: a preset of `dayRange`, or 'custom' with any two days. */
 export default function DayRangePicker({
@@ -52,7 +55,20 @@ export default function DayRangePicker({
           />
         </Row>
       )}
+      <AfterMidnight today={today} />
     </View>
+  );
+}
+
+function AfterMidnight({today}) {
+  const format = useFormat();
+  const dayStart = useSetting('region.dayStart');
+  const timeZone = useSetting('region.timeZone');
+  const calendarDay = businessTime(useNow(), timeZone, MIDNIGHT).day;
+  return calendarDay === today ? null : (
+    <Text variant="small" tone="muted">
+      {commonText.stillToday(format.day(today), format.clock(dayStart))}
+    </Text>
   );
 }
 

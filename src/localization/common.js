@@ -37,6 +37,8 @@ export const commonText = {
   from: 'From',
   to: 'To',
   otherDates: 'Other dates',
+  stillToday: (day, start) =>
+    `“Today” is still ${day}: the next business day starts at ${start}.`,
 };
 
 export const orderStatusText = {
