@@ -91,12 +91,28 @@ test('a long name, a price of abc and a repeated PIN each get a message beside t
   });
 });
 
+test('a price typed straight after Enter keeps its first digit', async ({
+  openManage,
+}) => {
+  const {page} = await openManage();
+  await button(page, 'Add product').click();
+  await field(page, 'Name').fill('Fries');
+  // As on a busy device, where keys are heard before timers run.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.keyboard.type('\n');
+  await field(page, 'Price').press('8');
+  await page.clock.runFor(10);
+  await page.keyboard.type('.5');
+  await expect(field(page, 'Price')).toHaveValue('8.5');
+});
+
 test('products typed in a row share a new category and two taxes, and sell at the right price', async ({
   openManage,
 }) => {
   const {page} = await openManage();
   await button(page, 'Add product').click();
   await pick(page, 'Category', 'New category…');
+  await expect(field(page, 'New category')).toBeFocused();
   await fillIn(page, {Name: 'Mojito', Price: '9', 'New category': 'Cocktails'});
   await pick(page, 'Tax', 'Alcohol tax 8%');
   await button(page, 'Add another tax').click();

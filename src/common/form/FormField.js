@@ -2,7 +2,13 @@ import {useController} from 'react-hook-form';
 import Field from 'common/Field';
 
 /** A text field of a form from `useSavingForm`. Enter goes to the field `next`, or else submits. */
-export default function FormField({form, name, next, ...props}) {
+export default function FormField({
+  form,
+  name,
+  next,
+  selectTextOnFocus,
+  ...props
+}) {
   const {field, fieldState} = useController({control: form.control, name});
   const onEnter = {
     enterKeyHint: next ? 'next' : 'go',
@@ -16,6 +22,8 @@ export default function FormField({form, name, next, ...props}) {
       onChangeText={field.onChange}
       error={fieldState.error?.message}
       autoComplete="off"
+      // A browser selects a moment late, which would lose a first key typed in an empty field.
+      selectTextOnFocus={selectTextOnFocus && field.value !== ''}
       {...(!props.multiline && onEnter)}
       {...props}
     />

@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useWatch} from 'react-hook-form';
 import FormField from 'common/form/FormField';
 import FormPicker from 'common/form/FormPicker';
@@ -15,6 +16,13 @@ export default function ContainerField({form, kind}) {
   }));
   const chosen = useWatch({control: form.control, name: parent.field});
   const hasChoice = existing.length > 0 || chosen !== NEW_CONTAINER;
+  const hasPickedNew = hasChoice && chosen === NEW_CONTAINER;
+  const {setFocus} = form;
+  useEffect(() => {
+    if (hasPickedNew) {
+      setFocus('newContainer');
+    }
+  }, [hasPickedNew, setFocus]);
   return (
     <>
       {hasChoice && (

@@ -51,6 +51,7 @@ export default function OptionsField({form}) {
             hideLabel
             form={form}
             name={`options.${index}.priceDeltaCents`}
+            next={index + 1 < options.length && `options.${index + 1}.name`}
             label={text.optionPrice(index + 1)}
             placeholder={`+${format.typed(0)}`}
             keyboardType={SIGNED_KEYBOARD}
