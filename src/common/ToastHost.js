@@ -1,13 +1,15 @@
-import {useEffect} from 'react';
+import {useContext, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {colors, radii, sizes, spacing} from 'theme';
 import Button from './Button';
 import Icon from './Icon';
+import {LayerContext} from './layers';
 import Row from './Row';
 import Text from './Text';
 import {resumeToast} from './toaster';
+import {useLayout} from './useLayout';
 
 const LOOKS = {
   success: {icon: 'circle-check', backgroundColor: colors.green},
@@ -33,9 +35,19 @@ export default function ToastHost() {
   );
 }
 
+/** On a phone a toast takes the title's place, between the header's buttons. An error needs more room. */
+function usePlace(tone) {
+  const isInSheet = useContext(LayerContext).level > 0;
+  if (!useLayout().isPhone || tone === 'error') {
+    return places.centred;
+  }
+  return isInSheet ? places.sheetTitle : places.pageTitle;
+}
+
 // Taps pass through all but the action, so a toast never holds up the next one.
 function Message({tone = 'info', message, action, onHide}) {
   const {icon, backgroundColor} = LOOKS[tone];
+  const place = usePlace(tone);
   const act = () => {
     onHide();
     action.onPress();
@@ -44,10 +56,14 @@ function Message({tone = 'info', message, action, onHide}) {
     <View
       role="alert"
       aria-live="assertive"
-      style={[styles.toast, {backgroundColor}]}>
+      style={[styles.toast, {backgroundColor}, place]}>
       <Row style={styles.words}>
-        <Icon name={icon} tone="inverse" />
-        <Text variant="label" tone="inverse" style={styles.message}>
+        {action ? null : <Icon name={icon} tone="inverse" />}
+        <Text
+          variant="label"
+          tone="inverse"
+          numberOfLines={action ? 2 : undefined}
+          style={styles.message}>
           {message}
         </Text>
       </Row>
@@ -58,21 +74,34 @@ function Message({tone = 'info', message, action, onHide}) {
   );
 }
 
+const roomFor = buttons => spacing.sm + buttons * (sizes.touch + spacing.sm);
+
+const betweenButtons = (left, right) => ({
+  alignSelf: 'stretch',
+  marginLeft: roomFor(left),
+  marginRight: roomFor(right),
+});
+
+const places = StyleSheet.create({
+  centred: {maxWidth: 560, marginHorizontal: spacing.md},
+  pageTitle: betweenButtons(1, 2),
+  sheetTitle: betweenButtons(0, 2),
+});
+
 const styles = StyleSheet.create({
   toast: {
-    maxWidth: 560,
     minHeight: sizes.touch,
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: spacing.md,
     borderRadius: radii.md,
     boxShadow: `0 6px 24px ${colors.shadow}`,
     pointerEvents: 'box-none',
   },
   words: {
+    flexGrow: 1,
     flexShrink: 1,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     pointerEvents: 'none',
   },
   message: {flexShrink: 1},

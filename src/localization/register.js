@@ -96,6 +96,6 @@ export const registerText = {
   addToOrder: 'Add to order',
   removeLine: 'Remove',
   remove: name => `Remove ${name}`,
-  removed: name => `${name} removed`,
+  removed: name => `Removed ${name}`,
   undo: 'Undo',
 };

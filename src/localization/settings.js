@@ -33,7 +33,7 @@ export const settingsText = {
   optionName: option => OPTION_NAMES[option],
   zeroMeans: meaning => `0 means ${meaning}.`,
   reset: label => `Reset ${label}`,
-  wasReset: label => `“${label}” is back to its default.`,
+  wasReset: label => `Reset “${label}”`,
   undo: 'Undo',
   noEffectUntil: ({label, type}) =>
     `No effect until “${label}” is ${type === 'toggle' ? 'on' : 'set'}`,

@@ -1,0 +1,40 @@
+import {expect, test} from './support/fixtures.js';
+import {seatGuests} from './support/floor.js';
+import {addItems, lineAction, openCart} from './support/register.js';
+import {button, sheet} from './support/shell.js';
+
+const LONG_NAME = 'Slow-roasted tomato and red pepper soup';
+
+/** The buttons of the header in `scope` that lie under the toast. */
+const coveredButtons = scope =>
+  scope.evaluate(root => {
+    const toast = document
+      .querySelector('[role=alert]')
+      .getBoundingClientRect();
+    const header = root.querySelector('h1, h2').closest(':has(button)');
+    return [...header.querySelectorAll('button')]
+      .filter(each => {
+        const {left, right} = each.getBoundingClientRect();
+        return left < toast.right && right > toast.left;
+      })
+      .map(each => each.ariaLabel);
+  });
+
+test("a phone's toast leaves the header's buttons free, on a sheet and on the page", async ({
+  createOutlet,
+  openTill,
+}) => {
+  const products = [{id: 'soup', name: LONG_NAME}];
+  const page = await openTill(await createOutlet({products}), {size: 'phone'});
+  await seatGuests(page, 'T1');
+  await addItems(page, 'Salad', LONG_NAME);
+  await openCart(page);
+  await lineAction(page, LONG_NAME, /^Remove/);
+
+  await expect(button(page, 'Undo')).toBeVisible();
+  expect(await coveredButtons(sheet(page))).toEqual([]);
+  await button(page, 'Close').click();
+  await expect(sheet(page)).toBeHidden();
+  await expect(button(page, 'Undo')).toBeVisible();
+  expect(await coveredButtons(page.getByRole('main'))).toEqual([]);
+});
