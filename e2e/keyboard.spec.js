@@ -44,7 +44,8 @@ test('digits and Enter work in every keypad of a sale @accessibility', async ({
   await typeInSheet(tableTile(page, 'T1'), '14\n');
   await expect(page.getByText(/^14 guests/)).toBeVisible();
   await addItems(page, 'Burger');
-  await typeOnceShown(page, 'Extras', '\n');
+  await typeOnceShown(page, 'Extras', '3\n');
+  await expect(cartLine(page, 'Burger')).toContainText('3×');
   await typeInSheet(button(page, /^Type quantity/), '12\n');
   await typeInSheet(button(page, 'Note'), 'No salt\n');
   await button(page, 'Edit').click();

@@ -63,7 +63,7 @@ export const attentionEntryText = {
   }),
   surplus: ({items}) => ({
     title: 'The kitchen was asked for too much',
-    happened: `Sent after another device had already sent, removed or voided it: ${itemList(items)}.`,
+    happened: `Two devices changed this order at once, and the kitchen’s tickets now ask for more than is wanted. Not wanted: ${itemList(items)}.`,
     advice: 'Tell the kitchen not to make it.',
   }),
   refused: ({changeType, message, amountCents, ...entry}, format) => ({

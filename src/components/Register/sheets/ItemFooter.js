@@ -2,6 +2,7 @@ import Button from 'common/Button';
 import Row from 'common/Row';
 import Stepper from 'common/Stepper';
 import Text from 'common/Text';
+import {useTypedCount} from 'common/useTypedCount';
 import {LIMITS} from 'domain/limits';
 import {lineCents} from 'domain/pricing';
 import {registerText} from 'localization/register';
@@ -18,15 +19,7 @@ export default function ItemFooter({item, action, problem, onQty, onSubmit}) {
         </Text>
       ) : null}
       <Row>
-        {onQty && (
-          <Stepper
-            label={registerText.quantity}
-            value={item.qty}
-            min={1}
-            max={LIMITS.qty}
-            onChange={qty => onQty(qty)}
-          />
-        )}
+        {onQty && <Quantity value={item.qty} onChange={qty => onQty(qty)} />}
         <Button
           large
           grow
@@ -38,4 +31,10 @@ export default function ItemFooter({item, action, problem, onQty, onSubmit}) {
       </Row>
     </>
   );
+}
+
+function Quantity({value, onChange}) {
+  const count = {value, min: 1, max: LIMITS.qty, onChange};
+  useTypedCount(count);
+  return <Stepper label={registerText.quantity} {...count} />;
 }
