@@ -80,6 +80,14 @@ test('the security headers allow only our own scripts, and do not demand TLS', a
   ).toContain(' https://errors.example.com;');
 });
 
+test('an outlet’s data is never sniffed or cached', async () => {
+  const owner = await signUp(await start());
+  expect((await owner.get('/snapshot')).headers).toMatchObject({
+    'x-content-type-options': 'nosniff',
+    'cache-control': 'no-store',
+  });
+});
+
 test('attempts are limited, whatever address a client claims', async () => {
   const client = await start({AUTH_RATE_LIMIT: '2'});
   const claimed = ['192.0.2.1', '192.0.2.2', '192.0.2.3'];

@@ -1,6 +1,4 @@
 import {hash, randomBytes} from 'node:crypto';
-import at from 'lodash/at.js';
-import keyBy from 'lodash/keyBy.js';
 import {serverText} from '../../src/localization/server.js';
 import {createBatcher} from '../database/batcher.js';
 import {ApiError} from '../http/errors.js';
@@ -44,7 +42,8 @@ async function findSessions(db, outletId, tokenHashes) {
     .where('token_hash', 'in', tokenHashes)
     .where('ended_at', 'is', null)
     .execute();
-  return at(keyBy(sessions, 'tokenHash'), tokenHashes);
+  const byHash = new Map(sessions.map(each => [each.tokenHash, each]));
+  return tokenHashes.map(tokenHash => byHash.get(tokenHash));
 }
 
 async function noteSeen(db, outletId, sessions, now) {

@@ -5,20 +5,28 @@ import {ApiError} from './errors.js';
 // could overflow the stack, or take a second to parse.
 const SHAPE = {levels: 32, containers: 250_000};
 
+const [QUOTE, ESCAPE, OPEN_LIST, END_LIST, OPEN_OBJECT, END_OBJECT] =
+  Buffer.from('"\\[]{}');
+
+function closingQuote(bytes, opening) {
+  let index = opening + 1;
+  while (index < bytes.length && bytes[index] !== QUOTE) {
+    index += bytes[index] === ESCAPE ? 2 : 1;
+  }
+  return index;
+}
+
 /** Reads only brackets and quotes, so that such a body is refused before it is built. */
-function isTooIntricate(json) {
+function isTooIntricate(bytes) {
   let depth = 0;
   let containers = 0;
-  let isInText = false;
-  for (let index = 0; index < json.length; index += 1) {
-    const char = json[index];
-    if (char === '\\') {
-      index += 1;
-    } else if (char === '"') {
-      isInText = !isInText;
-    } else if (!isInText && (char === ']' || char === '}')) {
+  for (let index = 0; index < bytes.length; index += 1) {
+    const byte = bytes[index];
+    if (byte === QUOTE) {
+      index = closingQuote(bytes, index);
+    } else if (byte === END_LIST || byte === END_OBJECT) {
       depth -= 1;
-    } else if (!isInText && (char === '[' || char === '{')) {
+    } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
       depth += 1;
       containers += 1;
       if (depth > SHAPE.levels || containers > SHAPE.containers) {
@@ -35,19 +43,20 @@ export function acceptJsonBodies(app) {
   const addParser = (type, parse) =>
     app.addContentTypeParser(
       type,
-      {parseAs: 'string'},
-      (request, text, done) => (text ? parse(request, text, done) : done(null)),
+      {parseAs: 'buffer'},
+      (request, bytes, done) =>
+        bytes.length > 0 ? parse(request, bytes, done) : done(null),
     );
 
   app.removeAllContentTypeParsers();
   app.decorateRequest('bodyText', '');
-  addParser('application/json', (request, text, done) => {
-    request.bodyText = text;
-    return isTooIntricate(text)
+  addParser('application/json', (request, bytes, done) => {
+    request.bodyText = bytes.toString();
+    return isTooIntricate(bytes)
       ? done(new ApiError(413, 'tooLarge', serverText.tooIntricate(SHAPE)))
-      : parseJson(request, text, done);
+      : parseJson(request, request.bodyText, done);
   });
-  addParser('*', (_request, _text, done) =>
+  addParser('*', (_request, _bytes, done) =>
     done(new ApiError(415, 'invalid', serverText.notJson)),
   );
 }

@@ -27,12 +27,17 @@ const headersAllowing = otherOrigins => ({
   strictTransportSecurity: false,
 });
 
-/** Helmet itself, since its Fastify plugin works the policy out again for every request. */
+/**
+ * Helmet itself, since its Fastify plugin works the policy out again for every request.
+ * No browser can open a route that needs a token as a page, so those do without a page's headers.
+ */
 export function addSecurityHeaders(app, otherOrigins) {
-  const setHeaders = helmet(headersAllowing(otherOrigins));
-  app.addHook('onRequest', (request, reply, done) =>
-    setHeaders(request.raw, reply.raw, done),
-  );
+  const setPageHeaders = helmet(headersAllowing(otherOrigins));
+  const setDataHeaders = helmet.xContentTypeOptions();
+  app.addHook('onRequest', (request, reply, done) => {
+    const setHeaders = 'session' in request ? setDataHeaders : setPageHeaders;
+    setHeaders(request.raw, reply.raw, done);
+  });
 }
 
 /** Limits, for each address, the routes that opt in with `config.rateLimit`. */
