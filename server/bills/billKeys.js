@@ -1,6 +1,8 @@
 import differenceBy from 'lodash/differenceBy.js';
+import pick from 'lodash/pick.js';
 import {billFacts} from '../../src/domain/history/index.js';
-import {insertRows} from '../database/chunks.js';
+import {replacing} from '../database/replacing.js';
+import {insertOfShortRows} from '../database/shortRows.js';
 
 /*
  * The index of the history: a bill has a row under each key by which it is found,
@@ -35,31 +37,40 @@ function rowsOf(outletId, order) {
   }));
 }
 
-const identity = row => Object.values(row).join('\n');
+const PRIMARY_KEY = ['outlet_id', 'key', 'day', 'at', 'order_id'];
+
+const primaryKeyOf = row => pick(row, PRIMARY_KEY);
+const contentOf = row => Object.values(row).join('\n');
+const placeOf = row => contentOf(primaryKeyOf(row));
 
 const deleteRows = (db, rows) =>
   db
     .deleteFrom('bill_keys')
-    .where(({or, and}) =>
-      or(
-        rows.map(({outlet_id, key, day, at, order_id}) =>
-          and({outlet_id, key, day, at, order_id}),
-        ),
-      ),
-    );
+    .where(({or, and}) => or(rows.map(row => and(primaryKeyOf(row)))));
 
-export async function updateBillKeys(db, outletId, orders) {
-  const added = [];
+/** The statements that bring the index up to date with `orders`, each `{before, after}`. */
+export function billKeyWrites(db, outletId, orders) {
+  const deletions = [];
+  const changed = [];
   for (const {before, after} of orders) {
     const old = rowsOf(outletId, before);
     const current = rowsOf(outletId, after);
-    const gone = differenceBy(old, current, identity);
-    if (gone.length > 0) {
-      await deleteRows(db, gone).execute();
+    if (old.length === 0) {
+      changed.push(...current);
+      continue;
     }
-    added.push(...differenceBy(current, old, identity));
+    const gone = differenceBy(old, current, placeOf);
+    if (gone.length > 0) {
+      deletions.push(deleteRows(db, gone));
+    }
+    changed.push(...differenceBy(current, old, contentOf));
   }
-  await insertRows(db, 'bill_keys', added);
+  return [
+    ...deletions,
+    insertOfShortRows(db, 'bill_keys', changed)?.onConflict(
+      replacing(PRIMARY_KEY, ['status', 'table_id', 'waiter_id']),
+    ),
+  ];
 }
 
 export async function hasBills(db, outletId) {

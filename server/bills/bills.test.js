@@ -80,6 +80,23 @@ describeServer('bill history', server => {
     }
   });
 
+  test('a bill that is moved and handed over is found only by its new table and waiter', async () => {
+    const orderId = 'party';
+    await send(device, takeOrder(till, orderId, {tableId: 't1'}));
+    const changes = changesOf(till, () => {
+      till.make('order.move', {orderId, tableId: 't2'});
+      till.make('order.handOver', {orderId, waiterId: 'carl'});
+    });
+    dataOf(await send(device, changes));
+    for (const status of [undefined, 'open']) {
+      expect(await listIds({status, tableId: 't1'})).toEqual([]);
+      expect(await listIds({status, waiterId: 'mia'})).toEqual([]);
+      expect(await listIds({status, tableId: 't2', waiterId: 'carl'})).toEqual([
+        orderId,
+      ]);
+    }
+  });
+
   test('a split bill is listed as its parts, and a part comes with its family', async () => {
     await send(device, takeOrder(till, 'party'));
     await send(device, splitInTwo(till, 'party'));

@@ -1,7 +1,8 @@
 import {isActiveManager} from '../../src/domain/staff/roles.js';
 import {serverText} from '../../src/localization/server.js';
+import {writeTogether} from '../database/together.js';
 import {ApiError} from '../http/errors.js';
-import {addToAuditTrail} from '../records/auditTrail.js';
+import {auditTrailWrites} from '../records/auditTrail.js';
 import {checkRecords} from './checkRecords.js';
 
 async function requireManager(ledger, staffId) {
@@ -32,6 +33,6 @@ export async function saveRecords(ledger, {kind, staffId, deviceId, ...sent}) {
 
   // The records as cleaned, since those that were sent may hold a plain PIN.
   const json = JSON.stringify({kind, staffId, records});
-  await addToAuditTrail(ledger, [{deviceId, json}]);
+  await writeTogether(ledger.db, auditTrailWrites(ledger, [{deviceId, json}]));
   return entries.map(entry => ledger.row(entry));
 }

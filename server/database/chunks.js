@@ -1,18 +1,16 @@
 import chunk from 'lodash/chunk.js';
 import {isSqlite} from './dialect.js';
+import {writeTogether} from './together.js';
 
-// PostgreSQL pays for each round trip. SQLite pays for each new text of a statement,
+// PostgreSQL pays for each statement. SQLite pays for each new text of a statement,
 // and short statements come in few enough lengths for all to stay prepared.
-const itemsPerStatement = db => (isSqlite(db) ? 25 : 500);
+const rowsPerStatement = db => (isSqlite(db) ? 25 : 500);
 
-/** Runs the query that `build` makes for each chunk of `items`, and returns all the rows. */
-export async function inChunks(db, items, build) {
-  const rows = [];
-  for (const part of chunk(items, itemsPerStatement(db))) {
-    rows.push(...(await build(part).execute()));
-  }
-  return rows;
-}
+/** The statements that insert any number of rows. */
+export const insertsOf = (db, table, rows) =>
+  chunk(rows, rowsPerStatement(db)).map(part =>
+    db.insertInto(table).values(part),
+  );
 
 export const insertRows = (db, table, rows) =>
-  inChunks(db, rows, part => db.insertInto(table).values(part));
+  writeTogether(db, insertsOf(db, table, rows));

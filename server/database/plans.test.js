@@ -65,8 +65,8 @@ describeServer('query plans', (server, dialect) => {
       dataOf(await device.get(`/bills${query}`));
     }
 
-    const searches = server.queries.filter(
-      ({sql}) => !sql.startsWith('insert'),
+    const searches = server.queries.filter(({sql}) =>
+      sql.includes('"outlet_id" ='),
     );
     expect(searches.length).toBeGreaterThan(20);
     for (const query of searches) {

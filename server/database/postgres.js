@@ -6,11 +6,19 @@ import {joinPeers} from './peers.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
 
-// An instance that freezes or is cut off mid-write must not keep its outlet locked.
-const onCreateConnection = connection =>
-  connection.executeQuery(
-    CompiledQuery.raw("set idle_in_transaction_session_timeout = '30s'"),
-  );
+const SESSION_SETTINGS = [
+  // An instance that freezes or is cut off mid-write must not keep its outlet locked.
+  "set idle_in_transaction_session_timeout = '30s'",
+  // The default method is several times slower, but not every build of PostgreSQL has this one.
+  `select set_config(name, 'lz4', false) from pg_settings
+    where name = 'default_toast_compression' and 'lz4' = any(enumvals)`,
+];
+
+async function onCreateConnection(connection) {
+  for (const statement of SESSION_SETTINGS) {
+    await connection.executeQuery(CompiledQuery.raw(statement));
+  }
+}
 
 export function openPostgres(connectionString) {
   // Counters, instants and sums of cents all fit a JavaScript number.

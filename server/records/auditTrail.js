@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {insertRows} from '../database/chunks.js';
+import {insertsOf} from '../database/chunks.js';
 
-/** Keeps for good what devices asked for. Each request is `{deviceId, json}`. */
-export const addToAuditTrail = ({db, outletId, seq, now}, requests) =>
-  insertRows(
+/** The statements that keep for good what devices asked for. Each request is `{deviceId, json}`. */
+export const auditTrailWrites = ({db, outletId, seq, now}, requests) =>
+  insertsOf(
     db,
     'audit_trail',
     requests.map(({deviceId, json}, position) => ({

@@ -1,7 +1,8 @@
 import memoize from 'lodash/memoize.js';
 import {isId} from '../../src/domain/limits.js';
 import {isOpen} from '../../src/domain/orders/status.js';
-import {rowsWithKeys, selectLive} from './queries.js';
+import {readTogether} from '../database/together.js';
+import {selectByKeys, selectLive} from './queries.js';
 
 const addIfNew = (set, item) => !set.has(item) && Boolean(set.add(item));
 
@@ -35,15 +36,9 @@ export class Ledger {
 
   /** Loads records by `[kind, id]`. A pair without a valid id is skipped. */
   async load(keys) {
-    const wanted = [];
-    for (const [kind, id] of keys) {
-      if (this.#needsLoading(kind, id)) {
-        this.#entriesOf(kind).set(id, undefined);
-        wanted.push([kind, id]);
-      }
-    }
-    if (wanted.length > 0) {
-      this.#keep(await rowsWithKeys(this.db, this.outletId, wanted));
+    const query = this.#askForRecords(keys);
+    if (query) {
+      this.#keep(await query.execute());
     }
   }
 
@@ -53,15 +48,22 @@ export class Ledger {
   }
 
   async loadTables(tableIds) {
-    const wanted = tableIds.filter(
-      id => isId(id) && addIfNew(this.#loadedTables, id),
-    );
-    if (wanted.length > 0) {
-      const openOrders = selectLive(this.db, this.outletId)
-        .where('kind', '=', 'order')
-        .where('table_id', 'in', wanted);
-      this.#keep(await openOrders.execute());
+    const query = this.#askForTables(tableIds);
+    if (query) {
+      this.#keep(await query.execute());
     }
+  }
+
+  /** Loads records and tables in one trip with `otherQueries`, and returns the rows of those. */
+  async loadAlongWith({keys, tableIds}, otherQueries) {
+    const [records, openOrders, ...others] = await readTogether(this.db, [
+      this.#askForRecords(keys),
+      this.#askForTables(tableIds),
+      ...otherQueries,
+    ]);
+    this.#keep(records);
+    this.#keep(openOrders);
+    return others;
   }
 
   /** Runs a pure function of this ledger, again and again until all that it reads is loaded. */
@@ -122,6 +124,28 @@ export class Ledger {
 
   #needsLoading(kind, id) {
     return !this.#entriesOf(kind).has(id) && isId(id);
+  }
+
+  #askForRecords(keys) {
+    const wanted = [];
+    for (const [kind, id] of keys) {
+      if (this.#needsLoading(kind, id)) {
+        this.#entriesOf(kind).set(id, undefined);
+        wanted.push([kind, id]);
+      }
+    }
+    return selectByKeys(this.db, this.outletId, wanted);
+  }
+
+  #askForTables(tableIds) {
+    const wanted = tableIds.filter(
+      id => isId(id) && addIfNew(this.#loadedTables, id),
+    );
+    return wanted.length === 0
+      ? undefined
+      : selectLive(this.db, this.outletId)
+          .where('kind', '=', 'order')
+          .where('table_id', 'in', wanted);
   }
 
   #keep(rows) {

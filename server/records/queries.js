@@ -20,29 +20,25 @@ export async function liveData(db, outletId, kind) {
   return rows.map(({json}) => JSON.parse(json));
 }
 
-/** The records that exist among these `[kind, id]` pairs. */
-export async function rowsWithKeys(db, outletId, keys) {
-  const rows = await lookUp(
+/** The query for the records among these `[kind, id]` pairs, if there are any. */
+export const selectByKeys = (db, outletId, keys) =>
+  lookUp(
     db,
     {
       table: 'records',
       outletId,
       keyColumns: ['kind', 'id'],
-      columns: ['seq', 'data'],
+      columns: {seq: 'seq', json: 'data'},
     },
     keys,
   );
-  return rows.map(({kind, id, seq, data}) => ({kind, id, seq, json: data}));
-}
 
 export const isOrder = ({kind}) => kind === 'order';
 
-export const orderRows = (db, outletId, ids) =>
-  rowsWithKeys(
-    db,
-    outletId,
-    ids.map(id => ['order', id]),
-  );
+export async function orderRows(db, outletId, ids) {
+  const keys = ids.map(id => ['order', id]);
+  return (await selectByKeys(db, outletId, keys)?.execute()) ?? [];
+}
 
 /** Adds the parents, children and siblings of the orders among `rows`, however deep. */
 export async function withFamilies(db, outletId, rows) {

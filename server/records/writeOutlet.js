@@ -1,7 +1,10 @@
 import {isOpen} from '../../src/domain/orders/status.js';
-import {inChunks} from '../database/chunks.js';
+import {billKeyWrites} from '../bills/billKeys.js';
+import {insertsOf} from '../database/chunks.js';
+import {replacing} from '../database/replacing.js';
+import {writeTogether} from '../database/together.js';
+import {reportDayWrites} from '../reports/reportDays.js';
 import {Ledger, occupiedTable} from './ledger.js';
-import {ORDER_INDEXES} from './orderIndexes.js';
 import {isOrder} from './queries.js';
 
 /** Whether a new device needs the record, or it is only history. */
@@ -21,20 +24,12 @@ export const lockOutlet = (db, outletId) =>
     .returning(['seq', 'epoch'])
     .executeTakeFirst();
 
-const upsertRecords = (db, rows) =>
-  db
-    .insertInto('records')
-    .values(rows)
-    .onConflict(conflict =>
-      conflict.columns(['outlet_id', 'id', 'kind']).doUpdateSet(({ref}) => ({
-        seq: ref('excluded.seq'),
-        live: ref('excluded.live'),
-        table_id: ref('excluded.table_id'),
-        data: ref('excluded.data'),
-      })),
-    );
+const replacingRecord = replacing(
+  ['outlet_id', 'id', 'kind'],
+  ['seq', 'live', 'table_id', 'data'],
+);
 
-async function store(ledger) {
+function store(ledger) {
   const {db, outletId, seq} = ledger;
   const written = ledger.written();
   const rows = written.map(entry => ({
@@ -46,19 +41,18 @@ async function store(ledger) {
     table_id: occupiedTable(entry),
     data: ledger.row(entry).json,
   }));
-  await inChunks(db, rows, part => upsertRecords(db, part));
-
+  // `before` is undefined for a new order.
   const orders = written
     .filter(isOrder)
     .map(({stored, data}) => ({before: stored, after: data}));
-  for (const update of ORDER_INDEXES) {
-    await update(db, outletId, orders);
-  }
-  await db
-    .updateTable('outlets')
-    .set({seq})
-    .where('outlet_id', '=', outletId)
-    .execute();
+  return writeTogether(db, [
+    ...insertsOf(db, 'records', rows).map(insert =>
+      insert.onConflict(replacingRecord),
+    ),
+    ...billKeyWrites(db, outletId, orders),
+    ...reportDayWrites(db, outletId, orders),
+    db.updateTable('outlets').set({seq}).where('outlet_id', '=', outletId),
+  ]);
 }
 
 /**

@@ -1,6 +1,6 @@
 import difference from 'lodash/difference.js';
 import {daysTouchedBy} from '../../src/domain/reports/days.js';
-import {inChunks} from '../database/chunks.js';
+import {insertOfShortRows} from '../database/shortRows.js';
 import {orderRows} from '../records/queries.js';
 
 /*
@@ -8,7 +8,7 @@ import {orderRows} from '../records/queries.js';
  * counts a write to each. An order that stops touching a day stays listed, and adds nothing.
  */
 
-export async function updateReportDays(db, outletId, orders) {
+export function reportDayWrites(db, outletId, orders) {
   const listed = [];
   const written = new Set();
   for (const {before, after} of orders) {
@@ -19,22 +19,17 @@ export async function updateReportDays(db, outletId, orders) {
       listed.push({outlet_id: outletId, day, order_id: after.id}),
     );
   }
-  await inChunks(db, listed, rows =>
-    db
-      .insertInto('report_orders')
-      .values(rows)
-      .onConflict(conflict => conflict.doNothing()),
-  );
-  await inChunks(db, [...written], days =>
-    db
-      .insertInto('report_days')
-      .values(days.map(day => ({outlet_id: outletId, day, writes: 1})))
-      .onConflict(conflict =>
-        conflict
-          .columns(['outlet_id', 'day'])
-          .doUpdateSet(sum => ({writes: sum('report_days.writes', '+', 1)})),
-      ),
-  );
+  const days = [...written].map(day => ({outlet_id: outletId, day, writes: 1}));
+  return [
+    insertOfShortRows(db, 'report_orders', listed)?.onConflict(conflict =>
+      conflict.doNothing(),
+    ),
+    insertOfShortRows(db, 'report_days', days)?.onConflict(conflict =>
+      conflict
+        .columns(['outlet_id', 'day'])
+        .doUpdateSet(sum => ({writes: sum('report_days.writes', '+', 1)})),
+    ),
+  ];
 }
 
 /** `{day, writes}` for each day on which anything happened, earliest first. */

@@ -2,6 +2,7 @@ import {setImmediate} from 'node:timers/promises';
 import sumBy from 'lodash/sumBy.js';
 import {figuresOfDay} from '../../src/domain/reports/days.js';
 import {addFigures, FIGURES_EDITION} from '../../src/domain/reports/figures.js';
+import {replacing} from '../database/replacing.js';
 import {activeDays, ordersOfDay} from './reportDays.js';
 import {halvesOf, spansOf} from './spans.js';
 
@@ -16,12 +17,7 @@ const storeRollup = (db, key, version, figures) =>
   db
     .insertInto('report_rollups')
     .values({...key, version, figures: JSON.stringify(figures)})
-    .onConflict(conflict =>
-      conflict.columns(Object.keys(key)).doUpdateSet(({ref}) => ({
-        version: ref('excluded.version'),
-        figures: ref('excluded.figures'),
-      })),
-    )
+    .onConflict(replacing(Object.keys(key), ['version', 'figures']))
     .execute();
 
 async function buildSpan(outlet, span) {

@@ -1,43 +1,19 @@
-import isPlainObject from 'lodash/isPlainObject.js';
 import {applyChange} from '../../src/domain/changes/apply.js';
 import {joinDoubledOrders} from '../../src/domain/conflicts/doubledTable.js';
 import {isId} from '../../src/domain/limits.js';
-import {settingOf} from '../../src/domain/settings/registry.js';
 import {movedStock} from '../../src/domain/sync/stock.js';
 import {serverText} from '../../src/localization/server.js';
-import {addToAuditTrail} from '../records/auditTrail.js';
+import {meanwhile} from '../database/meanwhile.js';
+import {writeTogether} from '../database/together.js';
+import {auditTrailWrites} from '../records/auditTrail.js';
 import {occupiedTable} from '../records/ledger.js';
-import {loadOutcomes} from './outcomes.js';
-import {loadTablesToJoin} from './tablesToJoin.js';
+import {likelyReads, namedOrderIds} from './likelyReads.js';
+import {selectOutcomes, trackOutcomes} from './outcomes.js';
+import {takeTablesToJoin, trackTablesToJoin} from './tablesToJoin.js';
 
 const LACKS_ID = {code: 'invalid', message: serverText.lacksId};
 
 const hasId = item => isId(item?.id);
-
-const namedOrders = ({payload}) =>
-  [payload?.orderId, payload?.intoOrderId]
-    .filter(isId)
-    .map(id => ['order', id]);
-
-const settingKeysIn = held =>
-  isPlainObject(held?.setting)
-    ? Object.keys(held.setting).filter(settingOf)
-    : [];
-
-const likelyReads = ({staffId, approvedBy, payload, held}) => [
-  ...namedOrders({payload}),
-  ...settingKeysIn(held).map(key => ['setting', key]),
-  ['outlet', 'outlet'],
-  ['staff', staffId],
-  ['staff', approvedBy],
-  ['stock', payload?.productId],
-];
-
-/** Loads at once what the changes are likely to read. Anything else is loaded when it is missed. */
-async function preload(ledger, changes) {
-  await ledger.load(changes.flatMap(likelyReads));
-  await ledger.loadTables(changes.map(({payload}) => payload?.tableId));
-}
 
 /** Runs one of the domain's pure steps and puts what it wrote. `touched` is `[kind, id]` pairs. */
 async function enact(ledger, step) {
@@ -67,12 +43,13 @@ async function enact(ledger, step) {
   };
 }
 
-async function applyOnce(ledger, outcomes, change) {
-  if (!outcomes.of(change.id)) {
-    const apply = () => applyChange(ledger, change);
-    outcomes.add(change.id, await enact(ledger, apply));
-  }
-  return outcomes.of(change.id);
+/** The outcome leaves out the orders that the change names, which its answer has anyway. */
+async function outcomeOf(ledger, change) {
+  const apply = () => applyChange(ledger, change);
+  const {refusal, touched} = await enact(ledger, apply);
+  const named = namedOrderIds(change);
+  const isUnnamed = ([kind, id]) => kind !== 'order' || !named.includes(id);
+  return {refusal, touched: touched.filter(isUnnamed)};
 }
 
 async function entriesOf(ledger, touched) {
@@ -100,11 +77,15 @@ async function applyBatch(ledger, {outcomes, tablesToJoin}, batch) {
       results.push({id: null, status: 'refused', ...LACKS_ID});
       continue;
     }
-    change.deviceId = batch.deviceId;
-    const outcome = await applyOnce(ledger, outcomes, change);
+    if (!outcomes.of(change.id)) {
+      change.deviceId = batch.deviceId;
+      outcomes.add(change.id, await outcomeOf(ledger, change));
+    }
+    const outcome = outcomes.of(change.id);
     const status = outcome.refusal ? 'refused' : 'applied';
     results.push({id: change.id, status, ...outcome.refusal});
-    touched.push(...outcome.touched, ...namedOrders(change));
+    namedOrderIds(change).forEach(id => id && touched.push(['order', id]));
+    touched.push(...outcome.touched);
   }
   const entries = await entriesOf(ledger, touched);
   const occupied = entries.map(occupiedTable).filter(Boolean);
@@ -120,13 +101,20 @@ async function applyBatch(ledger, {outcomes, tablesToJoin}, batch) {
  * A batch from before a restore is left alone, and gets `{epoch, isStale: true}`.
  */
 export async function applyBatches(ledger, batches) {
-  const {epoch} = ledger;
+  const {db, epoch} = ledger;
   const isCurrent = batch => (batch.epoch ?? epoch) === epoch;
-  const changes = batches.flatMap(batch => batch.changes).filter(hasId);
-  const outcomes = await loadOutcomes(ledger, changes);
+  const changes = batches
+    .filter(isCurrent)
+    .flatMap(batch => batch.changes)
+    .filter(hasId);
+  const ids = [...new Set(changes.map(({id}) => id))];
   const deviceIds = batches.map(({deviceId}) => deviceId);
-  const tablesToJoin = await loadTablesToJoin(ledger, deviceIds);
-  await preload(ledger, changes);
+  const [pastOutcomes, pastTables] = await ledger.loadAlongWith(
+    likelyReads(changes),
+    [selectOutcomes(ledger, ids), takeTablesToJoin(ledger, deviceIds)],
+  );
+  const outcomes = trackOutcomes(ledger, pastOutcomes);
+  const tablesToJoin = trackTablesToJoin(ledger, pastTables);
 
   async function applyAll() {
     const answers = [];
@@ -144,13 +132,12 @@ export async function applyBatches(ledger, batches) {
   const withNews = batches.filter(
     batch => isCurrent(batch) && batch.changes.some(isNew),
   );
-  // PostgreSQL stores the trail while this process applies the changes.
-  const [, answers] = await Promise.all([
-    addToAuditTrail(ledger, withNews),
-    applyAll(),
-  ]);
-  await outcomes.store();
-  await tablesToJoin.store();
+  const arrivals = [
+    ...auditTrailWrites(ledger, withNews),
+    outcomes.firstWrite(ids),
+  ];
+  const answers = await meanwhile(writeTogether(db, arrivals), applyAll);
+  await writeTogether(db, [outcomes.lastWrite(), tablesToJoin.lastWrite()]);
   return answers.map(({entries = [], ...answer}) => ({
     epoch,
     rows: entries.map(entry => ledger.row(entry)),

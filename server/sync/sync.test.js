@@ -55,6 +55,14 @@ describeServer('sync', server => {
     expect(await downloadKind(device, 'stock')).toMatchObject([{count: 99}]);
   });
 
+  test('a change that comes twice in one batch counts once, and a repeat brings all that it wrote', async () => {
+    const [open, add] = takeOrder(till, 'order', {items: ['soup']});
+    await send(device, [open, add, add]);
+    const {records} = (await send(device, [add])).data;
+    expect(ofKind(records, 'order')).toMatchObject([{lines: [{qty: 1}]}]);
+    expect(ofKind(records, 'stock')).toMatchObject([{count: 99}]);
+  });
+
   test('a bad change is refused by itself, and kept with the rest', async () => {
     const [open, add] = takeOrder(till, 'order', {items: ['tea']});
     const bad = {...add, id: 'bad', payload: {...add.payload, qty: -1}};
@@ -87,13 +95,14 @@ describeServer('sync', server => {
     server.queries.length = 0;
     const answers = await Promise.all(sales.map(sale => send(device, sale)));
     const commits = server.queries.filter(({sql}) =>
-      sql.startsWith('insert into "records"'),
+      sql.includes('insert into "records"'),
     );
 
     expect(
       answers.map(({data}) => ofKind(data.records, 'order').map(({id}) => id)),
     ).toEqual(times(50, n => [`sale-${n}`]));
     expect(await downloadKind(device, 'stock')).toMatchObject([{count: 50}]);
+    expect(commits.length).toBeGreaterThan(0);
     expect(commits.length).toBeLessThan(50);
   });
 

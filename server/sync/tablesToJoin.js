@@ -1,18 +1,21 @@
 import groupBy from 'lodash/groupBy.js';
 import union from 'lodash/union.js';
-import {insertRows} from '../database/chunks.js';
+import {insertOfShortRows} from '../database/shortRows.js';
+
+/** Takes these devices' rows out of the table. `trackTablesToJoin` puts back what still waits. */
+export const takeTablesToJoin = ({db, outletId}, deviceIds) =>
+  db
+    .deleteFrom('tables_to_join')
+    .where('outlet_id', '=', outletId)
+    .where('device_id', 'in', deviceIds)
+    .returningAll();
 
 /**
  * Doubled orders are joined only once a device has sent its whole queue, since the
  * rest may pay one. Until then, the tables of its earlier batches are kept here.
  */
-export async function loadTablesToJoin({db, outletId}, deviceIds) {
-  const ofDevices = query =>
-    query.where('outlet_id', '=', outletId).where('device_id', 'in', deviceIds);
-  const stored = await ofDevices(
-    db.selectFrom('tables_to_join').selectAll(),
-  ).execute();
-  const waiting = groupBy(stored, 'device_id');
+export function trackTablesToJoin({db, outletId}, taken) {
+  const waiting = groupBy(taken, 'device_id');
 
   return {
     /** The tables to join after a batch that left orders open at `tableIds`. */
@@ -30,11 +33,7 @@ export async function loadTablesToJoin({db, outletId}, deviceIds) {
       return more ? [] : all;
     },
 
-    async store() {
-      if (stored.length > 0) {
-        await ofDevices(db.deleteFrom('tables_to_join')).execute();
-      }
-      await insertRows(db, 'tables_to_join', Object.values(waiting).flat());
-    },
+    lastWrite: () =>
+      insertOfShortRows(db, 'tables_to_join', Object.values(waiting).flat()),
   };
 }

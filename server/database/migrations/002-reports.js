@@ -1,4 +1,5 @@
-import {updateReportDays} from '../../reports/reportDays.js';
+import {reportDayWrites} from '../../reports/reportDays.js';
+import {writeTogether} from '../together.js';
 import {clustered, keyType, outletTable, required} from './tables.js';
 
 const ORDERS_AT_A_TIME = 500;
@@ -30,7 +31,7 @@ async function indexPastOrders(db, outletId, since = 0) {
     .limit(ORDERS_AT_A_TIME)
     .execute();
   const orders = rows.map(({data}) => ({after: JSON.parse(data)}));
-  await updateReportDays(db, outletId, orders);
+  await writeTogether(db, reportDayWrites(db, outletId, orders));
   return rows.length > 0 && indexPastOrders(db, outletId, rows.at(-1).seq);
 }
 

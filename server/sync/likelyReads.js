@@ -1,0 +1,33 @@
+import isPlainObject from 'lodash/isPlainObject.js';
+import {settingOf} from '../../src/domain/settings/registry.js';
+
+export const namedOrderIds = ({payload}) => [
+  payload?.orderId,
+  payload?.intoOrderId,
+];
+
+const settingKeysIn = ({held}) =>
+  isPlainObject(held?.setting)
+    ? Object.keys(held.setting).filter(settingOf)
+    : [];
+
+const IDS_BY_KIND = Object.entries({
+  order: namedOrderIds,
+  setting: settingKeysIn,
+  outlet: () => ['outlet'],
+  staff: ({staffId, approvedBy}) => [staffId, approvedBy],
+  stock: ({payload}) => [payload?.productId],
+});
+
+/** What the changes are likely to read. Anything else is loaded when it is missed. */
+export const likelyReads = changes => ({
+  keys: IDS_BY_KIND.flatMap(([kind, idsIn]) => {
+    const ids = new Set();
+    changes.forEach(change => idsIn(change).forEach(id => ids.add(id)));
+    return [...ids].map(id => [kind, id]);
+  }),
+  tableIds: changes.flatMap(({payload, place}) => [
+    payload?.tableId,
+    place?.tableId,
+  ]),
+});
