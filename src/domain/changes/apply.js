@@ -10,12 +10,12 @@ import {Transaction} from './transaction.js';
 
 const NOTHING = {writes: [], stockMoves: [], events: []};
 
-function begin(source, change, making) {
+function begin(source, change, {check = parseOrRefuse, making}) {
   const handler = HANDLERS.get(change.type);
   if (!handler) {
     throw new Refusal('unknownType', changeText.unknownType);
   }
-  const payload = parseOrRefuse(handler.schema, change.payload);
+  const payload = check(handler.schema, change.payload);
   return new Transaction(source, {...change, payload}, making);
 }
 
@@ -33,7 +33,7 @@ function run(tx) {
  */
 export function makeChange(source, draft, making) {
   try {
-    const tx = begin(source, draft, making);
+    const tx = begin(source, draft, {making});
     run(tx);
     return {change: {...tx.change, ...witness(tx)}, ...tx.outcome()};
   } catch (error) {
@@ -62,16 +62,12 @@ function attempt(work) {
   }
 }
 
-/**
- * Applies a change that was made earlier, perhaps elsewhere: `{refusal?, writes, stockMoves}`.
- * A refused change still has writes, which keep its food and money and tell the manager.
- */
-export function applyChange(source, sent) {
+function replay(source, sent, check) {
   return attempt(() => {
-    const change = parseOrRefuse(ChangeSchema, sent);
+    const change = check(ChangeSchema, sent);
     const transact = work =>
       attempt(() => {
-        const tx = begin(source, change);
+        const tx = begin(source, change, {check});
         work(tx, () => run(tx));
         return tx.outcome();
       });
@@ -86,3 +82,17 @@ export function applyChange(source, sent) {
       : outcome;
   });
 }
+
+/**
+ * Applies a change that was made earlier, perhaps elsewhere: `{refusal?, writes, stockMoves}`.
+ * A refused change still has writes, which keep its food and money and tell the manager.
+ */
+export const applyChange = (source, sent) =>
+  replay(source, sent, parseOrRefuse);
+
+// Copied, because a replay may pin more into the payload.
+const unchecked = (_schema, input) => ({...input});
+
+/** As `applyChange`, on the device that made the change and checked its form then. */
+export const replayOwnChange = (source, change) =>
+  replay(source, change, unchecked);

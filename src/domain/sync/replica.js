@@ -1,8 +1,22 @@
-import {applyChange} from '../changes/apply.js';
+import {replayOwnChange} from '../changes/apply.js';
 import {isOpen} from '../orders/status.js';
 import {movedStock} from './stock.js';
 
 export const keyOf = ({kind, id}) => `${kind}/${id}`;
+
+/** These slots, the waiting changes that touch them, the other slots that those touch, and so on. */
+function linkedTo(firstSlots) {
+  const slots = new Set(firstSlots);
+  const entries = new Set();
+  // A Set's forEach also visits what is added on the way.
+  slots.forEach(slot =>
+    slot.entries.forEach(entry => {
+      entries.add(entry);
+      entry.slots.forEach(other => slots.add(other));
+    }),
+  );
+  return {slots, entries};
+}
 
 /**
  * A device's records: its waiting changes laid over what the server confirmed.
@@ -11,17 +25,16 @@ export const keyOf = ({kind, id}) => `${kind}/${id}`;
 export class Replica {
   constructor() {
     this.confirmed = new Map();
-    this.overlay = new Map();
+    // By kind and then id: a record as it is shown, and the waiting changes that touch it.
+    this.slots = new Map();
     this.waiting = new Map();
-    this.waitingByKey = new Map();
     this.stockDeltas = new Map();
     this.openIds = new Set();
-    this.touched = new Map();
+    this.touched = new Set();
   }
 
   get(kind, id) {
-    const key = keyOf({kind, id});
-    const data = (this.overlay.get(key) ?? this.confirmed.get(key))?.data;
+    const data = this.slots.get(kind)?.get(id)?.data;
     return kind === 'stock'
       ? movedStock(data, this.stockDeltas.get(id) ?? 0)
       : data;
@@ -33,40 +46,45 @@ export class Replica {
       .filter(order => order.tableId === tableId);
   }
 
-  isWaiting(record) {
-    return this.waitingByKey.has(keyOf(record));
+  isWaiting({kind, id}) {
+    return this.slots.get(kind)?.get(id)?.entries.length > 0;
   }
 
   /** Lays a change on top, by the outcome that it had when it was made or else anew. */
-  add(change, {writes, stockMoves} = applyChange(this, change)) {
+  add(change, {writes, stockMoves} = replayOwnChange(this, change)) {
+    const slots = writes.map(write => this.show(write, write.data));
     const {orderId} = change.payload;
-    const named = orderId ? [{kind: 'order', id: orderId}] : [];
-    const records = [...writes.map(({kind, id}) => ({kind, id})), ...named];
-    const entry = {change, records, stockMoves};
-    this.waiting.set(change.number, entry);
-    writes.forEach(write => this.overlay.set(keyOf(write), write));
-    for (const record of records) {
-      const entries = this.waitingByKey.get(keyOf(record)) ?? new Set();
-      this.waitingByKey.set(keyOf(record), entries.add(entry));
-      this.touch(record);
+    const named = orderId && this.touch('order', orderId);
+    if (named && !slots.includes(named)) {
+      slots.push(named);
     }
+    const entry = {change, slots, stockMoves};
+    this.waiting.set(change.number, entry);
+    slots.forEach(slot => slot.entries.push(entry));
     this.shiftStock(stockMoves, 1);
   }
 
   /** Takes newer records, lets go of others, and drops the changes that no longer wait. */
   update({records = [], forgotten = [], finished = []}) {
-    const gone = finished.flatMap(({number}) => this.waiting.get(number) ?? []);
-    const affected = this.entriesLinkedTo([
-      ...records,
-      ...forgotten,
-      ...gone.flatMap(entry => entry.records),
+    const {slots, entries} = linkedTo([
+      ...[...forgotten, ...records].map(({kind, id}) => this.touch(kind, id)),
+      ...finished.flatMap(({number}) => this.waiting.get(number)?.slots ?? []),
     ]);
-    new Set([...affected, ...gone]).forEach(entry => this.lift(entry));
-    finished.forEach(({number}) => this.waiting.delete(number));
+    for (const {number} of finished) {
+      if (this.waiting.has(number)) {
+        entries.add(this.waiting.get(number));
+        this.waiting.delete(number);
+      }
+    }
     forgotten.forEach(record => this.confirmed.delete(keyOf(record)));
     records.forEach(record => this.confirmed.set(keyOf(record), record));
-    [...forgotten, ...records].forEach(record => this.touch(record));
-    affected
+
+    entries.forEach(({stockMoves}) => this.shiftStock(stockMoves, -1));
+    slots.forEach(slot => {
+      slot.entries = [];
+      this.show(slot, this.confirmed.get(keyOf(slot))?.data);
+    });
+    [...entries]
       .map(({change}) => change)
       .filter(({number}) => this.waiting.has(number))
       .sort((a, b) => a.number - b.number)
@@ -75,50 +93,42 @@ export class Replica {
 
   /** The `{kind, id}` of each record that may look different since the last call. */
   takeTouched() {
-    const touched = [...this.touched.values()];
+    const touched = [...this.touched];
     this.touched.clear();
-    return touched;
-  }
-
-  entriesLinkedTo(records) {
-    const keys = new Set(records.map(keyOf));
-    const entries = new Set();
-    // A Set's forEach also visits what is added on the way.
-    keys.forEach(key =>
-      this.waitingByKey.get(key)?.forEach(entry => {
-        entries.add(entry);
-        entry.records.forEach(record => keys.add(keyOf(record)));
-      }),
-    );
-    return [...entries];
-  }
-
-  lift({records, stockMoves}) {
-    for (const record of records) {
-      this.overlay.delete(keyOf(record));
-      this.waitingByKey.delete(keyOf(record));
-      this.touch(record);
-    }
-    this.shiftStock(stockMoves, -1);
+    touched
+      .filter(({data, entries}) => !data && entries.length === 0)
+      .forEach(({kind, id}) => this.slots.get(kind).delete(id));
+    return touched.map(({kind, id}) => ({kind, id}));
   }
 
   shiftStock(moves, sign) {
     for (const {productId: id, delta} of moves) {
       this.stockDeltas.set(id, (this.stockDeltas.get(id) ?? 0) + sign * delta);
-      this.touch({kind: 'stock', id});
+      this.touch('stock', id);
     }
   }
 
-  touch({kind, id}) {
-    this.touched.set(keyOf({kind, id}), {kind, id});
-    if (kind !== 'order') {
-      return;
-    }
-    const order = this.get(kind, id);
-    if (order && isOpen(order)) {
+  show({kind, id}, data) {
+    const slot = this.touch(kind, id);
+    slot.data = data;
+    if (kind === 'order' && data && isOpen(data)) {
       this.openIds.add(id);
-    } else {
+    } else if (kind === 'order') {
       this.openIds.delete(id);
     }
+    return slot;
+  }
+
+  touch(kind, id) {
+    if (!this.slots.has(kind)) {
+      this.slots.set(kind, new Map());
+    }
+    const ofKind = this.slots.get(kind);
+    if (!ofKind.has(id)) {
+      ofKind.set(id, {kind, id, data: undefined, entries: []});
+    }
+    const slot = ofKind.get(id);
+    this.touched.add(slot);
+    return slot;
   }
 }
