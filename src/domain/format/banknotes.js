@@ -73,16 +73,16 @@ const CURRENCIES_BY_SCALE = {
   100000: 'IRR LBP',
 };
 
-const byCurrency = table =>
-  new Map(
-    Object.entries(table).flatMap(([numbers, codes]) =>
-      codes.split(/\s+/).map(code => [code, numbers.split(' ').map(Number)]),
-    ),
-  );
+const CODES_WITH_NOTES = Object.values(CURRENCIES_BY_NOTES).join(' ');
 
-const NOTES = byCurrency(CURRENCIES_BY_NOTES);
-const SCALES = byCurrency(CURRENCIES_BY_SCALE);
+const numbersOf = (table, code) =>
+  Object.keys(table)
+    .find(numbers => table[numbers].includes(code))
+    ?.split(' ')
+    .map(Number);
 
-export const banknotesOf = code => NOTES.get(code) ?? [];
+export const hasBanknotes = code => CODES_WITH_NOTES.includes(code);
 
-export const scaleOf = code => SCALES.get(code)?.[0] ?? 1;
+export const banknotesOf = code => numbersOf(CURRENCIES_BY_NOTES, code) ?? [];
+
+export const scaleOf = code => numbersOf(CURRENCIES_BY_SCALE, code)?.[0] ?? 1;

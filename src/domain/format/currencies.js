@@ -1,6 +1,7 @@
 import isoCurrencies from 'currency-codes/data.js';
 import signOf from 'currency-symbol-map';
-import {banknotesOf, scaleOf} from './banknotes.js';
+import memoize from 'lodash/memoize.js';
+import {banknotesOf, hasBanknotes, scaleOf} from './banknotes.js';
 
 const describe = ({code, currency, digits}) => ({
   code,
@@ -12,12 +13,16 @@ const describe = ({code, currency, digits}) => ({
   scaleCents: scaleOf(code) * 10 ** digits,
 });
 
-const BY_CODE = new Map(isoCurrencies.map(iso => [iso.code, describe(iso)]));
+// A till needs one, and describing them all would slow its start.
+const describeCode = memoize(code => {
+  const iso = isoCurrencies.find(each => each.code === code);
+  return iso && describe(iso);
+});
 
-/** ISO 4217 without its metals, funds and test codes, which have no notes. */
-export const CURRENCIES = [...BY_CODE.values()].filter(
-  currency => currency.banknotes.length > 0,
-);
+/** `{code, name}` for ISO 4217 without its metals, funds and test codes, which have no notes. */
+export const CURRENCIES = isoCurrencies
+  .filter(({code}) => hasBanknotes(code))
+  .map(({code, currency}) => ({code, name: currency}));
 
 /** An outlet that is not set up yet has no currency, and shows dollars. */
-export const currencyOf = code => BY_CODE.get(code || 'USD');
+export const currencyOf = code => describeCode(code || 'USD');

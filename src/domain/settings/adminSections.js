@@ -1,5 +1,4 @@
 import {settingsText} from '../../localization/settings.js';
-import {wordList} from './define.js';
 
 const section = (id, label, help, words) => ({
   key: `manage.${id}`,
@@ -7,7 +6,7 @@ const section = (id, label, help, words) => ({
   group: settingsText.inManage,
   label,
   help,
-  words: wordList(words),
+  words,
 });
 
 /** The parts of Manage, which owners look for among the settings too. */

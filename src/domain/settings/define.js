@@ -1,9 +1,7 @@
-export const wordList = words => words.replace(/\s+/g, ' ').split(', ');
-
 /**
  * The parts from which a group's file declares its settings. Beside its key,
  * label, help, type, limits and default, an entry may have:
- * - `words`: what else people call it, and the problems it solves, for search
+ * - `words`: what else people call it and the problems it solves, between commas, for search
  * - `needs`: keys of which at least one must be on for it to have any effect
  * - `preview`: 'receipt', 'preBill' or 'ticket', the printout that it changes
  * - `defaultFor(currency)`: a default that depends on the outlet's currency
@@ -17,7 +15,6 @@ export const defineGroup = (name, settings) => ({
     needsManager: true,
     needs: [],
     ...setting,
-    words: wordList(setting.words),
   })),
 });
 

@@ -22,7 +22,7 @@ const leastShareAt = place => (place < 5 ? 0.3 : 0.45);
 /** Each field of an entry, as phrases that are split into words. */
 const readEntry = ({label, words, help, group = ''}) => ({
   label: [wordsOf(label)],
-  words: words.map(wordsOf),
+  words: words.split(/,\s/).map(wordsOf),
   help: [wordsOf(help)],
   group: [wordsOf(group)],
 });
