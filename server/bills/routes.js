@@ -6,7 +6,7 @@ import {serverText} from '../../src/localization/server.js';
 import {ApiError} from '../http/errors.js';
 import {Digits} from '../http/validation.js';
 import {orderRows, readConsistently, withFamilies} from '../records/queries.js';
-import {sendRecords} from '../records/wire.js';
+import {answerWithRecords} from '../records/wire.js';
 import {findBills} from './findBills.js';
 
 const LARGEST_PAGE = 200;
@@ -44,7 +44,10 @@ export async function billRoutes(app, {context}) {
     '/bills',
     {schema: {querystring: BillQuery}},
     async ({session, query}, reply) =>
-      sendRecords(reply, await findBills(context.db, session.outletId, query)),
+      answerWithRecords(
+        reply,
+        await findBills(context.db, session.outletId, query),
+      ),
   );
 
   app.get(
@@ -57,7 +60,7 @@ export async function billRoutes(app, {context}) {
       if (rows.length === 0) {
         throw new ApiError(404, 'notFound', serverText.billUnknown);
       }
-      return sendRecords(reply, {rows});
+      return answerWithRecords(reply, {rows});
     },
   );
 }

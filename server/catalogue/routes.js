@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import {ADMIN_ROUTES} from '../../src/domain/catalogue/routes.js';
 import {Id, LIMITS} from '../../src/domain/limits.js';
 import {listOfAtMost} from '../http/validation.js';
-import {sendRecords} from '../records/wire.js';
+import {answerWithRecords} from '../records/wire.js';
 import {writeOutlet} from '../records/writeOutlet.js';
 import {saveRecords} from './saveRecords.js';
 
@@ -17,7 +17,7 @@ export async function catalogueRoutes(app, {context}) {
       const rows = await writeOutlet(context, session.outletId, ledger =>
         saveRecords(ledger, {...body, kind, deviceId: session.deviceId}),
       );
-      return sendRecords(reply, {rows});
+      return answerWithRecords(reply, {rows});
     });
   }
 }

@@ -10,8 +10,11 @@ export function recordsBody({rows, ...rest}) {
   return Buffer.from(`{${members.filter(Boolean).join(',')}}`);
 }
 
-export const sendBody = (reply, body) =>
-  reply.type('application/json; charset=utf-8').send(body);
+/** For a route to return. One that sent it itself would pay for watching the answer's stream. */
+export function asJson(reply, body) {
+  reply.type('application/json; charset=utf-8');
+  return body;
+}
 
-export const sendRecords = (reply, answer) =>
-  sendBody(reply, recordsBody(answer));
+export const answerWithRecords = (reply, answer) =>
+  asJson(reply, recordsBody(answer));

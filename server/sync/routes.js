@@ -4,7 +4,7 @@ import {serverText} from '../../src/localization/server.js';
 import {createBatcher} from '../database/batcher.js';
 import {ApiError} from '../http/errors.js';
 import {Digits, listOfAtMost} from '../http/validation.js';
-import {recordsBody, sendBody, sendRecords} from '../records/wire.js';
+import {answerWithRecords, asJson, recordsBody} from '../records/wire.js';
 import {writeOutlet} from '../records/writeOutlet.js';
 import {applyBatches} from './applyBatches.js';
 import {readSnapshot} from './reads.js';
@@ -25,7 +25,7 @@ const Batch = v.object({
 export async function syncRoutes(app, {context}) {
   const {db, clock, feed} = context;
   const answer = (reply, body) =>
-    sendRecords(reply, {now: clock.now(), ...body});
+    answerWithRecords(reply, {now: clock.now(), ...body});
 
   // The devices that one write wakes get the same page, one after another.
   let last = {};
@@ -56,7 +56,7 @@ export async function syncRoutes(app, {context}) {
     {schema: {querystring: Poll}},
     async ({session, query: {since, wait}}, reply) => {
       const page = await feed.next(session, {since, mayWait: wait !== 0});
-      return sendBody(reply, bodyOfPage(page, session.epoch));
+      return asJson(reply, bodyOfPage(page, session.epoch));
     },
   );
 
