@@ -1,5 +1,7 @@
+import differenceBy from 'lodash/differenceBy.js';
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
+import times from 'lodash/times.js';
 import {serverText} from '../../src/localization/server.js';
 import {ApiError} from '../http/errors.js';
 import {newId} from '../ids.js';
@@ -16,13 +18,30 @@ export function letterAt(index) {
   return rounds === 0 ? last : letterAt(rounds - 1) + last;
 }
 
-function freeLetter(devices, wanted) {
+/**
+ * Devices that signed in after the backup that was restored. They keep their sessions, and
+ * may still be numbering receipts with the first letters that seem free.
+ */
+async function countForgotten({db, outletId}, devices) {
+  const sessions = await db
+    .selectFrom('sessions')
+    .select('device_id as id')
+    .distinct()
+    .where('outlet_id', '=', outletId)
+    .execute();
+  return differenceBy(sessions, devices, 'id').length;
+}
+
+async function freeLetter(ledger, devices, wanted) {
   const taken = new Set(devices.map(({letter}) => letter));
-  let letter = wanted;
-  for (let index = 0; !letter || taken.has(letter); index += 1) {
-    letter = letterAt(index);
+  if (wanted && !taken.has(wanted)) {
+    return wanted;
   }
-  return letter;
+  const forgotten = await countForgotten(ledger, devices);
+  const free = times(taken.size + forgotten + 1, letterAt).filter(
+    letter => !taken.has(letter),
+  );
+  return free[forgotten];
 }
 
 /** Signs a device in to the ledger's outlet. A device that is known keeps its letter. */
@@ -34,7 +53,7 @@ export async function admitDevice(ledger, asked) {
   const device = {
     id,
     name: asked.name || known?.name || serverText.deviceUnnamed,
-    letter: known?.letter ?? freeLetter(devices, asked.letter),
+    letter: known?.letter ?? (await freeLetter(ledger, devices, asked.letter)),
   };
   ledger.put('device', id, device);
   const token = await startSession(db, {outletId, deviceId: id, now});

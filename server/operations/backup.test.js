@@ -107,6 +107,54 @@ describeServer('a restore', server => {
     expect(await downloadKind(newer, 'staff')).toHaveLength(2);
   });
 
+  test('gives no new device the letter of one that the backup lacks', async () => {
+    const letterOf = async device =>
+      (await signIn(server.client, {device})).device.letter;
+    await backUp(server.database, file);
+    expect(await letterOf({id: 'patio'})).toBe('A');
+    await restore();
+
+    expect(await letterOf({id: 'bar'})).toBe('B');
+    expect(await letterOf({id: 'patio', letter: 'A'})).toBe('A');
+    expect(await letterOf({id: 'phone'})).toBe('C');
+  });
+
+  test('says so when the owner has made a new outlet with the same e-mail', async () => {
+    await backUp(server.database, file);
+    const fresh = await newPlace(server.database.dialect);
+    await openOutlet((await newServer(fresh)).client);
+    expect(await runCommand(fresh, ['restore', file])).toEqual({
+      code: 1,
+      output: expect.stringContaining(`${OWNER.email} has another outlet here`),
+    });
+  });
+
+  test('uses no number of its own series again, whichever device gives back what first', async () => {
+    await markRestored(server.db, Date.now());
+    const giveBack = (kind, data) => ({
+      id: `${kind}-given-back`,
+      type: 'record.restore',
+      payload: {kind, data},
+      at: till.now,
+    });
+    sell(till, 'lost');
+    const unnumbered = sell(till, 'next').map(change => ({
+      ...change,
+      receiptNumber: undefined,
+    }));
+    dataOf(
+      await send(owner, [
+        giveBack('order', {...till.order('lost'), receiptNumber: '0-000005'}),
+        giveBack('series', {id: 'receipts', count: 3}),
+        ...unnumbered,
+      ]),
+    );
+    expect((await downloadKind(owner, 'order')).at(-1)).toMatchObject({
+      id: 'next',
+      receiptNumber: '0-000006',
+    });
+  });
+
   test.each([
     ['empty', () => ''],
     ['some other file', () => 'Dear diary'.repeat(100)],

@@ -3,6 +3,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import Database from 'better-sqlite3';
 import without from 'lodash/without.js';
+import {findOwner} from '../accounts/owners.js';
 import {storedFormat} from '../database/migrate.js';
 import {sqliteFileIn, withDatabase} from '../database/open.js';
 import {sqliteDatabase} from '../database/sqlite.js';
@@ -13,7 +14,10 @@ import {copyRows, outletTables} from './copyRows.js';
 const ACCESS_TABLES = ['outlets', 'sessions'];
 
 const listOutlets = db =>
-  db.selectFrom('outlets').select(['outlet_id as outletId', 'seq']).execute();
+  db
+    .selectFrom('outlets')
+    .select(['outlet_id as outletId', 'email', 'seq'])
+    .execute();
 
 /**
  * Moves the counter past every cursor that a device can hold. Devices that see
@@ -28,10 +32,23 @@ function beginEpoch(db, outletId, ...passed) {
     .execute();
 }
 
+/** An owner who lost the data may have signed up again before finding the backup. */
+async function checkEmailsFree(db, outlets) {
+  for (const {outletId, email} of outlets) {
+    const owner = await findOwner(db, 'email', email);
+    if (owner && owner.outletId !== outletId) {
+      throw new Error(
+        `Nothing was restored: ${email} has another outlet here. Restore into a new DATA_DIR or database.`,
+      );
+    }
+  }
+}
+
 /** Puts each outlet of `source` back as it was. Others are left alone. Returns how many. */
 export async function restoreOutlets(source, target, now) {
   const allTables = await outletTables(source);
   const outlets = await listOutlets(source);
+  await checkEmailsFree(target, outlets);
   for (const {outletId, seq} of outlets) {
     const ofOutlet = query => query.where('outlet_id', '=', outletId);
     await target.transaction().execute(async db => {

@@ -6,6 +6,7 @@ import {conflictText} from '../../localization/conflicts.js';
 import {CATALOGUE_SCHEMAS} from '../catalogue/schemas.js';
 import {parseOrRefuse} from '../changes/refusal.js';
 import {Counter, Id, Instant, LIMITS, textUpTo} from '../limits.js';
+import {raiseSharedCount, sharedCountOf} from '../numbering.js';
 import {withLinesAdded} from '../orders/lines.js';
 import {relatedOrders} from '../orders/related.js';
 import {StoredOrderSchema} from '../orders/schema.js';
@@ -74,6 +75,19 @@ function joinCopies(tx, current, copy) {
   raiseAttention(tx, 'restored', order);
 }
 
+function restoreOrder(tx, copy) {
+  raiseSharedCount(tx, sharedCountOf(copy.receiptNumber));
+  const current = tx.get('order', copy.id);
+  if (current && holdsAllOf(current, copy)) {
+    return;
+  }
+  if (current && !holdsAllOf(copy, current)) {
+    joinCopies(tx, current, copy);
+  } else {
+    tx.put('order', {...copy, restoredSeen: copy.seen});
+  }
+}
+
 /** After the server went back to a backup, a device gives it a record that it had confirmed. */
 export const restoreRecord = {
   schema: v.object({kind: v.picklist(Object.keys(SCHEMAS)), data: v.unknown()}),
@@ -89,15 +103,13 @@ export const restoreRecord = {
     if (error) {
       tx.refuse('invalid', error);
     }
-    const current = tx.get(kind, data.id);
-    if (kind !== 'order') {
-      tx.put(kind, current?.resolvedAt ? current : data);
-    } else if (current && holdsAllOf(current, data)) {
-      return;
-    } else if (current && !holdsAllOf(data, current)) {
-      joinCopies(tx, current, data);
+    if (kind === 'order') {
+      restoreOrder(tx, data);
+    } else if (kind === 'series') {
+      raiseSharedCount(tx, data.count);
     } else {
-      tx.put(kind, {...data, restoredSeen: data.seen});
+      const current = tx.get(kind, data.id);
+      tx.put(kind, current?.resolvedAt ? current : data);
     }
   },
 };
