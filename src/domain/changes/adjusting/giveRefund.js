@@ -1,14 +1,14 @@
 import sumBy from 'lodash/sumBy.js';
 import * as v from 'valibot';
 import {refundText} from '../../../localization/refund.js';
-import {Cents, Id, LIMITS, Qty, Reason} from '../../limits.js';
+import {Cents, Id, Qty, Reason} from '../../limits.js';
+import {listOfLines} from '../../orders/lineSchema.js';
 import {planRefund, refundMethod, refundObstacle} from '../../refunds/index.js';
 import {wholeUnits} from '../../splits/quantity.js';
 
 const Lines = v.pipe(
-  v.array(v.object({lineId: Id, qty: Qty})),
+  listOfLines(v.object({lineId: Id, qty: Qty})),
   v.minLength(1, refundText.linesOrAmount),
-  v.maxLength(LIMITS.linesPerOrder),
 );
 
 const schema = v.pipe(

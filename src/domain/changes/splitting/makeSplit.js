@@ -1,8 +1,9 @@
 import omit from 'lodash/omit.js';
 import * as v from 'valibot';
 import {splitText} from '../../../localization/split.js';
-import {Cents, Id, LIMITS, listUpTo, wholeNumber} from '../../limits.js';
+import {Cents, Id, listUpTo, wholeNumber} from '../../limits.js';
 import {share} from '../../money.js';
+import {listOfLines} from '../../orders/lineSchema.js';
 import {blankOrder} from '../../orders/status.js';
 import {splitObstacle} from '../../splits/family.js';
 import {SPLIT_MODES, splitBills} from '../../splits/index.js';
@@ -16,8 +17,7 @@ const Part = wholeNumber(0, Math.floor(Number.MAX_SAFE_INTEGER / MOST_BILLS));
 const Plan = v.variant('mode', [
   v.object({
     mode: v.literal('by item'),
-    lines: listUpTo(
-      LIMITS.linesPerOrder,
+    lines: listOfLines(
       v.object({lineId: Id, parts: listUpTo(MOST_BILLS, Part)}),
     ),
   }),

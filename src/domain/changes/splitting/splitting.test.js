@@ -1,3 +1,4 @@
+import times from 'lodash/times.js';
 import {
   BILL,
   byItem,
@@ -7,6 +8,7 @@ import {
   tillWith,
 } from '../../../../test/bills.js';
 import {settingEffect} from '../../../../test/settingEffect.js';
+import {LIMITS} from '../../limits.js';
 import {quantityText} from '../../orders/lineText.js';
 
 const equally = count => ({mode: 'equal', count});
@@ -35,6 +37,33 @@ describe('by item', () => {
       35, 34, 34,
     ]);
     expect(totalsOf(bills)).toEqual([450, 449, 449]);
+  });
+
+  test('a bill that a merge took past the most lines can be split and refunded', () => {
+    const till = tillWith({tea: 2});
+    till.make('order.open', {orderId: 'party', tableId: 't2'});
+    times(LIMITS.linesPerOrder, n =>
+      till.make('line.add', {
+        orderId: 'party',
+        productId: 'tea',
+        qty: 2,
+        note: `${n}`,
+      }),
+    );
+    till.make('order.merge', {orderId: 'party', intoOrderId: BILL.orderId});
+    const ids = till.order(BILL.orderId).lines.map(({id}) => id);
+    const [half] = split(
+      till,
+      byItem(Object.fromEntries(ids.map(id => [id, [1, 1]]))),
+    );
+    pay(till, half.id);
+    const {refunds} = till.make('refund.give', {
+      orderId: half.id,
+      refundId: 'all',
+      lines: ids.map(lineId => ({lineId, qty: 1})),
+      reason: 'Cold',
+    });
+    expect(refunds).toMatchObject([{amountCents: half.totals.totalCents}]);
   });
 
   test('discount and service follow each item, and an empty bill is dropped', () => {
