@@ -1,11 +1,13 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
+import debounce from 'lodash/debounce.js';
 import Row from 'common/Row';
 import SearchField from 'common/SearchField';
 import {prepareSearch} from 'domain/settings';
 import {settingsText} from 'localization/settings';
 
 const AFTER_FIRST_PAINT_MS = 100;
+const TYPING_PAUSE_MS = 100;
 
 export default function SettingsSearch({clearOn, onSearch, children}) {
   const [text, setText] = useState('');
@@ -15,11 +17,20 @@ export default function SettingsSearch({clearOn, onSearch, children}) {
     return () => clearTimeout(timer);
   }, []);
 
-  useEffect(() => setText(''), [clearOn]);
+  // A single key is answered at once, and a quick run of them when it ends.
+  const search = useMemo(
+    () => debounce(onSearch, TYPING_PAUSE_MS, {leading: true}),
+    [onSearch],
+  );
+
+  useEffect(() => {
+    setText('');
+    return search.cancel;
+  }, [clearOn, search]);
 
   const type = typed => {
     setText(typed);
-    onSearch(typed.trim());
+    search(typed.trim());
   };
 
   return (

@@ -3,14 +3,20 @@ import {call, getContext, put, select} from 'redux-saga/effects';
 import {SETUP_IDS} from 'domain/catalogue/setupPlan';
 import {settingOf} from 'domain/settings/registry';
 import {
-  checkSetting,
+  checkChosenSetting,
+  kindNamedBy,
   regionFromDevice,
   resolveSettings,
 } from 'domain/settings/values';
 import {settingsText} from 'localization/settings';
 import {requireManager} from 'store/prompts/sagas';
 import {saveDeviceSetting, saveRecords} from 'store/records/sagas';
-import {selectList, selectOutlet, selectSetting} from 'store/records/selectors';
+import {
+  selectAll,
+  selectList,
+  selectOutlet,
+  selectSetting,
+} from 'store/records/selectors';
 import {selectStaff} from 'store/session/selectors';
 import {selectOnline} from 'store/sync/selectors';
 import {toast, toastError} from 'store/toasts/sagas';
@@ -40,7 +46,12 @@ function* approverOf(label) {
 
 /** Checks, has approved and stores a value: `{ok: true}` or `{ok: false, message}`. */
 export function* saveSetting(key, input) {
-  const {value, error} = checkSetting(key, input, yield select(selectOutlet));
+  const {value, error} = checkChosenSetting(
+    key,
+    input,
+    yield select(selectOutlet),
+    yield select(selectAll, kindNamedBy(key)),
+  );
   if (error) {
     return {ok: false, message: error};
   }
