@@ -1,4 +1,4 @@
-import {call, delay, put, take} from 'redux-saga/effects';
+import {call, delay, put, race, take} from 'redux-saga/effects';
 import {request} from 'store/session/request';
 import {BATCH_CHANGES, firstBatch} from './batch';
 import {tellStaff} from './notices';
@@ -7,6 +7,7 @@ import {batchAnswered, changeStored, restoreNoticed} from './slice';
 
 // Lets the tap be painted first, and keeps the screen responsive while a long queue drains.
 const BREATH_MS = 25;
+const TAPPING_PAUSE_MS = 1000;
 
 export function* postChanges(data) {
   const answer = yield call(request, {method: 'post', url: '/sync', data});
@@ -39,9 +40,16 @@ function* pushBatch(store) {
 
 /** Sends the queue in order, a batch at a time, so that the server never sees a gap. */
 export function* pushChanges(store) {
+  let newest = store.queue.made.number;
   while (true) {
-    if (store.unanswered(1).length === 0) {
+    const waiting = store.unanswered(BATCH_CHANGES + 1).length;
+    const isInUse = newest !== store.queue.made.number;
+    newest = store.queue.made.number;
+    if (waiting === 0) {
       yield take(changeStored);
+    } else if (waiting > BATCH_CHANGES && isInUse) {
+      // Just after a tap is when a batch of a long queue is least in the way of the next.
+      yield race([take(changeStored), delay(TAPPING_PAUSE_MS)]);
     }
     yield delay(BREATH_MS);
     yield call(untilDone, pushBatch, store);
