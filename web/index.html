@@ -9,7 +9,9 @@
     <title>Restaurant POS</title>
     <link rel="icon" href="./icon.svg" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
-    <link rel="stylesheet" href="./page.css" />
+    <style>
+      @import './page.css';
+    </style>
   </head>
   <body>
     <noscript>Turn on JavaScript to use the till.</noscript>

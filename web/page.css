@@ -42,3 +42,60 @@ body {
 #root {
   display: flex;
 }
+
+/*
+ * React Native's defaults, for Box, PlainText and Touchable. `:where` lets any style win.
+ * `position: relative` is left out, as it costs a layer for each element: one that holds an
+ * absolute child, or lies over an absolute sibling, has to ask for it.
+ */
+:where(.box) {
+  display: flex;
+  flex: none;
+  flex-direction: column;
+  align-content: flex-start;
+  align-items: stretch;
+  box-sizing: border-box;
+  min-width: 0;
+  min-height: 0;
+  border: 0 solid;
+}
+
+:where(.touchable) {
+  margin: 0;
+  padding: 0;
+  background: none;
+  cursor: pointer;
+  -webkit-user-select: none;
+  user-select: none;
+}
+/* Shown at once, a press would be painted on its own, ahead of a quick tap's result. */
+.touchable:active:enabled {
+  box-shadow: inset 0 0 0 200px rgb(128 128 128 / 25%);
+  transition: box-shadow 0s 50ms;
+}
+.touchable:disabled {
+  opacity: 0.4;
+  cursor: default;
+}
+
+:where(.text) {
+  box-sizing: border-box;
+  margin: 0;
+  font-weight: normal;
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+:where(.one-line) {
+  min-width: 0;
+  max-width: 100%;
+  overflow: clip;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+:where(.some-lines) {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  max-width: 100%;
+  overflow: clip;
+}

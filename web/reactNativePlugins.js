@@ -60,6 +60,18 @@ export const reactNativePlugins = [
     },
     [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
   ),
+  // Imported one by one, the parts that the first screen does not use load after it.
+  babelStep(
+    'single-imports',
+    {
+      id: {
+        include: /\.js$/,
+        exclude: /node_modules\/(?!react-native-(safe-area-context|view-shot))/,
+      },
+      code: /from ['"]react-native(-web)?['"]/,
+    },
+    ['react-native-web'],
+  ),
   dropdownTypes,
   quietBackHandler,
   svgr({include: '**/src/**/*.svg'}),

@@ -1,18 +1,19 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import mapValues from 'lodash/mapValues.js';
 import {radii, spacing, tones} from 'theme';
+import Box from './Box';
 import Icon from './Icon';
 import Text from './Text';
 
 function Badge({title, tone = 'muted', icon, style}) {
   return (
-    <View style={[styles.badge, grounds[tone], style]}>
+    <Box style={[styles.badge, grounds[tone], style]}>
       {icon ? <Icon name={icon} size={14} tone={tone} /> : null}
       <Text variant="caption" weight="medium" tone={tone} numberOfLines={1}>
         {title}
       </Text>
-    </View>
+    </Box>
   );
 }
 

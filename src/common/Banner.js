@@ -1,5 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {radii, spacing, tones} from 'theme';
+import Box from './Box';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -12,7 +13,7 @@ export default function Banner({
   children,
 }) {
   return (
-    <View
+    <Box
       role={tone === 'red' ? 'alert' : 'status'}
       style={[styles.banner, {backgroundColor: tones[tone].tint}, style]}>
       {icon ? <Icon name={icon} size={18} tone={tone} /> : null}
@@ -20,7 +21,7 @@ export default function Banner({
         {message}
       </Text>
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,17 +1,18 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, radii, spacing} from 'theme';
+import Box from './Box';
 import Text from './Text';
 
 export default function Card({title, style, children, ...props}) {
   return (
-    <View {...props} style={[styles.card, style]}>
+    <Box {...props} style={[styles.card, style]}>
       {title ? (
         <Text role="heading" aria-level={2} variant="strong" tone="accent">
           {title}
         </Text>
       ) : null}
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {spacing} from 'theme';
+import Box from './Box';
 import Chip from './Chip';
 
 /** One choice of `options`, laid out to 'scroll', 'wrap' or 'fill' the row. */
@@ -29,13 +30,13 @@ export default function ChipRow({
   ));
   const scrolls = layout === 'scroll';
   const row = (
-    <View
+    <Box
       role="group"
       aria-label={label}
       style={[styles.row, layout === 'wrap' && styles.wrap, !scrolls && style]}>
       {chips}
       {children}
-    </View>
+    </Box>
   );
   return scrolls ? (
     <ScrollView

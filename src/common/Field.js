@@ -1,6 +1,7 @@
 import {useState} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, TextInput} from 'react-native';
 import {colors, sizes, spacing} from 'theme';
+import Box from './Box';
 import Icon from './Icon';
 import {inputStyles} from './inputStyles';
 import Labelled from './Labelled';
@@ -27,7 +28,7 @@ export default function Field({
   const {fontFamily, fontSize} = useTypeStyle('label');
   return (
     <Labelled {...{label, hideLabel, error, hint, style}}>
-      <View
+      <Box
         style={[
           inputStyles.box,
           isFocused && inputStyles.focused,
@@ -59,8 +60,8 @@ export default function Field({
           ]}
         />
         {suffix ? <Text tone="muted">{suffix}</Text> : null}
-        {right ? <View style={styles.right}>{right}</View> : null}
-      </View>
+        {right ? <Box style={styles.right}>{right}</Box> : null}
+      </Box>
     </Labelled>
   );
 }

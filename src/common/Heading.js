@@ -1,10 +1,11 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Box from './Box';
 import Text from './Text';
 
 /** A title over a muted line, taking the free width of a row. */
 export default function Heading({title, subtitle, level = 1, lines = 1}) {
   return (
-    <View style={styles.heading}>
+    <Box style={styles.heading}>
       <Text
         role="heading"
         aria-level={level}
@@ -17,7 +18,7 @@ export default function Heading({title, subtitle, level = 1, lines = 1}) {
           {subtitle}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

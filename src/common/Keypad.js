@@ -1,10 +1,11 @@
 import {memo, useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import chunk from 'lodash/chunk.js';
 import shuffled from 'lodash/shuffle.js';
 import useLatestCallback from 'use-latest-callback';
 import {commonText} from 'localization/common';
 import {colors, radii, sizes, spacing} from 'theme';
+import Box from './Box';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -38,19 +39,19 @@ export default function Keypad({
 }
 
 const Keys = memo(({rows, press, grow, disabled}) => (
-  <View style={[styles.pad, grow && styles.grow]}>
+  <Box style={[styles.pad, grow && styles.grow]}>
     {rows.map((keys, index) => (
-      <View key={index} style={[styles.row, grow && styles.growingRow]}>
+      <Box key={index} style={[styles.row, grow && styles.growingRow]}>
         {keys.map(key =>
           key ? (
             <Key key={key} value={key} onPress={press} disabled={disabled} />
           ) : (
-            <View key="gap" style={styles.gap} />
+            <Box key="gap" style={styles.gap} />
           ),
         )}
-      </View>
+      </Box>
     ))}
-  </View>
+  </Box>
 ));
 
 function typingKeys(press, decimalMark) {

@@ -1,5 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {spacing} from 'theme';
+import Box from './Box';
 import Text from './Text';
 
 /** Puts a label above a control, and its error or hint below. */
@@ -12,7 +13,7 @@ export default function Labelled({
   children,
 }) {
   return (
-    <View style={[styles.group, style]}>
+    <Box style={[styles.group, style]}>
       {label && !hideLabel ? <Text variant="label">{label}</Text> : null}
       {children}
       {error ? (
@@ -25,7 +26,7 @@ export default function Labelled({
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, sizes, spacing} from 'theme';
+import Box from './Box';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -17,12 +18,12 @@ export default function ListRow({
   children,
   ...press
 }) {
-  const Body = press.onPress ? Touchable : View;
+  const Body = press.onPress ? Touchable : Box;
   return (
-    <View style={[styles.row, press.selected && styles.selected, style]}>
+    <Box style={[styles.row, press.selected && styles.selected, style]}>
       <Body {...press} style={styles.body}>
         {icon ? <Icon name={icon} tone={tone} /> : null}
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text variant="label" tone={tone} numberOfLines={2}>
             {title}
           </Text>
@@ -31,7 +32,7 @@ export default function ListRow({
               {subtitle}
             </Text>
           ) : null}
-        </View>
+        </Box>
         {children}
         {value ? (
           <Text variant="strong" align="right" style={styles.value}>
@@ -41,7 +42,7 @@ export default function ListRow({
         {chevron ? <Icon name="chevron-right" tone="muted" /> : null}
       </Body>
       {actions}
-    </View>
+    </Box>
   );
 }
 

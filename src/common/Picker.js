@@ -43,10 +43,10 @@ export default function Picker({
     .map(option => option.label)
     .join(', ');
 
-  const open = event =>
-    setOpening({
-      side: event?.nativeEvent.pageY > height * 0.6 ? 'top' : 'auto',
-    });
+  function open(event) {
+    const point = event?.nativeEvent.changedTouches?.[0] ?? event?.nativeEvent;
+    setOpening({side: point?.pageY > height * 0.6 ? 'top' : 'auto'});
+  }
 
   return (
     <Labelled {...labelling}>

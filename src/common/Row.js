@@ -1,9 +1,10 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {spacing} from 'theme';
+import Box from './Box';
 
 export default function Row({spread, wrap, style, ...props}) {
   return (
-    <View
+    <Box
       {...props}
       style={[styles.row, spread && styles.spread, wrap && styles.wrap, style]}
     />

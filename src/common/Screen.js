@@ -1,6 +1,7 @@
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, sizes, spacing} from 'theme';
+import Box from './Box';
 import {useLayout} from './useLayout';
 
 /** A grey page clear of the system bars and the keyboard, with an optional white `side` column. */
@@ -37,12 +38,12 @@ export default function Screen({
           {children}
         </ScrollView>
       ) : (
-        <View style={[styles.main, content]}>{children}</View>
+        <Box style={[styles.main, content]}>{children}</Box>
       )}
       {side ? (
-        <View style={[styles.side, styles.spaced, margins, {width: sideWidth}]}>
+        <Box style={[styles.side, styles.spaced, margins, {width: sideWidth}]}>
           {side}
-        </View>
+        </Box>
       ) : null}
     </KeyboardAvoidingView>
   );

@@ -12,6 +12,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 import {commonText} from 'localization/common';
 import {colors, radii, spacing} from 'theme';
+import Box from './Box';
 import Heading from './Heading';
 import IconButton from './IconButton';
 import {LayerContext, useIsOnTop, useNewLayer} from './layers';
@@ -126,7 +127,7 @@ function Panel({
     ? [styles.phonePanel, {paddingBottom: bottom}]
     : widths[size];
   return (
-    <View style={[styles.panel, shape, tall && styles.tall]}>
+    <Box style={[styles.panel, shape, tall && styles.tall]}>
       <Row style={styles.header}>
         <Heading title={title} subtitle={subtitle} level={2} lines={3} />
         {headerRight}
@@ -140,10 +141,10 @@ function Panel({
           {children}
         </ScrollView>
       ) : (
-        <View style={[styles.body, styles.fixedBody]}>{children}</View>
+        <Box style={[styles.body, styles.fixedBody]}>{children}</Box>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </View>
+      {footer ? <Box style={styles.footer}>{footer}</Box> : null}
+    </Box>
   );
 }
 
@@ -165,6 +166,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xl,
   },
   panel: {
+    position: 'relative',
     flexShrink: 1,
     overflow: 'hidden',
     borderRadius: radii.lg,

@@ -1,7 +1,8 @@
 import {memo} from 'react';
-import {StyleSheet, Text as NativeText} from 'react-native';
+import {StyleSheet} from 'react-native';
 import mapValues from 'lodash/mapValues.js';
 import {fonts, tones} from 'theme';
+import PlainText from './PlainText';
 import {useTypeStyle} from './textSize';
 
 function Text({
@@ -14,7 +15,7 @@ function Text({
 }) {
   const type = useTypeStyle(variant);
   return (
-    <NativeText
+    <PlainText
       {...props}
       style={[type, toneStyles[tone], weights[weight], aligns[align], style]}
     />

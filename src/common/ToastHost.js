@@ -8,7 +8,7 @@ import Icon from './Icon';
 import {LayerContext} from './layers';
 import Row from './Row';
 import Text from './Text';
-import {resumeToast} from './toaster';
+import {hostToasts} from './toaster';
 import {useLayout} from './useLayout';
 
 const LOOKS = {
@@ -17,6 +17,9 @@ const LOOKS = {
   info: {icon: 'info', backgroundColor: colors.navy},
 };
 
+// Its slide would be drawn by React frame by frame, in the way of the next tap.
+const AT_ONCE = {type: 'timing', duration: 0};
+
 const CONFIG = {
   message: ({isVisible, props, hide}) =>
     isVisible ? <Message {...props} onHide={hide} /> : null,
@@ -24,11 +27,12 @@ const CONFIG = {
 
 export default function ToastHost() {
   const {top} = useSafeAreaInsets();
-  useEffect(resumeToast, []);
+  useEffect(() => hostToasts(Toast.show), []);
   return (
     <Toast
       type="message"
       config={CONFIG}
+      animationConfig={AT_ONCE}
       swipeable={false}
       topOffset={top + spacing.md}
     />

@@ -1,5 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, radii, sizes, spacing} from 'theme';
+import Box from './Box';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -22,18 +23,18 @@ export default function Toggle({
       onPress={() => onChange(!value)}
       style={[styles.row, style]}>
       {hideLabel ? null : (
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text variant="label">{label}</Text>
           {hint ? (
             <Text variant="small" tone="muted">
               {hint}
             </Text>
           ) : null}
-        </View>
+        </Box>
       )}
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={styles.thumb} />
-      </View>
+      <Box style={[styles.track, value && styles.trackOn]}>
+        <Box style={styles.thumb} />
+      </Box>
     </Touchable>
   );
 }

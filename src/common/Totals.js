@@ -1,7 +1,8 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {totalRows} from 'domain/totalRows';
 import {totalsText} from 'localization/totals';
 import {useFormat} from 'store/hooks';
+import Box from './Box';
 import Row from './Row';
 import Text from './Text';
 
@@ -9,7 +10,7 @@ import Text from './Text';
 export default function Totals({order, hideTotal}) {
   const format = useFormat();
   return (
-    <View testID="totals" style={styles.totals}>
+    <Box testID="totals" style={styles.totals}>
       {totalRows(order, format).map(row => (
         <Row key={row.key} spread>
           <Text variant="small" tone="muted" style={styles.label}>
@@ -28,7 +29,7 @@ export default function Totals({order, hideTotal}) {
           </Text>
         </Row>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,21 +1,25 @@
-import Toast from 'react-native-toast-message';
-
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 7000;
 
 let current = null;
+let draw;
 
-/** Shows the current toast for the time it has left, as when a sheet opens or closes under it. */
-export function resumeToast() {
+function drawCurrent() {
   const visibilityTime = current ? current.until - Date.now() : 0;
   if (visibilityTime > 0) {
-    Toast.show({
+    draw?.({
       type: 'message',
       props: current.toast,
       visibilityTime,
       onHide: () => (current = null),
     });
   }
+}
+
+/** A new host, as when a sheet opens or closes, shows the current toast for the time it has left. */
+export function hostToasts(show) {
+  draw = show;
+  drawCurrent();
 }
 
 /** The service through which sagas show a toast. */
@@ -25,7 +29,7 @@ export function createToaster() {
     show(toast) {
       const duration = toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS;
       current = {toast, until: Date.now() + duration};
-      resumeToast();
+      drawCurrent();
     },
   };
 }

@@ -1,9 +1,10 @@
 import {useContext, useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import Box from 'common/Box';
 import OfflineBanner from 'common/OfflineBanner';
 import {InSightContext} from 'common/shellContexts';
 import ChangeDue from 'components/Payment/ChangeDue';
@@ -15,7 +16,7 @@ export default function Notices({children}) {
   const insets = useSafeAreaInsets();
   const insetsBelow = useMemo(() => ({...insets, top: 0}), [insets]);
   return (
-    <View style={[styles.frame, {paddingTop: insets.top}]}>
+    <Box style={[styles.frame, {paddingTop: insets.top}]}>
       {isInSight && (
         <>
           <OfflineBanner style={styles.strip} />
@@ -26,7 +27,7 @@ export default function Notices({children}) {
       <SafeAreaInsetsContext value={insetsBelow}>
         {children}
       </SafeAreaInsetsContext>
-    </View>
+    </Box>
   );
 }
 

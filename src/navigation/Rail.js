@@ -1,8 +1,8 @@
 import {useCallback} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
-import {getDrawerStatusFromState} from '@react-navigation/drawer';
+import Box from 'common/Box';
 import {leaveByRail} from 'common/railGuard';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
@@ -12,6 +12,7 @@ import {staffLeft} from 'store/session/slice';
 import {selectOpenAttention} from 'store/sync/selectors';
 import {colors, spacing} from 'theme';
 import {version} from '../../package.json';
+import {isDrawerOpen} from './drawerState';
 import RailItem from './RailItem';
 import {ROUTES} from './routes';
 
@@ -30,7 +31,7 @@ export default function Rail({state, navigation}) {
   );
 
   // A closed drawer is only off the screen, where a keyboard would still reach it.
-  if (isPhone && getDrawerStatusFromState(state) === 'closed') {
+  if (isPhone && !isDrawerOpen(state)) {
     return null;
   }
   const shown = state.routes[state.index].name;
@@ -40,7 +41,7 @@ export default function Rail({state, navigation}) {
       : ROUTES[name].icon,
   );
   return (
-    <View
+    <Box
       role="navigation"
       aria-label={navigationText.rail}
       style={[
@@ -69,7 +70,7 @@ export default function Rail({state, navigation}) {
         style={styles.version}>
         {navigationText.version(version)}
       </Text>
-    </View>
+    </Box>
   );
 }
 

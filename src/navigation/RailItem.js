@@ -47,7 +47,7 @@ function RailItem({
 export default memo(RailItem);
 
 const styles = StyleSheet.create({
-  item: {alignItems: 'center', borderRadius: radii.md},
+  item: {position: 'relative', alignItems: 'center', borderRadius: radii.md},
   stacked: {
     minHeight: 68,
     justifyContent: 'center',

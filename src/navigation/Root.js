@@ -1,31 +1,32 @@
 import {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
-import Spinner from 'react-native-loading-spinner-overlay';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import Box from 'common/Box';
 import {PromptsContext} from 'common/layers';
-import Overlays from 'common/Overlays';
 import {TextSizeContext} from 'common/textSize';
-import PaperStage from 'components/Printing/PaperStage';
-import Prompts from 'components/Prompts/Prompts';
-import SignIn from 'components/SignIn/SignIn';
+import TroublePage from 'common/TroublePage';
+import {
+  Downloading,
+  Overlays,
+  PaperStage,
+  Prompts,
+} from 'components/laterParts';
 import IdleLock from 'components/StaffPin/IdleLock';
 import StaffPin from 'components/StaffPin/StaffPin';
-import {navigationText} from 'localization/navigation';
 import {useSetting} from 'store/hooks';
 import {selectStage} from 'store/session/selectors';
-import {colors, fonts} from 'theme';
-import {prefetchScreens, Setup, Till} from './laterStages';
+import {colors} from 'theme';
+import {prefetchViews, Setup, SignIn, Till} from './laterStages';
 import Notices from './Notices';
-import TroublePage from './TroublePage';
+import Stage from './Stage';
 
-const Stack = createNativeStackNavigator();
 const PROMPTS = <Prompts />;
-const THEME = {
-  ...DefaultTheme,
-  colors: {...DefaultTheme.colors, background: colors.background},
-};
+
+const LockedTill = () => (
+  <Notices>
+    <StaffPin />
+  </Notices>
+);
 
 const SIGN_IN = {name: 'SignIn', component: SignIn};
 const SCREEN_OF_STAGE = {
@@ -33,11 +34,7 @@ const SCREEN_OF_STAGE = {
   // What was typed must outlive a download that fails.
   downloading: SIGN_IN,
   setup: {name: 'Setup', component: Setup},
-  staffPin: {
-    name: 'StaffPin',
-    component: StaffPin,
-    layout: ({children}) => <Notices>{children}</Notices>,
-  },
+  staffPin: {name: 'StaffPin', component: LockedTill},
   selling: {name: 'Till', component: Till},
 };
 
@@ -47,47 +44,34 @@ export default function Root({onRestart}) {
     <TextSizeContext value={useSetting('device.textSize')}>
       <PromptsContext value={PROMPTS}>
         <IdleLock>
-          <View style={styles.page}>
+          <Box style={styles.page}>
             {stage !== 'starting' && (
-              <Stage stage={stage} onRestart={onRestart} />
+              <Started stage={stage} onRestart={onRestart} />
             )}
-            {stage === 'downloading' && (
-              <Spinner
-                visible
-                textContent={navigationText.downloading}
-                overlayColor={colors.backdrop}
-                textStyle={styles.spinnerText}
-              />
-            )}
-            <Overlays />
-            <PaperStage />
-          </View>
+          </Box>
         </IdleLock>
       </PromptsContext>
     </TextSizeContext>
   );
 }
 
-function Stage({stage, onRestart}) {
-  useEffect(prefetchScreens, []);
+function Started({stage, onRestart}) {
+  useEffect(prefetchViews, []);
   const screen = SCREEN_OF_STAGE[stage];
-  if (!screen) {
-    return <TroublePage trouble={stage} onRetry={onRestart} />;
-  }
   return (
-    <NavigationContainer theme={THEME} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={{headerShown: false, animation: 'none'}}>
-        <Stack.Screen {...screen} />
-      </Stack.Navigator>
-    </NavigationContainer>
+    <>
+      {screen ? (
+        <Stage {...screen} />
+      ) : (
+        <TroublePage trouble={stage} onRetry={onRestart} />
+      )}
+      {stage === 'downloading' && <Downloading />}
+      <Overlays />
+      <PaperStage />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   page: {flex: 1, overflow: 'hidden', backgroundColor: colors.background},
-  spinnerText: {
-    color: colors.inverse,
-    fontFamily: fonts.medium,
-    fontWeight: 'normal',
-  },
 });

@@ -1,6 +1,5 @@
-import {useContext, useLayoutEffect, useState} from 'react';
+import {useContext, useLayoutEffect, useMemo, useState} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {createDrawerNavigator} from '@react-navigation/drawer';
 import {PrinterBadgeContext} from 'common/shellContexts';
 import {useTextScale} from 'common/textSize';
 import {useLayout} from 'common/useLayout';
@@ -8,12 +7,12 @@ import PrinterBadge from 'components/Printing/PrinterBadge';
 import {navigationText} from 'localization/navigation';
 import {useSetting} from 'store/hooks';
 import {colors, sizes} from 'theme';
+import {Drawer} from './Drawer';
 import {NavigatorContext} from './navigator';
 import Rail from './Rail';
 import {ROUTES} from './routes';
 import ScreenFrame from './ScreenFrame';
 
-const Drawer = createDrawerNavigator();
 const PRINTER_BADGE = <PrinterBadge />;
 const SLIDING_WIDTH = 264;
 
@@ -59,17 +58,21 @@ function useDrawerOptions() {
   const {isPhone} = useLayout();
   const {left} = useSafeAreaInsets();
   const railWidth = Math.round(sizes.rail * Math.sqrt(useTextScale()));
-  return {
-    headerShown: false,
-    drawerType: isPhone ? 'front' : 'permanent',
-    swipeEnabled: false,
-    overlayColor: colors.backdrop,
-    overlayAccessibilityLabel: navigationText.closeDrawer,
-    drawerStyle: {
-      width: left + (isPhone ? SLIDING_WIDTH : railWidth),
-      backgroundColor: colors.navy,
-      borderRightWidth: 0,
-      borderEndWidth: 0,
-    },
-  };
+  // New options would draw every screen's frame again at each move.
+  return useMemo(
+    () => ({
+      headerShown: false,
+      drawerType: isPhone ? 'front' : 'permanent',
+      swipeEnabled: false,
+      overlayColor: colors.backdrop,
+      overlayAccessibilityLabel: navigationText.closeDrawer,
+      drawerStyle: {
+        width: left + (isPhone ? SLIDING_WIDTH : railWidth),
+        backgroundColor: colors.navy,
+        borderRightWidth: 0,
+        borderEndWidth: 0,
+      },
+    }),
+    [isPhone, left, railWidth],
+  );
 }

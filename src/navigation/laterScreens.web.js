@@ -1,12 +1,10 @@
-import {lazyScreen} from './lazyScreen.web';
+import {lazyView} from 'common/lazyView.web';
 
-export const Attention = lazyScreen(
+export const Attention = lazyView(
   () => import('components/Attention/Attention'),
 );
-export const Bills = lazyScreen(() => import('components/Bills/Bills'));
-export const Manage = lazyScreen(() => import('components/Manage/Manage'));
-export const Reports = lazyScreen(() => import('components/Reports/Reports'));
-export const Settings = lazyScreen(
-  () => import('components/Settings/Settings'),
-);
-export const Split = lazyScreen(() => import('components/Split/Split'));
+export const Bills = lazyView(() => import('components/Bills/Bills'));
+export const Manage = lazyView(() => import('components/Manage/Manage'));
+export const Reports = lazyView(() => import('components/Reports/Reports'));
+export const Settings = lazyView(() => import('components/Settings/Settings'));
+export const Split = lazyView(() => import('components/Split/Split'));

@@ -1,6 +1,7 @@
-import {lazyScreen} from './lazyScreen.web';
+import {lazyView} from 'common/lazyView.web';
 
-export {prefetchScreens} from './lazyScreen.web';
+export {prefetchViews} from 'common/lazyView.web';
 
-export const Setup = lazyScreen(() => import('components/Setup/Setup'));
-export const Till = lazyScreen(() => import('./Till'));
+export const Till = lazyView(() => import('./ContainedTill.web'));
+export const SignIn = lazyView(() => import('components/SignIn/SignIn'));
+export const Setup = lazyView(() => import('components/Setup/Setup'));

@@ -1,6 +1,7 @@
 import keyBy from 'lodash/keyBy';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import Text from 'common/Text';
 import Totals from 'common/Totals';
 import BillLine from 'components/Payment/BillLine';
@@ -20,7 +21,7 @@ import {discountRemark, lineRemarks} from './wording';
 
 function BillDetail({order, onSelect}) {
   return (
-    <View testID="bill-detail" style={styles.detail}>
+    <Box testID="bill-detail" style={styles.detail}>
       <BillBadges order={order} />
       <Circumstances order={order} />
       {order.voidedBy && <Void order={order} />}
@@ -31,7 +32,7 @@ function BillDetail({order, onSelect}) {
       {order.parentOrderId || wasSplit(order) ? (
         <SplitParts order={order} onSelect={onSelect} />
       ) : null}
-    </View>
+    </Box>
   );
 }
 
@@ -67,7 +68,7 @@ function Lines({order}) {
   const format = useFormat();
   const figures = keyBy(order.totals.lines, 'id');
   return (
-    <View>
+    <Box>
       {order.lines.map(line => (
         <BillLine
           key={line.id}
@@ -76,7 +77,7 @@ function Lines({order}) {
           remarks={lineRemarks(line, format)}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 

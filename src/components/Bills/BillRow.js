@@ -1,7 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import Row from 'common/Row';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
@@ -30,16 +31,16 @@ function BillRow({order, isSelected, onSelect}) {
       onPress={() => onSelect(order.id)}
       style={[styles.row, isSelected && styles.selected]}>
       <Row>
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text variant="label" numberOfLines={1}>
             {dotted(order.receiptNumber, titleOf(order))}
           </Text>
           <Text variant="small" tone="muted" numberOfLines={1}>
             {dotted(when, methods.join(' + '))}
           </Text>
-        </View>
+        </Box>
         {isWide && <BillBadges order={order} />}
-        <View style={isWide && styles.sums}>
+        <Box style={isWide && styles.sums}>
           <Text variant="price" align="right">
             {format.amount(order.totals.totalCents)}
           </Text>
@@ -48,7 +49,7 @@ function BillRow({order, isSelected, onSelect}) {
               {billsText.due(format.amount(balanceCents(order)))}
             </Text>
           )}
-        </View>
+        </Box>
       </Row>
       {!isWide && <BillBadges order={order} />}
     </Touchable>

@@ -1,11 +1,12 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import Text from 'common/Text';
 import {spacing} from 'theme';
 
 /** A titled list of a bill's `items`. With none, there is no title either. */
 export default function Section({title, hint, items, renderItem}) {
   return items.length === 0 ? null : (
-    <View style={styles.section}>
+    <Box style={styles.section}>
       <Text role="heading" aria-level={3} variant="strong">
         {title}
       </Text>
@@ -15,7 +16,7 @@ export default function Section({title, hint, items, renderItem}) {
         </Text>
       ) : null}
       {items.map(renderItem)}
-    </View>
+    </Box>
   );
 }
 

@@ -1,4 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import Text from 'common/Text';
 import {useFormat} from 'store/hooks';
 import {stampText} from './wording';
@@ -7,7 +8,7 @@ import {stampText} from './wording';
 export default function Stamped({text, detail, by, tone}) {
   const format = useFormat();
   return (
-    <View style={styles.words}>
+    <Box style={styles.words}>
       <Text variant="label" tone={tone}>
         {text}
       </Text>
@@ -17,7 +18,7 @@ export default function Stamped({text, detail, by, tone}) {
           {stampText(by, format)}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import {memo, useMemo, useState} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
+import Box from 'common/Box';
 import ChipRow from 'common/ChipRow';
 import Text from 'common/Text';
 import {itemLayout} from 'common/listLayout';
@@ -27,7 +28,7 @@ function TableGrid({width, firstAreaId, chosenId, accepts, onPress}) {
   const {height} = useLayout();
 
   const drawTable = table => (
-    <View
+    <Box
       key={table.id}
       style={[styles.cell, {width: `${100 / shape.columns}%`}]}>
       <TableTile
@@ -37,13 +38,13 @@ function TableGrid({width, firstAreaId, chosenId, accepts, onPress}) {
         accepts={accepts}
         onPress={onPress}
       />
-    </View>
+    </Box>
   );
   const drawRow = ({item: {heading, tables, length}}) =>
     tables ? (
-      <View testID="table-row" style={[styles.row, {height: length}]}>
+      <Box testID="table-row" style={[styles.row, {height: length}]}>
         {tables.map(drawTable)}
-      </View>
+      </Box>
     ) : (
       <Text
         role="heading"

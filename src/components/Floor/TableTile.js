@@ -1,7 +1,8 @@
 import {createContext, memo, useContext} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 import Badge from 'common/Badge';
+import Box from 'common/Box';
 import Icon from 'common/Icon';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
@@ -65,8 +66,8 @@ function TileFace({
         isNarrow && styles.narrow,
         isChosen && styles.chosen,
       ]}>
-      <View>
-        <View style={styles.line}>
+      <Box>
+        <Box style={styles.line}>
           <Text
             variant={isStacked ? 'price' : 'heading'}
             numberOfLines={summary.status === 'free' ? 2 : 1}
@@ -74,7 +75,7 @@ function TileFace({
             {table.label}
           </Text>
           {!isStacked && <Badge title={facts.status} tone={tone} />}
-        </View>
+        </Box>
         {note ? (
           <Text
             variant="caption"
@@ -84,8 +85,8 @@ function TileFace({
             {note}
           </Text>
         ) : null}
-      </View>
-      <View style={styles.line}>
+      </Box>
+      <Box style={styles.line}>
         <Text
           variant={isNarrow ? 'strong' : 'price'}
           numberOfLines={1}
@@ -100,7 +101,7 @@ function TileFace({
             style={[styles.unsent, isNarrow && styles.tight]}
           />
         )}
-      </View>
+      </Box>
       <Foot facts={facts} guestCount={summary.guestCount} isNarrow={isNarrow} />
     </Touchable>
   );
@@ -110,7 +111,7 @@ function Foot({facts: {people, timer, late}, guestCount, isNarrow}) {
   const timerTone = late ? 'inverse' : 'muted';
   const variant = isNarrow ? 'caption' : 'small';
   return (
-    <View style={styles.line}>
+    <Box style={styles.line}>
       <Icon name="users" size={15} tone="muted" />
       <Text
         variant={variant}
@@ -120,14 +121,14 @@ function Foot({facts: {people, timer, late}, guestCount, isNarrow}) {
         {guestCount || people}
       </Text>
       {timer && (
-        <View style={[styles.line, late && styles.late]}>
+        <Box style={[styles.line, late && styles.late]}>
           {!isNarrow && <Icon name="clock" size={15} tone={timerTone} />}
           <Text variant={variant} tone={timerTone}>
             {timer}
           </Text>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

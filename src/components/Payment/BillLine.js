@@ -1,4 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import Text from 'common/Text';
 import {modifierNames, quantityText} from 'domain/orders/lineText';
 import {useFormat} from 'store/hooks';
@@ -9,11 +10,11 @@ export default function BillLine({line, figures, remarks = []}) {
   const format = useFormat();
   const options = modifierNames(line).join(' · ');
   return (
-    <View testID="bill-line" style={styles.line}>
+    <Box testID="bill-line" style={styles.line}>
       <Text variant="strong" style={styles.quantity}>
         {quantityText(line)}
       </Text>
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="label" style={line.voided && styles.struck}>
           {line.name}
         </Text>
@@ -22,11 +23,11 @@ export default function BillLine({line, figures, remarks = []}) {
             {text}
           </Text>
         ))}
-      </View>
+      </Box>
       {figures && (
         <Text variant="strong">{format.amount(figures.grossCents)}</Text>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import {memo, useRef, useState} from 'react';
-import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
+import {FlatList, ScrollView, StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import IconButton from 'common/IconButton';
 import Row from 'common/Row';
 import Text from 'common/Text';
@@ -37,7 +38,7 @@ function Payments({order}) {
   const list = useRef(null);
   const [isEditing, setEditing] = useState(false);
   return (
-    <View style={[styles.payments, styles.yielding]}>
+    <Box style={[styles.payments, styles.yielding]}>
       <Text role="heading" aria-level={3} variant="strong">
         {paymentText.payments}
       </Text>
@@ -72,7 +73,7 @@ function Payments({order}) {
           onClose={() => setEditing(false)}
         />
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -82,10 +83,10 @@ function Progress({order}) {
   const left = balanceCents(order);
   return (
     <>
-      <View aria-hidden style={styles.track}>
-        <View style={[styles.filled, {flexGrow: paid}]} />
-        <View style={{flexGrow: left}} />
-      </View>
+      <Box aria-hidden style={styles.track}>
+        <Box style={[styles.filled, {flexGrow: paid}]} />
+        <Box style={{flexGrow: left}} />
+      </Box>
       <Row spread>
         <Text variant="small" tone="muted">
           {paymentText.paid(amount(paid))}

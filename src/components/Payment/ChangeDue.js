@@ -1,5 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
+import Box from 'common/Box';
 import Icon from 'common/Icon';
 import IconButton from 'common/IconButton';
 import Row from 'common/Row';
@@ -24,7 +25,7 @@ function Strip({orderId, changeCents, style}) {
   return (
     <Row role="status" style={[styles.strip, style]}>
       <Icon name="coins" tone="green" />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="heading" tone="green">
           {paymentText.changeDue(format.money(changeCents))}
         </Text>
@@ -33,7 +34,7 @@ function Strip({orderId, changeCents, style}) {
             {titleOf(order)}
           </Text>
         )}
-      </View>
+      </Box>
       <IconButton
         icon="check"
         label={paymentText.changeGiven}

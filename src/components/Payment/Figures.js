@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
+import Box from 'common/Box';
 import Text from 'common/Text';
 import {useTypeStyle} from 'common/textSize';
 import {useLayout} from 'common/useLayout';
@@ -17,8 +18,8 @@ export default function Figures({order, tender}) {
   const format = useFormat();
   const amount = <AmountGiven tender={tender} />;
   return (
-    <View style={styles.figures}>
-      <View style={[styles.row, isPhone && styles.phoneRow]}>
+    <Box style={styles.figures}>
+      <Box style={[styles.row, isPhone && styles.phoneRow]}>
         <Figure
           testID="balance"
           label={paymentText.balanceDue}
@@ -35,10 +36,10 @@ export default function Figures({order, tender}) {
           tone={tender.changeCents > 0 ? 'green' : 'muted'}
           text={format.money(tender.changeCents)}
         />
-      </View>
+      </Box>
       {isPhone && amount}
       <Message tender={tender} />
-    </View>
+    </Box>
   );
 }
 
@@ -58,14 +59,16 @@ function Figure({label, text, ...props}) {
   const {isPhone} = useLayout();
   const fitted = useFittedType(text);
   return (
-    <View style={[styles.card, styles.column, !isPhone && styles.roomy]}>
+    <Box style={[styles.card, styles.column, !isPhone && styles.roomy]}>
       <Text variant="small" tone="muted">
         {label}
       </Text>
-      <Text {...props} {...fitted}>
-        {text}
-      </Text>
-    </View>
+      <View onLayout={fitted.onLayout}>
+        <Text {...props} style={fitted.style}>
+          {text}
+        </Text>
+      </View>
+    </Box>
   );
 }
 
@@ -74,7 +77,7 @@ function AmountGiven({tender}) {
   const offered = useFormat().amount(tender.offeredCents);
   const fitted = useFittedType(tender.text || offered);
   return (
-    <View
+    <Box
       style={[
         styles.card,
         isPhone ? styles.inline : [styles.column, styles.roomy],
@@ -100,7 +103,7 @@ function AmountGiven({tender}) {
         onLayout={fitted.onLayout}
         style={[fitted.style, styles.input, isPhone && styles.inlineInput]}
       />
-    </View>
+    </Box>
   );
 }
 
@@ -118,7 +121,7 @@ function Message({tender: {error, sharing, tipCents, offeredCents}}) {
     tipCents > 0 && paymentText.tipHint(amount(tipCents)),
   ];
   return (
-    <View style={{minHeight: lineHeight}}>
+    <Box style={{minHeight: lineHeight}}>
       {error ? (
         <Text key="error" role="alert" variant="label" tone="accent">
           {error}
@@ -128,7 +131,7 @@ function Message({tender: {error, sharing, tipCents, offeredCents}}) {
           {hints.filter(Boolean).join(' ')}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

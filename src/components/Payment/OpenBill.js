@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import IconButton from 'common/IconButton';
 import Screen from 'common/Screen';
@@ -27,7 +27,7 @@ export default function OpenBill({order}) {
   const tender = useTender(order);
   const isDue = balanceCents(order) > 0;
   const options = isDue && <TenderOptions order={order} tender={tender} />;
-  const showBill = () => setBillShown(true);
+  const showBill = useCallback(() => setBillShown(true), []);
   const side = (
     <>
       <Text role="heading" aria-level={2} variant="heading">
@@ -67,7 +67,7 @@ export default function OpenBill({order}) {
   );
 }
 
-function Header({order, onShowBill}) {
+const Header = memo(({order, onShowBill}) => {
   const {isPhone} = useLayout();
   const run = useFlow();
   const titleOf = useOrderTitle();
@@ -89,6 +89,6 @@ function Header({order, onShowBill}) {
       )}
     </ScreenHeader>
   );
-}
+});
 
 const styles = StyleSheet.create({close: {gap: spacing.sm}});

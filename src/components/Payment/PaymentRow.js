@@ -1,4 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import Icon from 'common/Icon';
 import Row from 'common/Row';
 import Text from 'common/Text';
@@ -25,7 +26,7 @@ function particulars(payment, {amount}) {
 export default function PaymentRow({payment, action, children}) {
   const format = useFormat();
   return (
-    <View testID="payment" style={styles.payment}>
+    <Box testID="payment" style={styles.payment}>
       <Row style={[styles.head, !action && styles.padded]}>
         <Icon name={methodIcon(payment)} />
         <Text style={styles.words}>
@@ -37,8 +38,8 @@ export default function PaymentRow({payment, action, children}) {
         <Text variant="strong">{format.amount(payment.amountCents)}</Text>
         {action}
       </Row>
-      {children && <View style={styles.under}>{children}</View>}
-    </View>
+      {children && <Box style={styles.under}>{children}</Box>}
+    </Box>
   );
 }
 

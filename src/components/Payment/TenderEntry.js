@@ -1,4 +1,5 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import Keypad from 'common/Keypad';
 import {useLayout} from 'common/useLayout';
 import {useFormat} from 'store/hooks';
@@ -29,7 +30,7 @@ export default function TenderEntry({order, tender, children}) {
   return (
     <>
       {arePinned && figures}
-      <View
+      <Box
         style={[styles.whole, gap, layout === 'column' && styles.sideBySide]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -49,7 +50,7 @@ export default function TenderEntry({order, tender, children}) {
           {children}
         </ScrollView>
         <MethodButtons tender={tender} layout={layout} />
-      </View>
+      </Box>
     </>
   );
 }

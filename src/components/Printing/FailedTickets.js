@@ -2,10 +2,10 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import Banner from 'common/Banner';
 import Button from 'common/Button';
+import {PrintQueueSheet} from 'components/laterParts';
 import {printingText} from 'localization/printing';
 import {selectFailedTicketCount} from 'store/printing/selectors';
 import {selectStaff} from 'store/session/selectors';
-import PrintQueueSheet from './PrintQueueSheet';
 
 /** Stays over every screen until each ticket is printed or dismissed. */
 export default function FailedTickets({style}) {

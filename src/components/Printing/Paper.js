@@ -1,6 +1,8 @@
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import memoize from 'lodash/memoize';
 import mapValues from 'lodash/mapValues';
+import Box from 'common/Box';
+import PlainText from 'common/PlainText';
 import {colors, fonts} from 'theme';
 import QrCode from './QrCode';
 
@@ -34,13 +36,13 @@ const stylesAt = memoize(dot => ({
 }));
 
 // What is printed must not follow the reader's text size.
-const Ink = props => <Text allowFontScaling={false} {...props} />;
+const Ink = props => <PlainText allowFontScaling={false} {...props} />;
 
 function TextRow({row, dot}) {
   const sized = stylesAt(dot);
   const ink = [sized[row.size ?? 'normal'], row.isBold && styles.bold];
   return (
-    <View
+    <Box
       testID="paper-row"
       style={[sized.row, row.isIndented && sized.indented]}>
       {row.lead ? <Ink style={ink}>{row.lead}</Ink> : null}
@@ -48,14 +50,14 @@ function TextRow({row, dot}) {
         {row.text}
       </Ink>
       {row.amount ? <Ink style={ink}>{row.amount}</Ink> : null}
-    </View>
+    </Box>
   );
 }
 
 function ColumnsRow({row, dot}) {
   const sized = stylesAt(dot);
   return (
-    <View testID="paper-row" style={sized.row}>
+    <Box testID="paper-row" style={sized.row}>
       {row.cells.map((cell, index) => (
         <Ink
           key={index}
@@ -63,14 +65,14 @@ function ColumnsRow({row, dot}) {
           {cell}
         </Ink>
       ))}
-    </View>
+    </Box>
   );
 }
 
 const ROWS = {
   text: TextRow,
   columns: ColumnsRow,
-  rule: ({dot}) => <View style={stylesAt(dot).rule} />,
+  rule: ({dot}) => <Box style={stylesAt(dot).rule} />,
   qr: ({row, dot}) => <QrCode text={row.text} dot={dot} />,
 };
 

@@ -1,4 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import {PAPERS} from 'domain/printing/jobs';
 import {printingText} from 'localization/printing';
 import {useSetting} from 'store/hooks';
@@ -8,13 +9,13 @@ import Paper from './Paper';
 export default function PaperPreview({document, dot = 0.56}) {
   const paper = PAPERS[useSetting('printer.paper')];
   return (
-    <View
+    <Box
       role="figure"
       aria-label={printingText.paper(document.title)}
       tabIndex={0}
       style={styles.roll}>
       <Paper document={document} paper={paper} dot={dot} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import {useRef, useSyncExternalStore} from 'react';
-import {PixelRatio, Platform, StyleSheet, View} from 'react-native';
+import {PixelRatio, Platform, StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import {stage} from 'services/printing/stage';
 import Paper from './Paper';
 
@@ -12,7 +13,7 @@ export default function PaperStage() {
   const view = useRef();
   return (
     staged && (
-      <View aria-hidden style={styles.offScreen}>
+      <Box aria-hidden style={styles.offScreen}>
         <Paper
           key={staged.key}
           ref={view}
@@ -22,7 +23,7 @@ export default function PaperStage() {
           dot={DOT}
           onLayout={() => staged.onDrawn(view.current)}
         />
-      </View>
+      </Box>
     )
   );
 }

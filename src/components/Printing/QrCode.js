@@ -1,7 +1,8 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {encode} from 'uqr';
+import Box from 'common/Box';
 import {colors} from 'theme';
 
 const WIDEST_DOTS = 300;
@@ -14,11 +15,11 @@ export default memo(function QrCode({text, dot}) {
     row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')),
   );
   return (
-    <View role="img" aria-label={text} style={styles.code}>
+    <Box role="img" aria-label={text} style={styles.code}>
       <Svg width={side} height={side} viewBox={`0 0 ${size} ${size}`}>
         <Path d={squares.join('')} fill={colors.ink} />
       </Svg>
-    </View>
+    </Box>
   );
 });
 

@@ -1,5 +1,6 @@
 import last from 'lodash/last';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import Icon from 'common/Icon';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
@@ -32,7 +33,7 @@ export default function Outcome({order}) {
   const {isPhone} = useLayout();
   const {label, cents, icon, tone = 'green'} = outcomeOf(order);
   return (
-    <View
+    <Box
       role="status"
       testID="outcome"
       style={[
@@ -47,7 +48,7 @@ export default function Outcome({order}) {
       <Text variant={isPhone ? 'title' : 'figure'} tone={tone}>
         {format.money(cents)}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
+import Box from 'common/Box';
 import Button from 'common/Button';
 import EmptyState from 'common/EmptyState';
 import Row from 'common/Row';
@@ -44,7 +45,7 @@ export default function Receipt({route}) {
   const receipt = receiptOf(order, context);
   const outcome = <Outcome order={order} />;
   const actions = (
-    <View style={styles.actions}>
+    <Box style={styles.actions}>
       <Row>
         <Button
           grow
@@ -62,7 +63,7 @@ export default function Receipt({route}) {
         />
       </Row>
       {done}
-    </View>
+    </Box>
   );
   return (
     <Screen

@@ -1,5 +1,6 @@
 import {memo} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import Text from 'common/Text';
 import {useListFromTop} from 'common/useListFromTop';
 import {colors, radii, spacing} from 'theme';
@@ -11,7 +12,7 @@ const ROWS_PER_FRAME = 3;
 const SCREENS_KEPT = 3;
 
 const Entry = memo(({entry, opensCard, closesCard, ...row}) => (
-  <View
+  <Box
     style={[
       styles.slice,
       opensCard ? styles.top : styles.ruled,
@@ -32,7 +33,7 @@ const Entry = memo(({entry, opensCard, closesCard, ...row}) => (
     ) : (
       <SettingRow setting={entry} {...row} />
     )}
-  </View>
+  </Box>
 ));
 
 /** Settings and links to Manage. Neighbours of one group look like one card. */

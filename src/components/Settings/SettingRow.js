@@ -1,6 +1,7 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
+import Box from 'common/Box';
 import IconButton from 'common/IconButton';
 import Row from 'common/Row';
 import Text from 'common/Text';
@@ -34,7 +35,7 @@ function SettingRow({
   const editor = <Editor setting={setting} edit={edit} disabled={disabled} />;
 
   return (
-    <View
+    <Box
       role="group"
       aria-label={setting.label}
       style={[styles.row, isMarked && styles.marked]}>
@@ -50,7 +51,7 @@ function SettingRow({
           />
         ) : null}
         {isBelow ? null : (
-          <View style={width > 0 && {width: width * scale}}>{editor}</View>
+          <Box style={width > 0 && {width: width * scale}}>{editor}</Box>
         )}
       </Row>
       {isBelow ? editor : null}
@@ -60,7 +61,7 @@ function SettingRow({
         </Text>
       ) : null}
       <UnmetNeed setting={setting} onShow={onShow} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Badge from 'common/Badge';
+import Box from 'common/Box';
 import Row from 'common/Row';
 import Text from 'common/Text';
 import {settingsText} from 'localization/settings';
@@ -7,7 +8,7 @@ import {settingsText} from 'localization/settings';
 export default function SettingWords({setting, isChanged}) {
   const {label, help, scope, zeroMeans} = setting;
   return (
-    <View style={styles.words}>
+    <Box style={styles.words}>
       <Row wrap style={styles.title}>
         <Text variant="label" style={styles.label}>
           {label}
@@ -18,7 +19,7 @@ export default function SettingWords({setting, isChanged}) {
       <Text variant="small" tone="muted">
         {zeroMeans ? `${help} ${settingsText.zeroMeans(zeroMeans)}` : help}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import Screen from 'common/Screen';
 import ScreenHeader from 'common/ScreenHeader';
 import {useTextScale} from 'common/textSize';
@@ -56,14 +57,14 @@ export default function Settings({route}) {
       style={styles.columns}
       side={hasPanel && <PreviewPanel kind={preview} />}>
       {isPhone ? null : (
-        <View style={{width: GROUPS_WIDTH * scale}}>
-          <View style={styles.title}>
+        <Box style={{width: GROUPS_WIDTH * scale}}>
+          <Box style={styles.title}>
             <ScreenHeader title={settingsText.title} />
-          </View>
+          </Box>
           {groups}
-        </View>
+        </Box>
       )}
-      <View style={styles.main}>
+      <Box style={styles.main}>
         {isPhone ? (
           <ScreenHeader
             title={settingsText.title}
@@ -87,7 +88,7 @@ export default function Settings({route}) {
         ) : (
           withoutEntries
         )}
-      </View>
+      </Box>
     </Screen>
   );
 }

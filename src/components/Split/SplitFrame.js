@@ -1,5 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Banner from 'common/Banner';
+import Box from 'common/Box';
 import Row from 'common/Row';
 import Screen from 'common/Screen';
 import ScreenHeader from 'common/ScreenHeader';
@@ -32,10 +33,10 @@ export default function SplitFrame({
       {isPhone && tabs}
       {children}
       {bar || (
-        <View style={[styles.footer, !isPhone && styles.wideFooter]}>
+        <Box style={[styles.footer, !isPhone && styles.wideFooter]}>
           <Banner {...status} style={styles.status} />
           <Row>{actions}</Row>
-        </View>
+        </Box>
       )}
     </Screen>
   );

@@ -1,13 +1,7 @@
 import {useState} from 'react';
 import Button from 'common/Button';
-import FormPin from 'common/form/FormPin';
-import FormSecret from 'common/form/FormSecret';
-import FormSheet from 'common/form/FormSheet';
-import {useSavingForm} from 'common/form/useSavingForm';
-import {signInText} from 'localization/signIn';
+import {NewPinSheet} from 'components/laterParts';
 import {staffText} from 'localization/staff';
-import {useFlow} from 'store/hooks';
-import {replaceForgottenPin} from 'store/staff/sagas';
 
 export default function ForgotPin({manager}) {
   const [isOpen, setOpen] = useState(false);
@@ -22,30 +16,5 @@ export default function ForgotPin({manager}) {
         <NewPinSheet manager={manager} onClose={() => setOpen(false)} />
       )}
     </>
-  );
-}
-
-function NewPinSheet({manager, onClose}) {
-  const run = useFlow();
-  const form = useSavingForm({password: '', pin: ''}, values =>
-    run(replaceForgottenPin, {...values, staffId: manager.id}),
-  );
-  return (
-    <FormSheet
-      form={form}
-      size="small"
-      title={staffText.forgot}
-      subtitle={staffText.forgotIntro(manager.name)}
-      submitTitle={staffText.setPin}
-      onClose={onClose}>
-      <FormSecret
-        autoFocus
-        form={form}
-        name="password"
-        label={signInText.ownerPassword}
-        next="pin"
-      />
-      <FormPin form={form} name="pin" label={staffText.newPin} />
-    </FormSheet>
   );
 }

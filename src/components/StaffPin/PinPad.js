@@ -1,6 +1,7 @@
 import times from 'lodash/times.js';
 import {useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import Keypad from 'common/Keypad';
 import Row from 'common/Row';
 import Text from 'common/Text';
@@ -60,7 +61,7 @@ export default function PinPad({staff, onPassed}) {
   const shuffle = useSetting('staff.shuffleKeypad');
   const problem = lock ? staffText.locked : message;
   return (
-    <View
+    <Box
       role="group"
       aria-label={staffText.enterPin(staff.name)}
       style={styles.pad}>
@@ -84,7 +85,7 @@ export default function PinPad({staff, onPassed}) {
         disabled={Boolean(lock)}
         onKey={press}
       />
-    </View>
+    </Box>
   );
 }
 
@@ -96,7 +97,7 @@ function Dots({length, entered}) {
       aria-label={staffText.digitsEntered(entered, length)}
       style={styles.dots}>
       {times(length, index => (
-        <View
+        <Box
           key={index}
           style={[styles.dot, index < entered && styles.filled]}
         />

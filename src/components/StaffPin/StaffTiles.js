@@ -1,4 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import Icon from 'common/Icon';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
@@ -15,20 +16,18 @@ export default function StaffTiles({
   onChoose,
 }) {
   return (
-    <View role="group" aria-label={staffText.staff} style={styles.grid}>
+    <Box role="group" aria-label={staffText.staff} style={styles.grid}>
       {people.map(staff => (
-        <View
-          key={staff.id}
-          style={[styles.cell, {width: `${100 / columns}%`}]}>
+        <Box key={staff.id} style={[styles.cell, {width: `${100 / columns}%`}]}>
           <Tile
             staff={staff}
             compact={compact}
             isChosen={staff.id === chosenId}
             onPress={() => onChoose(staff.id)}
           />
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -57,7 +56,7 @@ function Tile({staff, compact, isChosen, onPress}) {
 
 function Initial({name, isLocked}) {
   return (
-    <View style={[styles.disc, isLocked && styles.lockedDisc]}>
+    <Box style={[styles.disc, isLocked && styles.lockedDisc]}>
       {isLocked ? (
         <Icon name="lock" size={24} tone="red" />
       ) : (
@@ -65,7 +64,7 @@ function Initial({name, isLocked}) {
           {Array.from(name)[0].toUpperCase()}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Banner from 'common/Banner';
+import Box from 'common/Box';
 import Row from 'common/Row';
 import Text from 'common/Text';
 import Totals from 'common/Totals';
@@ -46,14 +47,14 @@ function Standing() {
 
 export default function CartFooter() {
   return (
-    <View style={styles.footer}>
+    <Box style={styles.footer}>
       <FireButton />
       <Standing />
       <BillButtons />
       <Row>
         <SendAndPay />
       </Row>
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 import Badge from 'common/Badge';
+import Box from 'common/Box';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
 import {quantityText} from 'domain/orders/lineText';
@@ -20,24 +21,24 @@ const LineSummary = memo(({line, grossCents}) => {
   const struck = line.voided && {tone: 'muted', style: styles.struck};
   return (
     <>
-      <View style={styles.head}>
-        <View style={styles.qty}>
+      <Box style={styles.head}>
+        <Box style={styles.qty}>
           <Text variant="strong" {...struck}>
             {quantityText(line)}
           </Text>
-        </View>
-        <View style={styles.name}>
+        </Box>
+        <Box style={styles.name}>
           <Text variant="label" {...struck}>
             {line.name}
           </Text>
-        </View>
+        </Box>
         {badge && <Badge {...badge} />}
         {!line.voided && (
           <Text variant="strong" align="right" style={styles.amount}>
             {format.amount(grossCents)}
           </Text>
         )}
-      </View>
+      </Box>
       {details || line.note ? (
         <Text variant="small" tone="muted" style={styles.details}>
           {details && line.note ? `${details} · ` : details}
@@ -62,7 +63,7 @@ function CartLine({lineId, cart}) {
   }
   const summary = <LineSummary line={line} grossCents={grossCents} />;
   return (
-    <View
+    <Box
       {...revealed}
       testID="cart-line"
       style={[styles.line, isSelected && styles.selected]}>
@@ -74,12 +75,12 @@ function CartLine({lineId, cart}) {
           {summary}
         </Touchable>
       ) : (
-        <View tabIndex={0} style={styles.summary}>
+        <Box tabIndex={0} style={styles.summary}>
           {summary}
-        </View>
+        </Box>
       )}
       {isSelected && <LineControls line={line} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import chunk from 'lodash/chunk';
 import {memo} from 'react';
-import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
 import {useFocusEffect} from '@react-navigation/native';
+import Box from 'common/Box';
 import EmptyState from 'common/EmptyState';
 import {useListFromTop} from 'common/useListFromTop';
 import {registerText} from 'localization/register';
@@ -23,7 +24,7 @@ function ProductGrid({products, listKey, isSearch}) {
   useFocusEffect(toTop);
 
   const renderRow = ({item}) => (
-    <View style={[styles.row, row]}>
+    <Box style={[styles.row, row]}>
       {item.map((product, column) =>
         product === OFF_MENU ? (
           <OffMenuTile key={column} size={size} />
@@ -36,7 +37,7 @@ function ProductGrid({products, listKey, isSearch}) {
           />
         ),
       )}
-    </View>
+    </Box>
   );
   return (
     <FlatList

@@ -1,7 +1,8 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 import Badge from 'common/Badge';
+import Box from 'common/Box';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
 import {registerText} from 'localization/register';
@@ -70,22 +71,22 @@ function ProductTile({product, size, isRow}) {
         size,
       ]}>
       {orderedCount > 0 ? (
-        <View style={[styles.top, isRow && styles.rowStart]}>
+        <Box style={[styles.top, isRow && styles.rowStart]}>
           {name}
-          <View style={styles.count}>
+          <Box style={styles.count}>
             <Text variant="strong" tone="inverse">
               {orderedCount}
             </Text>
-          </View>
-        </View>
+          </Box>
+        </Box>
       ) : (
         name
       )}
       {badge ? (
-        <View style={styles.bottom}>
+        <Box style={styles.bottom}>
           <Badge {...badge} />
           {priceTag}
-        </View>
+        </Box>
       ) : (
         priceTag
       )}

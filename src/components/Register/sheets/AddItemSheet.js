@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import Sheet from 'common/Sheet';
 import {
   chosenModifiers,
@@ -31,7 +32,7 @@ export default function AddItemSheet({productId, onClose}) {
   const optionIds = stillOffered(groups, picks);
   const problem = selectionProblem(groups, optionIds);
   const add = ids => submit(addItem, {productId, optionIds: ids, note, qty});
-  const confirm = () => !problem && add(optionIds);
+  const confirm = useLatestCallback(() => !problem && add(optionIds));
   const pick = ids => {
     setPicks(ids);
     if (confirmsItself(groups, ids, settings)) {

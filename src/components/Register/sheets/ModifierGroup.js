@@ -1,7 +1,8 @@
 import without from 'lodash/without';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import Badge from 'common/Badge';
+import Box from 'common/Box';
 import Row from 'common/Row';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
@@ -41,14 +42,14 @@ export default function ModifierGroup({group, optionIds, onChange}) {
     by > 0 ? add(id) : onChange(withoutPick(optionIds, id)),
   );
   return (
-    <View role="group" aria-label={group.name} style={styles.group}>
+    <Box role="group" aria-label={group.name} style={styles.group}>
       <Row spread>
         <Text variant="price" style={styles.name}>
           {group.name}
         </Text>
         <Badge title={ruleText(group)} tone={ruleTone(group, optionIds)} />
       </Row>
-      <View style={styles.options}>
+      <Box style={styles.options}>
         {group.options.map(option => (
           <ModifierOption
             key={option.id}
@@ -61,8 +62,8 @@ export default function ModifierGroup({group, optionIds, onChange}) {
             onStep={step}
           />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import Icon from 'common/Icon';
 import Stepper from 'common/Stepper';
 import Text from 'common/Text';
@@ -23,29 +24,29 @@ function ModifierOption({
     useSetting('modifier.showPrices') && option.priceDeltaCents !== 0;
   const isPicked = count > 0;
   return (
-    <View
+    <Box
       style={[styles.option, isWide && styles.wide, isPicked && styles.picked]}>
       <Touchable
         selected={isPicked}
         disabled={isBlocked && !isPicked}
         onPress={() => onToggle(option.id)}
         style={styles.body}>
-        <View
+        <Box
           style={[
             styles.mark,
             !canRepeat && styles.round,
             isPicked && styles.marked,
           ]}>
           {isPicked && <Icon name="check" size={14} tone="inverse" />}
-        </View>
-        <View style={styles.words}>
+        </Box>
+        <Box style={styles.words}>
           <Text variant="label">{option.name}</Text>
           {showsPrice && (
             <Text variant="small" tone="muted">
               {priceDeltaText(option.priceDeltaCents, format)}
             </Text>
           )}
-        </View>
+        </Box>
       </Touchable>
       {isPicked && canRepeat && (
         <Stepper
@@ -56,7 +57,7 @@ function ModifierOption({
           style={styles.stepper}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

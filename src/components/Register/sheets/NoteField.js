@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import Chip from 'common/Chip';
 import Field from 'common/Field';
 import Row from 'common/Row';
@@ -6,7 +7,7 @@ import {hasQuickNote, toggleQuickNote} from 'domain/orders/notes';
 import {registerText} from 'localization/register';
 import {useSetting} from 'store/hooks';
 
-export default function NoteField({note, autoFocus, onChange, onSubmit}) {
+function NoteField({note, autoFocus, onChange, onSubmit}) {
   const canType = useSetting('order.lineNotes');
   const quickNotes = useSetting('order.quickNotes');
   return (
@@ -36,3 +37,5 @@ export default function NoteField({note, autoFocus, onChange, onSubmit}) {
     </>
   );
 }
+
+export default memo(NoteField);

@@ -1,5 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import Card from 'common/Card';
 import {useTextScale} from 'common/textSize';
 import {useLayout} from 'common/useLayout';
@@ -31,7 +32,7 @@ export default function BillColumns({cards, renderItem, narrowest, adder}) {
     shownCount.current = cards.length;
   });
   return (
-    <View style={styles.board}>
+    <Box style={styles.board}>
       <FlatList
         ref={list}
         horizontal
@@ -47,7 +48,7 @@ export default function BillColumns({cards, renderItem, narrowest, adder}) {
         )}
       />
       {adder}
-    </View>
+    </Box>
   );
 }
 
@@ -65,11 +66,11 @@ function Column({card, width, renderItem}) {
           contentContainerStyle={styles.spaced}
         />
         {card.tail}
-        <View style={styles.footer}>
+        <Box style={styles.footer}>
           <BillFigures bill={card.bill} />
           {card.actions}
           {card.pay}
-        </View>
+        </Box>
       </Card>
     </DropTarget>
   );

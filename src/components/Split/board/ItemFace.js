@@ -1,5 +1,6 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import Row from 'common/Row';
 import Text from 'common/Text';
 import {modifierNames, quantityText} from 'domain/orders/lineText';
@@ -13,7 +14,7 @@ function ItemFace({line, cents, tone, style}) {
       <Text variant="strong" tone={tone}>
         {quantityText(line)}
       </Text>
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="label" tone={tone} numberOfLines={2}>
           {line.name}
         </Text>
@@ -22,7 +23,7 @@ function ItemFace({line, cents, tone, style}) {
             {details}
           </Text>
         ) : null}
-      </View>
+      </Box>
       <Text variant="strong" tone={tone}>
         {format.amount(cents)}
       </Text>

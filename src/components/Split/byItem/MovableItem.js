@@ -1,5 +1,6 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import Icon from 'common/Icon';
 import Touchable from 'common/Touchable';
 import {useLayout} from 'common/useLayout';
@@ -36,7 +37,7 @@ function MovableItem({line, cents, from, units, isHeld, actions}) {
           {grip}
         </Draggable>
       ) : (
-        <View style={styles.grip}>{grip}</View>
+        <Box style={styles.grip}>{grip}</Box>
       )}
       <ItemFace
         line={line}

@@ -1,5 +1,6 @@
 import range from 'lodash/range';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
+import Box from 'common/Box';
 import Button from 'common/Button';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
@@ -21,7 +22,7 @@ export default function MoveBar({arrangement: {draft, piece, actions}}) {
           label: splitText.moveTo(position + 1),
         };
   return (
-    <View style={[styles.spaced, !isPhone && styles.wide]}>
+    <Box style={[styles.spaced, !isPhone && styles.wide]}>
       <Text variant="label" numberOfLines={1}>
         {splitText.moveItem(piece.line.name)}
       </Text>
@@ -41,7 +42,7 @@ export default function MoveBar({arrangement: {draft, piece, actions}}) {
             </DropTarget>
           ))}
       </ScrollView>
-    </View>
+    </Box>
   );
 }
 

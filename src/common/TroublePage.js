@@ -1,9 +1,9 @@
-import Button from 'common/Button';
-import DrawerButton from 'common/DrawerButton';
-import EmptyState from 'common/EmptyState';
-import Screen from 'common/Screen';
 import {commonText} from 'localization/common';
 import {troubleText} from 'localization/navigation';
+import Button from './Button';
+import DrawerButton from './DrawerButton';
+import EmptyState from './EmptyState';
+import Screen from './Screen';
 
 export default function TroublePage({trouble, onRetry}) {
   return (

@@ -1,17 +1,17 @@
 import {useEffect, useState} from 'react';
 import once from 'lodash/once.js';
-import Loading from 'common/Loading';
 import {reportFault} from 'store/context';
 import {useFlow} from 'store/hooks';
+import Loading from './Loading';
 import TroublePage from './TroublePage';
 
 const PREFETCH_AFTER_MS = 150;
 const toPrefetch = [];
 
-/** Fetches the lazy screens one by one. Call it once the first screen is drawn. */
-export const prefetchScreens = once(() => {
+/** Fetches the lazy views one by one. Call it once the first screen is drawn. */
+export const prefetchViews = once(() => {
   setTimeout(async () => {
-    // A screen that arrives may add more of them.
+    // A view that arrives may add more of them.
     for (const load of toPrefetch) {
       await load();
     }
@@ -19,23 +19,23 @@ export const prefetchScreens = once(() => {
 });
 
 /**
- * A screen in a file of its own, fetched in the background so that it opens
+ * A component in a file of its own, fetched in the background so that it opens
  * offline. React.lazy would show its fallback once even after that.
  */
-export function lazyScreen(importScreen) {
-  let loaded = {default: Loading};
+export function lazyView(importView, Placeholder = Loading) {
+  let loaded = {default: Placeholder};
   const load = once(async () => {
-    loaded = await importScreen().catch(error => ({error}));
+    loaded = await importView().catch(error => ({error}));
     return loaded;
   });
   toPrefetch.push(load);
 
-  return function LazyScreen(props) {
-    const [{default: Screen, error}, setLoaded] = useState(loaded);
+  return function LazyView(props) {
+    const [{default: Shown, error}, setLoaded] = useState(loaded);
     useEffect(() => {
       load().then(setLoaded);
     }, []);
-    return error ? <NotLoaded error={error} /> : <Screen {...props} />;
+    return error ? <NotLoaded error={error} /> : <Shown {...props} />;
   };
 }
 

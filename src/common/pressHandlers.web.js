@@ -1,0 +1,65 @@
+const SLACK_PX = 8;
+const GLIDE_MS = 200;
+
+// The press that is under way. Only the browser's click decides on one that is not `plain`.
+let press = {};
+let scrolledAt = -Infinity;
+
+const listen = (type, handle) =>
+  window.addEventListener(type, handle, {capture: true, passive: true});
+
+function stopHolding() {
+  clearTimeout(press.holdTimer);
+}
+
+listen('pointerdown', ({isPrimary, timeStamp, clientX, clientY}) => {
+  stopHolding();
+  // A touch may be meant to stop a gliding list, and a field is left only by a click.
+  const isGliding = press.hasScrolled && timeStamp - scrolledAt < GLIDE_MS;
+  const isTyping = document.activeElement?.matches('input, textarea');
+  press = {clientX, clientY, isPlain: isPrimary && !isGliding && !isTyping};
+});
+listen('pointerup', ({clientX, clientY}) => {
+  stopHolding();
+  press.isPlain &&=
+    Math.hypot(clientX - press.clientX, clientY - press.clientY) < SLACK_PX;
+});
+listen('pointercancel', () => {
+  stopHolding();
+  press = {hasScrolled: true};
+});
+listen('scroll', ({timeStamp}) => (scrolledAt = timeStamp));
+
+const holdHandlers = (onLongPress, delay) => ({
+  onPointerDown({button}) {
+    if (button === 0) {
+      press.holdTimer = setTimeout(() => {
+        press.isLong = true;
+        onLongPress();
+      }, delay);
+    }
+  },
+  onPointerLeave: stopHolding,
+  onContextMenu: event => event.preventDefault(),
+});
+
+/** A plain tap acts as the finger lifts, which spares it the mouse events that lead up to a click. */
+export const pressHandlers = (onPress, onLongPress, delay) => ({
+  onTouchEnd(event) {
+    if (press.isPlain && event.cancelable) {
+      press.isPlain = false;
+      event.preventDefault();
+      if (!press.isLong) {
+        onPress?.(event);
+      }
+    }
+  },
+  onClick(event) {
+    event.stopPropagation();
+    const isByKey = event.detail === 0;
+    if (isByKey || !press.isLong) {
+      onPress?.(event);
+    }
+  },
+  ...(onLongPress && holdHandlers(onLongPress, delay)),
+});

@@ -1,0 +1,33 @@
+import FormPin from 'common/form/FormPin';
+import FormSecret from 'common/form/FormSecret';
+import FormSheet from 'common/form/FormSheet';
+import {useSavingForm} from 'common/form/useSavingForm';
+import {signInText} from 'localization/signIn';
+import {staffText} from 'localization/staff';
+import {useFlow} from 'store/hooks';
+import {replaceForgottenPin} from 'store/staff/sagas';
+
+export default function NewPinSheet({manager, onClose}) {
+  const run = useFlow();
+  const form = useSavingForm({password: '', pin: ''}, values =>
+    run(replaceForgottenPin, {...values, staffId: manager.id}),
+  );
+  return (
+    <FormSheet
+      form={form}
+      size="small"
+      title={staffText.forgot}
+      subtitle={staffText.forgotIntro(manager.name)}
+      submitTitle={staffText.setPin}
+      onClose={onClose}>
+      <FormSecret
+        autoFocus
+        form={form}
+        name="password"
+        label={signInText.ownerPassword}
+        next="pin"
+      />
+      <FormPin form={form} name="pin" label={staffText.newPin} />
+    </FormSheet>
+  );
+}

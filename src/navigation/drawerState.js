@@ -1,0 +1,2 @@
+export const isDrawerOpen = ({history}) =>
+  history.some(({type}) => type === 'drawer');
