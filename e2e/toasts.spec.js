@@ -1,7 +1,14 @@
 import {expect, test} from './support/fixtures.js';
 import {seatGuests} from './support/floor.js';
-import {addItems, lineAction, openCart} from './support/register.js';
-import {button, sheet} from './support/shell.js';
+import {tender} from './support/payment.js';
+import {
+  addItems,
+  lineAction,
+  openCart,
+  sendToKitchen,
+} from './support/register.js';
+import {button, goTo, sheet} from './support/shell.js';
+import {payPart, splitEqually} from './support/split.js';
 
 const LONG_NAME = 'Slow-roasted tomato and red pepper soup';
 
@@ -37,4 +44,26 @@ test("a phone's toast leaves the header's buttons free, on a sheet and on the pa
   await expect(sheet(page)).toBeHidden();
   await expect(button(page, 'Undo')).toBeVisible();
   expect(await coveredButtons(page.getByRole('main'))).toEqual([]);
+});
+
+test('a toast keeps below the change that is still due', async ({
+  createOutlet,
+  openTill,
+}) => {
+  const page = await openTill(await createOutlet());
+  await seatGuests(page, 'T1');
+  await addItems(page, 'Soup');
+  await button(page, 'Split').click();
+  await splitEqually(page, 2);
+  await payPart(page, 1);
+  await tender(page, 'Cash', '10');
+  await goTo(page, 'Floor');
+  await seatGuests(page, 'T2');
+  await addItems(page, 'Soup');
+  const {y, height} = await page.getByText('Change due $7.50').boundingBox();
+
+  await sendToKitchen(page);
+  await expect
+    .poll(async () => (await page.getByRole('alert').boundingBox()).y)
+    .toBeGreaterThan(y + height);
 });

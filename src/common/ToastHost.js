@@ -2,12 +2,16 @@ import {useContext, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import {useSelector} from 'react-redux';
+import {selectChangeDue} from 'store/payment/selectors';
+import {selectOnline} from 'store/sync/selectors';
 import {colors, radii, sizes, spacing} from 'theme';
 import Button from './Button';
 import Icon from './Icon';
 import {LayerContext} from './layers';
 import Row from './Row';
 import Text from './Text';
+import {useTextScale} from './textSize';
 import {hostToasts} from './toaster';
 import {useLayout} from './useLayout';
 
@@ -25,8 +29,20 @@ const CONFIG = {
     isVisible ? <Message {...props} onHide={hide} /> : null,
 };
 
+const useIsInSheet = () => useContext(LayerContext).level > 0;
+
+/** A toast keeps below the change due, which tops the page or follows the offline banner. */
+function useRoomForChange() {
+  const strip = sizes.touchLarge * useTextScale();
+  const strips = useSelector(
+    state => selectChangeDue(state) && (selectOnline(state) ? 1 : 2),
+  );
+  return !useIsInSheet() && strips ? strips * strip : 0;
+}
+
 export default function ToastHost() {
   const {top} = useSafeAreaInsets();
+  const roomForChange = useRoomForChange();
   useEffect(() => hostToasts(Toast.show), []);
   return (
     <Toast
@@ -34,14 +50,14 @@ export default function ToastHost() {
       config={CONFIG}
       animationConfig={AT_ONCE}
       swipeable={false}
-      topOffset={top + spacing.md}
+      topOffset={top + roomForChange + spacing.md}
     />
   );
 }
 
 /** On a phone a toast takes the title's place, between the header's buttons. An error needs more room. */
 function usePlace(tone) {
-  const isInSheet = useContext(LayerContext).level > 0;
+  const isInSheet = useIsInSheet();
   if (!useLayout().isPhone || tone === 'error') {
     return places.centred;
   }
@@ -62,7 +78,7 @@ function Message({tone = 'info', message, action, onHide}) {
       aria-live="assertive"
       style={[styles.toast, {backgroundColor}, place]}>
       <Row style={styles.words}>
-        {action ? null : <Icon name={icon} tone="inverse" />}
+        {place === places.centred && <Icon name={icon} tone="inverse" />}
         <Text
           variant="label"
           tone="inverse"
