@@ -99,8 +99,7 @@ test('a price typed straight after Enter keeps its first digit', async ({
   await field(page, 'Name').fill('Fries');
   // As on a busy device, where keys are heard before timers run.
   await page.clock.pauseAt(Date.now() + 60_000);
-  await page.keyboard.type('\n');
-  await field(page, 'Price').press('8');
+  await page.keyboard.type('\n8');
   await page.clock.runFor(10);
   await page.keyboard.type('.5');
   await expect(field(page, 'Price')).toHaveValue('8.5');
@@ -131,6 +130,61 @@ test('products typed in a row share a new category and two taxes, and sell at th
   await goTo(page, 'Register');
   await addWithOptions(page, 'Sour', ['Egg']);
   await expect(payButton(page)).toContainText('$11.40');
+});
+
+test('after Save and add another, Enter goes on adding, and Done ends it', async ({
+  openManage,
+}) => {
+  const {page} = await openManage();
+  await button(page, 'Add product').click();
+  await fillIn(page, {Name: 'Fries', Price: '4'});
+  await button(page, 'Save and add another').click();
+  await expect(field(page, 'Name')).toBeFocused();
+  await page.keyboard.type('Olives\n3,5\n');
+  await button(page, 'Done').click();
+  await expect(recordRow(page, 'Products', 'Olives')).toContainText('$3.50');
+});
+
+test('a modifier group is typed with Enter, and put on and off products from its own form', async ({
+  openManage,
+}) => {
+  const {page} = await openManage();
+  const tick = async (...products) => {
+    await button(page, /^Products that offer it/).click();
+    for (const name of products) {
+      await page.getByRole('checkbox', {name}).click();
+    }
+    await page.keyboard.press('Escape');
+  };
+  await showSection(page, 'Modifiers');
+  await button(page, 'Add modifier group').click();
+  await tick('Soup', 'Salad');
+  await field(page, 'Name').pressSequentially('Bread\n\n\nRye\n0,5\n');
+  await expect(field(page, 'Option 2')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await recordRow(page, 'Modifiers', 'Bread').click();
+  await tick('Salad');
+  await saveForm(page);
+
+  await goTo(page, 'Register');
+  await addItems(page, 'Salad');
+  await addWithOptions(page, 'Soup', ['Rye']);
+  await expect(payButton(page)).toContainText('$12.50');
+});
+
+test('a new tax goes on every product that has none, and on no other', async ({
+  openManage,
+}) => {
+  const {page} = await openManage();
+  await expect(recordRow(page, 'Products', 'Soup')).toContainText('No tax');
+  await showSection(page, 'Taxes');
+  await button(page, 'Add tax').click();
+  await page.getByRole('switch', {name: /products with no tax/}).click();
+  await saveForm(page, {Name: 'City tax', 'Rate (%)': '10'});
+
+  await goTo(page, 'Register');
+  await addItems(page, 'Soup', 'Pasta');
+  await expect(payButton(page)).toContainText('$16.10');
 });
 
 test('one of 2,000 products is found and moved to the top', async ({

@@ -18,6 +18,7 @@ export const manageText = {
     'Changes here need the server, which cannot be reached now. Selling still works.',
   section: 'Section',
   name: 'Name',
+  none: 'None',
   active: 'In use',
   inactive: 'Not in use',
   saveAndAdd: 'Save and add another',
@@ -48,7 +49,6 @@ export const manageText = {
     taxOption: (label, active) => (active ? label : `${label} (not in use)`),
     addTax: 'Add another tax',
     groups: 'Modifier groups',
-    noGroups: 'None',
     available: 'Available',
     availableHint: 'When off, it shows as sold out.',
     soldOut: 'Sold out',
@@ -73,7 +73,7 @@ export const manageText = {
     edit: 'Edit modifier group',
     empty: 'No modifier groups yet',
     emptyHint:
-      'A group is a choice, such as a size or extras. Make one here, then add it to products.',
+      'A group is a choice that products offer, such as a size or extras.',
     min: 'Fewest choices',
     minHint: '0 makes it optional.',
     max: 'Most choices',
@@ -82,6 +82,7 @@ export const manageText = {
     optionPrice: n => `Extra price ${n}`,
     addOption: 'Add an option',
     removeOption: n => `Remove option ${n}`,
+    products: 'Products that offer it',
   },
   taxes: {
     title: 'Taxes',
@@ -95,6 +96,7 @@ export const manageText = {
     inclusiveHint: 'When off, it is added on top of the price.',
     exclusive: 'Added to prices',
     activeHint: 'When off, it is not charged on new orders.',
+    coverUntaxed: n => `Put it on the ${countOf('product', n)} with no tax`,
   },
   tables: {
     title: 'Tables',
@@ -131,7 +133,7 @@ export const manageText = {
     edit: 'Edit staff member',
     role: 'Role',
     roleHint:
-      'Managers can also open Reports, Manage and Settings, and approve for others.',
+      'Managers also open Reports and Manage, change settings, and approve for others.',
     pin: 'PIN',
     keepPin: 'Leave it empty to keep the current PIN.',
     active: 'Can sign in',

@@ -13,11 +13,14 @@ export default function FormField({
   const onEnter = {
     enterKeyHint: next ? 'next' : 'go',
     blurOnSubmit: false,
-    onSubmitEditing: () => (next ? form.setFocus(next) : form.submit()),
+    onSubmitEditing: () => (next ? form.enter(next) : form.submit()),
   };
   return (
     <Field
-      ref={field.ref}
+      ref={input => {
+        field.ref(input);
+        form.inputs.set(name, input);
+      }}
       value={field.value}
       onChangeText={field.onChange}
       error={fieldState.error?.message}

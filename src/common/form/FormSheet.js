@@ -10,12 +10,11 @@ export default function FormSheet({
   form,
   submitTitle = commonText.save,
   otherAction,
+  onPressSubmit = () => form.submit(),
   children,
   ...sheet
 }) {
   const {isDirty, isSubmitting} = useFormState({control: form.control});
-
-  const submit = () => form.submit();
   const footer = (
     <>
       <FormFailure form={form} />
@@ -26,13 +25,17 @@ export default function FormSheet({
           variant="accent"
           title={submitTitle}
           busy={isSubmitting}
-          onPress={submit}
+          onPress={onPressSubmit}
         />
       </Row>
     </>
   );
   return (
-    <Sheet {...sheet} footer={footer} hasWork={isDirty} onSubmit={submit}>
+    <Sheet
+      {...sheet}
+      footer={footer}
+      hasWork={isDirty}
+      onSubmit={() => form.submit()}>
       {children}
     </Sheet>
   );

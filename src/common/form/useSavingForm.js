@@ -1,5 +1,5 @@
 import has from 'lodash/has.js';
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 
 /** Each message goes beside its field; one that belongs to no field goes above the buttons. */
@@ -21,6 +21,14 @@ export function showFailure(form, {message, fields = {}}) {
 export function useSavingForm(defaultValues, save, onSaved) {
   const form = useForm({defaultValues});
   const isSaving = useRef(false);
+  const [inputs] = useState(() => new Map());
+
+  // The form's own `setFocus` waits for a timer, and on a busy device the next keys come first.
+  function enter(name) {
+    const input = inputs.get(name);
+    input.focus();
+    input.select?.();
+  }
 
   async function submit(afterwards = onSaved) {
     if (isSaving.current) {
@@ -42,5 +50,5 @@ export function useSavingForm(defaultValues, save, onSaved) {
     }
   }
 
-  return {...form, submit};
+  return {...form, inputs, enter, submit};
 }

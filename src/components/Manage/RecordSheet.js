@@ -3,6 +3,7 @@ import Button from 'common/Button';
 import FormSheet from 'common/form/FormSheet';
 import {showFailure, useSavingForm} from 'common/form/useSavingForm';
 import {nameOf} from 'domain/catalogue/records';
+import {commonText} from 'localization/common';
 import {manageText} from 'localization/manage';
 import {deleteRecord, saveWrites} from 'store/admin/sagas';
 import {newId} from 'store/context';
@@ -11,11 +12,15 @@ import {toastSuccess} from 'store/toasts/sagas';
 import {useCatalogue} from './useCatalogue';
 import {useDraft} from './useDraft';
 
-/** A new record comes with its id, so that saving again after a lost answer makes no second one. */
+/**
+ * A new record comes with its id, so that saving again after a lost answer makes no second one.
+ * Once it `isOneOfMany`, Enter saves it and starts the next.
+ */
 export default function RecordSheet({
   section,
   record,
   isNew,
+  isOneOfMany,
   typed,
   onNext,
   onClose,
@@ -26,9 +31,10 @@ export default function RecordSheet({
   const form = useSavingForm(
     section.valuesOf(record, catalogue),
     save,
-    onClose,
+    isOneOfMany ? startAnother : onClose,
   );
   useDraft(form, {kind, record, isNew, typed});
+  const hasNothingMore = !form.formState.isDirty && isOneOfMany;
 
   async function save(values) {
     const {defaultValues} = form.formState;
@@ -43,7 +49,7 @@ export default function RecordSheet({
   async function startAnother({saved}) {
     const next = {...pick(saved, keptForNext), id: await run(newId)};
     const values = section.valuesOf(next, catalogue);
-    onNext({record: next, isNew});
+    onNext({record: next, isNew, isOneOfMany: true});
     form.reset(values, {keepFieldsRef: true});
     form.setFocus(Object.keys(values)[0]);
     run(toastSuccess, manageText.saved(nameOf(saved).trim()));
@@ -76,6 +82,8 @@ export default function RecordSheet({
       form={form}
       title={isNew ? text.add : text.edit}
       otherAction={otherAction}
+      submitTitle={hasNothingMore ? commonText.done : commonText.save}
+      onPressSubmit={hasNothingMore ? onClose : () => form.submit(onClose)}
       onClose={onClose}>
       <Fields form={form} record={record} isNew={isNew} />
     </FormSheet>

@@ -33,6 +33,21 @@ export default function OptionsField({form}) {
     append(blankOption(await run(newId)), {
       focusName: `options.${options.length}.name`,
     });
+  const isFull = options.length >= CATALOGUE_LIMITS.optionsPerGroup;
+
+  // Enter leads from option to option, and on to a new one. Left unnamed, that one ends the list.
+  const leaveName = index =>
+    form.getValues(`options.${index}.name`).trim()
+      ? form.enter(`options.${index}.priceDeltaCents`)
+      : form.submit();
+
+  function leavePrice(index) {
+    if (index + 1 < options.length) {
+      form.enter(`options.${index + 1}.name`);
+    } else if (!isFull) {
+      add();
+    }
+  }
 
   return (
     <Labelled label={text.options}>
@@ -42,7 +57,8 @@ export default function OptionsField({form}) {
             hideLabel
             form={form}
             name={`options.${index}.name`}
-            next={`options.${index}.priceDeltaCents`}
+            enterKeyHint="next"
+            onSubmitEditing={() => leaveName(index)}
             label={text.option(index + 1)}
             placeholder={text.option(index + 1)}
             style={styles.name}
@@ -51,7 +67,8 @@ export default function OptionsField({form}) {
             hideLabel
             form={form}
             name={`options.${index}.priceDeltaCents`}
-            next={index + 1 < options.length && `options.${index + 1}.name`}
+            enterKeyHint="next"
+            onSubmitEditing={() => leavePrice(index)}
             label={text.optionPrice(index + 1)}
             placeholder={`+${format.typed(0)}`}
             keyboardType={SIGNED_KEYBOARD}
@@ -68,7 +85,7 @@ export default function OptionsField({form}) {
       <Button
         icon="plus"
         title={text.addOption}
-        disabled={options.length >= CATALOGUE_LIMITS.optionsPerGroup}
+        disabled={isFull}
         onPress={add}
       />
     </Labelled>

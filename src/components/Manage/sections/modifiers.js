@@ -1,4 +1,7 @@
+import dropRightWhile from 'lodash/dropRightWhile.js';
+import map from 'lodash/map.js';
 import truncate from 'lodash/truncate.js';
+import {dependantsOf} from 'domain/catalogue/deletion';
 import {orBlank, readTypedRecord} from 'domain/catalogue/typedRecord';
 import {ruleText} from 'domain/menu/modifiers';
 import {dotted} from 'localization/common';
@@ -6,6 +9,8 @@ import {manageText} from 'localization/manage';
 import CountField from '../fields/CountField';
 import NameField from '../fields/NameField';
 import OptionsField, {blankOption} from '../fields/OptionsField';
+import {relinkWrite} from '../fields/productLinks';
+import RecordsField from '../fields/RecordsField';
 import SideBySide from '../fields/SideBySide';
 
 const text = manageText.modifiers;
@@ -31,6 +36,12 @@ function Fields({form, isNew}) {
         />
       </SideBySide>
       <OptionsField form={form} />
+      <RecordsField
+        form={form}
+        kind="product"
+        name="productIds"
+        label={text.products}
+      />
     </>
   );
 }
@@ -42,7 +53,7 @@ function describe(group) {
   };
 }
 
-function valuesOf({id, name = '', min = 0, max = 1, options}, {format}) {
+function valuesOf({id, name = '', min = 0, max = 1, options}, {format, list}) {
   const typed = options?.map(option => ({
     ...option,
     priceDeltaCents: option.priceDeltaCents
@@ -54,10 +65,14 @@ function valuesOf({id, name = '', min = 0, max = 1, options}, {format}) {
     min: String(min),
     max: String(max),
     options: typed ?? [blankOption(`${id}.1`)],
+    productIds: map(dependantsOf('modifierGroup', {id}, list), 'id'),
   };
 }
 
-function read(values, {format}) {
+const isSpareRow = ({name, priceDeltaCents}, index) =>
+  index > 0 && (name + priceDeltaCents).trim() === '';
+
+function readGroup(values, format) {
   const readExtra = orBlank(
     typed => format.parseAmount(typed, {allowNegative: true}),
     0,
@@ -71,6 +86,20 @@ function read(values, {format}) {
     max: format.parseCount,
     ...Object.fromEntries(extras),
   });
+}
+
+function read({productIds, ...values}, {format, list}, startValues) {
+  const options = dropRightWhile(values.options, isSpareRow);
+  const {record, fields} = readGroup({...values, options}, format);
+  const links = {
+    field: 'modifierGroupIds',
+    id: values.id,
+    chosen: productIds,
+    before: startValues.productIds,
+  };
+  return record
+    ? {record, writes: [['modifierGroup', [record]], relinkWrite(links, list)]}
+    : {fields};
 }
 
 export const modifiers = {

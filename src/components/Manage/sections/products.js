@@ -1,17 +1,19 @@
-import intersection from 'lodash/intersection.js';
 import isEmpty from 'lodash/isEmpty.js';
+import map from 'lodash/map.js';
 import FormField from 'common/form/FormField';
-import FormPicker from 'common/form/FormPicker';
 import FormToggle from 'common/form/FormToggle';
 import {startingTaxIds} from 'domain/catalogue/records';
 import {orBlank, readTypedRecord} from 'domain/catalogue/typedRecord';
+import {withRate} from 'domain/totalRows';
 import {dotted} from 'localization/common';
 import {manageText} from 'localization/manage';
-import {useFormat, useList, useSetting} from 'store/hooks';
+import {useFormat, useSetting} from 'store/hooks';
 import {containerValues, readContainer} from '../fields/container';
 import ContainerField from '../fields/ContainerField';
 import CountField from '../fields/CountField';
 import NameField from '../fields/NameField';
+import {linkedRecords} from '../fields/productLinks';
+import RecordsField from '../fields/RecordsField';
 import TaxesField from '../fields/TaxesField';
 import SampleMenuButton from '../SampleMenuButton';
 
@@ -20,10 +22,6 @@ const text = manageText.products;
 function Fields({form, isNew}) {
   const {sign} = useFormat();
   const countsStock = useSetting('stock.track');
-  const groups = useList('modifierGroup').map(({id, name}) => ({
-    value: id,
-    label: name,
-  }));
   return (
     <>
       <NameField form={form} isNew={isNew} next="priceCents" />
@@ -37,16 +35,12 @@ function Fields({form, isNew}) {
       />
       <ContainerField form={form} kind="product" />
       <TaxesField form={form} />
-      {groups.length > 0 && (
-        <FormPicker
-          multiple
-          form={form}
-          name="modifierGroupIds"
-          label={text.groups}
-          placeholder={text.noGroups}
-          options={groups}
-        />
-      )}
+      <RecordsField
+        form={form}
+        kind="modifierGroup"
+        name="modifierGroupIds"
+        label={text.groups}
+      />
       {countsStock && (
         <CountField
           form={form}
@@ -65,12 +59,23 @@ function Fields({form, isNew}) {
   );
 }
 
+/** "No tax" is said only where the outlet has one to charge. */
+function taxesCharged({taxIds}, list, format) {
+  const charged = linkedRecords('tax', taxIds, list)
+    .filter(tax => tax.active)
+    .map(tax => withRate(tax.name, tax.ratePct, format));
+  return charged.join(' + ') || (list('tax').length > 0 && text.noTax);
+}
+
 function describe(product, {list, stock, settings, format}) {
   const category = list('category').find(({id}) => id === product.categoryId);
+  const groups = linkedRecords('modifierGroup', product.modifierGroupIds, list);
   const count = settings['stock.track'] ? stock[product.id]?.count : null;
   return {
     subtitle: dotted(
       category?.name,
+      taxesCharged(product, list, format),
+      map(groups, 'name').join(', '),
       Number.isInteger(count) && text.inStock(count),
       product.sample && manageText.sample.mark,
     ),
@@ -81,11 +86,8 @@ function describe(product, {list, stock, settings, format}) {
 
 function valuesOf(product, {list, stock, settings, format}) {
   const {name = '', priceCents, available = true} = product;
-  const stillThere = (kind, ids) =>
-    intersection(
-      ids,
-      list(kind).map(({id}) => id),
-    );
+  const stillThere = (kind, ids = []) =>
+    map(linkedRecords(kind, ids, list), 'id');
   return {
     name,
     priceCents: priceCents === undefined ? '' : format.typed(priceCents),

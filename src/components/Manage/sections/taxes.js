@@ -3,10 +3,18 @@ import FormToggle from 'common/form/FormToggle';
 import {readTypedRecord} from 'domain/catalogue/typedRecord';
 import {manageText} from 'localization/manage';
 import NameField from '../fields/NameField';
+import {linkedRecords, relinkWrite} from '../fields/productLinks';
+import {useCatalogue} from '../useCatalogue';
 
 const text = manageText.taxes;
 
+const untaxedIds = list =>
+  list('product')
+    .filter(({taxIds}) => linkedRecords('tax', taxIds, list).length === 0)
+    .map(({id}) => id);
+
 function Fields({form, isNew}) {
+  const untaxedCount = untaxedIds(useCatalogue().list).length;
   return (
     <>
       <NameField form={form} isNew={isNew} next="ratePct" />
@@ -29,8 +37,29 @@ function Fields({form, isNew}) {
         label={manageText.active}
         hint={text.activeHint}
       />
+      {untaxedCount > 0 && (
+        <FormToggle
+          form={form}
+          name="coversUntaxed"
+          label={text.coverUntaxed(untaxedCount)}
+        />
+      )}
     </>
   );
+}
+
+function read({coversUntaxed, ...values}, {format, list}) {
+  const {record, fields} = readTypedRecord('tax', values, {
+    ratePct: format.parsePercent,
+  });
+  const links = {
+    field: 'taxIds',
+    id: values.id,
+    chosen: coversUntaxed ? untaxedIds(list) : [],
+  };
+  return record
+    ? {record, writes: [['tax', [record]], relinkWrite(links, list)]}
+    : {fields};
 }
 
 export const taxes = {
@@ -51,7 +80,7 @@ export const taxes = {
     ratePct: format.decimal(ratePct),
     inclusive: inclusive ?? settings['tax.newTaxesInclusive'],
     active,
+    coversUntaxed: false,
   }),
-  read: (values, {format}) =>
-    readTypedRecord('tax', values, {ratePct: format.parsePercent}),
+  read,
 };
