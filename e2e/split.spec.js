@@ -91,6 +91,19 @@ test('three equal bills are split and paid by card in 9 taps or fewer @settling'
   expect(await page.evaluate(() => window.taps)).toBe(7);
 });
 
+test('the Register counts a paid part in what is paid so far @settling', async ({
+  createOutlet,
+  openTill,
+}) => {
+  const page = await openSplit({createOutlet, openTill}, ['Soup', 'Salad']);
+  await splitEqually(page, 3);
+  await payPart(page, 1);
+  await tender(page, 'Card');
+  await expect(page.getByRole('heading', {name: /2/, level: 1})).toBeVisible();
+  await goTo(page, 'Register');
+  await expect(page.getByRole('main')).toContainText('Paid so far4.00');
+});
+
 for (const size of ['tablet', 'phone']) {
   test(`a finger drags an item to another bill on a ${size} @settling`, async ({
     createOutlet,

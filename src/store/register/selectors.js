@@ -1,12 +1,13 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
+import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import {cartRows} from 'domain/orders/cart';
 import {isNew, nextToFire, planSend} from 'domain/orders/courses';
 import {lastRound, orderedCounts, unitCount} from 'domain/orders/lines';
 import {orderTitle} from 'domain/orders/names';
-import {isEditable, isOpen} from 'domain/orders/status';
+import {isEditable, isOpen, paidCents} from 'domain/orders/status';
 import {offersTakeaway} from 'domain/orders/tables';
 import {descendantsOf, rootOf} from 'domain/splits/family';
 import {isBilled} from 'domain/totals';
@@ -114,14 +115,19 @@ export const selectOffersNotes = state =>
   selectSetting(state, 'order.lineNotes') ||
   selectSetting(state, 'order.quickNotes').length > 0;
 
-/** The order itself, or after a split its first bill that is still open. */
-export function selectBillToPay(state) {
+function selectOrderAndParts(state) {
   const order = selectCurrentOrder(state);
-  return (
-    order &&
-    [order, ...descendantsOf(order, id => selectOrder(state, id))].find(isOpen)
-  );
+  return order
+    ? [order, ...descendantsOf(order, id => selectOrder(state, id))]
+    : [];
 }
+
+/** The order itself, or after a split its first bill that is still open. */
+export const selectBillToPay = state => selectOrderAndParts(state).find(isOpen);
+
+/** What has been paid on the order or its parts, while some of it is still to pay. */
+export const selectPaidSoFar = state =>
+  selectBillToPay(state) ? sumBy(selectOrderAndParts(state), paidCents) : 0;
 
 export const selectOrderedCounts = createSelector([selectLines], orderedCounts);
 

@@ -5,10 +5,10 @@ import Box from 'common/Box';
 import Row from 'common/Row';
 import Text from 'common/Text';
 import Totals from 'common/Totals';
-import {isEditable, isOpen, lockReason, paidCents} from 'domain/orders/status';
+import {isEditable, lockReason} from 'domain/orders/status';
 import {registerText} from 'localization/register';
 import {useFormat} from 'store/hooks';
-import {selectCurrentOrder} from 'store/register/selectors';
+import {selectCurrentOrder, selectPaidSoFar} from 'store/register/selectors';
 import {spacing} from 'theme';
 import BillButtons from './BillButtons';
 import FireButton from './FireButton';
@@ -17,10 +17,10 @@ import SendAndPay from './SendAndPay';
 function Standing() {
   const format = useFormat();
   const order = useSelector(selectCurrentOrder);
+  const paid = useSelector(selectPaidSoFar);
   if (!order) {
     return null;
   }
-  const paid = isOpen(order) ? paidCents(order) : 0;
   return (
     <>
       {!isEditable(order) && (
