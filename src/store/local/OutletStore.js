@@ -1,7 +1,8 @@
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
+import difference from 'lodash/difference';
 import keyBy from 'lodash/keyBy';
 import partition from 'lodash/partition';
 import union from 'lodash/union';
-import without from 'lodash/without';
 import {keyOf, Replica} from 'domain/sync/replica';
 import {billsToShelve} from 'domain/sync/retention';
 import {ChangeQueue} from './ChangeQueue';
@@ -89,6 +90,13 @@ export class OutletStore {
     });
   }
 
+  /** Moves past records that are all held already. The next write stores the cursor. */
+  skipTo(cursor) {
+    return this.inTurn(() => {
+      this.synced = {...this.synced, cursor};
+    });
+  }
+
   /** Replaces all that was confirmed up to the snapshot's cursor, whatever its age. */
   replace({records, ...fields}) {
     return this.inTurn(async () => {
@@ -147,7 +155,7 @@ export class OutletStore {
   async commit({records, forgotten = [], finished, ...fields}) {
     const arrived = billIdsOf(records);
     const billIds = union(
-      without(this.synced.billIds, ...billIdsOf(forgotten), ...arrived),
+      difference(this.synced.billIds, billIdsOf(forgotten), arrived),
       arrived,
     );
     const synced = {...this.synced, ...fields, billIds};
@@ -158,7 +166,17 @@ export class OutletStore {
       lastRows: [['synced', synced]],
     });
     this.synced = synced;
-    this.update({records, forgotten, finished});
+    this.update({
+      records: records.map(record => this.asShown(record)),
+      forgotten,
+      finished,
+    });
+  }
+
+  /** The server's copy of what is already on screen must not draw it again. */
+  asShown(record) {
+    const shown = this.replica.get(record.kind, record.id);
+    return {...record, data: copyWithStructuralSharing(shown, record.data)};
   }
 
   update(news) {

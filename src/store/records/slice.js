@@ -1,5 +1,4 @@
 import {createAction} from '@reduxjs/toolkit';
-import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {isOpen} from 'domain/orders/status';
 
 export const outletOpened = createAction('records/outletOpened');
@@ -23,13 +22,11 @@ function withRecords(state, records) {
   for (const {kind, id, data} of records) {
     const from = tablesOf(kind).find(table => next[table]?.[id]);
     const to = data && tableFor(kind, data);
-    // The server's copy of what is already on screen must not draw it again.
-    const record = copyWithStructuralSharing(next[from]?.[id], data);
     if (from && from !== to) {
       delete writable(from)[id];
     }
-    if (to && next[to]?.[id] !== record) {
-      writable(to)[id] = record;
+    if (to && next[to]?.[id] !== data) {
+      writable(to)[id] = data;
     }
   }
   return next;

@@ -48,10 +48,16 @@ function* takePage(store, {records, cursor, epoch, now}) {
   }
   const clockOffset = yield call(compareClocks, now);
   const {synced} = store;
-  if (cursor !== synced.cursor || clockOffset !== synced.clockOffset) {
-    yield call(awaitBatchInDoubt, store);
+  const isClockNew = clockOffset !== synced.clockOffset;
+  if (cursor === synced.cursor && !isClockNew) {
+    return;
+  }
+  yield call(awaitBatchInDoubt, store);
+  if (isClockNew || records.some(record => store.isNewer(record))) {
     yield call(tellStaff, store, records);
     yield call([store, store.confirm], {records, cursor, clockOffset});
+  } else {
+    yield call([store, store.skipTo], cursor);
   }
 }
 
