@@ -44,7 +44,7 @@ body {
 }
 
 /*
- * React Native's defaults, for Box, PlainText and Touchable. `:where` lets any style win.
+ * React Native's defaults, for Box, PlainText, Scroller and Touchable. `:where` lets any style win.
  * `position: relative` is left out, as it costs a layer for each element: one that holds an
  * absolute child, or lies over an absolute sibling, has to ask for it.
  */
@@ -58,6 +58,18 @@ body {
   min-width: 0;
   min-height: 0;
   border: 0 solid;
+}
+
+:where(.scroller) {
+  position: relative;
+  flex: 1 1 auto;
+  overflow: hidden auto;
+}
+:where(.sideways) {
+  flex-direction: row;
+}
+:where(.scroller.sideways) {
+  overflow: auto hidden;
 }
 
 :where(.touchable) {
@@ -83,6 +95,7 @@ body {
   margin: 0;
   font-weight: normal;
   text-align: start;
+  unicode-bidi: plaintext;
   white-space: pre-wrap;
   overflow-wrap: break-word;
 }

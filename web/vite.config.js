@@ -14,6 +14,8 @@ export default defineConfig({
   resolve: {
     alias: [
       {find: /^react-native$/, replacement: 'react-native-web'},
+      // As ES modules, its many small files cost next to nothing at the start.
+      {find: /^lodash\//, replacement: 'lodash-es/'},
       {find: ALIAS_PATTERN, replacement: `${SOURCE_DIR}/$1`},
     ],
     extensions: ['.web.js', '.js', '.mjs', '.json'],

@@ -1,10 +1,12 @@
-import {ScrollView, StyleSheet} from 'react-native';
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
 import {spacing} from 'theme';
 import Box from './Box';
 import Chip from './Chip';
+import Scroller from './Scroller';
 
 /** One choice of `options`, laid out to 'scroll', 'wrap' or 'fill' the row. */
-export default function ChipRow({
+function ChipRow({
   options,
   value,
   onChange,
@@ -39,17 +41,19 @@ export default function ChipRow({
     </Box>
   );
   return scrolls ? (
-    <ScrollView
+    <Scroller
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.scroller, style]}>
       {row}
-    </ScrollView>
+    </Scroller>
   ) : (
     row
   );
 }
+
+export default memo(ChipRow);
 
 const styles = StyleSheet.create({
   scroller: {flexGrow: 0, flexShrink: 0},

@@ -1,9 +1,10 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import upperFirst from 'lodash/upperFirst.js';
 import {businessTime, dayRange} from 'domain/calendar';
 import {commonText} from 'localization/common';
 import {useFormat, useSetting} from 'store/hooks';
 import {spacing} from 'theme';
+import Box from './Box';
 import ChipRow from './ChipRow';
 import DayField from './DayField';
 import Row from './Row';
@@ -37,7 +38,7 @@ export default function DayRangePicker({
   const setTo = day =>
     onChange({preset, from: day < from ? day : from, to: day});
   return (
-    <View style={styles.picker}>
+    <Box style={styles.picker}>
       <ChipRow options={options} value={preset} onChange={choose} />
       {preset === CUSTOM && (
         <Row>
@@ -56,7 +57,7 @@ export default function DayRangePicker({
         </Row>
       )}
       <AfterMidnight today={today} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,16 +1,17 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, radii, spacing} from 'theme';
+import Box from './Box';
 import Icon from './Icon';
 import Text from './Text';
 
 /** Says why there is nothing here. Children are the buttons for what to do next. */
 export default function EmptyState({icon, title, message, style, children}) {
   return (
-    <View style={[styles.empty, style]}>
+    <Box style={[styles.empty, style]}>
       {icon ? (
-        <View style={styles.disc}>
+        <Box style={styles.disc}>
           <Icon name={icon} size={28} tone="accent" />
-        </View>
+        </Box>
       ) : null}
       {title ? (
         <Text variant="price" align="center">
@@ -22,8 +23,8 @@ export default function EmptyState({icon, title, message, style, children}) {
           {message}
         </Text>
       ) : null}
-      {children ? <View style={styles.actions}>{children}</View> : null}
-    </View>
+      {children ? <Box style={styles.actions}>{children}</Box> : null}
+    </Box>
   );
 }
 

@@ -23,11 +23,6 @@ export default function PlainText({
 }) {
   const Tag = props.role === 'heading' ? `h${props['aria-level']}` : 'span';
   return (
-    <Tag
-      {...props}
-      {...looks(style, numberOfLines)}
-      dir="auto"
-      data-testid={testID}
-    />
+    <Tag {...props} {...looks(style, numberOfLines)} data-testid={testID} />
   );
 }

@@ -1,8 +1,15 @@
-import {KeyboardAvoidingView, ScrollView, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, Platform, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, sizes, spacing} from 'theme';
 import Box from './Box';
+import Scroller from './Scroller';
 import {useLayout} from './useLayout';
+
+// A browser makes room for its keyboard by itself.
+const AboveKeyboard = Platform.select({
+  web: Box,
+  default: props => <KeyboardAvoidingView behavior="padding" {...props} />,
+});
 
 /** A grey page clear of the system bars and the keyboard, with an optional white `side` column. */
 export default function Screen({
@@ -26,17 +33,16 @@ export default function Screen({
     paddingRight: insets.right,
   };
   return (
-    <KeyboardAvoidingView
+    <AboveKeyboard
       role="main"
-      behavior="padding"
       style={[styles.screen, sideFirst && styles.reversed, edges]}>
       {scroll ? (
-        <ScrollView
+        <Scroller
           keyboardShouldPersistTaps="handled"
           style={styles.main}
           contentContainerStyle={[styles.scrolled, content]}>
           {children}
-        </ScrollView>
+        </Scroller>
       ) : (
         <Box style={[styles.main, content]}>{children}</Box>
       )}
@@ -45,7 +51,7 @@ export default function Screen({
           {side}
         </Box>
       ) : null}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

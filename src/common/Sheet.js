@@ -3,7 +3,6 @@ import {
   KeyboardAvoidingView,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -18,6 +17,7 @@ import IconButton from './IconButton';
 import {LayerContext, useIsOnTop, useNewLayer} from './layers';
 import Overlays from './Overlays';
 import Row from './Row';
+import Scroller from './Scroller';
 import {InSightContext} from './shellContexts';
 import {useHardwareKeys} from './useHardwareKeys';
 import {useLayout} from './useLayout';
@@ -134,12 +134,12 @@ function Panel({
         <IconButton icon="x" label={commonText.close} onPress={onClose} />
       </Row>
       {scroll ? (
-        <ScrollView
+        <Scroller
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.body}>
           {children}
-        </ScrollView>
+        </Scroller>
       ) : (
         <Box style={[styles.body, styles.fixedBody]}>{children}</Box>
       )}

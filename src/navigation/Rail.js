@@ -1,9 +1,10 @@
 import {useCallback} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import Box from 'common/Box';
 import {leaveByRail} from 'common/railGuard';
+import Scroller from 'common/Scroller';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
 import {navigationText} from 'localization/navigation';
@@ -48,7 +49,7 @@ export default function Rail({state, navigation}) {
         styles.rail,
         {marginTop: top, marginBottom: bottom, marginLeft: left},
       ]}>
-      <ScrollView
+      <Scroller
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.items}>
         {names.map(name => (
@@ -62,7 +63,7 @@ export default function Rail({state, navigation}) {
             onPress={open}
           />
         ))}
-      </ScrollView>
+      </Scroller>
       <LockItem />
       <Text
         variant="caption"

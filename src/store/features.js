@@ -11,6 +11,7 @@ import {registerReducer} from './register/slice';
 import {watchSession} from './session/sagas';
 import {sessionReducer} from './session/slice';
 import {watchDeviceName} from './settings/deviceName';
+import {settingDefaultsReducer} from './settings/slice';
 import {staffReducer} from './staff/slice';
 import {watchSync} from './sync/sagas';
 import {syncReducer} from './sync/slice';
@@ -25,6 +26,7 @@ export const REDUCERS = {
   admin: adminReducer,
   register: registerReducer,
   payment: paymentReducer,
+  settingDefaults: settingDefaultsReducer,
 };
 
 // The session starts the app, so it comes after those that listen to it.

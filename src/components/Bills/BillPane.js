@@ -1,8 +1,8 @@
-import {ScrollView} from 'react-native';
 import EmptyState from 'common/EmptyState';
 import Heading from 'common/Heading';
 import Loading from 'common/Loading';
 import Row from 'common/Row';
+import Scroller from 'common/Scroller';
 import Sheet from 'common/Sheet';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
@@ -46,7 +46,7 @@ export default function BillPane({order, isHeld, isOutOfReach, onSelect}) {
       <Row>
         <Heading {...heading} level={2} lines={2} />
       </Row>
-      <ScrollView tabIndex={0}>{body}</ScrollView>
+      <Scroller tabIndex={0}>{body}</Scroller>
       {actions}
     </>
   );

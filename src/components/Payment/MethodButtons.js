@@ -1,7 +1,8 @@
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Banner from 'common/Banner';
 import Button from 'common/Button';
+import Scroller from 'common/Scroller';
 import Text from 'common/Text';
 import {paymentText} from 'localization/payment';
 import {useFormat} from 'store/hooks';
@@ -27,7 +28,7 @@ export default function MethodButtons({tender, layout}) {
   }
   const shownCents = tender.enteredCents ?? tender.offeredCents;
   return (
-    <ScrollView
+    <Scroller
       role="group"
       aria-label={paymentText.methods}
       keyboardShouldPersistTaps="handled"
@@ -57,7 +58,7 @@ export default function MethodButtons({tender, layout}) {
           </Button>
         );
       })}
-    </ScrollView>
+    </Scroller>
   );
 }
 

@@ -1,6 +1,7 @@
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Box from 'common/Box';
 import Keypad from 'common/Keypad';
+import Scroller from 'common/Scroller';
 import {useLayout} from 'common/useLayout';
 import {useFormat} from 'store/hooks';
 import {spacing} from 'theme';
@@ -32,7 +33,7 @@ export default function TenderEntry({order, tender, children}) {
       {arePinned && figures}
       <Box
         style={[styles.whole, gap, layout === 'column' && styles.sideBySide]}>
-        <ScrollView
+        <Scroller
           keyboardShouldPersistTaps="handled"
           style={styles.whole}
           contentContainerStyle={[styles.entry, gap]}>
@@ -48,7 +49,7 @@ export default function TenderEntry({order, tender, children}) {
             onEnter={tender.submit}
           />
           {children}
-        </ScrollView>
+        </Scroller>
         <MethodButtons tender={tender} layout={layout} />
       </Box>
     </>

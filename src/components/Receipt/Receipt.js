@@ -1,4 +1,4 @@
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Box from 'common/Box';
 import Button from 'common/Button';
@@ -6,6 +6,7 @@ import EmptyState from 'common/EmptyState';
 import Row from 'common/Row';
 import Screen from 'common/Screen';
 import ScreenHeader from 'common/ScreenHeader';
+import Scroller from 'common/Scroller';
 import StatusBadges from 'common/StatusBadges';
 import {useHardwareKeys} from 'common/useHardwareKeys';
 import {useLayout} from 'common/useLayout';
@@ -81,9 +82,9 @@ export default function Receipt({route}) {
         {!isPhone && <StatusBadges />}
       </ScreenHeader>
       {isPhone && outcome}
-      <ScrollView>
+      <Scroller>
         <PaperPreview document={receipt} />
-      </ScrollView>
+      </Scroller>
       {isPhone && actions}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import {memo} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Icon from 'common/Icon';
+import Scroller from 'common/Scroller';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
 import {useLayout} from 'common/useLayout';
@@ -35,7 +36,7 @@ function GroupList({current, changedKeys, onShow}) {
     ...GROUPS.map(({name}) => ({title: name, group: name})),
   ];
   return (
-    <ScrollView
+    <Scroller
       role="navigation"
       aria-label={settingsText.groups}
       keyboardShouldPersistTaps="handled"
@@ -49,7 +50,7 @@ function GroupList({current, changedKeys, onShow}) {
           onShow={onShow}
         />
       ))}
-    </ScrollView>
+    </Scroller>
   );
 }
 

@@ -1,6 +1,7 @@
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import ChipRow from 'common/ChipRow';
 import EmptyState from 'common/EmptyState';
+import Scroller from 'common/Scroller';
 import {GROUPS} from 'domain/settings/registry';
 import {settingsText} from 'localization/settings';
 
@@ -18,7 +19,7 @@ export default function NoEntries({query, onShow}) {
     );
   }
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <Scroller keyboardShouldPersistTaps="handled">
       <EmptyState
         icon="search"
         title={settingsText.noMatch}
@@ -31,7 +32,7 @@ export default function NoEntries({query, onShow}) {
         onChange={group => onShow({group})}
         style={styles.groups}
       />
-    </ScrollView>
+    </Scroller>
   );
 }
 

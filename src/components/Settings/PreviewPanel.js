@@ -1,5 +1,5 @@
 import {memo, useDeferredValue} from 'react';
-import {ScrollView} from 'react-native';
+import Scroller from 'common/Scroller';
 import Text from 'common/Text';
 import SamplePreview from 'components/Printing/SamplePreview';
 import {settingsText} from 'localization/settings';
@@ -14,7 +14,7 @@ function PreviewPanel({kind = 'receipt'}) {
       <Text role="heading" aria-level={2} variant="strong">
         {settingsText.preview}
       </Text>
-      <ScrollView>{drawnKind && <SteadyPreview kind={drawnKind} />}</ScrollView>
+      <Scroller>{drawnKind && <SteadyPreview kind={drawnKind} />}</Scroller>
     </>
   );
 }

@@ -1,7 +1,7 @@
-import {useEffect, useState} from 'react';
-import {useSelector} from 'react-redux';
+import {useEffect} from 'react';
+import {shallowEqual, useSelector} from 'react-redux';
 import {useFlow, useList, useRecord} from 'store/hooks';
-import {readDefaults} from 'store/settings/sagas';
+import {findDefaults} from 'store/settings/sagas';
 import {selectChangedKeys} from 'store/settings/selectors';
 
 /** The keys of the settings that differ from their default. */
@@ -9,11 +9,10 @@ export function useChangedKeys() {
   const run = useFlow();
   const outlet = useRecord('outlet', 'outlet');
   const taxes = useList('tax');
-  const [defaults, setDefaults] = useState({});
 
   useEffect(() => {
-    run(readDefaults).then(setDefaults);
+    run(findDefaults);
   }, [run, outlet, taxes]);
 
-  return useSelector(state => selectChangedKeys(state, defaults));
+  return useSelector(selectChangedKeys, shallowEqual);
 }

@@ -1,10 +1,11 @@
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import Button from 'common/Button';
 import EmptyState from 'common/EmptyState';
 import Heading from 'common/Heading';
 import Row from 'common/Row';
 import Screen from 'common/Screen';
+import Scroller from 'common/Scroller';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
 import {Sheet} from 'components/laterParts';
@@ -38,14 +39,14 @@ export default function StaffPin() {
       <Row>
         <Heading title={staffText.title} subtitle={outlet?.name} />
       </Row>
-      <ScrollView contentContainerStyle={styles.tiles}>
+      <Scroller contentContainerStyle={styles.tiles}>
         <StaffTiles
           people={people}
           columns={Math.max(2, Math.floor(gridWidth / TILE_WIDTH))}
           chosenId={chosen?.id}
           onChoose={choose}
         />
-      </ScrollView>
+      </Scroller>
       <Row>
         <Button
           variant="plain"
@@ -68,14 +69,14 @@ function SidePad({staff}) {
     return <EmptyState icon="key-round" message={staffText.chooseName} />;
   }
   return (
-    <ScrollView
+    <Scroller
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.side}>
       <Text variant="heading" align="center">
         {staffText.enterPin(staff.name)}
       </Text>
       <SignInPad staff={staff} />
-    </ScrollView>
+    </Scroller>
   );
 }
 

@@ -21,12 +21,13 @@ import {selectStaff} from 'store/session/selectors';
 import {selectOnline} from 'store/sync/selectors';
 import {toast, toastError} from 'store/toasts/sagas';
 import {deviceRenamed} from './deviceName';
+import {defaultsFound} from './slice';
 
 // Intl is slow to ask, and Settings would ask it at every visit.
 const regionOf = memoize(regionFromDevice);
 
 /** Every setting's default, with those that come from this device or from setup. */
-export function* readDefaults() {
+function* readDefaults() {
   const device = yield getContext('device');
   const taxes = yield select(selectList, 'tax');
   const firstValues = {
@@ -35,6 +36,10 @@ export function* readDefaults() {
     'tax.defaultForNewProducts': taxes.find(({id}) => id === SETUP_IDS.tax)?.id,
   };
   return resolveSettings(firstValues, yield select(selectOutlet));
+}
+
+export function* findDefaults() {
+  yield put(defaultsFound(yield call(readDefaults)));
 }
 
 function* approverOf(label) {

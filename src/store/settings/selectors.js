@@ -17,12 +17,12 @@ export function selectShownSetting(state, key) {
   return (isUnnamed && selectNameOnServer(state)) || selectSetting(state, key);
 }
 
-/** The keys whose stored value differs from the one in `defaults`. */
+/** The keys whose stored value differs from its default, as `findDefaults` last found it. */
 export const selectChangedKeys = createSelector(
   [
     state => selectAll(state, 'setting'),
     selectDeviceSettings,
-    (_, defaults) => defaults,
+    state => state.settingDefaults,
   ],
   (shared, own, defaults) =>
     Object.keys(defaults).filter(

@@ -40,9 +40,10 @@ export default function Menu({query, onQuery}) {
   const tabs = useSelector(selectMenuTabs);
   const isEmpty = useSelector(state => selectMenu(state).length === 0);
   const startId = useSetting('menu.startCategory');
-  const [chosenId, setChosenId] = useState(null);
+  // A reset also starts the chips anew, as they may be scrolled away from the first.
+  const [choice, setChoice] = useState({resets: 0});
   const categoryId =
-    [chosenId, startId].find(id => tabs.some(tab => tab.value === id)) ?? ALL;
+    [choice.id, startId].find(id => tabs.some(tab => tab.value === id)) ?? ALL;
   const typed = query?.trim() ?? '';
   const products = useProducts(categoryId, typed);
 
@@ -50,22 +51,26 @@ export default function Menu({query, onQuery}) {
     useCallback(() => {
       run(findPopular);
       return () => {
-        setChosenId(null);
+        setChoice(old => (old.id ? {resets: old.resets + 1} : old));
         onQuery(null);
       };
     }, [run, onQuery]),
   );
 
-  const choose = id => {
-    setChosenId(id);
-    onQuery(null);
-  };
+  const choose = useCallback(
+    id => {
+      setChoice(old => ({...old, id}));
+      onQuery(null);
+    },
+    [onQuery],
+  );
 
   return isEmpty ? (
     <EmptyMenu />
   ) : (
     <>
       <ChipRow
+        key={choice.resets}
         label={registerText.categories}
         options={tabs}
         value={typed ? null : categoryId}

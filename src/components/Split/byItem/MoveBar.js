@@ -1,7 +1,8 @@
 import range from 'lodash/range';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Box from 'common/Box';
 import Button from 'common/Button';
+import Scroller from 'common/Scroller';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
 import {splitText} from 'localization/split';
@@ -26,7 +27,7 @@ export default function MoveBar({arrangement: {draft, piece, actions}}) {
       <Text variant="label" numberOfLines={1}>
         {splitText.moveItem(piece.line.name)}
       </Text>
-      <ScrollView
+      <Scroller
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.spaced}>
@@ -41,7 +42,7 @@ export default function MoveBar({arrangement: {draft, piece, actions}}) {
               />
             </DropTarget>
           ))}
-      </ScrollView>
+      </Scroller>
     </Box>
   );
 }

@@ -1,0 +1,73 @@
+import {field} from './support/admin.js';
+import {expect, test} from './support/fixtures.js';
+import {seatGuests} from './support/floor.js';
+import {cartLines, payButton, productTile} from './support/register.js';
+import {button, sheet} from './support/shell.js';
+
+async function atRegister({createOutlet, openTill}, size) {
+  const page = await openTill(await createOutlet(), {hasTouch: true, size});
+  await seatGuests(page, 'T1');
+  return page;
+}
+
+/** Puts a finger on `target`, and returns the ways to go on from there. */
+async function touch(target) {
+  const {x, y} = await target.boundingBox();
+  const screen = await target.page().context().newCDPSession(target.page());
+  const send = (type, ...touchPoints) =>
+    screen.send('Input.dispatchTouchEvent', {type, touchPoints});
+  await send('touchStart', {x: x + 20, y: y + 20});
+  return {
+    moveDown: by => send('touchMove', {x: x + 20, y: y + 20 + by}),
+    lift: () => send('touchEnd'),
+  };
+}
+
+test('each tap of a finger counts once, and a swipe not at all @ordering', async ({
+  createOutlet,
+  openTill,
+}) => {
+  const page = await atRegister({createOutlet, openTill});
+  await (await touch(payButton(page))).lift();
+  const finger = await touch(productTile(page, 'Salad'));
+  await finger.moveDown(30);
+  await finger.moveDown(60);
+  await finger.lift();
+  await productTile(page, 'Soup').tap();
+  await productTile(page, 'Soup').tap();
+  await field(page, 'Search the menu').fill('sou');
+  await productTile(page, 'Soup').tap();
+  await expect(cartLines(page)).toHaveText([/^3.?Soup/]);
+  await expect(field(page, 'Search the menu')).not.toBeFocused();
+});
+
+test('a finger that rests on a product asks if it is sold out, and orders nothing @ordering', async ({
+  createOutlet,
+  openTill,
+}) => {
+  const page = await atRegister({createOutlet, openTill});
+  const finger = await touch(productTile(page, 'Soup'));
+  await expect(sheet(page)).toContainText('sold out');
+  await finger.lift();
+  await button(sheet(page), 'Cancel').tap();
+  await productTile(page, 'Salad').tap();
+  await expect(cartLines(page)).toHaveText([/^1.?Salad/]);
+});
+
+test('a phone’s drawer closes on a tap beside it and on Escape @ordering', async ({
+  createOutlet,
+  openTill,
+}) => {
+  const page = await atRegister({createOutlet, openTill}, 'phone');
+  const drawer = page.getByRole('navigation', {name: 'Screens'});
+  for (const close of [
+    () => page.touchscreen.tap(340, 300),
+    () => page.keyboard.press('Escape'),
+  ]) {
+    await button(page, 'Open navigation').tap();
+    await expect(drawer).toBeVisible();
+    await close();
+    await expect(drawer).toBeHidden();
+  }
+  await expect(payButton(page)).toBeDisabled();
+});
