@@ -6,6 +6,7 @@ import {
   addItems,
   cartLine,
   confirmButton,
+  lineAction,
   modifierOption,
 } from '../register.js';
 import {button, goTo} from '../shell.js';
@@ -43,6 +44,9 @@ async function changeLines(page, stop) {
   await stop(page, 'voiding a line');
   await peek(stop, 'approval of a void', button(page, 'Void 1 of 2'));
   await escape(page);
+  await lineAction(page, 'Lamb curry', /^Remove/);
+  await button(page, 'Undo').click({trial: true});
+  await stop(page, 'toast');
 }
 
 export async function ordering({createOutlet, openTill, device, stop}) {

@@ -3,7 +3,7 @@ import {bistro} from '../bistro.js';
 import {amountGiven, methodButton, tender} from '../payment.js';
 import {startPayment} from '../register.js';
 import {button, goTo} from '../shell.js';
-import {moveItem, splitEqually, splitItem} from '../split.js';
+import {moveItem, payPart, splitEqually, splitItem} from '../split.js';
 import {escape, isPhone, peek, serve, showOrder} from './steps.js';
 
 const MEAL = ['Steak', 'Steak', 'Lamb curry', 'Pasta', 'Fish and chips'];
@@ -27,7 +27,13 @@ async function split(page, stop) {
   await button(page, 'Save split').click();
   await button(page, 'Undo split').waitFor();
   await stop(page, 'saved split');
-  await button(page, 'Done').click();
+  await payPart(page, 1);
+  await tender(page, 'Cash', '60');
+  await button(page, 'Change given').waitFor();
+  await methodButton(page, 'Cash').click({trial: true});
+  await stop(page, 'change due');
+  await button(page, 'Change given').click();
+  await button(page, 'Back').click();
 }
 
 async function pay(page, stop) {

@@ -46,6 +46,9 @@ async function callAManager(page, stop) {
   await approveAsManager(page, {name: 'Mia', pin: PINS.mia});
   await peek(stop, 'choosing a bill', button(page, 'Put towards a bill'));
   await stop(page, 'attention');
+  await button(page, 'Handed back').click();
+  await button(page, 'Back to selling').waitFor();
+  await stop(page, 'empty attention');
 }
 
 export async function trouble({createOutlet, openTill, device, stop}) {
