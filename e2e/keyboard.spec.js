@@ -13,6 +13,7 @@ import {
   addItems,
   cartLine,
   lineAction,
+  openCart,
   sendToKitchen,
   startPayment,
 } from './support/register.js';
@@ -157,4 +158,18 @@ test('Enter shares an item, and the rail asks before it drops the split @accessi
   await button(page, 'Leave').click();
   await openTable(page, 'T1');
   await expect(button(page, 'Pay $5.00')).toBeVisible();
+});
+
+test('on a phone, Enter leads through an off-menu item, and its note is ready to type @accessibility', async ({
+  createOutlet,
+  openTill,
+}) => {
+  const outlet = await createOutlet({settings: {'order.openItems': true}});
+  const page = await openTill(outlet, {size: 'phone'});
+  await seatGuests(page, 'T1');
+  await typeInSheet(button(page, 'Off-menu item'), 'Corkage\n12\n');
+  await openCart(page);
+  await expect(cartLine(page, 'Corkage')).toContainText('12.00');
+  await lineAction(page, 'Corkage', 'Note');
+  await expect(field(page, 'Note')).toBeFocused();
 });

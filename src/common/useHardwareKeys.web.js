@@ -10,10 +10,18 @@ const listeners = [];
 // After Tab, Enter belongs to the control that has the focus.
 let isTabbing = false;
 
+const newestSheet = () => [...document.querySelectorAll('[aria-modal]')].at(-1);
+
+// A covered sheet traps the focus a moment longer, and would pull it from the new one's field.
+function keepFocusInNewestSheet(event) {
+  if (event.target.matches?.(FIELDS) && newestSheet()?.contains(event.target)) {
+    event.stopPropagation();
+  }
+}
+
 /** What is typed in a sheet with one text field goes there, as if Tab had led to it. */
 function enterSoleField() {
-  const sheet = [...document.querySelectorAll('[aria-modal]')].at(-1);
-  const fields = sheet?.querySelectorAll(FIELDS);
+  const fields = newestSheet()?.querySelectorAll(FIELDS);
   if (fields?.length === 1) {
     fields[0].focus();
     fields[0].select();
@@ -46,6 +54,7 @@ function dispatchKey(event) {
 }
 
 window.addEventListener('keydown', dispatchKey, true);
+window.addEventListener('focus', keepFocusInNewestSheet, true);
 window.addEventListener('pointerdown', () => (isTabbing = false), true);
 
 /** Runs `handlers[event.key]` while no sheet covers the caller and no field is being typed in. */

@@ -89,7 +89,7 @@ export const attentionText = {
   showBill: 'Show bill',
   done: 'Done',
   handedBack: 'Handed back',
-  keep: 'Keep it',
+  keep: 'Keep the money',
   putTowards: 'Put towards a bill',
   chooseBill: 'Which bill does it pay?',
   noOpenBills: 'No bill has anything due.',

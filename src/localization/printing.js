@@ -57,7 +57,7 @@ export const printingText = {
     'Printer not reachable. Add its address in Settings, under Printers.',
   failed: title => `Printer not reachable: ${title}`,
   ticketsFailed: count =>
-    `Printer not reachable. The kitchen has not got ${counted(count, 'ticket')}.`,
+    `Printer not reachable. ${counted(count, 'ticket')} did not reach the kitchen.`,
   drawer: 'Cash drawer',
   reprintTitle: 'Reprint a receipt',
   noReceipt: 'This bill has no receipt until it is paid.',

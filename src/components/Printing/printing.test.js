@@ -20,7 +20,7 @@ test('a ticket that failed stays in sight, and can be read out, until it is dism
       await device.until(selectFailedTicketCount);
     },
   });
-  const warning = /Printer not reachable. The kitchen has not got 1 ticket/;
+  const warning = /Printer not reachable. 1 ticket did not reach the kitchen/;
   await see(warning);
   await press('Show');
   await see('Soup');

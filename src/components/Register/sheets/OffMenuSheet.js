@@ -1,5 +1,5 @@
 import xor from 'lodash/xor';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
 import Chip from 'common/Chip';
 import Field from 'common/Field';
@@ -26,6 +26,7 @@ export default function OffMenuSheet({onClose}) {
     taxIds: startingTaxIds(settings, taxes),
   });
   const [errors, setErrors] = useState({});
+  const priceField = useRef();
 
   const add = () => {
     const {item, fields = {}} = readOffMenuItem(form, format);
@@ -38,7 +39,6 @@ export default function OffMenuSheet({onClose}) {
     value: form[field],
     error: errors[field],
     onChangeText: text => setForm({...form, [field]: text}),
-    onSubmitEditing: add,
   });
 
   return (
@@ -48,11 +48,20 @@ export default function OffMenuSheet({onClose}) {
       hasWork={Boolean(form.name || form.price)}
       onClose={onClose}
       onSubmit={add}>
-      <Field autoFocus label={registerText.name} {...fieldProps('name')} />
       <Field
+        autoFocus
+        label={registerText.name}
+        enterKeyHint="next"
+        blurOnSubmit={false}
+        onSubmitEditing={() => priceField.current.focus()}
+        {...fieldProps('name')}
+      />
+      <Field
+        ref={priceField}
         label={registerText.price}
         inputMode="decimal"
         suffix={format.sign}
+        onSubmitEditing={add}
         {...fieldProps('price')}
       />
       {taxes.length > 0 && (
