@@ -70,6 +70,7 @@ export const test = base.extend({
     provide(async (outlet, {staff = 'mia', ...options} = {}) => {
       const page = await openDevice(options);
       await signIn(page, outlet);
+      await page.getByRole('group', {name: 'Staff', exact: true}).waitFor();
       if (staff) {
         await enterPin(
           page,
