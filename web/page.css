@@ -43,6 +43,16 @@ body {
   display: flex;
 }
 
+/* A kept screen holds on to its layout, where the browser can do that. */
+[data-in-sight='false'] {
+  content-visibility: hidden;
+  z-index: -1;
+
+  @supports not (content-visibility: hidden) {
+    display: none;
+  }
+}
+
 /*
  * React Native's defaults, for Box, PlainText, Scroller and Touchable. `:where` lets any style win.
  * `position: relative` is left out, as it costs a layer for each element: one that holds an

@@ -1,12 +1,17 @@
+import once from 'lodash/once.js';
 import {lazyView} from 'common/lazyView.web';
+
+const AFTER_FIRST_PAINT_MS = 50;
 
 const Nothing = () => null;
 
+const importParts = once(async () => {
+  await new Promise(resolve => setTimeout(resolve, AFTER_FIRST_PAINT_MS));
+  return import('./laterParts.js');
+});
+
 const later = name =>
-  lazyView(
-    async () => ({default: (await import('./laterParts.js'))[name]}),
-    Nothing,
-  );
+  lazyView(async () => ({default: (await importParts())[name]}), Nothing);
 
 export const Overlays = later('Overlays');
 export const Sheet = later('Sheet');

@@ -46,7 +46,7 @@ function Scenes({state, descriptors}) {
     const isInSight = index === state.index;
     return (
       (isInSight || (hasTime && ROUTES[name].kept)) && (
-        <Box key={key} style={[styles.scene, !isInSight && styles.hidden]}>
+        <Box key={key} data-in-sight={isInSight} style={styles.scene}>
           {descriptors[key].render()}
         </Box>
       )
@@ -77,7 +77,6 @@ const styles = StyleSheet.create({
   frame: {position: 'relative', flex: 1, flexDirection: 'row'},
   row: {flexDirection: 'row'},
   scene: {...StyleSheet.absoluteFillObject, contain: 'strict'},
-  hidden: {contentVisibility: 'hidden', zIndex: -1},
   sliding: {
     position: 'relative',
     animationDuration: '150ms',

@@ -5,7 +5,7 @@ import {tellStaff} from './notices';
 import {untilDone} from './retry';
 import {batchAnswered, changeStored, restoreNoticed} from './slice';
 
-// Lets the tap be painted first, and keeps the screen responsive while a long queue drains.
+// Keeps the screen responsive while a long queue drains.
 const BREATH_MS = 25;
 const TAPPING_PAUSE_MS = 1000;
 
@@ -51,7 +51,7 @@ export function* pushChanges(store) {
       // Just after a tap is when a batch of a long queue is least in the way of the next.
       yield race([take(changeStored), delay(TAPPING_PAUSE_MS)]);
     }
-    yield delay(BREATH_MS);
+    yield delay(waiting === 0 ? 0 : BREATH_MS);
     yield call(untilDone, pushBatch, store);
     yield put(batchAnswered());
   }

@@ -1,6 +1,7 @@
 import {eventChannel} from 'redux-saga';
 import {
   call,
+  delay,
   fork,
   getContext,
   put,
@@ -19,6 +20,8 @@ import {keepRecentBills} from './recentBills';
 import {resendHeldRecords} from './restore';
 import {untilDone} from './retry';
 import {networkChanged, restoreNoticed} from './slice';
+
+const AFTER_FIRST_PAINT_MS = 25;
 
 // The system's word only prompts a try: what counts as online is that the server answers.
 function* watchNetwork() {
@@ -53,6 +56,7 @@ function* syncWhileSignedIn({payload: phase}) {
     return;
   }
   const store = yield call(outletStore);
+  yield delay(AFTER_FIRST_PAINT_MS);
   yield fork(watchNetwork);
   while (true) {
     yield race([call(exchange, store), take(restoreNoticed)]);
