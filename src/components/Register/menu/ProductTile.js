@@ -127,6 +127,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentFill,
   },
   bottom: {flexDirection: 'row-reverse', alignItems: 'center', gap: spacing.sm},
-  rowEnd: {flexDirection: 'row'},
   price: {flexGrow: 1, flexShrink: 1},
 });
