@@ -1,12 +1,11 @@
 import {useDispatch, useSelector} from 'react-redux';
 import Button from 'common/Button';
-import Row from 'common/Row';
 import Sheet from 'common/Sheet';
 import Text from 'common/Text';
 import ManagerApproval from 'components/StaffPin/ManagerApproval';
-import {commonText} from 'localization/common';
 import {promptText} from 'localization/prompts';
 import {promptAnswered, selectPrompt} from 'store/prompts/slice';
+import QuestionSheet from './QuestionSheet';
 import TextPrompt from './TextPrompt';
 
 const KINDS = {
@@ -46,28 +45,13 @@ function ManagerPrompt({title, onAnswer, onClose}) {
   );
 }
 
-function ConfirmPrompt({
-  title,
-  message,
-  action = commonText.confirm,
-  onAnswer,
-  onClose,
-}) {
-  const confirm = () => onAnswer(true);
+function ConfirmPrompt({title, message, action, onAnswer, onClose}) {
   return (
-    <Sheet
-      size="small"
-      title={title}
-      onClose={onClose}
-      onSubmit={confirm}
-      footer={
-        <Row>
-          <Button grow title={commonText.cancel} onPress={onClose} />
-          <Button grow variant="accent" title={action} onPress={confirm} />
-        </Row>
-      }>
+    <QuestionSheet
+      {...{title, action, onClose}}
+      onSubmit={() => onAnswer(true)}>
       {message ? <Text>{message}</Text> : null}
-    </Sheet>
+    </QuestionSheet>
   );
 }
 

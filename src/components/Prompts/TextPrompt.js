@@ -1,11 +1,9 @@
 import {useState} from 'react';
 import Button from 'common/Button';
 import Field from 'common/Field';
-import Row from 'common/Row';
-import Sheet from 'common/Sheet';
 import {LIMITS} from 'domain/limits';
-import {commonText} from 'localization/common';
 import {promptText} from 'localization/prompts';
+import QuestionSheet from './QuestionSheet';
 
 /** Asks for a few words. One tap on a ready-made choice answers it. */
 export default function TextPrompt({
@@ -25,22 +23,11 @@ export default function TextPrompt({
   const reminder = hasChoices ? promptText.pickOrType : promptText.fillIn;
   const submit = () => (isMissing ? setTried(true) : onAnswer(answer));
   return (
-    <Sheet
-      size="small"
+    <QuestionSheet
       title={title}
+      action={optional && !answer ? promptText.skip : undefined}
       onClose={onClose}
-      onSubmit={submit}
-      footer={
-        <Row>
-          <Button grow title={commonText.cancel} onPress={onClose} />
-          <Button
-            grow
-            variant="accent"
-            title={optional && !answer ? promptText.skip : commonText.confirm}
-            onPress={submit}
-          />
-        </Row>
-      }>
+      onSubmit={submit}>
       {choices?.map(choice => (
         <Button key={choice} title={choice} onPress={() => onAnswer(choice)} />
       ))}
@@ -54,6 +41,6 @@ export default function TextPrompt({
         onChangeText={setText}
         onSubmitEditing={submit}
       />
-    </Sheet>
+    </QuestionSheet>
   );
 }
