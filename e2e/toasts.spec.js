@@ -27,6 +27,9 @@ const coveredButtons = scope =>
       .map(each => each.ariaLabel);
   });
 
+/** A toast that is shown from now on stays, however slow the machine is. */
+const stopTheClock = page => page.clock.pauseAt(Date.now() + 60_000);
+
 test("a phone's toast leaves the header's buttons free, on a sheet and on the page", async ({
   createOutlet,
   openTill,
@@ -36,6 +39,8 @@ test("a phone's toast leaves the header's buttons free, on a sheet and on the pa
   await seatGuests(page, 'T1');
   await addItems(page, 'Salad', LONG_NAME);
   await openCart(page);
+  await expect(sheet(page)).toBeVisible();
+  await stopTheClock(page);
   await lineAction(page, LONG_NAME, /^Remove/);
 
   await expect(button(page, 'Undo')).toBeVisible();
@@ -62,8 +67,10 @@ test('a toast keeps below the change that is still due', async ({
   await addItems(page, 'Soup');
   const {y, height} = await page.getByText('Change due $7.50').boundingBox();
 
+  await stopTheClock(page);
   await sendToKitchen(page);
-  await expect
-    .poll(async () => (await page.getByRole('alert').boundingBox()).y)
-    .toBeGreaterThan(y + height);
+  await page.getByRole('alert').waitFor({state: 'attached'});
+  await page.clock.runFor(1000);
+  const toast = await page.getByRole('alert').boundingBox();
+  expect(toast.y).toBeGreaterThan(y + height);
 });
