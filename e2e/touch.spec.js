@@ -7,6 +7,7 @@ import {button, sheet} from './support/shell.js';
 async function atRegister({createOutlet, openTill}, size) {
   const page = await openTill(await createOutlet(), {hasTouch: true, size});
   await seatGuests(page, 'T1');
+  await productTile(page, 'Soup').waitFor();
   return page;
 }
 
@@ -39,6 +40,17 @@ test('each tap of a finger counts once, and a swipe not at all @ordering', async
   await productTile(page, 'Soup').tap();
   await expect(cartLines(page)).toHaveText([/^3.?Soup/]);
   await expect(field(page, 'Search the menu')).not.toBeFocused();
+});
+
+test('a button dims while a finger is on it @ordering', async ({
+  createOutlet,
+  openTill,
+}) => {
+  const page = await atRegister({createOutlet, openTill});
+  const finger = await touch(button(page, 'Drinks'));
+  await expect(button(page, 'Drinks')).toHaveCSS('opacity', '0.65');
+  await finger.lift();
+  await expect(button(page, 'Drinks')).toHaveCSS('opacity', '1');
 });
 
 test('a finger that rests on a product asks if it is sold out, and orders nothing @ordering', async ({

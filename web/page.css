@@ -90,10 +90,8 @@ body {
   -webkit-user-select: none;
   user-select: none;
 }
-/* Shown at once, a press would be painted on its own, ahead of a quick tap's result. */
-.touchable:active:enabled {
-  box-shadow: inset 0 0 0 200px rgb(128 128 128 / 25%);
-  transition: box-shadow 0s 50ms;
+.touchable[data-pressed] {
+  opacity: 0.65;
 }
 .touchable:disabled {
   opacity: 0.4;

@@ -1,7 +1,9 @@
 const SLACK_PX = 8;
 const GLIDE_MS = 200;
+// Shown at once, a press would flash under every finger that starts to scroll.
+const SHOW_AFTER_MS = 40;
 
-// The press that is under way. Only the browser's click decides on one that is not `plain`.
+// The press that is under way. Only the browser's click decides on one that is not plain.
 let press = {};
 let scrolledAt = -Infinity;
 
@@ -10,14 +12,24 @@ const listen = (type, handle) =>
 
 function stopHolding() {
   clearTimeout(press.holdTimer);
+  clearTimeout(press.showTimer);
+  press.button?.removeAttribute('data-pressed');
 }
 
-listen('pointerdown', ({isPrimary, timeStamp, clientX, clientY}) => {
+listen('pointerdown', ({target, isPrimary, timeStamp, clientX, clientY}) => {
   stopHolding();
   // A touch may be meant to stop a gliding list, and a field is left only by a click.
   const isGliding = press.hasScrolled && timeStamp - scrolledAt < GLIDE_MS;
   const isTyping = document.activeElement?.matches('input, textarea');
-  press = {clientX, clientY, isPlain: isPrimary && !isGliding && !isTyping};
+  const button = target.closest('.touchable:enabled');
+  const show = () => button?.setAttribute('data-pressed', '');
+  press = {
+    button,
+    clientX,
+    clientY,
+    isPlain: isPrimary && !isGliding && !isTyping,
+    showTimer: setTimeout(show, SHOW_AFTER_MS),
+  };
 });
 listen('pointerup', ({clientX, clientY}) => {
   stopHolding();
