@@ -23,6 +23,7 @@ async function editTheMenu(page, stop) {
   await stop(page, 'arranging');
   await button(page, 'Arrange').click();
   await recordRow(page, 'Products', 'Burger').click();
+  await peek(stop, 'picking several', button(page, /^Modifier groups: /));
   await peek(stop, 'deleting', button(page, 'Delete'));
   await fillIn(page, {Name: '', Price: 'abc'});
   await button(page, 'Save').click();
