@@ -149,6 +149,51 @@ test('a mouse drags an item to a new bill @settling', async ({
   await expectBalance(page, '$5.00');
 });
 
+/** A point just inside the far corner of the list that scrolls this element. */
+function farEndOfList(element) {
+  let list = element;
+  while (!/auto|scroll/.test(getComputedStyle(list).overflow)) {
+    list = list.parentElement;
+  }
+  const {right, bottom} = list.getBoundingClientRect();
+  return [right - 2, bottom - 2];
+}
+
+const billHeading = (page, number) =>
+  page.getByRole('heading', {name: `Bill ${number}`});
+
+for (const [size, list, bill] of [
+  ['tablet', 'columns', billHeading],
+  ['phone', 'bills', billHeading],
+  [
+    'phone',
+    'move bar',
+    (page, number) => button(page, `Move to bill ${number}`),
+  ],
+]) {
+  test(`an item held at the end of a ${size}'s ${list} scrolls to a bill out of sight @settling`, async ({
+    createOutlet,
+    openTill,
+  }) => {
+    const page = await openSplit({createOutlet, openTill}, ['Soup', 'Salad'], {
+      size,
+    });
+    for (let count = 2; count < 8; count += 1) {
+      await button(page, 'Add a bill').click();
+    }
+    await splitItem(page, '1× Soup').hover({position: {x: 20, y: 20}});
+    await page.mouse.down();
+    await page.mouse.move(300, 300, {steps: 5});
+    await expect(bill(page, 8)).not.toBeInViewport();
+
+    await page.mouse.move(...(await bill(page, 2).evaluate(farEndOfList)));
+    await expect(bill(page, 8)).toBeInViewport({ratio: 1});
+    await bill(page, 8).hover();
+    await page.mouse.up();
+    await expect(splitItem(page, '1× Soup', 8)).toBeVisible();
+  });
+}
+
 test('a split by amount says what is wrong with an amount @settling', async ({
   createOutlet,
   openTill,

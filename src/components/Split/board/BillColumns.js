@@ -6,6 +6,7 @@ import {useTextScale} from 'common/textSize';
 import {useLayout} from 'common/useLayout';
 import {sizes, spacing} from 'theme';
 import DropTarget from '../drag/DropTarget';
+import EdgeScrollView from '../drag/EdgeScrollView';
 import BillFigures from './BillFigures';
 import BillHeading from './BillHeading';
 
@@ -38,6 +39,7 @@ export default function BillColumns({cards, renderItem, narrowest, adder}) {
         horizontal
         data={cards}
         keyExtractor={card => String(card.number)}
+        renderScrollComponent={props => <EdgeScrollView {...props} />}
         keyboardShouldPersistTaps="handled"
         windowSize={5}
         onLayout={event => setRoom(event.nativeEvent.layout.width)}

@@ -3,6 +3,7 @@ import Text from 'common/Text';
 import {useFormat} from 'store/hooks';
 import {colors, radii, spacing} from 'theme';
 import DropTarget from '../drag/DropTarget';
+import EdgeScrollView from '../drag/EdgeScrollView';
 import BillFigures from './BillFigures';
 import BillHeading from './BillHeading';
 
@@ -25,6 +26,7 @@ export default function BillStack({cards, renderItem, adder}) {
     <SectionList
       sections={cards.map(sectionOf)}
       stickySectionHeadersEnabled={false}
+      renderScrollComponent={props => <EdgeScrollView {...props} />}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={20}
       windowSize={7}

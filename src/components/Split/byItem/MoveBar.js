@@ -2,13 +2,13 @@ import range from 'lodash/range';
 import {StyleSheet} from 'react-native';
 import Box from 'common/Box';
 import Button from 'common/Button';
-import Scroller from 'common/Scroller';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
 import {splitText} from 'localization/split';
 import {useSetting} from 'store/hooks';
 import {spacing} from 'theme';
 import DropTarget from '../drag/DropTarget';
+import EdgeScrollView from '../drag/EdgeScrollView';
 
 /** Every other bill within reach of the item in hand, for when they are not all in sight. */
 export default function MoveBar({arrangement: {draft, piece, actions}}) {
@@ -24,10 +24,10 @@ export default function MoveBar({arrangement: {draft, piece, actions}}) {
         };
   return (
     <Box style={[styles.spaced, !isPhone && styles.wide]}>
-      <Text variant="label" numberOfLines={1}>
+      <Text variant="label" numberOfLines={1} style={!isPhone && styles.words}>
         {splitText.moveItem(piece.line.name)}
       </Text>
-      <Scroller
+      <EdgeScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.spaced}>
@@ -42,7 +42,7 @@ export default function MoveBar({arrangement: {draft, piece, actions}}) {
               />
             </DropTarget>
           ))}
-      </Scroller>
+      </EdgeScrollView>
     </Box>
   );
 }
@@ -50,4 +50,5 @@ export default function MoveBar({arrangement: {draft, piece, actions}}) {
 const styles = StyleSheet.create({
   spaced: {gap: spacing.sm},
   wide: {flexDirection: 'row', alignItems: 'center'},
+  words: {flexShrink: 0, maxWidth: '30%'},
 });

@@ -9,21 +9,12 @@ import Animated, {
 import Icon from 'common/Icon';
 import Text from 'common/Text';
 import {colors, radii, sizes, spacing} from 'theme';
+import {contains, frameOf} from './frames';
 
 export const DragContext = createContext();
 
-const frameOf = view =>
-  new Promise(resolve =>
-    view.measureInWindow((x, y, width, height) =>
-      resolve({x, y, width, height}),
-    ),
-  );
-
-const contains = (frame, {x, y}) =>
-  x >= frame.x &&
-  x <= frame.x + frame.width &&
-  y >= frame.y &&
-  y <= frame.y + frame.height;
+/** The name of the item in hand, if there is one. */
+export const CarriedContext = createContext();
 
 // The smallest target wins: bills that are scrolled away lie under the buttons.
 async function positionAt(targets, point) {
@@ -64,7 +55,9 @@ export default function DragArea({children}) {
         ref={area}
         style={styles.area}
         onLayout={() => area.current && frameOf(area.current).then(setOrigin)}>
-        <DragContext value={drag}>{children}</DragContext>
+        <DragContext value={drag}>
+          <CarriedContext value={carried}>{children}</CarriedContext>
+        </DragContext>
         {carried ? (
           <Animated.View aria-hidden style={[styles.carried, underFinger]}>
             <Icon name="grip-vertical" tone="accent" />

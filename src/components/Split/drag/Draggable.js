@@ -1,4 +1,4 @@
-import {useContext} from 'react';
+import {useContext, useEffect, useEffectEvent, useRef} from 'react';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -9,14 +9,20 @@ const SLACK = 8;
 /** With `sideways`, only a sideways pull starts a drag, so the list under it still scrolls. */
 export default function Draggable({name, sideways, onLift, onDrop, ...view}) {
   const {finger, carry, positionAt} = useContext(DragContext);
+  const isCarried = useRef(false);
   const lift = () => {
+    isCarried.current = true;
     carry(name);
     onLift();
   };
   const drop = async point => {
+    isCarried.current = false;
     carry(undefined);
     onDrop(point ? await positionAt(point) : undefined);
   };
+  // A list stops drawing a row that it has scrolled far from, and its gesture ends unheard.
+  const putBack = useEffectEvent(() => isCarried.current && drop(null));
+  useEffect(() => () => putBack(), []);
   const pan = usePanGesture({
     activeOffsetX: [-SLACK, SLACK],
     activeOffsetY: sideways ? undefined : [-SLACK, SLACK],
