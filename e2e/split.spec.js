@@ -160,7 +160,7 @@ function farEndOfList(element) {
 }
 
 const billHeading = (page, number) =>
-  page.getByRole('heading', {name: `Bill ${number}`});
+  page.getByRole('heading', {name: `Bill ${number}`, exact: true});
 
 for (const [size, list, bill] of [
   ['tablet', 'columns', billHeading],
@@ -193,6 +193,28 @@ for (const [size, list, bill] of [
     await expect(splitItem(page, '1× Soup', 8)).toBeVisible();
   });
 }
+
+test('an item stays in hand however far the bills scroll under it @settling', async ({
+  createOutlet,
+  openTill,
+}) => {
+  const page = await openSplit({createOutlet, openTill}, ['Soup', 'Salad'], {
+    viewport: {width: 900, height: 600},
+  });
+  for (let count = 2; count < 12; count += 1) {
+    await button(page, 'Add a bill').click();
+  }
+  await expect(billHeading(page, 12)).toBeInViewport();
+  await billHeading(page, 1).scrollIntoViewIfNeeded();
+  await moveItem(page, '1× Soup', {to: 'new'});
+  await splitItem(page, '1× Soup', 13).hover();
+  await page.mouse.down();
+  await page.mouse.move(125, 300, {steps: 5});
+  await expect(billHeading(page, 1)).toBeInViewport({ratio: 1});
+  await billHeading(page, 2).hover();
+  await page.mouse.up();
+  await expect(splitItem(page, '1× Soup', 2)).toBeVisible();
+});
 
 test('a split by amount says what is wrong with an amount @settling', async ({
   createOutlet,

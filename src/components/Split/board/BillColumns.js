@@ -7,6 +7,7 @@ import {useLayout} from 'common/useLayout';
 import {sizes, spacing} from 'theme';
 import DropTarget from '../drag/DropTarget';
 import EdgeScrollView from '../drag/EdgeScrollView';
+import {useWindowSize} from '../drag/useWindowSize';
 import BillFigures from './BillFigures';
 import BillHeading from './BillHeading';
 
@@ -41,7 +42,7 @@ export default function BillColumns({cards, renderItem, narrowest, adder}) {
         keyExtractor={card => String(card.number)}
         renderScrollComponent={props => <EdgeScrollView {...props} />}
         keyboardShouldPersistTaps="handled"
-        windowSize={5}
+        windowSize={useWindowSize(5)}
         onLayout={event => setRoom(event.nativeEvent.layout.width)}
         style={styles.fill}
         contentContainerStyle={styles.columns}

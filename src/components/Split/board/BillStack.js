@@ -4,6 +4,7 @@ import {useFormat} from 'store/hooks';
 import {colors, radii, spacing} from 'theme';
 import DropTarget from '../drag/DropTarget';
 import EdgeScrollView from '../drag/EdgeScrollView';
+import {useWindowSize} from '../drag/useWindowSize';
 import BillFigures from './BillFigures';
 import BillHeading from './BillHeading';
 
@@ -29,7 +30,7 @@ export default function BillStack({cards, renderItem, adder}) {
       renderScrollComponent={props => <EdgeScrollView {...props} />}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={20}
-      windowSize={7}
+      windowSize={useWindowSize(7)}
       style={styles.list}
       renderSectionHeader={({section: {card}}) =>
         slice(

@@ -20,7 +20,7 @@ export default function Draggable({name, sideways, onLift, onDrop, ...view}) {
     carry(undefined);
     onDrop(point ? await positionAt(point) : undefined);
   };
-  // A list stops drawing a row that it has scrolled far from, and its gesture ends unheard.
+  // Turning a tablet draws the rows anew, and the old one's gesture ends unheard.
   const putBack = useEffectEvent(() => isCarried.current && drop(null));
   useEffect(() => () => putBack(), []);
   const pan = usePanGesture({
