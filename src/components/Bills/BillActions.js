@@ -1,16 +1,13 @@
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from 'common/Button';
 import Row from 'common/Row';
 import {useToday} from 'common/useToday';
-import EditPaymentsSheet from 'components/EditPayments/EditPaymentsSheet';
-import RefundSheet from 'components/Refund/RefundSheet';
 import {balanceCents, isEditable, isOpen} from 'domain/orders/status';
 import {isPastCorrecting} from 'domain/payments/records';
 import {offersRefund} from 'domain/refunds';
 import {billsText} from 'localization/bills';
-import {editPayments, openReceipt, takeBalance} from 'store/history/sagas';
+import {openReceipt, takeBalance} from 'store/history/sagas';
 import {useFlow, useFormat, usePerform} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
 import {showOrder} from 'store/register/sagas';
@@ -63,30 +60,18 @@ function useActions(order, openSheet) {
   ].filter(Boolean);
 }
 
-export default function BillActions({order, disabled}) {
-  const [sheet, setSheet] = useState(null);
-  const close = () => setSheet(null);
+export default function BillActions({order, disabled, onCorrect}) {
   return (
-    <>
-      <Row wrap>
-        {useActions(order, setSheet).map(action => (
-          <Button
-            key={action.title}
-            {...action}
-            disabled={disabled}
-            style={styles.action}
-          />
-        ))}
-      </Row>
-      {sheet === 'edit' && (
-        <EditPaymentsSheet
-          order={order}
-          saveFlow={editPayments}
-          onClose={close}
+    <Row wrap>
+      {useActions(order, onCorrect).map(action => (
+        <Button
+          key={action.title}
+          {...action}
+          disabled={disabled}
+          style={styles.action}
         />
-      )}
-      {sheet === 'refund' && <RefundSheet orderId={order.id} onClose={close} />}
-    </>
+      ))}
+    </Row>
   );
 }
 

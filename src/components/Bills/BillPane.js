@@ -5,7 +5,6 @@ import Row from 'common/Row';
 import Scroller from 'common/Scroller';
 import Sheet from 'common/Sheet';
 import Text from 'common/Text';
-import {useLayout} from 'common/useLayout';
 import {wasSplit} from 'domain/orders/status';
 import {billsText} from 'localization/bills';
 import {payingText} from 'localization/paying';
@@ -13,9 +12,16 @@ import {useOrderTitle} from 'store/hooks';
 import BillActions from './BillActions';
 import BillDetail from './BillDetail';
 
-/** The chosen bill over its actions: a column on a tablet, a sheet on a phone. */
-export default function BillPane({order, isHeld, isOutOfReach, onSelect}) {
-  const {isPhone} = useLayout();
+/** The chosen bill over its actions: a column, or `asSheet` with any further sheet as its child. */
+export default function BillPane({
+  order,
+  isHeld,
+  isOutOfReach,
+  asSheet,
+  onSelect,
+  onCorrect,
+  children,
+}) {
   const titleOf = useOrderTitle();
   const name = order ? titleOf(order) : billsText.title;
   const heading = order?.receiptNumber
@@ -30,16 +36,17 @@ export default function BillPane({order, isHeld, isOutOfReach, onSelect}) {
     (isOutOfReach ? (
       <Text tone="muted">{billsText.readOnly}</Text>
     ) : (
-      <BillActions order={order} disabled={!isHeld} />
+      <BillActions order={order} disabled={!isHeld} onCorrect={onCorrect} />
     ));
 
-  return isPhone ? (
+  return asSheet ? (
     <Sheet
       {...heading}
       tall
       footer={actions}
       onClose={() => onSelect(undefined)}>
       {body}
+      {children}
     </Sheet>
   ) : (
     <>

@@ -1,13 +1,16 @@
 import isEmpty from 'lodash/isEmpty';
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import EmptyState from 'common/EmptyState';
 import ManagersOnly from 'common/ManagersOnly';
 import Screen from 'common/Screen';
 import ScreenHeader from 'common/ScreenHeader';
 import StatusBadges from 'common/StatusBadges';
 import {useLayout} from 'common/useLayout';
+import EditPaymentsSheet from 'components/EditPayments/EditPaymentsSheet';
+import RefundSheet from 'components/Refund/RefundSheet';
 import {matchesBillFilter} from 'domain/history';
 import {billsText} from 'localization/bills';
+import {editPayments} from 'store/history/sagas';
 import {sizes} from 'theme';
 import BillFilters from './BillFilters';
 import BillList from './BillList';
@@ -41,11 +44,29 @@ function History({choices, selectedId, onSelect}) {
     bill.order &&
     !isEmpty(choices.limits) &&
     !matchesBillFilter(bill.order, choices.limits);
-  const pane =
-    selectedId && !isHidden ? (
-      <BillPane key={selectedId} {...bill} onSelect={onSelect} />
-    ) : null;
-  const side = pane ?? (
+  const [correction, setCorrection] = useState(null);
+  const form = correction && correction.orderId === bill.order?.id && (
+    <CorrectionSheet
+      kind={correction.kind}
+      order={bill.order}
+      onClose={() => setCorrection(null)}
+    />
+  );
+  // Under an open form the pane keeps its shape, so that turning a tablet loses nothing typed.
+  const asSheet = form ? correction.isOverSheet : isPhone;
+  const pane = selectedId && !isHidden && (
+    <BillPane
+      key={selectedId}
+      {...bill}
+      asSheet={asSheet}
+      onSelect={onSelect}
+      onCorrect={kind =>
+        setCorrection({kind, orderId: selectedId, isOverSheet: asSheet})
+      }>
+      {form}
+    </BillPane>
+  );
+  const side = (!asSheet && pane) || (
     <EmptyState icon="receipt-text" message={billsText.pickOne} />
   );
 
@@ -63,7 +84,19 @@ function History({choices, selectedId, onSelect}) {
         selectedId={selectedId}
         onSelect={onSelect}
       />
-      {isPhone && pane}
+      {asSheet ? pane : form}
     </Screen>
+  );
+}
+
+function CorrectionSheet({kind, order, onClose}) {
+  return kind === 'refund' ? (
+    <RefundSheet orderId={order.id} onClose={onClose} />
+  ) : (
+    <EditPaymentsSheet
+      order={order}
+      saveFlow={editPayments}
+      onClose={onClose}
+    />
   );
 }

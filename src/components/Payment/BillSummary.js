@@ -1,23 +1,21 @@
-import {memo, useRef, useState} from 'react';
+import {memo, useRef} from 'react';
 import {FlatList, ScrollView, StyleSheet} from 'react-native';
 import Box from 'common/Box';
 import IconButton from 'common/IconButton';
 import Row from 'common/Row';
 import Text from 'common/Text';
 import Totals from 'common/Totals';
-import EditPaymentsSheet from 'components/EditPayments/EditPaymentsSheet';
 import {balanceCents, paidCents} from 'domain/orders/status';
 import {standingPayments} from 'domain/payments/records';
 import {billedLines} from 'domain/totals';
 import {paymentEditText, paymentText} from 'localization/payment';
 import {useFormat} from 'store/hooks';
-import {correctTenders} from 'store/payment/sagas';
 import {colors, radii, spacing} from 'theme';
 import BillLine from './BillLine';
 import PaymentRow from './PaymentRow';
 
 /** What is being paid for, and what has been paid so far. */
-function BillSummary({order}) {
+function BillSummary({order, onEdit}) {
   return (
     <>
       <FlatList
@@ -28,15 +26,16 @@ function BillSummary({order}) {
         )}
       />
       <Totals order={order} />
-      {standingPayments(order).length > 0 && <Payments order={order} />}
+      {standingPayments(order).length > 0 && (
+        <Payments order={order} onEdit={onEdit} />
+      )}
     </>
   );
 }
 
-function Payments({order}) {
+function Payments({order, onEdit}) {
   const {amount} = useFormat();
   const list = useRef(null);
-  const [isEditing, setEditing] = useState(false);
   return (
     <Box style={[styles.payments, styles.yielding]}>
       <Text role="heading" aria-level={3} variant="strong">
@@ -59,20 +58,13 @@ function Payments({order}) {
                   payment.methodName,
                   amount(payment.amountCents),
                 )}
-                onPress={() => setEditing(true)}
+                onPress={onEdit}
               />
             }
           />
         ))}
       </ScrollView>
       <Progress order={order} />
-      {isEditing && (
-        <EditPaymentsSheet
-          order={order}
-          saveFlow={correctTenders}
-          onClose={() => setEditing(false)}
-        />
-      )}
     </Box>
   );
 }

@@ -8,32 +8,43 @@ import StatusBadges from 'common/StatusBadges';
 import Text from 'common/Text';
 import {useHardwareKeys} from 'common/useHardwareKeys';
 import {useLayout} from 'common/useLayout';
+import EditPaymentsSheet from 'components/EditPayments/EditPaymentsSheet';
 import {balanceCents, hasPayments, isEditable} from 'domain/orders/status';
 import {paymentText} from 'localization/payment';
 import {useFlow, useOrderTitle} from 'store/hooks';
-import {backFromPayment} from 'store/payment/sagas';
+import {backFromPayment, correctTenders} from 'store/payment/sagas';
 import {sizes, spacing} from 'theme';
 import BillSummary from './BillSummary';
+import DivideSheet from './DivideSheet';
 import NothingDue from './NothingDue';
 import PaidSoFar from './PaidSoFar';
 import PartChips from './PartChips';
 import TenderEntry from './TenderEntry';
 import TenderOptions from './TenderOptions';
+import TipSheet from './TipSheet';
 import {useTender} from './useTender';
 
 export default function OpenBill({order}) {
   const {isPhone, width} = useLayout();
   const [isBillShown, setBillShown] = useState(false);
+  // Opened from here, as the buttons move when a tablet is turned, and would take their sheets away.
+  const [sheet, setSheet] = useState(null);
   const tender = useTender(order);
   const isDue = balanceCents(order) > 0;
-  const options = isDue && <TenderOptions order={order} tender={tender} />;
+  const options = isDue && <TenderOptions tender={tender} onOpen={setSheet} />;
   const showBill = useCallback(() => setBillShown(true), []);
+  const edit = useCallback(() => setSheet('edit'), []);
+  const summary = <BillSummary order={order} onEdit={edit} />;
+  const sheetProps = {order, onClose: () => setSheet(null)};
+  const editor = sheet === 'edit' && (
+    <EditPaymentsSheet {...sheetProps} saveFlow={correctTenders} />
+  );
   const side = (
     <>
       <Text role="heading" aria-level={2} variant="heading">
         {paymentText.bill}
       </Text>
-      <BillSummary order={order} />
+      {summary}
       {options}
     </>
   );
@@ -55,13 +66,20 @@ export default function OpenBill({order}) {
       ) : (
         <NothingDue order={order} />
       )}
-      {isPhone && isBillShown && (
+      {isDue && sheet === 'tip' && <TipSheet {...sheetProps} tender={tender} />}
+      {isDue && sheet === 'divide' && (
+        <DivideSheet {...sheetProps} tender={tender} />
+      )}
+      {isBillShown ? (
         <Sheet
           title={paymentText.bill}
           scroll={false}
           onClose={() => setBillShown(false)}>
-          <BillSummary order={order} />
+          {summary}
+          {editor}
         </Sheet>
+      ) : (
+        editor
       )}
     </Screen>
   );

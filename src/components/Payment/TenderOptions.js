@@ -1,21 +1,16 @@
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Chip from 'common/Chip';
 import Row from 'common/Row';
 import {paymentText} from 'localization/payment';
 import {useFormat, useSetting} from 'store/hooks';
 import {spacing} from 'theme';
-import DivideSheet from './DivideSheet';
-import TipSheet from './TipSheet';
 
 /** What shapes the next tender: a tip, keeping the change, and dividing the rest. */
-export default function TenderOptions({order, tender}) {
+export default function TenderOptions({tender, onOpen}) {
   const format = useFormat();
   const takesTips = useSetting('tip.enabled');
   const offersKeeping = useSetting('tip.keepChange') && takesTips;
-  const [sheet, setSheet] = useState(null);
   const {tipCents, sharing, keepsChange, changeCents} = tender;
-  const sheetProps = {order, tender, onClose: () => setSheet(null)};
   return (
     <Row style={styles.options}>
       {takesTips && (
@@ -26,7 +21,7 @@ export default function TenderOptions({order, tender}) {
               : paymentText.addTip
           }
           selected={tipCents > 0}
-          onPress={() => setSheet('tip')}
+          onPress={() => onOpen('tip')}
         />
       )}
       {offersKeeping && (
@@ -45,10 +40,8 @@ export default function TenderOptions({order, tender}) {
             : paymentText.divide
         }
         selected={Boolean(sharing)}
-        onPress={() => setSheet('divide')}
+        onPress={() => onOpen('divide')}
       />
-      {sheet === 'tip' && <TipSheet {...sheetProps} />}
-      {sheet === 'divide' && <DivideSheet {...sheetProps} />}
     </Row>
   );
 }

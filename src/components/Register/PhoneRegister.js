@@ -1,14 +1,12 @@
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {useFocusEffect} from '@react-navigation/native';
 import Button from 'common/Button';
 import IconButton from 'common/IconButton';
 import Row from 'common/Row';
 import Screen from 'common/Screen';
 import ScreenHeader from 'common/ScreenHeader';
 import SearchField from 'common/SearchField';
-import Sheet from 'common/Sheet';
 import {useHardwareKeys} from 'common/useHardwareKeys';
 import {orderText} from 'localization/ordering';
 import {registerText} from 'localization/register';
@@ -16,20 +14,14 @@ import {useFlow, useSetting} from 'store/hooks';
 import {goHome} from 'store/register/sagas';
 import {selectItemCount} from 'store/register/selectors';
 import {spacing} from 'theme';
-import CartFooter from './cart/CartFooter';
-import CartLines from './cart/CartLines';
 import FireButton from './cart/FireButton';
-import OrderMenuButton from './cart/OrderMenuButton';
 import SendAndPay from './cart/SendAndPay';
 import Menu from './menu/Menu';
 import OrderStrip from './OrderStrip';
 import PlacementBar from './PlacementBar';
-import RegisterSheets from './sheets/RegisterSheets';
 import {useOrderHeading} from './useOrderHeading';
 
-export default function PhoneRegister() {
-  const [showsCart, setShowsCart] = useState(false);
-  useFocusEffect(useCallback(() => () => setShowsCart(false), []));
+export default function PhoneRegister({onShowCart}) {
   return (
     <Screen style={styles.screen}>
       <SearchableMenu />
@@ -37,14 +29,9 @@ export default function PhoneRegister() {
       <OrderStrip onlyWithOthers />
       <FireButton />
       <Row>
-        <CartButton onPress={() => setShowsCart(true)} />
+        <CartButton onPress={onShowCart} />
         <SendAndPay isCompact />
       </Row>
-      {showsCart ? (
-        <CartSheet onClose={() => setShowsCart(false)} />
-      ) : (
-        <RegisterSheets />
-      )}
     </Screen>
   );
 }
@@ -107,21 +94,6 @@ function CartButton({onPress}) {
       onPress={onPress}
       style={styles.cartButton}
     />
-  );
-}
-
-function CartSheet({onClose}) {
-  return (
-    <Sheet
-      {...useOrderHeading()}
-      tall
-      scroll={false}
-      headerRight={<OrderMenuButton />}
-      footer={<CartFooter />}
-      onClose={onClose}>
-      <CartLines />
-      <RegisterSheets />
-    </Sheet>
   );
 }
 

@@ -15,7 +15,6 @@ import OrderMenuButton from './cart/OrderMenuButton';
 import Menu from './menu/Menu';
 import OrderStrip from './OrderStrip';
 import PlacementBar from './PlacementBar';
-import RegisterSheets from './sheets/RegisterSheets';
 import {useOrderHeading} from './useOrderHeading';
 
 const LARGEST_CART_SHARE = 0.42;
@@ -31,7 +30,6 @@ export default function TabletRegister() {
       sideFirst={cartSide === 'left'}>
       <SearchableMenu />
       <OrderStrip />
-      <RegisterSheets />
     </Screen>
   );
 }
