@@ -16,6 +16,7 @@ import {tileFacts} from './tileFacts';
 
 const TONES = {free: 'green', occupied: 'blue', billing: 'amber'};
 const SHORT_LABEL = 5;
+const SHORT_TOTAL = 7;
 
 const NowContext = createContext(0);
 
@@ -55,6 +56,8 @@ function TileFace({
   // Where the label needs the whole first line, the status goes below it.
   const isStacked = isNarrow || table.label.length > SHORT_LABEL;
   const note = dotted(isStacked && facts.status, facts.split, facts.waiter);
+  // The badge gives up its word before a total is cut short.
+  const isTight = isNarrow || facts.total?.length > SHORT_TOTAL;
   return (
     <Touchable
       label={[table.label, ...Object.values(facts)].filter(Boolean).join(', ')}
@@ -96,9 +99,9 @@ function TileFace({
         {facts.unsent && (
           <Badge
             tone="inverse"
-            icon={isNarrow && 'send'}
-            title={isNarrow ? summary.unsentCount : facts.unsent}
-            style={[styles.unsent, isNarrow && styles.tight]}
+            icon={isTight && 'send'}
+            title={isTight ? summary.unsentCount : facts.unsent}
+            style={[styles.unsent, isTight && styles.tight]}
           />
         )}
       </Box>

@@ -9,7 +9,7 @@ import {paymentText} from 'localization/payment';
 import {useFormat, useOrderTitle, useRecord} from 'store/hooks';
 import {selectChangeDue} from 'store/payment/selectors';
 import {changeGiven} from 'store/payment/slice';
-import {colors, spacing} from 'theme';
+import {colors, sizes, spacing} from 'theme';
 
 /** The last tender's change, above whichever screen follows, until it is given or the next is taken. */
 export default function ChangeDue({style}) {
@@ -46,8 +46,8 @@ function Strip({orderId, changeCents, style}) {
 
 const styles = StyleSheet.create({
   strip: {
+    minHeight: sizes.touchLarge,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
     backgroundColor: colors.greenTint,
   },
   words: {flex: 1, minWidth: 0},
