@@ -204,9 +204,9 @@ test('an item stays in hand however far the bills scroll under it @settling', as
   for (let count = 2; count < 12; count += 1) {
     await button(page, 'Add a bill').click();
   }
-  await expect(billHeading(page, 12)).toBeInViewport();
-  await billHeading(page, 1).scrollIntoViewIfNeeded();
+  await expect(billHeading(page, 12)).toBeInViewport({ratio: 1});
   await moveItem(page, '1× Soup', {to: 'new'});
+  await expect(billHeading(page, 13)).toBeInViewport({ratio: 1});
   await splitItem(page, '1× Soup', 13).hover();
   await page.mouse.down();
   await page.mouse.move(125, 300, {steps: 5});

@@ -40,6 +40,12 @@ export default function BillColumns({cards, renderItem, narrowest, adder}) {
         horizontal
         data={cards}
         keyExtractor={card => String(card.number)}
+        // Makes room for a new column before it is drawn, so that the list can scroll to it.
+        getItemLayout={(_, index) => ({
+          index,
+          length: width,
+          offset: index * (width + spacing.md),
+        })}
         renderScrollComponent={props => <EdgeScrollView {...props} />}
         keyboardShouldPersistTaps="handled"
         windowSize={useWindowSize(5)}
