@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {changeText} from '../../../localization/changes.js';
-import {Id, Instant} from '../../limits.js';
+import {Id, Instant, LIMITS, textUpTo} from '../../limits.js';
 import {lockAfterWrongPin, withWrongPin} from '../../staff/lockout.js';
 
 // The current record, not the device's copy: writing that back would undo a
@@ -10,10 +10,19 @@ const currentStaff = (tx, id) =>
 
 export const staffChanges = {
   'staff.pinFailed': {
-    schema: v.object({staffId: Id, lockedUntil: v.nullish(Instant)}),
+    schema: v.object({
+      staffId: Id,
+      pinHash: v.nullish(textUpTo(LIMITS.noteLength)),
+      lockedUntil: v.nullish(Instant),
+    }),
     needsNoStaff: true,
     apply(tx, {staffId}) {
       const staff = currentStaff(tx, staffId);
+      const pinHash = staff.pinHash ?? null;
+      // Guesses at a forgotten PIN may arrive after the new one, and must not lock that.
+      if (tx.pin('pinHash', () => pinHash) !== pinHash) {
+        return;
+      }
       const lockByCount = lockAfterWrongPin(staff, {
         at: tx.at,
         wrongPins: tx.setting('staff.wrongPins'),

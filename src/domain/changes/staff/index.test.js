@@ -53,3 +53,12 @@ test('a wrong PIN entered offline undoes no edit made meanwhile', () => {
     failedAttempts: 1,
   });
 });
+
+test('guesses at an old PIN do not lock the one that replaced it', () => {
+  const server = openTill();
+  const bar = server.copy('B');
+  fail(bar, 5);
+  server.put('staff', {...server.get('staff', 'carl'), pinHash: 'new'});
+  deliver(bar, server);
+  expect(server.get('staff', 'carl')).toMatchObject(UNLOCKED);
+});
