@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import {memo, useMemo} from 'react';
+import {memo, useDeferredValue, useMemo} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Chip from 'common/Chip';
@@ -64,7 +64,8 @@ const renderChip = ({item: {id, title, length}}) => (
 /** Every open order, one tap away. */
 export default function OrderStrip({onlyWithOthers}) {
   const run = useFlow();
-  const tabs = useSelector(selectOrderTabs);
+  // An order that has just been opened is drawn before its chip.
+  const tabs = useDeferredValue(useSelector(selectOrderTabs));
   const currentId = useSelector(selectCurrentOrderId);
   const offersTakeaway = useSelector(selectOffersTakeaway);
   const scale = useTextScale();
