@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {radii, spacing, tones} from 'theme';
+import {radii, sizes, spacing, tones} from 'theme';
 import Box from './Box';
 import Icon from './Icon';
 import Text from './Text';
@@ -27,7 +27,7 @@ export default function Banner({
 
 const styles = StyleSheet.create({
   banner: {
-    minHeight: 40,
+    minHeight: sizes.banner,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -31,18 +31,20 @@ const CONFIG = {
 
 const useIsInSheet = () => useContext(LayerContext).level > 0;
 
-/** A toast keeps below the change due, which tops the page or follows the offline banner. */
-function useRoomForChange() {
-  const strip = sizes.touchLarge * useTextScale();
-  const strips = useSelector(
-    state => selectChangeDue(state) && (selectOnline(state) ? 1 : 2),
+/** A toast keeps below the offline banner and the change due, which top the page. */
+function useRoomForNotices() {
+  const scale = useTextScale();
+  const room = useSelector(
+    state =>
+      (selectOnline(state) ? 0 : sizes.banner) +
+      (selectChangeDue(state) ? sizes.touchLarge : 0),
   );
-  return !useIsInSheet() && strips ? strips * strip : 0;
+  return useIsInSheet() ? 0 : room * scale;
 }
 
 export default function ToastHost() {
   const {top} = useSafeAreaInsets();
-  const roomForChange = useRoomForChange();
+  const roomForNotices = useRoomForNotices();
   useEffect(() => hostToasts(Toast.show), []);
   return (
     <Toast
@@ -50,7 +52,7 @@ export default function ToastHost() {
       config={CONFIG}
       animationConfig={AT_ONCE}
       swipeable={false}
-      topOffset={top + roomForChange + spacing.md}
+      topOffset={top + roomForNotices + spacing.md}
     />
   );
 }
