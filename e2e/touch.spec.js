@@ -1,6 +1,7 @@
 import {field} from './support/admin.js';
 import {expect, test} from './support/fixtures.js';
-import {seatGuests} from './support/floor.js';
+import {openTable, seatGuests} from './support/floor.js';
+import {amountGiven, methodButton} from './support/payment.js';
 import {cartLines, payButton, productTile} from './support/register.js';
 import {button, sheet} from './support/shell.js';
 
@@ -40,6 +41,40 @@ test('each tap of a finger counts once, and a swipe not at all @ordering', async
   await productTile(page, 'Soup').tap();
   await expect(cartLines(page)).toHaveText([/^3.?Soup/]);
   await expect(field(page, 'Search the menu')).not.toBeFocused();
+});
+
+/** The taps carry their own times, 0.1 s apart, and the second waits for what the first brings. */
+async function doubleTap(target, outcome) {
+  await expect(target).toBeEnabled();
+  const {x, y} = await target.boundingBox();
+  const screen = await target.page().context().newCDPSession(target.page());
+  const tapAt = async timestamp => {
+    const send = (type, ...touchPoints) =>
+      screen.send('Input.dispatchTouchEvent', {type, touchPoints, timestamp});
+    await send('touchStart', {x: x + 20, y: y + 20});
+    await send('touchEnd');
+  };
+  const now = Date.now() / 1000;
+  await tapAt(now - 0.1);
+  await outcome.waitFor();
+  await tapAt(now);
+}
+
+test('a double tap does not press what its first half brings up @ordering', async ({
+  createOutlet,
+  openTill,
+}) => {
+  const page = await openTill(await createOutlet(), {
+    hasTouch: true,
+    size: 'phone',
+  });
+  await openTable(page, 'T1');
+  await doubleTap(button(page, '5 guests'), productTile(page, 'Wine'));
+  await productTile(page, 'Soup').click();
+  await button(page, 'Pay $5.00').click();
+  await amountGiven(page).fill('20');
+  await doubleTap(methodButton(page, 'Cash'), button(page, 'Done'));
+  await expect(page.getByTestId('outcome')).toContainText('$15.00');
 });
 
 test('a button dims while a finger is on it @ordering', async ({

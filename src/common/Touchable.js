@@ -1,4 +1,15 @@
 import {Pressable, StyleSheet} from 'react-native';
+import {isStrayTap} from './strayTap';
+
+// A press by a key or a screen reader has no place.
+const isStray = ({currentTarget, nativeEvent: touch} = {}) =>
+  touch?.pageX &&
+  isStrayTap({
+    control: currentTarget,
+    at: touch.timestamp,
+    x: touch.pageX,
+    y: touch.pageY,
+  });
 
 /** The base of every control: a button that shows it is pressed or disabled. */
 export default function Touchable({
@@ -6,6 +17,7 @@ export default function Touchable({
   selected,
   disabled,
   style,
+  onPress,
   ...props
 }) {
   return (
@@ -16,6 +28,7 @@ export default function Touchable({
       aria-pressed={selected}
       accessibilityState={{selected}}
       disabled={disabled}
+      onPress={event => isStray(event) || onPress?.(event)}
       {...props}
       style={({pressed}) => [
         style,

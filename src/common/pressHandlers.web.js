@@ -1,3 +1,5 @@
+import {isStrayTap} from './strayTap';
+
 const SLACK_PX = 8;
 const GLIDE_MS = 200;
 // Shown at once, a press would flash under every finger that starts to scroll.
@@ -31,8 +33,11 @@ listen('pointerdown', ({target, isPrimary, timeStamp, clientX, clientY}) => {
     showTimer: setTimeout(show, SHOW_AFTER_MS),
   };
 });
-listen('pointerup', ({clientX, clientY}) => {
+listen('pointerup', ({clientX, clientY, pointerType, timeStamp}) => {
   stopHolding();
+  press.isSpent ||=
+    pointerType === 'touch' &&
+    isStrayTap({control: press.button, at: timeStamp, x: clientX, y: clientY});
   press.isPlain &&=
     Math.hypot(clientX - press.clientX, clientY - press.clientY) < SLACK_PX;
 });
@@ -46,7 +51,7 @@ const holdHandlers = (onLongPress, delay) => ({
   onPointerDown({button}) {
     if (button === 0) {
       press.holdTimer = setTimeout(() => {
-        press.isLong = true;
+        press.isSpent = true;
         onLongPress();
       }, delay);
     }
@@ -61,7 +66,7 @@ export const pressHandlers = (onPress, onLongPress, delay) => ({
     if (press.isPlain && event.cancelable) {
       press.isPlain = false;
       event.preventDefault();
-      if (!press.isLong) {
+      if (!press.isSpent) {
         onPress?.(event);
       }
     }
@@ -69,7 +74,7 @@ export const pressHandlers = (onPress, onLongPress, delay) => ({
   onClick(event) {
     event.stopPropagation();
     const isByKey = event.detail === 0;
-    if (isByKey || !press.isLong) {
+    if (isByKey || !press.isSpent) {
       onPress?.(event);
     }
   },
