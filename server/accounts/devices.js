@@ -1,4 +1,3 @@
-import differenceBy from 'lodash/differenceBy.js';
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 import times from 'lodash/times.js';
@@ -18,30 +17,17 @@ export function letterAt(index) {
   return rounds === 0 ? last : letterAt(rounds - 1) + last;
 }
 
-/**
- * Devices that signed in after the backup that was restored. They keep their sessions, and
- * may still be numbering receipts with the first letters that seem free.
- */
-async function countForgotten({db, outletId}, devices) {
-  const sessions = await db
-    .selectFrom('sessions')
-    .select('device_id as id')
-    .distinct()
-    .where('outlet_id', '=', outletId)
-    .execute();
-  return differenceBy(sessions, devices, 'id').length;
-}
+// Devices that a restored backup lacks may hold the next letters, so each restore
+// goes on from a place of its own among the pairs of letters.
+const firstIndex = epoch =>
+  epoch ? ALPHABET.length + (epoch % ALPHABET.length ** 2) : 0;
 
-async function freeLetter(ledger, devices, wanted) {
+function freeLetter({epoch}, devices, wanted) {
   const taken = new Set(devices.map(({letter}) => letter));
-  if (wanted && !taken.has(wanted)) {
-    return wanted;
-  }
-  const forgotten = await countForgotten(ledger, devices);
-  const free = times(taken.size + forgotten + 1, letterAt).filter(
-    letter => !taken.has(letter),
+  const next = times(taken.size + 1, step =>
+    letterAt(firstIndex(epoch) + step),
   );
-  return free[forgotten];
+  return [wanted, ...next].find(letter => letter && !taken.has(letter));
 }
 
 /** Signs a device in to the ledger's outlet. A device that is known keeps its letter. */
@@ -53,7 +39,7 @@ export async function admitDevice(ledger, asked) {
   const device = {
     id,
     name: asked.name || known?.name || serverText.deviceUnnamed,
-    letter: known?.letter ?? (await freeLetter(ledger, devices, asked.letter)),
+    letter: known?.letter ?? freeLetter(ledger, devices, asked.letter),
   };
   ledger.put('device', id, device);
   const token = await startSession(db, {outletId, deviceId: id, now});

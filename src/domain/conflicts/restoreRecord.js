@@ -88,11 +88,29 @@ function restoreOrder(tx, copy) {
   }
 }
 
+/** A record's place in history. One that was given back keeps its old place until it is changed. */
+export const madeAtSeq = ({seq, data: {restored}}) =>
+  restored?.asSeq === seq ? restored.fromSeq : seq;
+
+/** The newest copy stands, in whatever order the devices return. */
+function restoreOther(tx, kind, data, fromSeq = tx.source.seq + 1) {
+  const current = tx.get(kind, data.id);
+  const isOutdated =
+    current && fromSeq <= madeAtSeq(tx.source.entry(kind, data.id));
+  if (!isOutdated && !current?.resolvedAt) {
+    tx.put(kind, {...data, restored: {fromSeq, asSeq: tx.source.seq + 1}});
+  }
+}
+
 /** After the server went back to a backup, a device gives it a record that it had confirmed. */
 export const restoreRecord = {
-  schema: v.object({kind: v.picklist(Object.keys(SCHEMAS)), data: v.unknown()}),
+  schema: v.object({
+    kind: v.picklist(Object.keys(SCHEMAS)),
+    data: v.unknown(),
+    seq: v.optional(Counter),
+  }),
   needsNoStaff: true,
-  apply(tx, {kind, data: sent}) {
+  apply(tx, {kind, data: sent, seq}) {
     if (!tx.source.epoch) {
       tx.refuse('notRestored', conflictText.notRestored);
     }
@@ -108,8 +126,7 @@ export const restoreRecord = {
     } else if (kind === 'series') {
       raiseSharedCount(tx, data.count);
     } else {
-      const current = tx.get(kind, data.id);
-      tx.put(kind, current?.resolvedAt ? current : data);
+      restoreOther(tx, kind, data, seq);
     }
   },
 };

@@ -1,4 +1,5 @@
 import {call} from 'redux-saga/effects';
+import {madeAtSeq} from 'domain/conflicts/restoreRecord';
 import {keyOf} from 'domain/sync/replica';
 import {newId, now} from 'store/context';
 import {request} from 'store/session/request';
@@ -6,19 +7,21 @@ import {firstBatch} from './batch';
 import {postChanges} from './push';
 
 function* restoringChanges(store, snapshot) {
-  const onServer = new Map(snapshot.map(record => [keyOf(record), record.seq]));
+  const onServer = new Map(
+    snapshot.map(record => [keyOf(record), madeAtSeq(record)]),
+  );
   const newer = [...store.replica.confirmed.values()].filter(
     record =>
       record.kind !== 'order' &&
-      record.seq > (onServer.get(keyOf(record)) ?? 0),
+      madeAtSeq(record) > (onServer.get(keyOf(record)) ?? 0),
   );
   // The server compares copies of a bill itself: it may have changed since the restore.
   const bills = yield call([store.records, store.records.readBillsSince], 0);
   const [id, at] = [yield call(newId), yield call(now)];
-  return [...newer, ...bills].map(({kind, data}, index) => ({
+  return [...newer, ...bills].map((record, index) => ({
     id: `${id}.${index}`,
     type: 'record.restore',
-    payload: {kind, data},
+    payload: {kind: record.kind, data: record.data, seq: madeAtSeq(record)},
     at,
   }));
 }

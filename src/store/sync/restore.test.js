@@ -2,7 +2,7 @@ import {openDevice, openOutlet} from '../../../test/device.js';
 import {allRecords, ordersOnServer} from '../../../test/outletOnServer.js';
 import {cardPayment, orderSoup, sellSoup} from '../../../test/sales.js';
 import {saveRecords} from 'store/records/sagas';
-import {selectOrder} from 'store/records/selectors';
+import {selectOrder, selectRecord} from 'store/records/selectors';
 import {selectOpenAttention} from './selectors';
 
 test('after a restore, a device gives back the bills and the menu that the backup lacks', async () => {
@@ -29,6 +29,36 @@ test('after a restore, a device gives back the bills and the menu that the backu
   const tea = (await allRecords(outlet)).find(({id}) => id === 'tea');
   expect(tea.data.priceCents).toBe(999);
   expect(device.select(selectOpenAttention)).toEqual([]);
+});
+
+test('the newest menu comes back, though a stale device returns first', async () => {
+  const outlet = await openOutlet();
+  const [fresh, stale] = [await openDevice(outlet), await openDevice(outlet)];
+  const backup = await outlet.server.backup();
+  const price = (device, priceCents) =>
+    device.run(saveRecords, 'product', [
+      {id: 'tea', priceCents},
+      {id: 'soup', priceCents},
+    ]);
+  const untilTea = (device, isRight) =>
+    device.until(state => isRight(selectRecord(state, 'product', 'tea')));
+
+  await price(fresh, 300);
+  await untilTea(stale, tea => tea.priceCents === 300);
+  stale.setOffline(true);
+  await stale.restart();
+  stale.enter('mia');
+  await price(fresh, 400);
+  fresh.setOffline(true);
+  await outlet.server.restore(backup);
+  stale.setOffline(false);
+  await untilTea(stale, tea => tea.restored);
+  await stale.run(saveRecords, 'product', [{id: 'soup', priceCents: 550}]);
+  fresh.setOffline(false);
+  await untilTea(stale, tea => tea.priceCents === 400);
+
+  const soup = (await allRecords(outlet)).find(({id}) => id === 'soup');
+  expect(soup.data.priceCents).toBe(550);
 });
 
 test('a bill changed on both sides of a restore loses neither side', async () => {
