@@ -5,7 +5,7 @@ import Badge from 'common/Badge';
 import Button from 'common/Button';
 import Card from 'common/Card';
 import EmptyState from 'common/EmptyState';
-import FormSecret from 'common/form/FormSecret';
+import FormOwnerPassword from 'common/form/FormOwnerPassword';
 import FormSheet from 'common/form/FormSheet';
 import {useSavingForm} from 'common/form/useSavingForm';
 import ListRow from 'common/ListRow';
@@ -13,7 +13,6 @@ import Loading from 'common/Loading';
 import Text from 'common/Text';
 import {commonText} from 'localization/common';
 import {manageText} from 'localization/manage';
-import {signInText} from 'localization/signIn';
 import {loadDevices, signDeviceOut} from 'store/admin/account';
 import {useFlow, useFormat} from 'store/hooks';
 import {selectDevice} from 'store/session/selectors';
@@ -101,12 +100,7 @@ function SignOutSheet({device, onClose}) {
       title={text.signOutNamed(device)}
       submitTitle={text.signOut}
       onClose={onClose}>
-      <FormSecret
-        autoFocus
-        form={form}
-        name="password"
-        label={signInText.ownerPassword}
-      />
+      <FormOwnerPassword form={form} />
     </FormSheet>
   );
 }

@@ -1,8 +1,7 @@
+import FormOwnerPassword from 'common/form/FormOwnerPassword';
 import FormPin from 'common/form/FormPin';
-import FormSecret from 'common/form/FormSecret';
 import FormSheet from 'common/form/FormSheet';
 import {useSavingForm} from 'common/form/useSavingForm';
-import {signInText} from 'localization/signIn';
 import {staffText} from 'localization/staff';
 import {useFlow} from 'store/hooks';
 import {replaceForgottenPin} from 'store/staff/sagas';
@@ -20,13 +19,7 @@ export default function NewPinSheet({manager, onClose}) {
       subtitle={staffText.forgotIntro(manager.name)}
       submitTitle={staffText.setPin}
       onClose={onClose}>
-      <FormSecret
-        autoFocus
-        form={form}
-        name="password"
-        label={signInText.ownerPassword}
-        next="pin"
-      />
+      <FormOwnerPassword form={form} next="pin" />
       <FormPin form={form} name="pin" label={staffText.newPin} />
     </FormSheet>
   );

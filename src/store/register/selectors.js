@@ -126,8 +126,10 @@ function selectOrderAndParts(state) {
 export const selectBillToPay = state => selectOrderAndParts(state).find(isOpen);
 
 /** What has been paid on the order or its parts, while some of it is still to pay. */
-export const selectPaidSoFar = state =>
-  selectBillToPay(state) ? sumBy(selectOrderAndParts(state), paidCents) : 0;
+export function selectPaidSoFar(state) {
+  const bills = selectOrderAndParts(state);
+  return bills.some(isOpen) ? sumBy(bills, paidCents) : 0;
+}
 
 export const selectOrderedCounts = createSelector([selectLines], orderedCounts);
 

@@ -1,12 +1,10 @@
 import Button from 'common/Button';
 import Row from 'common/Row';
-import Stepper from 'common/Stepper';
 import Text from 'common/Text';
-import {useTypedCount} from 'common/useTypedCount';
 import {LIMITS} from 'domain/limits';
 import {lineCents} from 'domain/pricing';
-import {registerText} from 'localization/register';
 import {useFormat} from 'store/hooks';
+import QuantityStepper from './QuantityStepper';
 
 /** The quantity, and a button with the live price that waits until there is no `problem`. */
 export default function ItemFooter({item, action, problem, onQty, onSubmit}) {
@@ -19,7 +17,9 @@ export default function ItemFooter({item, action, problem, onQty, onSubmit}) {
         </Text>
       ) : null}
       <Row>
-        {onQty && <Quantity value={item.qty} onChange={qty => onQty(qty)} />}
+        {onQty && (
+          <QuantityStepper value={item.qty} max={LIMITS.qty} onChange={onQty} />
+        )}
         <Button
           large
           grow
@@ -31,10 +31,4 @@ export default function ItemFooter({item, action, problem, onQty, onSubmit}) {
       </Row>
     </>
   );
-}
-
-function Quantity({value, onChange}) {
-  const count = {value, min: 1, max: LIMITS.qty, onChange};
-  useTypedCount(count);
-  return <Stepper label={registerText.quantity} {...count} />;
 }

@@ -1,11 +1,10 @@
 import {useState} from 'react';
 import Chip from 'common/Chip';
 import Row from 'common/Row';
-import Stepper from 'common/Stepper';
 import Text from 'common/Text';
-import {useTypedCount} from 'common/useTypedCount';
 import {registerText} from 'localization/register';
 import {changeLine} from 'store/register/lineSagas';
+import QuantityStepper from './QuantityStepper';
 import SmallSheet from './SmallSheet';
 import {useSubmit} from './useSubmit';
 
@@ -20,23 +19,15 @@ export default function VoidSheet({line, onClose}) {
       onClose={onClose}
       onSubmit={() => submit(changeLine, 'line.void', line.id, {qty})}>
       <Text variant="label">{registerText.howMany}</Text>
-      <HowMany value={qty} max={line.qty} onChange={next => setQty(next)} />
+      <Row spread>
+        <QuantityStepper value={qty} max={line.qty} onChange={setQty} />
+        <Chip
+          soft
+          title={registerText.allOf(line.qty)}
+          selected={qty === line.qty}
+          onPress={() => setQty(line.qty)}
+        />
+      </Row>
     </SmallSheet>
-  );
-}
-
-function HowMany({value, max, onChange}) {
-  const count = {value, min: 1, max, onChange};
-  useTypedCount(count);
-  return (
-    <Row spread>
-      <Stepper label={registerText.quantity} {...count} />
-      <Chip
-        soft
-        title={registerText.allOf(max)}
-        selected={value === max}
-        onPress={() => onChange(max)}
-      />
-    </Row>
   );
 }
