@@ -1,11 +1,6 @@
 import {expect, test} from './support/fixtures.js';
 import {openTable, orderAt, seatGuests, tableTile} from './support/floor.js';
-import {
-  addItems,
-  cartLine,
-  cartLines,
-  openOrderActions,
-} from './support/register.js';
+import {cartLine, cartLines, openOrderActions} from './support/register.js';
 import {button, goTo, sheet} from './support/shell.js';
 
 const expectTable = (page, label, words) =>
@@ -36,13 +31,8 @@ for (const size of ['tablet', 'phone']) {
   });
 }
 
-test('part of a line moves to another table @ordering', async ({
-  createOutlet,
-  openTill,
-}) => {
-  const page = await openTill(await createOutlet());
-  await seatGuests(page, 'T1');
-  await addItems(page, 'Soup', 'Soup', 'Soup');
+test('part of a line moves to another table @ordering', async ({openOrder}) => {
+  const page = await openOrder('Soup', 'Soup', 'Soup');
   await openOrderActions(page);
   for (const name of ['Move some items', 'Increase Soup', 'Choose a table']) {
     await button(sheet(page), name).click();

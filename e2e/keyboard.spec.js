@@ -66,12 +66,9 @@ test('digits and Enter work in every keypad of a sale @accessibility', async ({
 });
 
 test('a void and a discount take digits and Enter @accessibility', async ({
-  createOutlet,
-  openTill,
+  openOrder,
 }) => {
-  const page = await openTill(await createOutlet());
-  await seatGuests(page, 'T1');
-  await addItems(page, 'Soup', 'Soup', 'Soup');
+  const page = await openOrder('Soup', 'Soup', 'Soup');
   await sendToKitchen(page);
   await lineAction(page, 'Soup', 'Void');
   await typeOnceShown(page, 'Void 1 of 3', '92\n');
@@ -121,12 +118,9 @@ test('a payment edit and a refund go on to their reasons by Enter @accessibility
 });
 
 test('Escape asks before it drops what was typed in a sheet @accessibility', async ({
-  createOutlet,
-  openTill,
+  openOrder,
 }) => {
-  const page = await openTill(await createOutlet());
-  await seatGuests(page, 'T1');
-  await addItems(page, 'Soup');
+  const page = await openOrder('Soup');
   await button(page, 'Discount').click();
   await field(page, 'Percent off').fill('12');
 
@@ -141,12 +135,9 @@ test('Escape asks before it drops what was typed in a sheet @accessibility', asy
 });
 
 test('Enter shares an item, and the rail asks before it drops the split @accessibility', async ({
-  createOutlet,
-  openTill,
+  openOrder,
 }) => {
-  const page = await openTill(await createOutlet());
-  await seatGuests(page, 'T1');
-  await addItems(page, 'Soup');
+  const page = await openOrder('Soup');
   await button(page, 'Split').click();
   await splitItem(page, '1× Soup').click();
   await typeInSheet(button(page, 'Share…'), '\n');

@@ -53,12 +53,9 @@ test("Confirm is disabled until a group's minimum is met @acceptance @ordering",
 });
 
 test('each table keeps its own lines through rapid switching @acceptance @ordering', async ({
-  createOutlet,
-  openTill,
+  openOrder,
 }) => {
-  const page = await openTill(await createOutlet());
-  await seatGuests(page, 'T1');
-  await addItems(page, 'Soup', 'Tea');
+  const page = await openOrder('Soup', 'Tea');
   await goTo(page, 'Floor');
   await seatGuests(page, 'T2');
   await addItems(page, 'Steak');

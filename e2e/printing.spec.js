@@ -31,12 +31,9 @@ async function sharedPicture(page) {
 }
 
 test('two tax rates are separate rows on the receipt @acceptance @ordering', async ({
-  createOutlet,
-  openTill,
+  openOrder,
 }) => {
-  const page = await openTill(await createOutlet());
-  await seatGuests(page, 'T1');
-  await addItems(page, 'Pasta', 'Wine');
+  const page = await openOrder('Pasta', 'Wine');
   await payByCard(page);
   expect(await previewRows(page)).toEqual(
     expect.arrayContaining([

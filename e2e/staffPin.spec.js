@@ -1,7 +1,7 @@
 import {PINS} from '../test/menu.js';
 import {enterPin, field, fillIn, typePin} from './support/admin.js';
 import {expect, test} from './support/fixtures.js';
-import {seatGuests, startTakeaway, tableTile} from './support/floor.js';
+import {startTakeaway, tableTile} from './support/floor.js';
 import {recordRow, saveForm, showSection} from './support/manage.js';
 import {savePaymentEdits, tender} from './support/payment.js';
 import {addItems, startPayment} from './support/register.js';
@@ -119,12 +119,9 @@ test('a restart comes back at Staff PIN, never as the manager', async ({
 });
 
 test('locking when idle loses neither an order nor a half-typed form', async ({
-  createOutlet,
-  openTill,
+  openOrder,
 }) => {
-  const page = await openTill(await createOutlet());
-  await seatGuests(page, 'T1');
-  await addItems(page, 'Soup');
+  const page = await openOrder('Soup');
   await goTo(page, 'Manage');
   await showSection(page, 'Modifiers');
   await button(page, 'Add modifier group').click();

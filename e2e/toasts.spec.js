@@ -52,12 +52,9 @@ test("a phone's toast leaves the header's buttons free, on a sheet and on the pa
 });
 
 test('a toast keeps below the change that is still due', async ({
-  createOutlet,
-  openTill,
+  openOrder,
 }) => {
-  const page = await openTill(await createOutlet());
-  await seatGuests(page, 'T1');
-  await addItems(page, 'Soup');
+  const page = await openOrder('Soup');
   await button(page, 'Split').click();
   await splitEqually(page, 2);
   await payPart(page, 1);

@@ -1,8 +1,10 @@
 import {test as base, expect} from '@playwright/test';
 import {enterPin, signIn} from './admin.js';
 import {SIZES} from './browser.js';
+import {seatGuests} from './floor.js';
 import {createOutletAt} from './outlet.js';
 import {askForTheBill, outletSelling} from './payment.js';
+import {addItems} from './register.js';
 import {startServer} from './serverProcess.js';
 
 export {expect};
@@ -79,6 +81,15 @@ export const test = base.extend({
           ),
         );
       }
+      return page;
+    }),
+
+  /** `openOrder(...items)`: a till of a new outlet, at the Register with those ordered for T1. */
+  openOrder: ({createOutlet, openTill}, provide) =>
+    provide(async (...items) => {
+      const page = await openTill(await createOutlet());
+      await seatGuests(page, 'T1');
+      await addItems(page, ...items);
       return page;
     }),
 
