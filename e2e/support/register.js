@@ -50,15 +50,20 @@ export async function lineAction(page, text, name) {
 export const orderChip = (page, title) =>
   page.getByRole('button', {name: startingWith(`Switch to ${title},`)});
 
+// The page has these buttons too, and must not stand in while the cart's sheet is covered.
+const UNDER_NO_SHEET = '[aria-modal] *, body:not(:has([aria-modal])) *';
+const clickOnTop = target =>
+  target.and(target.page().locator(UNDER_NO_SHEET)).click();
+
 export const sendButton = page =>
   page.getByRole('button', {name: /^Send( to kitchen)?( \(\d+\))?$/}).last();
 
-export const sendToKitchen = page => sendButton(page).click();
+export const sendToKitchen = page => clickOnTop(sendButton(page));
 
 export const payButton = page =>
   page.getByRole('button', {name: /^Pay\b/}).last();
 
-export const startPayment = page => payButton(page).click();
+export const startPayment = page => clickOnTop(payButton(page));
 
 export const openOrderActions = page =>
   page.getByRole('button', {name: 'Order actions'}).click();
