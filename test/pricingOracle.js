@@ -9,7 +9,7 @@ const halfUp = (num, den) => (2n * num + den) / (2n * den);
 const points = pct => BigInt(pct.toFixed(2).replace('.', ''));
 const percent = (amount, pct) => halfUp(amount * points(pct), WHOLE);
 
-function deal(amount, weights) {
+export function deal(amount, weights) {
   const whole = total(weights) || 1n;
   const shares = weights.map(weight => (amount * weight) / whole);
   const rests = weights.map(weight => (amount * weight) % whole);
@@ -41,7 +41,7 @@ function taxesOf({taxes}, base) {
   ]);
 }
 
-function rounded(amount, {stepCents = 1, mode = 'down'} = {}) {
+export function rounded(amount, {stepCents = 1, mode = 'down'} = {}) {
   const step = BigInt(stepCents);
   const steps = {
     down: amount / step,
@@ -51,7 +51,8 @@ function rounded(amount, {stepCents = 1, mode = 'down'} = {}) {
   return steps[mode] * step;
 }
 
-export function priceByTheBook(order) {
+/** For each line that is not voided: `{gross, net, service, taxes: [[tax, amount]]}`. */
+export function linesByTheBook(order) {
   const lines = order.lines.filter(line => !line.voided);
   const grosses = lines.map(grossOf);
   const left = grosses.map(
@@ -60,11 +61,23 @@ export function priceByTheBook(order) {
   const nets = deal(off(total(left), order.discount), left).map(
     (discount, at) => left[at] - discount,
   );
-  const service = percent(total(nets), order.serviceChargePct);
-  const taxedService = deal(order.serviceTaxed ? service : 0n, nets);
+  const services = deal(percent(total(nets), order.serviceChargePct), nets);
+  return lines.map((line, at) => ({
+    gross: grosses[at],
+    net: nets[at],
+    service: services[at],
+    taxes: taxesOf(line, nets[at] + (order.serviceTaxed ? services[at] : 0n)),
+  }));
+}
+
+export function priceByTheBook(order) {
+  const lines = linesByTheBook(order);
+  const grosses = lines.map(line => line.gross);
+  const nets = lines.map(line => line.net);
+  const service = total(lines.map(line => line.service));
   const taxes = new Map();
   lines
-    .flatMap((line, at) => taxesOf(line, nets[at] + taxedService[at]))
+    .flatMap(line => line.taxes)
     .forEach(([tax, cents]) => taxes.set(tax, (taxes.get(tax) ?? 0n) + cents));
   const added = [...taxes].map(([tax, cents]) => (tax.inclusive ? 0n : cents));
   const exact = total([...nets, service, ...added]);
