@@ -42,3 +42,22 @@ test('iOS is told of every font', () => {
     fonts,
   );
 });
+
+test('iOS starts the app in the window of a scene that it is told of', () => {
+  const [, delegate] = /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/.exec(
+    read('ios/RestaurantPos/Info.plist'),
+  );
+  const scene = read('ios/RestaurantPos/AppDelegate.swift')
+    .split(/^class /m)
+    .find(source => source.startsWith(`${delegate}:`));
+
+  expect(scene).toMatch(
+    /UIWindowSceneDelegate[^]*UIWindow\(windowScene:[^]*startReactNative/,
+  );
+});
+
+test('the Podfile raises the deployment target of every target, after React Native has', () => {
+  expect(read('ios/Podfile')).toMatch(
+    /react_native_post_install[^]*pods_project\.targets[^]*'IPHONEOS_DEPLOYMENT_TARGET'\] = /,
+  );
+});
