@@ -66,7 +66,7 @@ test('the wizard keeps its answers through a mistake, Back and an outage', async
 }) => {
   const page = await openDevice();
   await startWizard(page);
-  await pick(page, 'Currency', 'JPY · Yen', {search: 'yen'});
+  await pick(page, 'Currency', 'JPY · Japanese Yen', {search: 'yen'});
   await fillIn(page, {'Your PIN': '12'});
   await pressAll(page, 'Next');
   await expectRefused(page, 'Your PIN', {

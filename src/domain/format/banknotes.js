@@ -17,7 +17,7 @@ const CURRENCIES_BY_NOTES = {
   '5 10 50 100 200 500': 'QAR SAR',
   '5 10 20 50 100 200 500': 'AED',
   '1 2 5 10 20': 'SLE ZWG',
-  '10 20 50 100 200': 'BAM BOB BWP LSL NAD PEN PLN SZL ZAR',
+  '10 20 50 100 200': 'BAM BOB BWP LSL NAD PEN PLN SZL XCG ZAR',
   '10 25 50 100 200': 'ANG AWG',
   '10 50 100 200': 'ETB',
   '10 20 50 100 500': 'BTN MVR',
@@ -73,15 +73,15 @@ const CURRENCIES_BY_SCALE = {
   100000: 'IRR LBP',
 };
 
-const CODES_WITH_NOTES = Object.values(CURRENCIES_BY_NOTES).join(' ');
+export const CODES_WITH_NOTES = Object.values(CURRENCIES_BY_NOTES)
+  .flatMap(codes => codes.split(' '))
+  .sort();
 
 const numbersOf = (table, code) =>
   Object.keys(table)
     .find(numbers => table[numbers].includes(code))
     ?.split(' ')
     .map(Number);
-
-export const hasBanknotes = code => CODES_WITH_NOTES.includes(code);
 
 export const banknotesOf = code => numbersOf(CURRENCIES_BY_NOTES, code) ?? [];
 
