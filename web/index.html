@@ -15,6 +15,10 @@
   </head>
   <body>
     <noscript>Turn on JavaScript to use the till.</noscript>
+    <p id="too-old">
+      This browser is too old for the till. Update it, or the device, to Safari
+      15.4 or Chrome 99 at least.
+    </p>
     <div id="root"></div>
     <script type="module" src="./main.js"></script>
   </body>

@@ -39,8 +39,21 @@ body {
   touch-action: manipulation;
 }
 
+/* This keyword came with the oldest browsers that the app is built for. */
 #root {
-  display: flex;
+  display: none;
+}
+#too-old {
+  margin: 48px 24px;
+  font: 20px sans-serif;
+}
+@supports (color: revert-layer) {
+  #root {
+    display: flex;
+  }
+  #too-old {
+    display: none;
+  }
 }
 
 /* A kept screen holds on to its layout, where the browser can do that. */
@@ -119,4 +132,9 @@ body {
   -webkit-box-orient: vertical;
   max-width: 100%;
   overflow: clip;
+}
+@supports not (overflow: clip) {
+  :where(.one-line, .some-lines) {
+    overflow: hidden;
+  }
 }

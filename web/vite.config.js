@@ -23,6 +23,8 @@ export default defineConfig({
   // A CommonJS package's default import is its `exports.default`, as in Metro.
   legacy: {inconsistentCjsInterop: true},
   build: {
+    // The last that an iPad Air 2 and Android 6 can run are newer. page.css turns older ones away.
+    target: ['safari15.4', 'chrome99', 'firefox104'],
     outDir: '../dist/web',
     emptyOutDir: true,
     assetsInlineLimit: 0,

@@ -64,10 +64,12 @@ async function holdLock(onLost) {
   if (!navigator.locks) {
     return holdDatabase(onLost);
   }
-  return (
-    (await holdWebLock({ifAvailable: true}, onLost)) ||
-    holdWebLock({signal: AbortSignal.timeout(HANDOVER_MS)}, onLost)
-  );
+  if (await holdWebLock({ifAvailable: true}, onLost)) {
+    return true;
+  }
+  const patience = new AbortController();
+  setTimeout(() => patience.abort(), HANDOVER_MS);
+  return holdWebLock({signal: patience.signal}, onLost);
 }
 
 let ownsStore = false;
