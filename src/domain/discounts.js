@@ -29,6 +29,10 @@ export function sizeError(order, lineId, {type, value}, format) {
   return value > 0 ? undefined : discountText.aboveZero;
 }
 
+const covered = line =>
+  line.skipsBillDiscount ? {...line, skipsBillDiscount: false} : line;
+
+/** A discount that is given to a bill is for all that is on it, wherever it came from. */
 export const withDiscount = (order, lineId, discount) =>
   lineId
     ? {
@@ -37,4 +41,4 @@ export const withDiscount = (order, lineId, discount) =>
           line.id === lineId ? {...line, discount} : line,
         ),
       }
-    : {...order, discount};
+    : {...order, lines: order.lines.map(covered), discount};

@@ -80,5 +80,12 @@ export function roundToStep(cents, {stepCents, mode}) {
 /** Rounds each amount up or down to the step, so that they add up to their rounded sum. */
 export function roundAllToStep(amounts, stepCents, roundedSum) {
   const parts = amounts.map(cents => scale(cents, 1, stepCents));
-  return topUp(parts, roundedSum / stepCents).map(steps => steps * stepCents);
+  const target = roundedSum / stepCents;
+  const leftOver = target - sum(parts.map(part => part.quotient));
+  // The roundings of several merged bills can come to more than a step.
+  const steps =
+    leftOver < 0 || leftOver > amounts.length
+      ? share(target, amounts)
+      : topUp(parts, target);
+  return steps.map(count => count * stepCents);
 }

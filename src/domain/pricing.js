@@ -1,4 +1,5 @@
 import sum from 'lodash/sum.js';
+import {keptOrPriced} from './keptFigures.js';
 import {
   WHOLE_IN_BASIS_POINTS,
   basisPoints,
@@ -58,9 +59,13 @@ function netAmounts(order, lines, grosses) {
   const afterOwnDiscount = grosses.map(
     (gross, index) => gross - discountOn(gross, lines[index].discount),
   );
+  // A line from another bill was not there when this one was given its discount.
+  const covered = afterOwnDiscount.map((cents, index) =>
+    lines[index].skipsBillDiscount ? 0 : cents,
+  );
   const orderDiscounts = share(
-    discountOn(sum(afterOwnDiscount), order.discount),
-    afterOwnDiscount,
+    discountOn(sum(covered), order.discount),
+    covered,
   );
   return afterOwnDiscount.map((cents, index) => cents - orderDiscounts[index]);
 }
@@ -92,7 +97,10 @@ export function priceOrder(order) {
   const lines = billedLines(order);
   const totals = addUp(lines, lineFigures(order, lines));
   const rounding = billRounding(order);
-  return rounding
-    ? roundedTo(totals, roundToStep(totals.totalCents, rounding))
-    : totals;
+  return keptOrPriced(
+    order,
+    rounding
+      ? roundedTo(totals, roundToStep(totals.totalCents, rounding))
+      : totals,
+  );
 }

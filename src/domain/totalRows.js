@@ -12,7 +12,7 @@ export function withRate(name, pct, format) {
 function discountLabel(order, format) {
   const isOneRate =
     order.discount?.type === 'pct' &&
-    !billedLines(order).some(line => line.discount);
+    !billedLines(order).some(line => line.discount || line.skipsBillDiscount);
   return isOneRate
     ? withRate(totalsText.discount, order.discount.value, format)
     : totalsText.discount;

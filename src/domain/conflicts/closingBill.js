@@ -36,7 +36,16 @@ const CHARGES = [
   'rounding',
 ];
 const LINE_CHARGES = ['unitPriceCents', 'modifiers', 'taxes', 'discount'];
-const SHOWN = [...CHARGES, 'lines', 'tableId', 'guestCount', 'status'];
+const SHOWN = [
+  ...CHARGES,
+  'lines',
+  'keptFigures',
+  'tableId',
+  'tableLabel',
+  'waiterName',
+  'guestCount',
+  'status',
+];
 
 // Money and history are the server's own. A device's copy never replaces them.
 const NEVER_ADOPTED = [

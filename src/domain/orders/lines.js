@@ -27,6 +27,7 @@ export const instructionsOf = ({modifiers, note}) =>
 export const canJoin = (line, other) =>
   isUnsent(line) &&
   !line.discount &&
+  !line.skipsBillDiscount &&
   !other.discount &&
   ITEM_FIELDS.every(field => isSameData(line[field], other[field]));
 

@@ -15,6 +15,14 @@ import {
 // These check an order that a device sent whole: every field that money, indexes or links rest on.
 
 const SignedCents = wholeNumber(-LIMITS.amountCents, LIMITS.amountCents);
+const TaxAmounts = listOf(v.looseObject({taxId: Id, amountCents: Cents}));
+
+const LineFigures = v.object({
+  id: Id,
+  ...v.entriesFromList(['grossCents', 'discountCents', 'serviceCents'], Cents),
+  taxes: TaxAmounts,
+});
+
 const CONTENTS = {
   id: Id,
   type: v.picklist(['dineIn', 'takeaway']),
@@ -36,6 +44,13 @@ const CONTENTS = {
       cashOnly: v.boolean(),
     }),
   ),
+  keptFigures: v.nullish(
+    v.object({
+      pricedCents: Cents,
+      totalCents: Cents,
+      lines: listOfLines(v.object({priced: LineFigures, kept: LineFigures})),
+    }),
+  ),
   movedFrom: listOf(Id),
 };
 
@@ -53,8 +68,6 @@ const Payment = v.looseObject({
   returned: v.nullish(Stamp),
   edits: listOf(v.looseObject({by: Stamp})),
 });
-
-const TaxAmounts = listOf(v.looseObject({taxId: Id, amountCents: Cents}));
 
 const Totals = v.looseObject({
   ...v.entriesFromList(

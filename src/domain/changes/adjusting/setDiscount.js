@@ -102,7 +102,7 @@ export const setDiscount = {
     const discount = payload.discount && asGiven(tx, named, payload);
     const orders = pieces
       ? withLineDiscount(tx, pieces, discount)
-      : [{...named, discount}];
+      : [withDiscount(named, null, discount)];
     for (const order of orders) {
       // An approval covers the discounts that the manager saw, never a new one.
       tx.save(

@@ -50,6 +50,7 @@ function plannedBills(tx, order, plan) {
 const NOT_INHERITED = [
   'isSettling',
   'settlingDeviceId',
+  'keptFigures',
   'movedTo',
   'movedFrom',
   'payments',

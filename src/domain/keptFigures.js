@@ -1,0 +1,33 @@
+import {isSameData} from './sameData.js';
+import {addUp, billedLines, roundedTo, unroundedCents} from './totals.js';
+
+// Lines that change bills would round differently there, and what the guests owe would gain or
+// lose cents. So a bill keeps the figures that its lines had, until a price on it changes.
+
+/** The `keptFigures` that turn a bill's `priced` totals into the `kept` ones, if they differ. */
+export function figuresToKeep(priced, kept) {
+  const lines = priced.lines
+    .map((figures, index) => ({priced: figures, kept: kept.lines[index]}))
+    .filter(pair => !isSameData(pair.priced, pair.kept));
+  const {totalCents} = kept;
+  return lines.length > 0 || totalCents !== priced.totalCents
+    ? {pricedCents: unroundedCents(priced), totalCents, lines}
+    : null;
+}
+
+/** The bill's kept totals while it is `priced` as it was when it kept them, or else `priced`. */
+export function keptOrPriced(order, priced) {
+  const {keptFigures} = order;
+  if (keptFigures?.pricedCents !== unroundedCents(priced)) {
+    return priced;
+  }
+  const figures = [...priced.lines];
+  for (const pair of keptFigures.lines) {
+    const index = priced.lines.findIndex(each => isSameData(each, pair.priced));
+    if (index < 0) {
+      return priced;
+    }
+    figures[index] = pair.kept;
+  }
+  return roundedTo(addUp(billedLines(order), figures), keptFigures.totalCents);
+}
