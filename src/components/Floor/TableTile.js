@@ -115,7 +115,7 @@ function Foot({facts: {people, timer, late}, guestCount, isNarrow}) {
   const variant = isNarrow ? 'caption' : 'small';
   return (
     <Box style={styles.line}>
-      <Icon name="users" size={15} tone="muted" />
+      {people && <Icon name="users" size={15} tone="muted" />}
       <Text
         variant={variant}
         tone="muted"

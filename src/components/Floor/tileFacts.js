@@ -9,14 +9,14 @@ export function tileFacts(table, summary, {settings, format, now}) {
   if (summary.status === 'free') {
     return {status, people: floorText.seats(table.seats)};
   }
-  const {totalCents, guestCount, unsentCount, partsLeft, partCount} = summary;
+  const {dueCents, guestCount, unsentCount, partsLeft, partCount} = summary;
   const minutes = minutesBetween(summary.openedAt, now);
   const lateAfter = settings['floor.lateMinutes'];
   const hasTimer = settings['floor.showMinutes'];
   return {
     status,
-    total: settings['floor.showTotal'] && format.money(totalCents),
-    people: orderText.guests(guestCount),
+    total: settings['floor.showTotal'] && format.money(dueCents),
+    people: guestCount > 0 && orderText.guests(guestCount),
     timer: hasTimer && commonText.minutes(minutes),
     late: hasTimer && lateAfter > 0 && minutes > lateAfter && floorText.late,
     split: partCount > 0 && floorText.billsLeft(partsLeft, partCount),

@@ -1,3 +1,4 @@
+import {countedGuests} from 'domain/orders/guests';
 import {isEmptyOrder} from 'domain/orders/lines';
 import {isEditable, isOpen} from 'domain/orders/status';
 import {offersTakeaway} from 'domain/orders/tables';
@@ -6,13 +7,14 @@ import {orderActionsText as text} from 'localization/floor';
 import {orderText} from 'localization/ordering';
 
 function placeActions(order, settings) {
-  const {tableId, guestCount} = order;
+  const {tableId} = order;
+  const guests = countedGuests(order);
   const hasFloor = settings['floor.enabled'];
   return [
     tableId && {
       icon: 'users',
       title: text.guests,
-      subtitle: orderText.guests(guestCount),
+      subtitle: guests && orderText.guests(guests),
       step: 'guests',
     },
     hasFloor && {

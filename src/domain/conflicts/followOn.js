@@ -10,6 +10,7 @@ const INHERITED = [
   'tableId',
   'tableLabel',
   'guestCount',
+  'guestsUncounted',
   'guestName',
   'callNumber',
   'waiterId',

@@ -1,9 +1,12 @@
 import groupBy from 'lodash/groupBy.js';
+import max from 'lodash/max.js';
 import minBy from 'lodash/minBy.js';
+import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 import {isNew} from './courses.js';
+import {countedGuests} from './guests.js';
 import {unitCount} from './lines.js';
-import {isOpen} from './status.js';
+import {balanceCents, isOpen} from './status.js';
 
 /** A reopened bill never takes its table back. */
 export const holdsTable = order =>
@@ -20,17 +23,19 @@ function tableStatus(bills = []) {
   return bills.some(bill => bill.status === 'billing') ? 'billing' : 'occupied';
 }
 
+/** A further bill is for guests who are already counted, and for any who have joined them since. */
+function guestsAt(bills) {
+  const [further, first] = partition(bills, 'isFurther');
+  return max([sumBy(first, countedGuests), ...further.map(countedGuests)]) ?? 0;
+}
+
 /** What the Floor says of a table, from the bills that hold it. */
 export function tableSummary(bills = []) {
   const first = minBy(bills, 'openedAt');
-  // A further bill is for guests who are already counted.
-  const guestCount = sumBy(bills, bill =>
-    bill.isFurther ? 0 : bill.guestCount,
-  );
   return {
     status: tableStatus(bills),
-    guestCount: guestCount || sumBy(bills, 'guestCount'),
-    totalCents: sumBy(bills, bill => bill.totals.totalCents),
+    guestCount: guestsAt(bills),
+    dueCents: sumBy(bills, balanceCents),
     unsentCount: sumBy(bills, bill =>
       bill.parentOrderId ? 0 : unitCount(bill.lines.filter(isNew)),
     ),

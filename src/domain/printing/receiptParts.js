@@ -2,6 +2,7 @@ import {dotted} from '../../localization/common.js';
 import {orderText} from '../../localization/ordering.js';
 import {receiptText} from '../../localization/printing.js';
 import {totalsText} from '../../localization/totals.js';
+import {countedGuests} from '../orders/guests.js';
 import {orderTitle} from '../orders/names.js';
 import {balanceCents, hasPayments, isOpen} from '../orders/status.js';
 import {standingPayments} from '../payments/records.js';
@@ -25,7 +26,7 @@ export function serviceRows(order, {settings}) {
       ? orderTitle(order, settings)
       : order.part && receiptText.part(order.part);
   const showsGuests =
-    isSeated && settings['receipt.showGuests'] && order.guestCount;
+    isSeated && settings['receipt.showGuests'] && countedGuests(order);
   const showsWaiter = settings['receipt.showStaff'] && order.waiterName;
   return [
     order.callNumber
@@ -79,11 +80,13 @@ export const moneyRows = (order, {format}) => [
 ];
 
 /** Rounded up, so that the guests' shares cover the bill. */
-export const perGuestRow = ({guestCount, totals}, {settings, format}) =>
+export const perGuestRow = (order, {settings, format}) =>
   settings['receipt.perGuest'] &&
-  guestCount > 1 &&
-  textRow(receiptText.perGuest(guestCount), {
-    amount: format.amount(Math.ceil(totals.totalCents / guestCount)),
+  countedGuests(order) > 1 &&
+  textRow(receiptText.perGuest(order.guestCount), {
+    amount: format.amount(
+      Math.ceil(order.totals.totalCents / order.guestCount),
+    ),
   });
 
 export const tipRows = (order, {settings, format}) =>

@@ -5,6 +5,7 @@ import {dotted} from '../../localization/common.js';
 import {orderText} from '../../localization/ordering.js';
 import {ticketText} from '../../localization/printing.js';
 import {quantityText} from '../orders/lineText.js';
+import {countedGuests} from '../orders/guests.js';
 import {orderTitle} from '../orders/names.js';
 import {lineCents} from '../pricing.js';
 import {centred, documentOf, heading, textRow} from './document.js';
@@ -70,7 +71,7 @@ function ticketOf({order, banner, station}, lines, context) {
     ticketText.stations[station],
     orderTitle(order, settings),
   ];
-  const guests = order.type === 'dineIn' && orderText.guests(order.guestCount);
+  const guests = countedGuests(order) && orderText.guests(order.guestCount);
   return documentOf(ticketText.title(name, title), [
     banner,
     [

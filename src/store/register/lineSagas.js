@@ -1,5 +1,6 @@
 import {call, fork, join, put, select} from 'redux-saga/effects';
 import {lastRound} from 'domain/orders/lines';
+import {countedGuests} from 'domain/orders/guests';
 import {isEditable} from 'domain/orders/status';
 import {registerText} from 'localization/register';
 import {perform, performUntilShown} from 'store/changes/sagas';
@@ -37,7 +38,8 @@ function* orderIdForItems() {
   if (current && isEditable(current)) {
     return current.id;
   }
-  const {tableId, guestCount} = current ?? {};
+  const tableId = current?.tableId;
+  const guestCount = current && countedGuests(current);
   const further = (yield select(selectOpenOrders)).find(
     order => tableId && order.tableId === tableId && isEditable(order),
   );

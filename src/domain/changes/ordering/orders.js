@@ -23,7 +23,9 @@ export const openOrder = {
     }
     const guests =
       guestCount ?? (tableId ? tx.setting('floor.defaultGuests') : 1);
-    tx.save(newOrder(tx, orderId, tableId, guests));
+    const guestsUncounted =
+      !guestCount && (!tableId || tx.setting('floor.guestCount') === 'never');
+    tx.save({...newOrder(tx, orderId, tableId, guests), guestsUncounted});
   },
 };
 
@@ -41,7 +43,13 @@ export const dropOrder = {
 export const setGuests = {
   schema: v.object({orderId: Id, guestCount: Guests}),
   apply(tx, {orderId, guestCount}) {
-    tx.save(withServiceRate({...orderToChange(tx, orderId), guestCount}));
+    tx.save(
+      withServiceRate({
+        ...orderToChange(tx, orderId),
+        guestCount,
+        guestsUncounted: false,
+      }),
+    );
   },
 };
 

@@ -19,7 +19,7 @@ test('a table follows its bill from occupied, through billing, to free', () => {
   expect(table(till, 't1')).toMatchObject({
     status: 'occupied',
     guestCount: 2,
-    totalCents: 1000,
+    dueCents: 1000,
     unsentCount: 2,
   });
   change(till, 'bill.beginSettling');
@@ -28,6 +28,12 @@ test('a table follows its bill from occupied, through billing, to free', () => {
   expect(table(till, 't1').status).toBe('occupied');
   pay(till, 'bill');
   expect(table(till, 't1').status).toBe('free');
+});
+
+test('a table shows what is still due on it', () => {
+  const till = tillWith({soup: 2});
+  pay(till, 'bill', 'card', 300);
+  expect(table(till, 't1').dueCents).toBe(700);
 });
 
 test('only an order with nothing on it is dropped', () => {
@@ -40,7 +46,7 @@ test('what a table orders after a split is a further bill for the same guests', 
   split(till, {mode: 'equal', count: 2});
   till.make('order.open', {...OTHER, tableId: 't1', guestCount: 2});
   expect(add(till, 'tea', OTHER).isFurther).toBe(true);
-  expect(table(till, 't1')).toMatchObject({guestCount: 2, totalCents: 1250});
+  expect(table(till, 't1')).toMatchObject({guestCount: 2, dueCents: 1250});
 });
 
 test('a merge does not cook the food twice', () => {
@@ -93,9 +99,7 @@ test('lines that move open their new table once, and take their discount along',
   expect(till.openOrdersAt('t2').map(cartOf)).toEqual([
     ['1 Soup sent', '1 Tea sent'],
   ]);
-  expect(['t1', 't2'].map(id => table(till, id).totalCents)).toEqual([
-    800, 650,
-  ]);
+  expect(['t1', 't2'].map(id => table(till, id).dueCents)).toEqual([800, 650]);
 });
 
 test('changing between dine-in and takeaway works the taxes out again', () => {

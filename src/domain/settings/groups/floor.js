@@ -49,7 +49,7 @@ export const floor = defineGroup('Tables and floor', [
   {
     key: 'floor.showTotal',
     label: 'Show totals on tables',
-    help: 'Each occupied table shows what its bill has come to.',
+    help: 'Each occupied table shows what is still to pay.',
     words: `running total, amount on floor plan, table balance, spend so far,
       how much a table owes, hide money on the floor`,
     ...toggle(true),
