@@ -111,6 +111,15 @@ body {
   cursor: default;
 }
 
+.tap-shield {
+  position: fixed;
+  z-index: 100000;
+  cursor: pointer;
+  -webkit-tap-highlight-color: transparent;
+  -webkit-user-select: none;
+  user-select: none;
+}
+
 :where(.text) {
   box-sizing: border-box;
   margin: 0;

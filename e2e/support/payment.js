@@ -17,7 +17,7 @@ export const expectBalance = (page, money) =>
 
 /** Takes one tender on the Payment screen. With no `amount`, it is the amount offered. */
 export async function tender(page, method, amount) {
-  // The buttons rest after a tender, and by their return the screen is ready for the next.
+  // The buttons are off while a tender is stored, and by their return the screen is ready.
   await expect(methodButton(page, method)).toBeEnabled();
   if (amount !== undefined) {
     await amountGiven(page).fill(amount);

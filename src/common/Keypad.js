@@ -72,6 +72,7 @@ function keyLabel(value) {
 const Key = memo(({value, onPress, disabled}) => (
   <Touchable
     label={keyLabel(value)}
+    repeats={value}
     disabled={disabled}
     onPress={() => onPress(value)}
     style={styles.key}>

@@ -1,11 +1,5 @@
-import {createContext, memo, useContext, useState} from 'react';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {createContext, memo, useContext} from 'react';
+import {KeyboardAvoidingView, Platform, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
@@ -19,11 +13,11 @@ import Overlays from './Overlays';
 import Row from './Row';
 import Scroller from './Scroller';
 import {InSightContext} from './shellContexts';
+import Touchable from './Touchable';
 import {useHardwareKeys} from './useHardwareKeys';
 import {useLayout} from './useLayout';
 import {useLeaveGuard} from './useLeaveGuard';
 
-const DOUBLE_TAP_MS = 400;
 const AT_ONCE = {from: {opacity: 1}, to: {opacity: 1}};
 
 // Carries a sheet's props past its modal, which need not be drawn again at each tap inside it.
@@ -79,12 +73,6 @@ function Stage({onClose, children}) {
   const {isPhone} = useLayout();
   const {top} = useSafeAreaInsets();
   const isOnTop = useIsOnTop();
-  const [openedAt] = useState(Date.now);
-  const closeUnlessJustOpened = () => {
-    if (Math.abs(Date.now() - openedAt) > DOUBLE_TAP_MS) {
-      onClose();
-    }
-  };
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -96,10 +84,10 @@ function Stage({onClose, children}) {
           isPhone ? styles.atBottom : styles.centred,
           {paddingTop: top + spacing.xl},
         ]}>
-        <Pressable
+        <Touchable
           aria-hidden
           tabIndex={-1}
-          onPress={closeUnlessJustOpened}
+          onPress={() => onClose()}
           style={StyleSheet.absoluteFill}
         />
         {children}

@@ -21,6 +21,7 @@ export default function Stepper({
       <IconButton
         icon="minus"
         label={commonText.decrease(label)}
+        repeats={label}
         disabled={value <= min}
         onPress={() => onChange(value - 1, -1)}
       />
@@ -44,6 +45,7 @@ export default function Stepper({
       <IconButton
         icon="plus"
         label={commonText.increase(label)}
+        repeats={label}
         disabled={value >= max}
         onPress={() => onChange(value + 1, 1)}
       />

@@ -1,25 +1,29 @@
+import {useContext} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
-import {isStrayTap} from './strayTap';
+import {LayerContext} from './layers';
+import {admitTap} from './tapGuard';
 
-// A press by a key or a screen reader has no place.
-const isStray = ({currentTarget, nativeEvent: touch} = {}) =>
-  touch?.pageX &&
-  isStrayTap({
-    control: currentTarget,
-    at: touch.timestamp,
-    x: touch.pageX,
-    y: touch.pageY,
-  });
+function isAdmitted(event, traits) {
+  const {pageX: x, pageY: y, timestamp: at} = event?.nativeEvent ?? {};
+  const control = event?.currentTarget;
+  // A press by a key or a screen reader has no place.
+  return !x || admitTap({...traits, control, x, y, downAt: at, upAt: at});
+}
 
-/** The base of every control: a button that shows it is pressed or disabled. */
+/**
+ * The base of every control: a button that shows it is pressed or disabled, and takes a double
+ * tap as one. On a key, tile or stepper every tap counts: `repeats` names what it counts.
+ */
 export default function Touchable({
   label,
   selected,
   disabled,
+  repeats,
   style,
   onPress,
   ...props
 }) {
+  const layer = useContext(LayerContext);
   return (
     <Pressable
       role="button"
@@ -28,7 +32,7 @@ export default function Touchable({
       aria-pressed={selected}
       accessibilityState={{selected}}
       disabled={disabled}
-      onPress={event => isStray(event) || onPress?.(event)}
+      onPress={event => isAdmitted(event, {repeats, layer}) && onPress?.(event)}
       {...props}
       style={({pressed}) => [
         style,

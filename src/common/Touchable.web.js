@@ -1,10 +1,13 @@
+import {useContext} from 'react';
 import {domStyle} from './domStyle.web';
+import {LayerContext} from './layers';
 import {pressHandlers} from './pressHandlers.web';
 
 /** The browser's own button, which shows a press, hover or focus with no drawing by React. */
 export default function Touchable({
   label,
   selected,
+  repeats,
   style,
   testID,
   onPress,
@@ -13,6 +16,7 @@ export default function Touchable({
   accessibilityState,
   ...props
 }) {
+  const layer = useContext(LayerContext);
   return (
     <button
       type="button"
@@ -21,7 +25,7 @@ export default function Touchable({
       data-testid={testID}
       {...props}
       {...(!props.disabled &&
-        pressHandlers(onPress, onLongPress, delayLongPress))}
+        pressHandlers({onPress, onLongPress, delayLongPress, repeats, layer}))}
       {...domStyle('box touchable', style)}
     />
   );

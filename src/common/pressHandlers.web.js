@@ -1,4 +1,5 @@
-import {isStrayTap} from './strayTap';
+import {admitTap} from './tapGuard';
+import {shieldPlaceOf} from './tapShield.web';
 
 const SLACK_PX = 8;
 const GLIDE_MS = 200;
@@ -29,15 +30,13 @@ listen('pointerdown', ({target, isPrimary, timeStamp, clientX, clientY}) => {
     button,
     clientX,
     clientY,
+    downAt: timeStamp,
     isPlain: isPrimary && !isGliding && !isTyping,
     showTimer: setTimeout(show, SHOW_AFTER_MS),
   };
 });
-listen('pointerup', ({clientX, clientY, pointerType, timeStamp}) => {
+listen('pointerup', ({clientX, clientY}) => {
   stopHolding();
-  press.isSpent ||=
-    pointerType === 'touch' &&
-    isStrayTap({control: press.button, at: timeStamp, x: clientX, y: clientY});
   press.isPlain &&=
     Math.hypot(clientX - press.clientX, clientY - press.clientY) < SLACK_PX;
 });
@@ -60,23 +59,33 @@ const holdHandlers = (onLongPress, delay) => ({
   onContextMenu: event => event.preventDefault(),
 });
 
+function act(event, {onPress, repeats, layer}) {
+  const {clientX: x, clientY: y, downAt, isSpent} = press;
+  const {currentTarget: control, timeStamp: upAt} = event;
+  const tap = {control, repeats, layer, x, y, downAt, upAt};
+  if (!isSpent && admitTap(tap)) {
+    shieldPlaceOf(tap);
+    onPress?.(event);
+  }
+}
+
 /** A plain tap acts as the finger lifts, which spares it the mouse events that lead up to a click. */
-export const pressHandlers = (onPress, onLongPress, delay) => ({
+export const pressHandlers = ({onLongPress, delayLongPress, ...control}) => ({
   onTouchEnd(event) {
     if (press.isPlain && event.cancelable) {
       press.isPlain = false;
       event.preventDefault();
-      if (!press.isSpent) {
-        onPress?.(event);
-      }
+      act(event, control);
     }
   },
   onClick(event) {
     event.stopPropagation();
     const isByKey = event.detail === 0;
-    if (isByKey || !press.isSpent) {
-      onPress?.(event);
+    if (isByKey) {
+      control.onPress?.(event);
+    } else {
+      act(event, control);
     }
   },
-  ...(onLongPress && holdHandlers(onLongPress, delay)),
+  ...(onLongPress && holdHandlers(onLongPress, delayLongPress)),
 });

@@ -1,5 +1,5 @@
 import pickBy from 'lodash/pickBy.js';
-import {call, delay, put, select, spawn, takeEvery} from 'redux-saga/effects';
+import {call, put, select, takeEvery} from 'redux-saga/effects';
 import {nextOpenPart} from 'domain/payments/parts';
 import {paymentText} from 'localization/payment';
 import {perform, performUntilShown, QUIET} from 'store/changes/sagas';
@@ -30,20 +30,13 @@ import {
   tendersReleased,
 } from './slice';
 
-const DOUBLE_TAP_MS = 500;
-
-function* releaseSoon() {
-  yield delay(DOUBLE_TAP_MS);
-  yield put(tendersReleased());
-}
-
-/** The second half of a double tap must not pay the rest, the next part, or a bill just opened. */
+/** No other tender is taken until this one is stored and has led on. */
 function* holdingTenders(flow, ...args) {
   yield put(tendersHeld());
   try {
     return yield call(flow, ...args);
   } finally {
-    yield spawn(releaseSoon);
+    yield put(tendersReleased());
   }
 }
 
@@ -51,7 +44,7 @@ export function* startPayment(orderId) {
   if (yield* performUntilShown('bill.beginSettling', {orderId})) {
     yield put(changeGiven());
     yield put(cameFromHistory(null));
-    yield call(holdingTenders, goTo, 'Payment', {orderId});
+    yield call(goTo, 'Payment', {orderId});
   }
 }
 

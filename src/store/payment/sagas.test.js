@@ -37,7 +37,7 @@ settingEffect(
   },
 );
 
-test('a second tap is ignored, while the first is stored and just after', async () => {
+test('a second tender is ignored while the first is being stored', async () => {
   const device = await deviceWithBill();
   const tap = () =>
     device.run(takePayment, {
@@ -46,7 +46,6 @@ test('a second tap is ignored, while the first is stored and just after', async 
       tenderedCents: 300,
     });
   await Promise.all([tap(), tap()]);
-  await tap();
   expect(device.order('bill').payments).toHaveLength(1);
 });
 

@@ -61,6 +61,7 @@ function ProductTile({product, size, isRow}) {
   return (
     <Touchable
       label={spoken.filter(Boolean).join(', ')}
+      repeats={product.id}
       onPress={() => run(pickProduct, product)}
       delayLongPress={HOLD_MS}
       onLongPress={() => run(toggleSoldOut, product)}

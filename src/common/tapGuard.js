@@ -1,0 +1,44 @@
+/** How long the place of a tap rests, from when the tap has been drawn. */
+export const REST_MS = 700;
+
+/** How far a finger may wander between the halves of a double tap. */
+export const REACH = 32;
+
+let last;
+
+function frameOf(control) {
+  const {x, y, width, height} = control.getBoundingClientRect();
+  return [x, y, width, height].join();
+}
+
+const isSecondHalf = tap =>
+  last &&
+  tap.downAt - last.upAt < REST_MS &&
+  Math.hypot(tap.x - last.x, tap.y - last.y) < REACH;
+
+/** The same key, tile or stepper again, or the neighbour of one that has not moved. */
+function isDeliberate(tap) {
+  if (!last.repeats || !tap.repeats) {
+    return false;
+  }
+  return tap.control === last.control
+    ? tap.repeats === last.repeats
+    : tap.layer === last.layer && frameOf(last.control) === last.frame;
+}
+
+/**
+ * Whether a tap should act. The second half of a double tap does not: it would repeat the
+ * first, or press what has taken its place. The times are the events' own, which a busy
+ * device does not stretch.
+ */
+export function admitTap(tap) {
+  if (isSecondHalf(tap) && !isDeliberate(tap)) {
+    return false;
+  }
+  last = tap;
+  tap.frame = tap.repeats && frameOf(tap.control);
+  // Nobody aims at a result that they cannot see yet.
+  const admittedAt = performance.now();
+  requestAnimationFrame(() => (tap.upAt += performance.now() - admittedAt));
+  return true;
+}
