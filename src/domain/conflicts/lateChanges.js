@@ -2,7 +2,7 @@ import {editPieces} from '../changes/ordering/editLine.js';
 import {markSent} from '../changes/ordering/ticket.js';
 import {takenPayment} from '../changes/paying/takePayment.js';
 import {relatedOrders} from '../orders/related.js';
-import {isEditable} from '../orders/status.js';
+import {isAmendable} from '../orders/status.js';
 import {raiseAttention} from './attention.js';
 import {followOnBill, reportFollowOn} from './followOn.js';
 import {withOverpayments} from './keptPayments.js';
@@ -60,7 +60,7 @@ function keepEdit(tx, _, refusal) {
 function followLine(tx, apply, refusal) {
   const {payload} = tx.change;
   const holder = relatedOrders(tx, tx.order(payload.orderId)).find(
-    order => isEditable(order) && order.lines.some(isNamedBy(payload)),
+    order => isAmendable(order) && order.lines.some(isNamedBy(payload)),
   );
   payload.orderId = holder?.id ?? tx.refuse(refusal.code, refusal.message);
   apply();

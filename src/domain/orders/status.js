@@ -4,9 +4,12 @@ const OPEN_STATUSES = ['open', 'sent', 'billing'];
 
 export const isOpen = order => OPEN_STATUSES.includes(order.status);
 
-/** Its lines can still change: it is not settled, part of a split, or reopened. */
-export const isEditable = order =>
+/** Its lines and discounts can still change: it is not settled, split or reopened. */
+export const isAmendable = order =>
   isOpen(order) && !order.parentOrderId && !order.closed;
+
+/** It can also move, merge and change its charges, which a part of a split cannot. */
+export const isEditable = order => isAmendable(order) && !order.parentOrderId;
 
 /** Guests pay its parts in its place. It stays so once they have, whatever its status. */
 export const wasSplit = order => order.childOrderIds.length > 0;

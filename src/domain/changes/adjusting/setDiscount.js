@@ -5,7 +5,7 @@ import {isOnTheHouse, sizeError, withDiscount} from '../../discounts.js';
 import {Id, LIMITS, Reason, wholeNumber} from '../../limits.js';
 import {basisPoints} from '../../money.js';
 import {discountParts} from '../../orders/lines.js';
-import {orderToChange} from '../ordering/guards.js';
+import {billToAmend} from '../ordering/guards.js';
 import {findPieces, linesIn, SeenLine, toReprice} from '../ordering/pieces.js';
 
 const Percent = v.pipe(
@@ -97,7 +97,7 @@ export const setDiscount = {
     reason: v.nullish(Reason),
   }),
   apply(tx, payload) {
-    const named = orderToChange(tx, payload.orderId);
+    const named = billToAmend(tx, payload.orderId);
     const pieces = payload.lineId && findPieces(tx, named, payload.lineId);
     const discount = payload.discount && asGiven(tx, named, payload);
     const orders = pieces

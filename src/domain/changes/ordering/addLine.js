@@ -4,7 +4,7 @@ import {checkDiscountLimit} from '../../charges.js';
 import {Counter, Id, LIMITS, Qty} from '../../limits.js';
 import {isCourseHeld} from '../../orders/courses.js';
 import {canJoin, withLinesChanged} from '../../orders/lines.js';
-import {orderToChange} from './guards.js';
+import {billToAmend} from './guards.js';
 import {CHOICES, taxesFor} from './lineParts.js';
 import {LineCopy, OffMenuItem, orderedItem} from './newLine.js';
 import {takeStock} from './stock.js';
@@ -67,7 +67,7 @@ export const addLine = {
     joins: v.nullish(v.object({lineId: Id, originId: Id})),
   }),
   apply(tx, payload) {
-    const order = orderToChange(tx, payload.orderId);
+    const order = billToAmend(tx, payload.orderId);
     const item = {qty: payload.qty, ...orderedItem(tx, order, payload)};
     const candidates = order.lines.filter(hasRoomFor(item));
     const joins = tx.pin('joins', () =>

@@ -10,8 +10,8 @@ import {
   withLinesChanged,
   withoutLines,
 } from '../../orders/lines.js';
-import {isEditable} from '../../orders/status.js';
-import {checkUnsent, orderToChange} from './guards.js';
+import {isAmendable} from '../../orders/status.js';
+import {billToAmend, checkUnsent} from './guards.js';
 import {
   CHOICES,
   courseFor,
@@ -48,12 +48,12 @@ function editOnBill(tx, {order, lines}, {seat, ...choices}) {
   if (seat !== undefined) {
     fields.seat = seatFor(tx, seat);
   }
-  if (isEditable(order)) {
+  if (isAmendable(order)) {
     tx.save(checkDiscountLimit(tx, withLinesChanged(order, lines, fields)));
   }
   const edited = line => ({...line, ...fields});
   const isUnheard = line =>
-    (line.sentToKitchen || !isEditable(order)) &&
+    (line.sentToKitchen || !isAmendable(order)) &&
     instructionsOf(edited(line)) !== instructionsOf(line);
   return {order, lines: lines.filter(isUnheard).map(edited)};
 }
@@ -66,7 +66,7 @@ export function editPieces(tx, named, payload) {
     .filter(({lines}) => lines.length > 0);
   if (unheard.length > 0) {
     reportChangedDishes(tx, unheard[0].order, linesIn(unheard));
-  } else if (!pieces.some(({order}) => isEditable(order))) {
+  } else if (!pieces.some(({order}) => isAmendable(order))) {
     tx.refuse('lineMissing', orderingText.lineMissing);
   }
 }
@@ -74,14 +74,14 @@ export function editPieces(tx, named, payload) {
 export const editLine = {
   schema: v.object({...TARGET, ...CHOICES}),
   apply(tx, payload) {
-    editPieces(tx, orderToChange(tx, payload.orderId), payload);
+    editPieces(tx, billToAmend(tx, payload.orderId), payload);
   },
 };
 
 export const setPrice = {
   schema: v.object({...TARGET, unitPriceCents: Price}),
   apply(tx, {orderId, lineId, unitPriceCents}) {
-    const pieces = findPieces(tx, orderToChange(tx, orderId), lineId);
+    const pieces = findPieces(tx, billToAmend(tx, orderId), lineId);
     tx.allow('order.priceOverride', orderingText.priceTitle);
     for (const {order, lines} of toReprice(tx, pieces)) {
       const changed = withLinesChanged(order, lines, {unitPriceCents});

@@ -1,4 +1,5 @@
 import {orderingText} from '../../../localization/ordering.js';
+import {isAmendable} from '../../orders/status.js';
 import {isOthersTable} from '../../orders/tables.js';
 
 /** A manager lets another waiter in once, and the order remembers it. */
@@ -18,6 +19,14 @@ export function withStaffAdmitted(tx, order) {
 
 export const orderToChange = (tx, orderId) =>
   withStaffAdmitted(tx, tx.editableOrder(orderId));
+
+/** The bill whose lines or discounts a change names, which may be an unpaid part of a split. */
+export function billToAmend(tx, orderId) {
+  const bill = tx.heirOf(orderId);
+  return isAmendable(bill)
+    ? withStaffAdmitted(tx, bill)
+    : orderToChange(tx, orderId);
+}
 
 export const lineOn = (tx, order, lineId) =>
   order.lines.find(line => line.id === lineId && !line.voided) ??

@@ -4,8 +4,8 @@ import {Id, LIMITS, textUpTo} from '../../limits.js';
 import {isHeld, isNew, nextToFire, planSend} from '../../orders/courses.js';
 import {isUnsent, withLinesChanged} from '../../orders/lines.js';
 import {listOfLines} from '../../orders/lineSchema.js';
-import {isEditable} from '../../orders/status.js';
-import {orderToChange} from './guards.js';
+import {isAmendable, isEditable} from '../../orders/status.js';
+import {billToAmend} from './guards.js';
 import {markSent, pinTicket, Ticket} from './ticket.js';
 
 /** What sending keeps in a payload. A change that can settle a bill declares these too. */
@@ -16,7 +16,7 @@ export const SEND_FIELDS = {
 
 // The ticket is already printed, so a late send marks what it can and is never refused.
 const orderToSend = (tx, orderId) =>
-  tx.isFresh ? orderToChange(tx, orderId) : tx.heirOf(orderId);
+  tx.isFresh ? billToAmend(tx, orderId) : tx.heirOf(orderId);
 
 /** An empty name means that it was asked for and not given. */
 function withGuestName(tx, order) {
@@ -64,7 +64,7 @@ export const sendToKitchen = {
     const waiting = sent.lines.filter(
       line => isNew(line) && holds.includes(line.id),
     );
-    if (waiting.length > 0 && isEditable(sent)) {
+    if (waiting.length > 0 && isAmendable(sent)) {
       tx.save(withLinesChanged(sent, waiting, {isHeld: true}));
     }
   },

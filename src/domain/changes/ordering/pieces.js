@@ -5,7 +5,7 @@ import {itemsOf, raiseAttention} from '../../conflicts/attention.js';
 import {Id, Qty} from '../../limits.js';
 import {listOfLines} from '../../orders/lineSchema.js';
 import {relatedOrders} from '../../orders/related.js';
-import {isEditable} from '../../orders/status.js';
+import {isAmendable} from '../../orders/status.js';
 import {billedLines} from '../../totals.js';
 import {lineOn} from './guards.js';
 
@@ -49,7 +49,7 @@ export function findPieces(tx, order, lineId) {
 
 /** The pieces whose price can still change. The manager hears of those on a settled bill. */
 export function toReprice(tx, pieces) {
-  const [open, settled] = partition(pieces, ({order}) => isEditable(order));
+  const [open, settled] = partition(pieces, ({order}) => isAmendable(order));
   if (open.length === 0) {
     tx.refuse('lineMissing', orderingText.lineMissing);
   }

@@ -11,7 +11,7 @@ import {
   withLinesChanged,
   withoutLines,
 } from '../../orders/lines.js';
-import {checkUnsent, lineOn, orderToChange} from './guards.js';
+import {billToAmend, checkUnsent, lineOn} from './guards.js';
 import {returnStock} from './stock.js';
 import {findUnits, Units, unitsOfLine} from './units.js';
 
@@ -54,7 +54,7 @@ function findToWithdraw(tx, order, units, isEligible) {
 export const removeLine = {
   schema: v.object(TARGET),
   apply(tx, {orderId, lineId, qty}) {
-    const named = orderToChange(tx, orderId);
+    const named = billToAmend(tx, orderId);
     const units = tx.pin('units', () => {
       const line = lineOn(tx, named, lineId);
       checkUnsent(tx, line);
@@ -82,7 +82,7 @@ function approveVoid(tx, name, qty) {
 export const voidLine = {
   schema: v.object({...TARGET, reason: v.optional(Reason)}),
   apply(tx, {orderId, lineId, qty}) {
-    const named = orderToChange(tx, orderId);
+    const named = billToAmend(tx, orderId);
     const units = tx.pin('units', () => {
       const line = lineOn(tx, named, lineId);
       return line.sentToKitchen

@@ -4,7 +4,7 @@ import {orderingText} from '../../../localization/ordering.js';
 import {relatedOrders} from '../../orders/related.js';
 import {Id, Qty} from '../../limits.js';
 import {cutLine, unitCount} from '../../orders/lines.js';
-import {isEditable} from '../../orders/status.js';
+import {isAmendable} from '../../orders/status.js';
 
 // By the time a change is applied, another device may have raised, cut or moved the line that it
 // names. So it asks for units of an origin, which every piece of that line shares.
@@ -54,7 +54,7 @@ export function findUnits(tx, order, units, isEligible) {
     ...each,
   }));
   const search = orders =>
-    orders.filter(isEditable).map(each => gather(each, wanted, isEligible));
+    orders.filter(isAmendable).map(each => gather(each, wanted, isEligible));
   const here = search([order]);
   const elsewhere =
     unitCount(wanted) > 0 ? search(relatedOrders(tx, order)) : [];
