@@ -47,7 +47,7 @@ test("Confirm is disabled until a group's minimum is met @acceptance @ordering",
   await startTakeaway(page);
   await addItems(page, 'Coffee');
   await expect(confirmButton(page)).toBeDisabled();
-  await expect(sheet(page)).toContainText('Choose at least 1 from Milk');
+  await expect(sheet(page)).toContainText('Milk: choose 1.');
   await modifierOption(page, 'Oat milk').click();
   await expect(confirmButton(page)).toBeEnabled();
 });

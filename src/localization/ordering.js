@@ -9,14 +9,20 @@ export const orderText = {
   wholeTable: 'Table',
   noCourse: 'No course',
   offMenu: 'Off-menu',
+  inCategory: (name, category) => `${name} (${category})`,
+  option: (name, count, group) =>
+    [group && `${group}:`, count > 1 && `${count}×`, name]
+      .filter(Boolean)
+      .join(' '),
 };
 
 export const modifierText = {
   exactly: count => `Choose ${count}`,
   upTo: max => `Optional, up to ${max}`,
   between: (min, max) => `Choose ${min} to ${max}`,
-  tooFew: (group, min) => `Choose at least ${min} from ${group}.`,
-  tooMany: (group, max) => `Choose at most ${max} from ${group}.`,
+  tooFew: (group, missing, chosen) =>
+    `${group}: choose ${missing}${chosen > 0 ? ' more' : ''}.`,
+  tooMany: (group, max) => `${group}: choose no more than ${max}.`,
   gone: 'One of the options is no longer on the menu. Choose again.',
 };
 

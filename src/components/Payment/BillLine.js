@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import Box from 'common/Box';
 import Text from 'common/Text';
+import {dishName} from 'domain/menu/naming';
 import {modifierNames, quantityText} from 'domain/orders/lineText';
 import {useFormat} from 'store/hooks';
 import {colors, spacing} from 'theme';
@@ -16,7 +17,7 @@ export default function BillLine({line, figures, remarks = []}) {
       </Text>
       <Box style={styles.words}>
         <Text variant="label" style={line.voided && styles.struck}>
-          {line.name}
+          {dishName(line)}
         </Text>
         {[options, line.note, ...remarks].filter(Boolean).map((text, index) => (
           <Text key={index} variant="small" tone="muted">

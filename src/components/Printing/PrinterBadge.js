@@ -8,7 +8,8 @@ import {selectPrinterState} from 'store/printing/selectors';
 import {sizes} from 'theme';
 import PrintQueueSheet from './PrintQueueSheet';
 
-const TONES = {ready: 'green', printing: 'blue', failed: 'red'};
+// Nothing asks an idle printer how it is, so the badge makes no claim.
+const TONES = {ready: 'muted', printing: 'blue', failed: 'red'};
 
 export default function PrinterBadge() {
   const state = useSelector(selectPrinterState);

@@ -1,5 +1,12 @@
 import keyBy from 'lodash/keyBy.js';
-import {instructionsOf, isSent, isUnsent, unitCount} from '../orders/lines.js';
+import {dishName} from '../menu/naming.js';
+import {
+  hasInstructions,
+  instructionsOf,
+  isSent,
+  isUnsent,
+  unitCount,
+} from '../orders/lines.js';
 import {relatedOrders} from '../orders/related.js';
 import {billedLines} from '../totals.js';
 import {itemsOf, raiseAttention} from './attention.js';
@@ -13,7 +20,7 @@ export function reportChangedDishes(tx, order, lines) {
   if (lines.length > 0) {
     raiseAttention(tx, 'dishChanged', order, {
       items: lines.map(line => ({
-        name: line.name,
+        name: dishName(line),
         qty: line.qty,
         instructions: instructionsOf(line),
       })),
@@ -45,7 +52,7 @@ export function checkLateTicket(tx, order, ticket, lines) {
   const isAsPrinted = line =>
     ticket.some(
       ({originId, instructions}) =>
-        originId === line.originId && instructions === instructionsOf(line),
+        originId === line.originId && hasInstructions(line, instructions),
     );
   reportChangedDishes(
     tx,

@@ -66,7 +66,8 @@ export const stillOffered = (groups, optionIds) =>
 export function selectionProblem(groups, optionIds) {
   const short = groups.find(group => !isMet(group, optionIds));
   if (short) {
-    return modifierText.tooFew(short.name, short.min);
+    const chosen = picksIn(short, optionIds).length;
+    return modifierText.tooFew(short.name, short.min - chosen, chosen);
   }
   const over = groups.find(
     group => picksIn(group, optionIds).length > group.max,

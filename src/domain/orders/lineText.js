@@ -2,6 +2,7 @@ import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
 import {discountText} from '../../localization/discount.js';
 import {isOnTheHouse} from '../discounts.js';
+import {dishName, namedOptions} from '../menu/naming.js';
 import {quantityOf} from '../splits/quantity.js';
 
 const FINEST_SHOWN = 50;
@@ -33,9 +34,9 @@ export function quantityText(line) {
 }
 
 /** "2× Soup" */
-export const itemText = line => `${quantityText(line)} ${line.name}`;
+export const itemText = line => `${quantityText(line)} ${dishName(line)}`;
 
-export const modifierNames = line => line.modifiers.map(({name}) => name);
+export const modifierNames = line => namedOptions(line).map(({name}) => name);
 
 /** "10%" or "2.50" */
 export const discountSize = ({type, value}, format) =>

@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy.js';
+import {namedOptions} from '../menu/naming.js';
 import {share} from '../money.js';
 import {isSameData} from '../sameData.js';
 
@@ -19,9 +20,17 @@ export const isSent = line => line.sentToKitchen && !line.voided;
 
 export const unitCount = lines => sumBy(lines, 'qty');
 
-/** How the kitchen is to make it: "Cheese, No onion". */
-export const instructionsOf = ({modifiers, note}) =>
-  [...modifiers.map(({name}) => name), note].filter(Boolean).join(', ');
+const listed = (options, note) =>
+  [...options.map(({name}) => name), note].filter(Boolean).join(', ');
+
+/** How the kitchen is to make it: "2× Cheese, No onion". */
+export const instructionsOf = line => listed(namedOptions(line), line.note);
+
+/** A send that has waited since release 1.0 lists each pick by its bare name. */
+export const hasInstructions = (line, instructions) =>
+  [instructionsOf(line), listed(line.modifiers, line.note)].includes(
+    instructions,
+  );
 
 /** One more of `other` can go on `line`. A discount was given for a quantity, so it never grows. */
 export const canJoin = (line, other) =>

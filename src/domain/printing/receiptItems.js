@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
 import {receiptText} from '../../localization/printing.js';
+import {dishName, namedOptions, sharedNames} from '../menu/naming.js';
 import {lineDiscountText, quantityText} from '../orders/lineText.js';
 import {unitCents} from '../pricing.js';
 import {taxKey} from '../totals.js';
@@ -49,7 +50,7 @@ function rowsOf(item, totals, {settings, format}) {
       lead: quantityText(item),
       amount: `${format.amount(item.grossCents)} ${letters}`.trim(),
     }),
-    ...item.modifiers
+    ...namedOptions(item)
       .filter(MODIFIER_FILTERS[settings['receipt.modifiers']])
       .map(modifier => detail(modifierText(modifier, format))),
     showsUnit && detail(receiptText.each(format.amount(unitCents(item)))),
@@ -63,9 +64,14 @@ export function itemRows({lines, totals}, context) {
   const {settings} = context;
   const figures = keyBy(totals.lines, 'id');
   const isFree = item => item.menuPriceCents === 0 && item.grossCents === 0;
+  const shared = sharedNames(lines);
   const items = lines
     .filter(line => figures[line.id])
-    .map(line => ({...line, grossCents: figures[line.id].grossCents}))
+    .map(line => ({
+      ...line,
+      name: dishName(line, shared),
+      grossCents: figures[line.id].grossCents,
+    }))
     .filter(item => settings['receipt.showFreeItems'] || !isFree(item));
   return combined(items, settings).flatMap(item =>
     rowsOf(item, totals, context),

@@ -1,10 +1,12 @@
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import times from 'lodash/times.js';
+import uniq from 'lodash/uniq.js';
 import {dotted} from '../../localization/common.js';
 import {orderText} from '../../localization/ordering.js';
 import {ticketText} from '../../localization/printing.js';
-import {quantityText} from '../orders/lineText.js';
+import {dishName, sharedNames} from '../menu/naming.js';
+import {modifierNames, quantityText} from '../orders/lineText.js';
 import {countedGuests} from '../orders/guests.js';
 import {orderTitle} from '../orders/names.js';
 import {lineCents} from '../pricing.js';
@@ -25,18 +27,18 @@ const BANNERS = {
     ],
 };
 
-function dishRows(line, {settings, format}) {
+function dishRows(line, {settings, format, shared}) {
   const cents = lineCents(line);
   const under = (text, isBold) => textRow(text, {isIndented: true, isBold});
   return [
-    textRow(line.name, {
+    textRow(dishName(line, shared), {
       lead: quantityText(line),
       isBold: true,
       ...(settings['kitchen.largeText'] && {size: 'double'}),
       ...(settings['kitchen.showPrices'] && {amount: format.amount(cents)}),
     }),
     under(line.seat && orderText.seat(line.seat)),
-    ...line.modifiers.map(({name}) => under(name)),
+    ...modifierNames(line).map(name => under(name)),
     under(line.note, true),
   ];
 }
@@ -72,6 +74,7 @@ function ticketOf({order, banner, station}, lines, context) {
     orderTitle(order, settings),
   ];
   const guests = countedGuests(order) && orderText.guests(order.guestCount);
+  const takers = uniq(lines.map(line => line.orderedBy ?? order.waiterName));
   return documentOf(ticketText.title(name, title), [
     banner,
     [
@@ -80,7 +83,7 @@ function ticketOf({order, banner, station}, lines, context) {
         dotted(
           name,
           guests,
-          settings['kitchen.showWaiter'] && order.waiterName,
+          settings['kitchen.showWaiter'] && takers.join(', '),
         ),
       ),
       centred(format.dateTime(at)),
@@ -91,7 +94,7 @@ function ticketOf({order, banner, station}, lines, context) {
 
 /** What an event tells the kitchen and the bar: `[{station, documents}]`. */
 export function ticketsFor(event, context) {
-  const {settings} = context;
+  const {settings, namesakes = []} = context;
   const banner =
     settings['kitchen.enabled'] && BANNERS[event.type]?.(event, settings);
   if (!banner) {
@@ -102,10 +105,14 @@ export function ticketsFor(event, context) {
     event.lines.filter(line => !isIn('kitchen.skipCategories', line)),
     line => (isIn('kitchen.barCategories', line) ? 'bar' : 'kitchen'),
   );
+  const shared = sharedNames([...namesakes, ...event.order.lines]);
   return Object.entries(byStation).map(([station, lines]) => ({
     station,
     documents: linesPerTicket(lines, settings).map(each =>
-      ticketOf({order: event.order, banner, station}, each, context),
+      ticketOf({order: event.order, banner, station}, each, {
+        ...context,
+        shared,
+      }),
     ),
   }));
 }

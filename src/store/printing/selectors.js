@@ -5,13 +5,19 @@ import {
   selectOutlet,
   selectSettings,
 } from 'store/records/selectors';
+import {selectNamesakes} from 'store/register/menuSelectors';
 
 export const selectPrintJobs = state => state.printJobs;
 
 /** What documents are made with, but for the time. */
 export const selectPrintContext = createSelector(
-  [selectOutlet, selectSettings, selectFormat],
-  (outlet, settings, format) => ({outlet, settings, format}),
+  [selectOutlet, selectSettings, selectFormat, selectNamesakes],
+  (outlet, settings, format, namesakes) => ({
+    outlet,
+    settings,
+    format,
+    namesakes,
+  }),
 );
 
 export const selectFailedTicketCount = state =>

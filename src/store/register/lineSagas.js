@@ -11,7 +11,7 @@ import {
   selectSettings,
 } from 'store/records/selectors';
 import {toast} from 'store/toasts/sagas';
-import {selectModifierGroups} from './menuSelectors';
+import {selectHasNamesake, selectModifierGroups} from './menuSelectors';
 import {
   selectCourse,
   selectCurrentOrder,
@@ -71,7 +71,13 @@ export function* addItem(payload) {
   }
   const seat = yield select(selectSeat);
   const course = yield select(selectCourse);
-  return yield call(addAndSelect, orderId, {seat, course, ...payload});
+  const hasNamesake = yield select(selectHasNamesake, payload.productId);
+  return yield call(addAndSelect, orderId, {
+    seat,
+    course,
+    ...(hasNamesake && {hasNamesake}),
+    ...payload,
+  });
 }
 
 export function* changeLine(type, lineId, payload) {

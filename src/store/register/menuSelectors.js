@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {ALL, menuPriceCents, POPULAR, sortMenu} from 'domain/menu/listing';
 import {groupsOf} from 'domain/menu/modifiers';
+import {dishName, hasNamesake, sharedNames} from 'domain/menu/naming';
 import {indexMenu} from 'domain/menu/search';
 import {lowCount, unitsOnSale} from 'domain/menu/stock';
 import {registerText} from 'localization/register';
@@ -26,6 +27,40 @@ export const selectMenu = createSelector(
   ],
   sortMenu,
 );
+
+const withCategoryName = (product, categories) => ({
+  name: product.name,
+  categoryName: categories[product.categoryId]?.name,
+});
+
+/** `{name, categoryName}` of the products whose name is in another category too. */
+export const selectNamesakes = createSelector(
+  [
+    state => selectList(state, 'product'),
+    state => selectAll(state, 'category'),
+  ],
+  (products, categories) => {
+    const named = products.map(each => withCategoryName(each, categories));
+    const shared = sharedNames(named);
+    return named.filter(each => hasNamesake(each, shared));
+  },
+);
+
+const selectSharedNames = createSelector([selectNamesakes], sharedNames);
+
+export function selectHasNamesake(state, productId) {
+  const product = selectRecord(state, 'product', productId);
+  return Boolean(product) && hasNamesake(product, selectSharedNames(state));
+}
+
+/** What a product or a line is called on the Register. */
+export const selectDishName = (state, item) =>
+  dishName(
+    item.categoryName
+      ? item
+      : withCategoryName(item, selectAll(state, 'category')),
+    selectSharedNames(state),
+  );
 
 export const selectMenuIndex = createSelector([selectMenu], indexMenu);
 
@@ -90,12 +125,13 @@ const selectPrice = createSelector(
     ),
 );
 
-/** All that a product's tile shows besides its name, as plain values. */
+/** All that a product's tile shows, as plain values. */
 export function selectTile(state, product) {
   const settings = selectSettings(state);
   const setting = key => settings[key];
   const stock = selectRecord(state, 'stock', product.id);
   return {
+    name: selectDishName(state, product),
     price: setting('menu.showPrices') ? selectPrice(state, product) : null,
     orderedCount: setting('menu.showCartCount')
       ? (selectOrderedCounts(state)[product.id] ?? 0)

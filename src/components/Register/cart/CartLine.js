@@ -12,10 +12,12 @@ import {selectCartLine} from 'store/register/selectors';
 import {colors, radii, sizes, spacing} from 'theme';
 import LineControls from './LineControls';
 import {lineBadge, lineDetails} from './lineWords';
+import {useDishName} from '../useDishName';
 import {useRevealed} from './useRevealed';
 
 const LineSummary = memo(({line, grossCents}) => {
   const format = useFormat();
+  const name = useDishName(line);
   const badge = lineBadge(line, useSetting('kitchen.enabled'));
   const details = lineDetails(line, format).join(' · ');
   const struck = line.voided && {tone: 'muted', style: styles.struck};
@@ -29,7 +31,7 @@ const LineSummary = memo(({line, grossCents}) => {
         </Box>
         <Box style={styles.name}>
           <Text variant="label" {...struck}>
-            {line.name}
+            {name}
           </Text>
         </Box>
         {badge && <Badge {...badge} />}
@@ -42,7 +44,7 @@ const LineSummary = memo(({line, grossCents}) => {
       {details || line.note ? (
         <Text variant="small" tone="muted" style={styles.details}>
           {details && line.note ? `${details} · ` : details}
-          <Text variant="small" tone="muted" style={styles.note}>
+          <Text variant="small" weight="medium">
             {line.note}
           </Text>
         </Text>
@@ -106,6 +108,5 @@ const styles = StyleSheet.create({
   name: {flex: 1},
   amount: {minWidth: 48},
   details: {marginLeft: QTY_WIDTH + spacing.sm},
-  note: {fontStyle: 'italic'},
   struck: {textDecorationLine: 'line-through'},
 });

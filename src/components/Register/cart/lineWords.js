@@ -1,4 +1,4 @@
-import groupBy from 'lodash/groupBy';
+import {namedOptions} from 'domain/menu/naming';
 import {isHeld} from 'domain/orders/courses';
 import {lineDiscountText} from 'domain/orders/lineText';
 import {orderText} from 'localization/ordering';
@@ -7,25 +7,15 @@ import {registerText} from 'localization/register';
 export const priceDeltaText = (cents, format) =>
   `${cents < 0 ? '−' : '+'}${format.amount(Math.abs(cents))}`;
 
-function modifierWords(picks, format) {
-  const [{name, priceDeltaCents}] = picks;
-  return [
-    picks.length > 1 && `${picks.length}×`,
-    name,
-    priceDeltaCents && priceDeltaText(priceDeltaCents * picks.length, format),
-  ]
-    .filter(Boolean)
-    .join(' ');
-}
+const optionWords = ({name, priceDeltaCents}, format) =>
+  priceDeltaCents ? `${name} ${priceDeltaText(priceDeltaCents, format)}` : name;
 
 /** What stands under a line's name, apart from its note. */
 export const lineDetails = (line, format) =>
   [
     line.seat && orderText.seat(line.seat),
     line.courseName,
-    ...Object.values(groupBy(line.modifiers, 'optionId')).map(picks =>
-      modifierWords(picks, format),
-    ),
+    ...namedOptions(line).map(option => optionWords(option, format)),
     line.unitPriceCents !== line.menuPriceCents &&
       registerText.menuPrice(format.amount(line.menuPriceCents)),
     line.discount && lineDiscountText(line.discount, format),

@@ -10,9 +10,7 @@ import {useFlow} from 'store/hooks';
 import {pickProduct, toggleSoldOut} from 'store/register/menuSagas';
 import {selectTile} from 'store/register/menuSelectors';
 import {colors, radii, spacing} from 'theme';
-
-// About how much of a tile's width each letter takes, when the name runs over three lines.
-const WIDTH_PER_LETTER = 4.5;
+import TileName from './TileName';
 
 // Longer than usual, so that a slow tap still orders.
 const HOLD_MS = 800;
@@ -31,23 +29,21 @@ function ProductTile({product, size, isRow}) {
   const tile = useSelector(state => selectTile(state, product), shallowEqual);
   const {price, orderedCount} = tile;
   const badge = stockBadge(tile);
-  const isLong = product.name.length * WIDTH_PER_LETTER > size.width;
   const spoken = [
-    product.name,
+    tile.name,
     price,
     badge?.title,
     orderedCount && registerText.ordered(orderedCount),
   ];
   // Most tiles are only these two, which keeps a screenful of them quick to draw.
   const name = (
-    <Text
-      variant={isLong ? 'caption' : 'label'}
-      weight="medium"
+    <TileName
+      name={tile.name}
+      width={size.width}
+      isRow={isRow}
       tone={tile.isSoldOut ? 'muted' : 'default'}
-      numberOfLines={isRow ? 2 : 3}
-      style={(isRow || orderedCount > 0) && styles.name}>
-      {product.name}
-    </Text>
+      style={(isRow || orderedCount > 0) && styles.name}
+    />
   );
   const priceTag = (
     <Text

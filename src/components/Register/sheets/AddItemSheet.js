@@ -17,6 +17,7 @@ import {selectModifierGroups} from 'store/register/menuSelectors';
 import ItemFooter from './ItemFooter';
 import ModifierGroup from './ModifierGroup';
 import NoteField from './NoteField';
+import {useDishName} from '../useDishName';
 import {useSubmit} from './useSubmit';
 
 /** The Modifier sheet. */
@@ -24,6 +25,7 @@ export default function AddItemSheet({productId, onClose}) {
   const submit = useSubmit(onClose);
   const settings = useSelector(selectSettings);
   const product = useRecord('product', productId);
+  const name = useDishName(product);
   const groups = useSelector(state => selectModifierGroups(state, productId));
   const [picks, setPicks] = useState(() => startingPicks(groups, settings));
   const [note, setNote] = useState('');
@@ -47,7 +49,7 @@ export default function AddItemSheet({productId, onClose}) {
   };
   return (
     <Sheet
-      title={product.name}
+      title={name}
       hasWork={note !== ''}
       onClose={onClose}
       onSubmit={confirm}

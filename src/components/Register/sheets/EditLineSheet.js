@@ -15,11 +15,13 @@ import ItemFooter from './ItemFooter';
 import LineActions from './LineActions';
 import ModifierGroup from './ModifierGroup';
 import NoteField from './NoteField';
+import {useDishName} from '../useDishName';
 import {useSubmit} from './useSubmit';
 
 /** It saves only the fields that were touched, so that another device's edits to the rest stand. */
 export default function EditLineSheet({line, onClose}) {
   const submit = useSubmit(onClose);
+  const name = useDishName(line);
   const groups = useSelector(state =>
     selectModifierGroups(state, line.productId),
   );
@@ -41,7 +43,7 @@ export default function EditLineSheet({line, onClose}) {
 
   return (
     <Sheet
-      title={line.name}
+      title={name}
       subtitle={isUnsent ? undefined : registerText.sentLineHint}
       hasWork={item.note !== line.note}
       onClose={onClose}

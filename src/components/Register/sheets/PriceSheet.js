@@ -3,14 +3,16 @@ import {registerText} from 'localization/register';
 import {useFormat} from 'store/hooks';
 import {changeLine} from 'store/register/lineSagas';
 import KeypadSheet from './KeypadSheet';
+import {useDishName} from '../useDishName';
 import {useSubmit} from './useSubmit';
 
 export default function PriceSheet({line, onClose}) {
   const submit = useSubmit(onClose);
+  const name = useDishName(line);
   const format = useFormat();
   return (
     <KeypadSheet
-      title={line.name}
+      title={name}
       subtitle={registerText.menuPrice(format.amount(line.menuPriceCents))}
       label={registerText.priceOfOne}
       current={format.typed(line.unitPriceCents)}

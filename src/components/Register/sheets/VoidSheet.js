@@ -6,15 +6,17 @@ import {registerText} from 'localization/register';
 import {changeLine} from 'store/register/lineSagas';
 import QuantityStepper from './QuantityStepper';
 import SmallSheet from './SmallSheet';
+import {useDishName} from '../useDishName';
 import {useSubmit} from './useSubmit';
 
 /** Asks how many of a line to void. It starts at one, as a void cannot be undone. */
 export default function VoidSheet({line, onClose}) {
   const submit = useSubmit(onClose);
+  const name = useDishName(line);
   const [qty, setQty] = useState(1);
   return (
     <SmallSheet
-      title={line.name}
+      title={name}
       action={registerText.voidSome(qty, line.qty)}
       onClose={onClose}
       onSubmit={() => submit(changeLine, 'line.void', line.id, {qty})}>

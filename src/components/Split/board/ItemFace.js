@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import Box from 'common/Box';
 import Row from 'common/Row';
 import Text from 'common/Text';
+import {dishName} from 'domain/menu/naming';
 import {modifierNames, quantityText} from 'domain/orders/lineText';
 import {useFormat} from 'store/hooks';
 
@@ -16,7 +17,7 @@ function ItemFace({line, cents, tone, style}) {
       </Text>
       <Box style={styles.words}>
         <Text variant="label" tone={tone} numberOfLines={2}>
-          {line.name}
+          {dishName(line)}
         </Text>
         {details ? (
           <Text variant="caption" tone={tone ?? 'muted'} numberOfLines={1}>

@@ -27,9 +27,7 @@ const TARGET = {orderId: Id, lineId: Id, seen: v.optional(SeenLine)};
 function dishFields(tx, {order, lines}, {optionIds, note, course}) {
   const [{productId}] = lines;
   return {
-    ...(optionIds && {
-      modifiers: modifiersFor(tx, heldProduct(tx, productId), optionIds),
-    }),
+    ...(optionIds && modifiersFor(tx, heldProduct(tx, productId), optionIds)),
     ...(note !== undefined && {note: noteFor(tx, note)}),
     ...(course !== undefined && {
       ...courseFor(tx, course),

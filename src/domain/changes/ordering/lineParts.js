@@ -7,6 +7,7 @@ import {
   groupsOf,
   selectionProblem,
 } from '../../menu/modifiers.js';
+import {groupsToName} from '../../menu/naming.js';
 import {takeawayTaxes} from '../../menu/taxes.js';
 import {isOnlyQuickNotes} from '../../orders/notes.js';
 
@@ -27,12 +28,13 @@ export const heldProduct = (tx, productId) =>
   (productId && tx.held('product', productId)) ||
   tx.refuse('productMissing', orderingText.productMissing);
 
+/** A line's `modifiers`, and its `groupNames` if it needs any. */
 export function modifiersFor(tx, product, optionIds = []) {
   const groups = groupsOf(product, id => tx.held('modifierGroup', id));
   const problem = selectionProblem(groups, optionIds);
   return problem
     ? tx.refuse('modifiers', problem)
-    : chosenModifiers(groups, optionIds);
+    : {modifiers: chosenModifiers(groups, optionIds), ...groupsToName(groups)};
 }
 
 export function noteFor(tx, note = '') {

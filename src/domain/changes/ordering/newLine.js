@@ -34,6 +34,8 @@ export const LineCopy = v.object({
   productId: v.nullable(Id),
   categoryId: v.nullable(Id),
   categoryName: Note,
+  hasNamesake: v.optional(v.boolean()),
+  groupNames: v.optional(v.record(Id, Note)),
   menuPriceCents: PriceCents,
   ownTaxes: LineSchema.entries.taxes,
   note: Note,
@@ -55,7 +57,7 @@ function fromMenu(tx, {productId, optionIds}) {
     productId,
     categoryId: product.categoryId,
     categoryName: tx.held('category', product.categoryId)?.name ?? '',
-    modifiers: modifiersFor(tx, product, optionIds),
+    ...modifiersFor(tx, product, optionIds),
     ...priced(tx, product),
   };
 }
@@ -96,6 +98,7 @@ export function orderedItem(tx, order, payload) {
   return {
     discount: null,
     ...(payload.item ? offMenu(tx, payload.item) : fromMenu(tx, payload)),
+    ...(payload.hasNamesake && {hasNamesake: true}),
     note: noteFor(tx, payload.note),
     seat: seatFor(tx, payload.seat),
     ...courseFor(tx, payload.course),
