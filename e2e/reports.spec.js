@@ -121,8 +121,10 @@ test('a report downloads as CSV, and its summary prints @reports', async ({
 settingEffect(
   'report.range',
   [
-    ['today', 'Sales$5.00'],
-    ['yesterday', 'Sales$0.00'],
+    ['today', ['Today', 'Sales$5.00']],
+    ['yesterday', ['Yesterday', 'Sales$0.00']],
+    ['this week', ['This week', 'Sales$5.00']],
+    ['this month', ['This month', 'Sales$5.00']],
   ],
   async (settings, {createOutlet, openTill}) => {
     const outlet = await createOutlet({settings});
@@ -130,6 +132,8 @@ settingEffect(
     await sell(page, ['Soup']);
     await billsOnServer(outlet, 1);
     await goTo(page, 'Reports');
-    return tiles(page).first().textContent();
+    const sales = await tiles(page).first().textContent();
+    const range = page.getByRole('button', {name: /day|This/, pressed: true});
+    return [await range.textContent(), sales];
   },
 );

@@ -272,6 +272,7 @@ test('Print all makes the split and prints a page for each bill @settling', asyn
 settingEffect(
   'split.firstMode',
   [
+    ['by item', 'By item'],
     ['equal', 'Equally'],
     ['by amount', 'By amount'],
   ],

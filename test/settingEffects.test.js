@@ -1,6 +1,7 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {SETTINGS} from 'domain/settings/registry';
+import {gapsIn} from './effectCases.js';
 
 const FOLDERS = ['e2e', 'server', 'src', 'test'];
 
@@ -19,4 +20,16 @@ test('every setting has a test of its effect', () => {
   expect(SETTINGS.map(({key}) => key).filter(key => !tested.has(key))).toEqual(
     [],
   );
+});
+
+test('such a test fails if an option is not tried, or does the same as another', () => {
+  const cases = [
+    ['nearest', 1850],
+    ['up', 1850],
+    [null, 1840],
+  ];
+  expect(gapsIn('rounding.mode', cases)).toEqual([
+    '“down” is not tried',
+    '“up” does the same as “nearest”',
+  ]);
 });

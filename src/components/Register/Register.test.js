@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {selectRecord} from 'store/records/selectors';
 import {pickProduct} from 'store/register/menuSagas';
 import {openDevice, openOutlet} from '../../../test/device';
-import {renderScreen} from '../../../test/renderScreen.js';
+import {renderScreen, setWindow} from '../../../test/renderScreen.js';
 import {settingEffect} from '../../../test/settingEffect';
 import Register from './Register';
 
@@ -18,7 +18,6 @@ const tileWords = name => () =>
   tiles()
     .map(wordsOn)
     .find(words => words.startsWith(name));
-const firstTileWords = () => wordsOn(tiles()[0]);
 const tileWidth = () =>
   Math.round(StyleSheet.flatten(tiles()[0].props.style).width);
 const shows = text => () => screen.queryByText(text) !== null;
@@ -64,10 +63,18 @@ const onModifierSheet = look => afterTapOn('coffee', look);
 settingEffect(
   'menu.columns',
   [
-    ['auto', 172],
-    [2, 356],
+    ['auto', {tablet: 172, phone: 177}],
+    [2, {tablet: 356, phone: 177}],
+    [3, {tablet: 233, phone: 114}],
+    [4, {tablet: 172, phone: 114}],
+    [5, {tablet: 135, phone: 114}],
+    [6, {tablet: 111, phone: 114}],
   ],
-  onRegister(tileWidth),
+  onRegister(() => {
+    const tablet = tileWidth();
+    act(() => setWindow('phone'));
+    return {tablet, phone: tileWidth()};
+  }),
 );
 
 settingEffect(
@@ -82,10 +89,11 @@ settingEffect(
 settingEffect(
   'menu.sort',
   [
-    ['as arranged', 'Soup, 5.00'],
-    ['by name', 'Burger, 8.00'],
+    ['as arranged', ['Soup, 5.00', 'Salad, 7.00']],
+    ['by name', ['Burger, 8.00', 'Dumplings, 6.00']],
+    ['by price', ['Soup, 5.00', 'Dumplings, 6.00']],
   ],
-  onRegister(firstTileWords),
+  onRegister(() => tiles().slice(0, 2).map(wordsOn)),
 );
 
 settingEffect(

@@ -20,26 +20,35 @@ function suggestedTips(settings) {
   return tipSuggestions(order(), till.settings).map(tip => tip.tipCents);
 }
 
-const totalPaidBy = (method, settings) =>
-  billToPay(1843, settings).pay(method).order.totals.totalCents;
+const totalPaidBy = (method, settings, cents = 1843) =>
+  billToPay(cents, settings).pay(method).order.totals.totalCents;
 
 settingEffect(
   'rounding.step',
   [
-    ['off', 1843],
-    [5, 1845],
-    [100, 1800],
+    ['off', 1999],
+    [5, 1995],
+    [10, 1990],
+    [25, 1975],
+    [50, 1950],
+    [100, 1900],
+    [500, 1500],
+    [1000, 1000],
   ],
-  settings => totalPaidBy('card', settings),
+  settings => totalPaidBy('card', {'rounding.mode': 'down', ...settings}, 1999),
 );
 
 settingEffect(
   'rounding.mode',
   [
-    ['nearest', 1840],
-    ['up', 1850],
+    ['nearest', [1840, 1850]],
+    ['up', [1850, 1850]],
+    ['down', [1840, 1840]],
   ],
-  settings => totalPaidBy('cash', {'rounding.step': 10, ...settings}),
+  settings =>
+    [1843, 1847].map(cents =>
+      totalPaidBy('cash', {'rounding.step': 10, ...settings}, cents),
+    ),
 );
 
 settingEffect(
