@@ -14,6 +14,11 @@ export const refundText = {
   linesOrAmount: 'Choose either items or an amount to refund',
   zeroAmount: 'Enter an amount above 0.',
   tooMuch: left => `Only ${left} is left to refund. Enter that or less.`,
+  belowCoin: step =>
+    `Cash goes back in steps of ${step}. Refund at least that.`,
+  rounded: (typed, cash) => `${typed} is rounded to ${cash} for cash.`,
+  onlyLeft: (paid, left) =>
+    `That cost ${paid}, but earlier refunds leave only ${left} of this bill.`,
   lineUnknown: 'That item is not on this bill. Choose another.',
   tooMany: (name, left) =>
     left === 0

@@ -43,6 +43,7 @@ export default function RefundSheet({orderId, onClose}) {
       onSubmit={form.submit}
       footer={
         <>
+          {form.note && <Banner message={form.note} />}
           {form.errors.form && <Banner tone="red" message={form.errors.form} />}
           <Button
             variant="accent"

@@ -42,12 +42,17 @@ function usePreview(order, values) {
     useRecord('paymentMethod', values.methodId),
   );
   const request = requestOf(values, format);
-  const {refunds = [], error} = request.error
+  const {
+    refunds = [],
+    error,
+    note,
+  } = request.error
     ? request
     : planRefund(order, {...request, method}, {sameMethod, format});
   return {
     request,
     error,
+    note,
     cents: sumBy(refunds, 'amountCents'),
     payouts: refunds
       .map(({methodName, amountCents}) =>
@@ -64,7 +69,7 @@ export function useRefundForm(order, onDone) {
   const [attempt, setAttempt] = useState(null);
   // One id for the life of the form, so that a double tap refunds once.
   const refundId = useRef();
-  const {request, error, cents, payouts} = usePreview(order, values);
+  const {request, error, note, cents, payouts} = usePreview(order, values);
 
   async function submit() {
     setAttempt({isBusy: !error});
@@ -105,6 +110,7 @@ export function useRefundForm(order, onDone) {
   return {
     values,
     errors,
+    note,
     cents,
     payouts,
     hasWork: Boolean(cents || values.amount || values.reason),

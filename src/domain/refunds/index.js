@@ -3,7 +3,7 @@ import {daysBetween} from '../calendar.js';
 import {isInUse} from '../catalogue/records.js';
 import {wasSplit} from '../orders/status.js';
 import {shareByAmounts} from '../splits/figures.js';
-import {addUp, billStep, billedLines, roundedTo} from '../totals.js';
+import {addUp, billedLines, roundedTo} from '../totals.js';
 import {figuresOfAmount, figuresOfLines} from './figures.js';
 import {paidMethods, payoutsAsPaid} from './methods.js';
 import {refundableCents} from './remaining.js';
@@ -31,13 +31,6 @@ export function refundObstacle(order, {enabled, days, today}) {
 export const offersRefund = (order, settings) =>
   !refundObstacle(order, {enabled: settings['refund.enabled'], days: 0});
 
-function refundStep(order, method) {
-  const isCash = (method ? [method] : paidMethods(order)).every(
-    each => each.isCash,
-  );
-  return isCash && order.rounding ? order.rounding.stepCents : billStep(order);
-}
-
 function capError(order, method, cents, format) {
   const paid = paidMethods(order).find(
     each => each.methodId === method.methodId,
@@ -60,18 +53,17 @@ function withoutUntouchedLines(lines, totals) {
 }
 
 /**
- * What a refund of `lines` or of `amountCents` gives back, for the preview and
- * for the refund itself: `{refunds}` or `{error}`. Without a `method` it goes
- * back the way the bill was paid, as one record for each method that it needs.
+ * What a refund of `lines` or of `amountCents` gives back, for the preview and for the refund
+ * itself: `{refunds, note?}` or `{error}`. The note says why it is not what was asked for.
+ * Without a `method` it goes back the way the bill was paid, as one record for each method.
  */
-export function planRefund(
-  order,
-  {lines, amountCents, method},
-  {sameMethod, format},
-) {
-  const taken = lines
-    ? figuresOfLines(order, lines, refundStep(order, method))
-    : figuresOfAmount(order, amountCents, format);
+export function planRefund(order, request, {sameMethod, format}) {
+  const {lines, method} = request;
+  const taken = (lines ? figuresOfLines : figuresOfAmount)(
+    order,
+    request,
+    format,
+  );
   const cents = taken.totals?.totalCents;
   const error =
     taken.error ??
@@ -89,6 +81,7 @@ export function planRefund(
     payouts.map(payout => payout.amountCents),
   );
   return {
+    note: taken.note,
     refunds: payouts.map((payout, index) => ({
       ...payout,
       totals: withoutUntouchedLines(billed, totals[index]),

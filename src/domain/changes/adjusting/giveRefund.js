@@ -41,7 +41,7 @@ function refundableOrder(tx, {orderId, refundId}) {
   return obstacle ? tx.refuse('cannotRefund', obstacle) : order;
 }
 
-function plannedRefunds(tx, order, {methodId, lines, amountCents}) {
+function plannedRefunds(tx, order, {methodId, ...request}) {
   const method =
     methodId &&
     refundMethod(order, methodId, tx.held('paymentMethod', methodId));
@@ -50,21 +50,16 @@ function plannedRefunds(tx, order, {methodId, lines, amountCents}) {
   }
   const {refunds, error} = planRefund(
     order,
-    {lines, amountCents, method},
+    {...request, method},
     {sameMethod: tx.setting('refund.sameMethod'), format: tx.format},
   );
-  return error ? tx.refuse('badRefund', error) : refunds;
-}
-
-// A refund on another device can change what the same items come to. The money
-// has left the drawer by then, so the amount is what stands.
-function refundsAsGiven(tx, order, payload) {
-  const planned = plannedRefunds(tx, order, payload);
-  const cents = sumBy(planned, 'amountCents');
-  const amountCents = tx.pin('givenCents', () => cents);
-  return amountCents === cents
-    ? planned
-    : plannedRefunds(tx, order, {methodId: payload.methodId, amountCents});
+  if (error) {
+    tx.refuse('badRefund', error);
+  }
+  // A refund on another device can change what the same items come to. The money
+  // has left the drawer by then, so the amount is what stands.
+  tx.pin('givenCents', () => sumBy(refunds, 'amountCents'));
+  return refunds;
 }
 
 function returnToStock(tx, order, items) {
@@ -84,7 +79,7 @@ export const giveRefund = {
   storeFirst: true,
   apply(tx, payload) {
     const bill = refundableOrder(tx, payload);
-    const planned = refundsAsGiven(tx, bill, payload);
+    const planned = plannedRefunds(tx, bill, payload);
     tx.allow('staff.refund', refundText.give);
     const reason = tx.askText('reason', {
       title: refundText.askReason,
