@@ -2,20 +2,17 @@ import orderBy from 'lodash/orderBy.js';
 
 /*
  * The figures of a day, or of several added up, as plain JSON.
- * `sums[group][key]` is a row of whole numbers, with the `name` that it had `at` its latest use.
+ * `sums[group][key]` is a row of whole numbers, beside whatever names it.
  * `logs[kind]` lists who did what and why, latest first; `sums.logged[kind]` totals them all.
  */
 
 /** Raise this when what a day's figures hold changes, so that servers work them out again. */
-export const FIGURES_EDITION = 1;
+export const FIGURES_EDITION = 2;
 
 /** Over more than one day, a log keeps only so many entries. */
 export const LONGEST_LOG = 300;
 
 export const noFigures = () => ({sums: {}, logs: {}});
-
-const isNamedLater = (row, other) =>
-  row.at > other.at || (row.at === other.at && row.name > other.name);
 
 export function addRow({sums}, group, key, row) {
   // Keys come from bills, so none of them may reach a prototype.
@@ -25,16 +22,16 @@ export function addRow({sums}, group, key, row) {
     sums[group][key] = {...row};
     return;
   }
-  if (isNamedLater(row, total)) {
-    total.name = row.name;
-    total.at = row.at;
-  }
   for (const field in row) {
-    if (field !== 'at' && typeof row[field] === 'number') {
+    if (typeof row[field] === 'number') {
       total[field] = (total[field] ?? 0) + row[field];
     }
   }
 }
+
+/** What was renamed has a row under each name, as the bills have it. */
+export const addNamedRow = (figures, group, row) =>
+  addRow(figures, group, `${row.id} ${row.name}`, row);
 
 export const addTotals = (figures, row) =>
   addRow(figures, 'totals', 'all', row);

@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy.js';
 import {fractionOf} from '../../money.js';
 import {itemText} from '../../orders/lineText.js';
 import {wasSplit} from '../../orders/status.js';
+import {refundedCents} from '../../payments/records.js';
 import {discountOn, lineCents, unitCents} from '../../pricing.js';
 import {billedLines} from '../../totals.js';
 import {addEntry} from '../figures.js';
@@ -55,9 +56,14 @@ function voids(order) {
   const ofLines = order.lines
     .filter(line => line.voidedBy)
     .map(line => entry(line, {item: itemText(line), cents: lineCents(line)}));
-  return !wasSplit(order) && order.voidedBy
-    ? [entry(order, {cents: order.totals.totalCents}), ...ofLines]
-    : ofLines;
+  if (wasSplit(order) || !order.voidedBy) {
+    return ofLines;
+  }
+  const ofBill = entry(order, {
+    cents: order.totals.totalCents,
+    refundedCents: refundedCents(order),
+  });
+  return [ofBill, ...ofLines];
 }
 
 const edits = order =>
@@ -71,13 +77,16 @@ const edits = order =>
       cents: edit.newAmountCents - edit.oldAmountCents,
     }));
 
+// A void takes back the whole sale, so what was refunded before it counts there, and only there.
 const refunds = order =>
-  order.refunds.map(({by, reason, methodName, amountCents}) => ({
-    by,
-    reason,
-    methodName,
-    cents: amountCents,
-  }));
+  (isSale(order) ? order.refunds : []).map(
+    ({by, reason, methodName, amountCents}) => ({
+      by,
+      reason,
+      methodName,
+      cents: amountCents,
+    }),
+  );
 
 const overpayments = order =>
   order.overpayments.map(payment => ({

@@ -1,19 +1,19 @@
 import {balanceCents} from '../../orders/status.js';
 import {handBack, standingPayments} from '../../payments/records.js';
-import {addRow, addTotals} from '../figures.js';
+import {addNamedRow, addTotals} from '../figures.js';
 import {addTax, isSale} from './sale.js';
 
 // Money is posted on the day that it changed hands, so that a day's cash matches the drawer.
 
-const addMoney = (figures, {methodId, methodName}, {at}, amounts) =>
-  addRow(figures, 'methods', methodId, {name: methodName, at, ...amounts});
+const addMoney = (figures, {methodId, methodName}, amounts) =>
+  addNamedRow(figures, 'methods', {id: methodId, name: methodName, ...amounts});
 
-function addTip(figures, order, method, stamp, tipCents) {
+function addTip(figures, order, method, tipCents) {
   if (tipCents !== 0) {
-    addMoney(figures, method, stamp, {tipCents});
-    addRow(figures, 'waiters', order.waiterId, {
+    addMoney(figures, method, {tipCents});
+    addNamedRow(figures, 'waiters', {
+      id: order.waiterId,
       name: order.waiterName ?? '',
-      at: stamp.at,
       tipCents,
     });
     addTotals(figures, {tipCents});
@@ -23,23 +23,27 @@ function addTip(figures, order, method, stamp, tipCents) {
 const taking = (order, payment) => ({
   day: payment.taken.day,
   post(figures) {
-    const {taken, amountCents, tipCents} = payment;
+    const {amountCents, tipCents} = payment;
     const amounts =
       order.status === 'voided'
         ? {voidedCents: amountCents}
         : {count: 1, paidCents: amountCents};
-    addMoney(figures, payment, taken, amounts);
-    addTip(figures, order, payment, taken, tipCents);
+    addMoney(figures, payment, amounts);
+    addTip(figures, order, payment, tipCents);
   },
 });
 
 const refunding = (order, refund) => ({
   day: refund.by.day,
   post(figures) {
-    addMoney(figures, refund, refund.by, {refundCents: -refund.amountCents});
-    // A void has taken all of the bill's tax out of the reports already.
-    for (const tax of isSale(order) ? refund.totals.taxes : []) {
-      addTax(figures, tax, refund.by, {refundedCents: tax.amountCents});
+    // A void has taken the whole sale out of the reports already, with its tax.
+    if (!isSale(order)) {
+      addMoney(figures, refund, {voidedRefundCents: -refund.amountCents});
+      return;
+    }
+    addMoney(figures, refund, {refundCents: -refund.amountCents});
+    for (const tax of refund.totals.taxes) {
+      addTax(figures, order, tax, {refundedCents: tax.amountCents});
     }
   },
 });
@@ -48,8 +52,8 @@ const handingBack = order => ({
   day: order.voidedBy.day,
   post(figures) {
     for (const {amountCents, tipCents, ...method} of handBack(order)) {
-      addMoney(figures, method, order.voidedBy, {returnedCents: -amountCents});
-      addTip(figures, order, method, order.voidedBy, -tipCents);
+      addMoney(figures, method, {returnedCents: -amountCents});
+      addTip(figures, order, method, -tipCents);
     }
   },
 });
@@ -59,7 +63,7 @@ function overpaying(payment) {
   const movement = (stamp, amounts) =>
     stamp && {
       day: stamp.day,
-      post: figures => addMoney(figures, payment, stamp, amounts),
+      post: figures => addMoney(figures, payment, amounts),
     };
   return [
     movement(payment.taken, {overpaidCents: cents}),

@@ -5,36 +5,46 @@ import {quantityOf} from '../../splits/quantity.js';
 import {
   billedLines,
   includedTaxCents,
+  isSameTax,
   lineTaxes,
   taxedCents,
   taxKey,
 } from '../../totals.js';
-import {addRow, addTotals} from '../figures.js';
+import {addNamedRow, addRow, addTotals} from '../figures.js';
 
 /** Quantities are counted in parts, so that shares add up exactly. 2 to 16 all divide this. */
 export const PARTS_PER_ITEM = 720720;
+
+const OFF_MENU = 'off menu';
 
 /** A split bill is reported as its parts. A reopened one stays a sale of the day it first closed. */
 export const isSale = order =>
   !wasSplit(order) && Boolean(order.closed) && order.status !== 'voided';
 
-export const addTax = (figures, tax, {at}, amounts) =>
-  addRow(figures, 'taxes', taxKey(tax), {
-    name: tax.name,
-    at,
+/** Under the name that the bill's own row for this tax has. */
+export function addTax(figures, order, tax, amounts) {
+  const {name} = order.totals.taxes.find(each => isSameTax(each, tax));
+  addNamedRow(figures, 'taxes', {
+    id: taxKey(tax),
+    name,
     rate: {pct: tax.ratePct, inclusive: tax.inclusive},
     ...amounts,
   });
+}
 
-function addItem(figures, line, {at}, amounts) {
+function addItem(figures, line, amounts) {
   const {num, den} = quantityOf(line);
-  const row = {at, parts: Math.round((num / den) * PARTS_PER_ITEM), ...amounts};
-  addRow(figures, 'products', line.productId ?? `off menu ${line.name}`, {
+  const row = {parts: Math.round((num / den) * PARTS_PER_ITEM), ...amounts};
+  const product = {
+    id: line.productId ?? OFF_MENU,
     name: line.name,
-    ...row,
-  });
-  addRow(figures, 'categories', line.categoryId ?? 'off menu', {
-    name: line.categoryName ?? '',
+    categoryName: line.categoryName ?? '',
+  };
+  const key = `${product.id} ${JSON.stringify([product.name, product.categoryName])}`;
+  addRow(figures, 'products', key, {...product, ...row});
+  addNamedRow(figures, 'categories', {
+    id: line.categoryId ?? OFF_MENU,
+    name: product.categoryName,
     ...row,
   });
 }
@@ -50,7 +60,7 @@ function addLine(figures, order, line, priced) {
   const onService = cents =>
     taxedService && share(cents, [itemCents, taxedService])[1];
 
-  addItem(figures, line, order.closed, {
+  addItem(figures, line, {
     withTaxCents: itemCents + added - onService(added),
     netCents: itemCents - included + onService(included),
   });
@@ -61,7 +71,7 @@ function addLine(figures, order, line, priced) {
     taxOnServiceCents: onService(added),
   });
   for (const tax of taxes) {
-    addTax(figures, tax, order.closed, {
+    addTax(figures, order, tax, {
       baseCents: taxedCents(order, line, priced),
       cents: tax.amountCents,
     });

@@ -51,7 +51,11 @@ function editText({was, became}, {amount}) {
 
 export const discounts = logOf('discounts', itemOrBill);
 
-export const voids = logOf('voids', itemOrBill);
+export const voids = logOf('voids', (entry, {amount}) =>
+  entry.refundedCents
+    ? labels.refundedBill(amount(entry.refundedCents))
+    : itemOrBill(entry),
+);
 
 export const edits = logOf('edits', editText, heads.difference);
 

@@ -8,6 +8,7 @@ import {fractionOf} from '../../money.js';
 import {loggedOf, rowsOf, totalOf} from '../figures.js';
 import {PARTS_PER_ITEM} from '../postings/sale.js';
 import {columnsOf, day, hour, largestFirst, money, number} from './cells.js';
+import {productRows} from './products.js';
 
 const {columns: heads, rows: labels} = reportText;
 
@@ -52,7 +53,7 @@ function besideItems(figures, withTax) {
   );
 }
 
-const itemsBy = (group, head) => (figures, settings) => {
+const itemsBy = (rowsIn, head) => (figures, settings) => {
   const withTax = settings['report.salesWithTax'];
   const field = withTax ? 'withTaxCents' : 'netCents';
   return {
@@ -60,7 +61,7 @@ const itemsBy = (group, head) => (figures, settings) => {
       heads.quantity,
       withTax ? heads.withTax : heads.beforeTax,
     ]),
-    rows: largestFirst(rowsOf(figures, group), field).map(row => [
+    rows: largestFirst(rowsIn(figures), field).map(row => [
       row.name || labels.offMenu,
       number(round(row.parts / PARTS_PER_ITEM, 2)),
       money(row[field]),
@@ -72,9 +73,12 @@ const itemsBy = (group, head) => (figures, settings) => {
   };
 };
 
-export const categories = itemsBy('categories', heads.category);
+export const categories = itemsBy(
+  figures => rowsOf(figures, 'categories'),
+  heads.category,
+);
 
-export const products = itemsBy('products', heads.product);
+export const products = itemsBy(productRows, heads.product);
 
 /** `keys` are those of a group's rows in order of time. One without sales is a gap in the chart. */
 function salesOverTime(figures, group, keys, {head, cellOf}) {
