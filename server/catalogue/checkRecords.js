@@ -5,6 +5,7 @@ import {
   checkCatalogueWrite,
   worldNeededFor,
 } from '../../src/domain/catalogue/check.js';
+import {COURSE_NAMES, coursesAfter} from '../../src/domain/menu/courseList.js';
 import {SETTINGS} from '../../src/domain/settings/registry.js';
 import {
   checkChosenSetting,
@@ -38,7 +39,10 @@ async function checkSettings(ledger, records) {
     if (error) {
       throw fieldError(400, 'invalid', id, error);
     }
-    checked.push({id, value});
+    const courses =
+      id === COURSE_NAMES &&
+      coursesAfter(await ledger.read('setting', id), value);
+    checked.push({id, value, ...(courses && {courses})});
   }
   return checked;
 }

@@ -6,6 +6,7 @@ export const floorText = {
   allAreas: 'All',
   statuses: {free: 'Free', occupied: 'Occupied', billing: 'Billing'},
   seats: count => counted(count, 'seat'),
+  held: course => `${course} held`,
   unsent: count => `${count} unsent`,
   late: 'open a long time',
   billsLeft: (left, count) => `${left} of ${count} bills left`,

@@ -55,7 +55,12 @@ function TileFace({
   const tone = TONES[summary.status];
   // Where the label needs the whole first line, the status goes below it.
   const isStacked = isNarrow || table.label.length > SHORT_LABEL;
-  const note = dotted(isStacked && facts.status, facts.split, facts.waiter);
+  const note = dotted(
+    isStacked && facts.status,
+    facts.held,
+    facts.split,
+    facts.waiter,
+  );
   // The badge gives up its word before a total is cut short.
   const isTight = isNarrow || facts.total?.length > SHORT_TOTAL;
   return (

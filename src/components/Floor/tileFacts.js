@@ -25,6 +25,10 @@ export function tileFacts(table, summary, {settings, format, now}) {
       settings['kitchen.enabled'] &&
       unsentCount > 0 &&
       floorText.unsent(unsentCount),
+    held:
+      settings['kitchen.enabled'] &&
+      summary.heldCourse &&
+      floorText.held(summary.heldCourse),
     waiter: settings['floor.showWaiter'] && summary.waiterName,
   };
 }

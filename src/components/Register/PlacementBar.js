@@ -1,5 +1,5 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {selectCourse, selectSeat} from 'store/register/selectors';
+import {selectCourseId, selectSeat} from 'store/register/selectors';
 import {courseChosen, seatChosen} from 'store/register/slice';
 import PlacementChips from './PlacementChips';
 
@@ -9,9 +9,9 @@ export default function PlacementBar() {
   return (
     <PlacementChips
       seat={useSelector(selectSeat)}
-      course={useSelector(selectCourse)}
+      courseId={useSelector(selectCourseId)}
       onSeat={seat => dispatch(seatChosen(seat))}
-      onCourse={course => dispatch(courseChosen(course))}
+      onCourse={id => dispatch(courseChosen(id))}
     />
   );
 }

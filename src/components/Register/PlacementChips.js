@@ -5,7 +5,7 @@ import {seatName} from 'domain/orders/cart';
 import {orderText} from 'localization/ordering';
 import {registerText} from 'localization/register';
 import {useSetting} from 'store/hooks';
-import {selectSeatCount} from 'store/register/selectors';
+import {selectOfferedCourses, selectSeatCount} from 'store/register/selectors';
 
 const MOST_THAT_FILL_A_ROW = 4;
 const SHORT_LABEL = 9;
@@ -25,22 +25,23 @@ function Choice({options, ...props}) {
 }
 
 /** The seat and the course, at a table and where the outlet uses them. */
-export default function PlacementChips({seat, course, onSeat, onCourse}) {
+export default function PlacementChips({seat, courseId, onSeat, onCourse}) {
   const seatCount = useSelector(selectSeatCount);
   const usesSeats = useSetting('order.seats');
   const usesCourses = useSetting('order.courses');
-  const courseNames = useSetting('order.courseNames');
+  const courses = useSelector(selectOfferedCourses);
   if (seatCount === 0) {
     return null;
   }
-  const numbered = labels =>
-    labels.map((label, index) => ({value: index || null, label}));
   return (
     <>
       {usesSeats && (
         <Choice
           label={registerText.seat}
-          options={numbered(range(seatCount + 1).map(seatName))}
+          options={range(seatCount + 1).map(each => ({
+            value: each || null,
+            label: seatName(each),
+          }))}
           value={seat}
           onChange={onSeat}
         />
@@ -48,8 +49,11 @@ export default function PlacementChips({seat, course, onSeat, onCourse}) {
       {usesCourses && onCourse && (
         <Choice
           label={registerText.course}
-          options={numbered([orderText.noCourse, ...courseNames])}
-          value={course}
+          options={[
+            {value: null, label: orderText.noCourse},
+            ...courses.map(({id, name}) => ({value: id, label: name})),
+          ]}
+          value={courseId}
           onChange={onCourse}
         />
       )}

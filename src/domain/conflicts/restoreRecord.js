@@ -6,6 +6,7 @@ import {conflictText} from '../../localization/conflicts.js';
 import {CATALOGUE_SCHEMAS} from '../catalogue/schemas.js';
 import {parseOrRefuse} from '../changes/refusal.js';
 import {Counter, Id, Instant, LIMITS, textUpTo} from '../limits.js';
+import {Courses} from '../menu/courseList.js';
 import {raiseSharedCount, sharedCountOf} from '../numbering.js';
 import {withLinesAdded} from '../orders/lines.js';
 import {relatedOrders} from '../orders/related.js';
@@ -20,7 +21,7 @@ import {linesBeyond} from './units.js';
 const SCHEMAS = {
   ...CATALOGUE_SCHEMAS,
   order: StoredOrderSchema,
-  setting: v.object({id: Id, value: v.unknown()}),
+  setting: v.object({id: Id, value: v.unknown(), courses: v.optional(Courses)}),
   series: v.object({id: Id, count: Counter}),
   device: v.object({
     id: Id,

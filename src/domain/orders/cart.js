@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 import {orderText} from '../../localization/ordering.js';
+import {courseOf, coursePlace} from './courses.js';
 
 export const seatName = seat =>
   seat ? orderText.seat(seat) : orderText.wholeTable;
@@ -14,32 +15,37 @@ const GROUPINGS = {
     heading: line => seatName(line.seat),
   },
   'by course': {
-    place: line => line.course ?? 0,
-    heading: line => line.courseName ?? orderText.noCourse,
+    place: coursePlace,
+    heading: (line, courses) =>
+      courseOf(line, courses)?.name ?? orderText.noCourse,
   },
 };
 
 const lineRow = line => ({key: line.id});
 
-function groupedRows(lines, {place, heading}) {
+function groupedRows(lines, grouping, courses) {
+  const place = line => grouping.place(line, courses);
   return sortBy(lines, place).flatMap((line, index, sorted) =>
     index > 0 && place(sorted[index - 1]) === place(line)
       ? [lineRow(line)]
       : [
-          {key: `heading ${place(line)}`, heading: heading(line)},
+          {
+            key: `heading ${place(line)}`,
+            heading: grouping.heading(line, courses),
+          },
           lineRow(line),
         ],
   );
 }
 
 /** The cart from top to bottom: `{key, heading}` rows, and `{key}` with the id of a line. */
-export function cartRows(allLines, settings) {
+export function cartRows(allLines, settings, courses) {
   const lines = allLines.filter(
     line => settings['void.showLines'] || !line.voided,
   );
   const lineOrder = settings['order.lineOrder'];
   if (lineOrder in GROUPINGS) {
-    return groupedRows(lines, GROUPINGS[lineOrder]);
+    return groupedRows(lines, GROUPINGS[lineOrder], courses);
   }
   return (lineOrder === 'newest first' ? lines.reverse() : lines).map(lineRow);
 }

@@ -2,33 +2,52 @@ import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 import minBy from 'lodash/minBy.js';
 import partition from 'lodash/partition.js';
-import {isUnsent} from './lines.js';
+import {courseIdOf, isSent, isUnsent} from './lines.js';
 
 // A held line is not sent at all until it is fired, so the kitchen sees each dish once.
 export const isHeld = line => isUnsent(line) && Boolean(line.isHeld);
 
 export const isNew = line => isUnsent(line) && !line.isHeld;
 
-const coursesOf = lines => lines.map(line => line.course).filter(Boolean);
+/** `{id, name, place}` of a line's course as the outlet's `courses` stand now, if it has one. */
+export function courseOf(line, courses = []) {
+  if (!line.course) {
+    return undefined;
+  }
+  const id = courseIdOf(line);
+  const place = courses.findIndex(course => course.id === id) + 1;
+  // One that the outlet no longer knows goes just before whichever took its place.
+  return place > 0
+    ? {id, name: courses[place - 1].name, place}
+    : {id, name: line.courseName, place: line.course - 0.5};
+}
+
+/** Lines with no course are at 0. */
+export const coursePlace = (line, courses) =>
+  courseOf(line, courses)?.place ?? 0;
 
 /**
  * What Send does with the new lines. Those with no course go, and so do the earliest course
  * and any that the table has reached. Later courses are held.
  */
-export function planSend(order) {
-  const newLines = order.lines.filter(isNew);
-  const reached = max([
-    min(coursesOf(order.lines.filter(isUnsent))),
-    ...coursesOf(order.lines.filter(line => line.sentToKitchen)),
-  ]);
-  const [toHold, toSend] = partition(newLines, line => line.course > reached);
+export function planSend({lines}, courses) {
+  const placeOf = line => coursePlace(line, courses);
+  const placesOf = test => lines.filter(test).map(placeOf).filter(Boolean);
+  const reached = max([min(placesOf(isUnsent)), ...placesOf(isSent)]);
+  const [toHold, toSend] = partition(
+    lines.filter(isNew),
+    line => placeOf(line) > reached,
+  );
   return {toSend, toHold};
 }
 
-/** A dish ordered for a course that is already waiting waits with it. */
-export const isCourseHeld = (order, course) =>
-  Boolean(course) &&
-  order.lines.some(line => isHeld(line) && line.course <= course);
+/** The earliest held course, if there is one. */
+export const nextToFire = ({lines}, courses) =>
+  minBy(
+    lines.filter(isHeld).map(line => courseOf(line, courses)),
+    'place',
+  );
 
-/** `{course, courseName}` of the earliest held course, if there is one. */
-export const nextToFire = order => minBy(order.lines.filter(isHeld), 'course');
+/** A dish ordered for a course that is already waiting, or a later one, waits too. */
+export const isCourseHeld = (order, item, courses) =>
+  nextToFire(order, courses)?.place <= coursePlace(item, courses);

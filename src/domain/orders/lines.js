@@ -11,12 +11,13 @@ const ITEM_FIELDS = [
   'ownTaxes',
   'note',
   'seat',
-  'course',
 ];
 
 export const isUnsent = line => !line.sentToKitchen && !line.voided;
 
 export const isSent = line => line.sentToKitchen && !line.voided;
+
+export const courseIdOf = line => line.courseId ?? line.courseName ?? null;
 
 export const unitCount = lines => sumBy(lines, 'qty');
 
@@ -38,6 +39,7 @@ export const canJoin = (line, other) =>
   !line.discount &&
   !line.skipsBillDiscount &&
   !other.discount &&
+  courseIdOf(line) === courseIdOf(other) &&
   ITEM_FIELDS.every(field => isSameData(line[field], other[field]));
 
 /** A line's discount for pieces of these quantities. An amount is shared between them. */

@@ -6,6 +6,7 @@ import {dotted} from '../../localization/common.js';
 import {orderText} from '../../localization/ordering.js';
 import {ticketText} from '../../localization/printing.js';
 import {dishName, sharedNames} from '../menu/naming.js';
+import {courseOf, coursePlace} from '../orders/courses.js';
 import {modifierNames, quantityText} from '../orders/lineText.js';
 import {countedGuests} from '../orders/guests.js';
 import {orderTitle} from '../orders/names.js';
@@ -46,12 +47,14 @@ function dishRows(line, {settings, format, shared}) {
 function dishSections(lines, context) {
   const categoryOf = line =>
     context.settings['kitchen.groupByCategory'] ? line.categoryName : '';
+  const placeOf = line => coursePlace(line, context.courses);
+  const courseName = line => courseOf(line, context.courses)?.name;
   const groups = groupBy(
-    sortBy(lines, line => line.course ?? 0),
-    line => `${line.course}/${categoryOf(line)}`,
+    sortBy(lines, placeOf),
+    line => `${courseName(line)}/${categoryOf(line)}`,
   );
   return Object.values(groups).map(group => [
-    centred(dotted(group[0].courseName, categoryOf(group[0])), {isBold: true}),
+    centred(dotted(courseName(group[0]), categoryOf(group[0])), {isBold: true}),
     ...group.flatMap(line => dishRows(line, context)),
   ]);
 }

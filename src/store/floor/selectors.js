@@ -2,10 +2,12 @@ import {createSelector} from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 import uniq from 'lodash/uniq';
+import {nextToFire} from 'domain/orders/courses';
 import {isEditable, isOpen} from 'domain/orders/status';
 import {billsByTable, holdsTable, tableSummary} from 'domain/orders/tables';
 import {payableBillsOf, rootOf} from 'domain/splits/family';
 import {
+  selectCourses,
   selectList,
   selectOpenOrders,
   selectOrderFinder,
@@ -24,7 +26,7 @@ export const selectAreas = createSelector(
   },
 );
 
-function seatingOf(bills, getOrder) {
+function seatingOf(bills, getOrder, courses) {
   const orders = uniq(bills.map(bill => rootOf(bill, getOrder))).map(order => ({
     order,
     parts: payableBillsOf(order, getOrder),
@@ -32,6 +34,8 @@ function seatingOf(bills, getOrder) {
   const parts = orders.flatMap(each => each.parts);
   const summary = {
     ...tableSummary(bills),
+    heldCourse: nextToFire({lines: bills.flatMap(bill => bill.lines)}, courses)
+      ?.name,
     partCount: parts.length,
     partsLeft: parts.filter(isOpen).length,
     isMovable: bills.some(isEditable),
@@ -42,9 +46,9 @@ function seatingOf(bills, getOrder) {
 const FREE = seatingOf([]);
 
 const selectSeatings = createSelector(
-  [selectOpenOrders, selectOrderFinder],
-  (open, getOrder) =>
-    mapValues(billsByTable(open), bills => seatingOf(bills, getOrder)),
+  [selectOpenOrders, selectOrderFinder, selectCourses],
+  (open, getOrder, courses) =>
+    mapValues(billsByTable(open), bills => seatingOf(bills, getOrder, courses)),
 );
 
 const selectSeating = (state, tableId) =>

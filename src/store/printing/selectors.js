@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {addressOf, STATIONS} from 'domain/printing/jobs';
 import {
+  selectCourses,
   selectFormat,
   selectOutlet,
   selectSettings,
@@ -11,8 +12,9 @@ export const selectPrintJobs = state => state.printJobs;
 
 /** What documents are made with, but for the time. */
 export const selectPrintContext = createSelector(
-  [selectOutlet, selectSettings, selectFormat, selectNamesakes],
-  (outlet, settings, format, namesakes) => ({
+  [selectOutlet, selectSettings, selectFormat, selectNamesakes, selectCourses],
+  (outlet, settings, format, namesakes, courses) => ({
+    courses,
     outlet,
     settings,
     format,

@@ -2,6 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import mapValues from 'lodash/mapValues';
 import sortBy from 'lodash/sortBy';
 import {createFormat} from 'domain/format';
+import {COURSE_NAMES, coursesIn} from 'domain/menu/courseList';
 import {resolveSettings} from 'domain/settings/values';
 
 const NONE = {};
@@ -51,6 +52,11 @@ export const selectSettings = createSelector(
 );
 
 export const selectSetting = (state, key) => selectSettings(state)[key];
+
+export const selectCourses = createSelector(
+  [state => selectRecord(state, 'setting', COURSE_NAMES)],
+  coursesIn,
+);
 
 export const selectFormat = createSelector(
   [state => selectOutlet(state)?.currency, selectSettings],

@@ -13,7 +13,8 @@ import {
 import {toast} from 'store/toasts/sagas';
 import {selectHasNamesake, selectModifierGroups} from './menuSelectors';
 import {
-  selectCourse,
+  selectCourseId,
+  selectCourseNumber,
   selectCurrentOrder,
   selectCurrentOrderId,
   selectLine,
@@ -70,7 +71,7 @@ export function* addItem(payload) {
     return {ok: false};
   }
   const seat = yield select(selectSeat);
-  const course = yield select(selectCourse);
+  const course = yield select(selectCourseNumber, yield select(selectCourseId));
   const hasNamesake = yield select(selectHasNamesake, payload.productId);
   return yield call(addAndSelect, orderId, {
     seat,
@@ -126,7 +127,10 @@ export function* changeQty(lineId, step) {
     : call(removeLine, lineId);
 }
 
-export function* editLine(lineId, {qty, ...choices}) {
+export function* editLine(lineId, {qty, courseId, ...choices}) {
+  if (courseId !== undefined) {
+    choices.course = yield select(selectCourseNumber, courseId);
+  }
   const line = yield select(selectLine, lineId);
   if (Object.keys(choices).length > 0) {
     const result = yield call(changeLine, 'line.edit', lineId, choices);

@@ -9,7 +9,11 @@ import {perform} from 'store/changes/sagas';
 import {newId, now} from 'store/context';
 import {goTo} from 'store/navigation/sagas';
 import {ask} from 'store/prompts/sagas';
-import {selectSetting, selectSettings} from 'store/records/selectors';
+import {
+  selectCourses,
+  selectSetting,
+  selectSettings,
+} from 'store/records/selectors';
 import {recordsShown} from 'store/records/slice';
 import {selectDevice} from 'store/session/selectors';
 import {staffLeft} from 'store/session/slice';
@@ -17,7 +21,7 @@ import {selectSplitRoot} from 'store/split/selectors';
 import {changeStored} from 'store/sync/slice';
 import {toastSuccess} from 'store/toasts/sagas';
 import {selectCurrentOrder} from './selectors';
-import {lineSelected, orderFollowed, orderShown} from './slice';
+import {orderFollowed, orderShown, roundEnded} from './slice';
 
 const ABANDONED_MINUTES = 5;
 
@@ -44,7 +48,8 @@ function* sendIfWanted(order) {
   const rule = settings['kitchen.enabled']
     ? settings['kitchen.onLeave']
     : 'keep';
-  const count = unitCount(planSend(order).toSend);
+  const {toSend} = planSend(order, yield select(selectCourses));
+  const count = unitCount(toSend);
   if (rule === 'keep' || count === 0) {
     return;
   }
@@ -112,7 +117,7 @@ export function* lockTill() {
 }
 
 function* sendAndLeadOn(type, orderId) {
-  yield put(lineSelected(null));
+  yield put(roundEnded());
   const next = yield select(selectSetting, 'order.afterSend');
   if ((yield call(send, type, orderId)) && next !== 'stay') {
     yield call(next === 'lock' ? lockTill : goHome);

@@ -3,8 +3,9 @@ import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
+import {offeredCourses} from 'domain/menu/courseList';
 import {cartRows} from 'domain/orders/cart';
-import {isNew, nextToFire, planSend} from 'domain/orders/courses';
+import {courseOf, isNew, nextToFire, planSend} from 'domain/orders/courses';
 import {lastRound, orderedCounts, unitCount} from 'domain/orders/lines';
 import {orderTitle} from 'domain/orders/names';
 import {isEditable, isOpen, paidCents} from 'domain/orders/status';
@@ -12,6 +13,7 @@ import {offersTakeaway} from 'domain/orders/tables';
 import {descendantsOf, rootOf} from 'domain/splits/family';
 import {isBilled} from 'domain/totals';
 import {
+  selectCourses,
   selectOpenOrders,
   selectOrder,
   selectOrderFinder,
@@ -73,11 +75,25 @@ export function selectSeat(state) {
   return seat <= selectSeatCount(state) ? seat : null;
 }
 
-export const selectCourse = state =>
-  selectIsAtTable(state) ? state.register.course : null;
+export const selectOfferedCourses = createSelector(
+  [selectCourses],
+  offeredCourses,
+);
+
+/** How a change names a course: by its place among those offered. */
+export const selectCourseNumber = (state, courseId) =>
+  selectOfferedCourses(state).findIndex(({id}) => id === courseId) + 1 || null;
+
+/** The course that new items go to. It lapses if that course was removed. */
+export function selectCourseId(state) {
+  const {courseId} = state.register;
+  return selectIsAtTable(state) && selectCourseNumber(state, courseId)
+    ? courseId
+    : null;
+}
 
 export const selectCartRows = createSelector(
-  [selectLines, selectSettings],
+  [selectLines, selectSettings, selectCourses],
   cartRows,
   STEADY,
 );
@@ -88,6 +104,7 @@ export function selectCartLine(state, lineId) {
   return {
     line,
     canChange,
+    courseName: line && courseOf(line, selectCourses(state))?.name,
     grossCents: selectFiguresById(state)[lineId]?.grossCents,
     isSelected: canChange && selectSelectedLineId(state) === lineId,
   };
@@ -102,13 +119,14 @@ export const selectOffersSameAgain = state =>
 const selectOpenForChanges = state =>
   selectIsEditable(state) ? selectCurrentOrder(state) : undefined;
 
-export const selectSendCount = createSelector([selectOpenForChanges], order =>
-  order ? unitCount(planSend(order).toSend) : 0,
+export const selectSendCount = createSelector(
+  [selectOpenForChanges, selectCourses],
+  (order, courses) => (order ? unitCount(planSend(order, courses).toSend) : 0),
 );
 
 export const selectCourseToFire = createSelector(
-  [selectOpenForChanges],
-  order => order && nextToFire(order)?.courseName,
+  [selectOpenForChanges, selectCourses],
+  (order, courses) => order && nextToFire(order, courses)?.name,
 );
 
 export const selectOffersNotes = state =>

@@ -6,7 +6,7 @@ const NO_ORDER = {
   orderId: null,
   lineId: null,
   seat: null,
-  course: null,
+  courseId: null,
   sheet: null,
 };
 const initialState = {...NO_ORDER, popular: {day: null, productIds: []}};
@@ -28,8 +28,10 @@ const {reducer, actions} = createSlice({
       state.seat = payload;
     },
     courseChosen(state, {payload}) {
-      state.course = payload;
+      state.courseId = payload;
     },
+    // What is ordered next belongs to no seat or course of the round that has gone.
+    roundEnded: state => ({...state, lineId: null, seat: null, courseId: null}),
     sheetOpened(state, {payload}) {
       state.sheet = payload;
     },
@@ -53,6 +55,7 @@ export const {
   lineSelected,
   seatChosen,
   courseChosen,
+  roundEnded,
   sheetOpened,
   sheetClosed,
   popularFound,

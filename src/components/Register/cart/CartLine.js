@@ -15,11 +15,11 @@ import {lineBadge, lineDetails} from './lineWords';
 import {useDishName} from '../useDishName';
 import {useRevealed} from './useRevealed';
 
-const LineSummary = memo(({line, grossCents}) => {
+const LineSummary = memo(({line, grossCents, courseName}) => {
   const format = useFormat();
   const name = useDishName(line);
   const badge = lineBadge(line, useSetting('kitchen.enabled'));
-  const details = lineDetails(line, format).join(' · ');
+  const details = lineDetails({...line, courseName}, format).join(' · ');
   const struck = line.voided && {tone: 'muted', style: styles.struck};
   return (
     <>
@@ -55,7 +55,7 @@ const LineSummary = memo(({line, grossCents}) => {
 
 function CartLine({lineId, cart}) {
   const run = useFlow();
-  const {line, grossCents, canChange, isSelected} = useSelector(
+  const {line, grossCents, courseName, canChange, isSelected} = useSelector(
     state => selectCartLine(state, lineId),
     shallowEqual,
   );
@@ -63,7 +63,7 @@ function CartLine({lineId, cart}) {
   if (!line) {
     return null;
   }
-  const summary = <LineSummary line={line} grossCents={grossCents} />;
+  const summary = <LineSummary {...{line, grossCents, courseName}} />;
   return (
     <Box
       {...revealed}

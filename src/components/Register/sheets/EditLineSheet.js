@@ -6,6 +6,7 @@ import {
   selectionProblem,
   stillOffered,
 } from 'domain/menu/modifiers';
+import {courseIdOf} from 'domain/orders/lines';
 import {commonText} from 'localization/common';
 import {registerText} from 'localization/register';
 import {editLine, removeLine} from 'store/register/lineSagas';
@@ -36,7 +37,7 @@ export default function EditLineSheet({line, onClose}) {
   const modifiers = edits.optionIds
     ? chosenModifiers(groups, optionIds)
     : line.modifiers;
-  const item = {...line, ...edits, modifiers};
+  const item = {...line, courseId: courseIdOf(line), ...edits, modifiers};
   const problem = edits.optionIds && selectionProblem(groups, optionIds);
   const save = () => !problem && submit(editLine, line.id, edits);
   const isUnsent = !line.sentToKitchen;
@@ -72,9 +73,9 @@ export default function EditLineSheet({line, onClose}) {
       )}
       <PlacementChips
         seat={item.seat}
-        course={item.course}
+        courseId={item.courseId}
         onSeat={edit('seat')}
-        onCourse={isUnsent && edit('course')}
+        onCourse={isUnsent && edit('courseId')}
       />
       <LineActions
         line={line}

@@ -5,7 +5,7 @@ import {Counter, Id, LIMITS, Qty} from '../../limits.js';
 import {isCourseHeld} from '../../orders/courses.js';
 import {canJoin, withLinesChanged} from '../../orders/lines.js';
 import {billToAmend} from './guards.js';
-import {CHOICES, taxesFor} from './lineParts.js';
+import {CHOICES, outletCourses, taxesFor} from './lineParts.js';
 import {LineCopy, OffMenuItem, orderedItem} from './newLine.js';
 import {takeStock} from './stock.js';
 
@@ -39,7 +39,8 @@ function withNewLine(tx, order, item, {lineId, joins, position}) {
     originId: joins?.originId ?? id,
     ...item,
     taxes: taxesFor(tx, order, item),
-    isHeld: isCourseHeld(order, item.course),
+    isHeld:
+      Boolean(item.course) && isCourseHeld(order, item, outletCourses(tx)),
     orderedBy: tx.staff.name,
     sentToKitchen: false,
     roundId: null,

@@ -18,21 +18,25 @@ import {
   heldProduct,
   modifiersFor,
   noteFor,
+  outletCourses,
   seatFor,
 } from './lineParts.js';
 import {findPieces, linesIn, SeenLine, toReprice} from './pieces.js';
 
 const TARGET = {orderId: Id, lineId: Id, seen: v.optional(SeenLine)};
 
+function courseFields(tx, others, course) {
+  const fields = courseFor(tx, course);
+  return {...fields, isHeld: isCourseHeld(others, fields, outletCourses(tx))};
+}
+
 function dishFields(tx, {order, lines}, {optionIds, note, course}) {
   const [{productId}] = lines;
   return {
     ...(optionIds && modifiersFor(tx, heldProduct(tx, productId), optionIds)),
     ...(note !== undefined && {note: noteFor(tx, note)}),
-    ...(course !== undefined && {
-      ...courseFor(tx, course),
-      isHeld: isCourseHeld(withoutLines(order, lines), course),
-    }),
+    ...(course !== undefined &&
+      courseFields(tx, withoutLines(order, lines), course)),
   };
 }
 

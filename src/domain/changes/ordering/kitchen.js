@@ -2,10 +2,11 @@ import * as v from 'valibot';
 import {orderingText} from '../../../localization/ordering.js';
 import {Id, LIMITS, textUpTo} from '../../limits.js';
 import {isHeld, isNew, nextToFire, planSend} from '../../orders/courses.js';
-import {isUnsent, withLinesChanged} from '../../orders/lines.js';
+import {courseIdOf, isUnsent, withLinesChanged} from '../../orders/lines.js';
 import {listOfLines} from '../../orders/lineSchema.js';
 import {isAmendable, isEditable} from '../../orders/status.js';
 import {billToAmend} from './guards.js';
+import {outletCourses} from './lineParts.js';
 import {markSent, pinTicket, Ticket} from './ticket.js';
 
 /** What sending keeps in a payload. A change that can settle a bill declares these too. */
@@ -56,13 +57,13 @@ export const sendToKitchen = {
   }),
   apply(tx, {orderId}) {
     const order = orderToSend(tx, orderId);
-    const {toSend, toHold} = planSend(order);
+    const {toSend, toHold} = planSend(order, outletCourses(tx));
     const holds = tx.pin('holds', () => toHold.map(({id}) => id));
     send(tx, order, () => toSend, 'kitchen.sent');
 
     const sent = tx.order(order.id);
     const waiting = sent.lines.filter(
-      line => isNew(line) && holds.includes(line.id),
+      line => isNew(line) && line.course && holds.includes(line.id),
     );
     if (waiting.length > 0 && isAmendable(sent)) {
       tx.save(withLinesChanged(sent, waiting, {isHeld: true}));
@@ -75,8 +76,8 @@ export const fireCourse = {
   schema: v.object({orderId: Id, ...SEND_FIELDS}),
   apply(tx, {orderId}) {
     const order = orderToSend(tx, orderId);
-    const course = nextToFire(order)?.course;
-    const isDue = line => isHeld(line) && line.course === course;
+    const course = nextToFire(order, outletCourses(tx));
+    const isDue = line => isHeld(line) && courseIdOf(line) === course?.id;
     send(tx, order, () => order.lines.filter(isDue), 'kitchen.fired');
   },
 };

@@ -1,3 +1,4 @@
+import omit from 'lodash/omit.js';
 import {outcomeOf, pay, split, tillWith} from '../../../../test/bills.js';
 import {
   add,
@@ -64,6 +65,36 @@ describe('with courses', () => {
     expect(ticketsOf(till).slice(1)).toEqual([
       'fired: 1 Steak, 1 Pasta',
       'sent: 1 Salad, 1 Dumplings',
+    ]);
+  });
+
+  test('a main that was sent by mistake and voided lets no later main through', () => {
+    const till = tillWith({}, {settings: {'order.courses': true}});
+    add(till, 'steak', {course: 2, lineId: 'steak'});
+    send(till);
+    change(till, 'line.void', {lineId: 'steak', reason: 'Mistake'});
+    add(till, 'soup', {course: 1});
+    add(till, 'pasta', {course: 2});
+    expect(cartOf(send(till)).slice(1)).toEqual([
+      '1 Soup sent',
+      '1 Pasta held',
+    ]);
+  });
+
+  test('lines stored with no course id keep their course when the list changes', () => {
+    const till = dinner();
+    const order = till.order('bill');
+    const lines = order.lines.map(line => omit(line, 'courseId'));
+    till.put('order', {...order, lines});
+    const value = ['Snack', 'Starter', 'Main', 'Dessert'];
+    till.put('setting', {id: 'order.courseNames', value});
+    add(till, 'steak', {course: 3});
+    add(till, 'salad', {course: 2});
+    send(till);
+    change(till, 'kitchen.fire');
+    expect(ticketsOf(till).slice(1)).toEqual([
+      'sent: 1 Salad',
+      'fired: 2 Steak',
     ]);
   });
 

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import {orderingText} from '../../../localization/ordering.js';
 import {CATALOGUE_LIMITS} from '../../catalogue/limits.js';
 import {Id, LIMITS, listUpTo, Note, wholeNumber} from '../../limits.js';
+import {COURSE_NAMES, courseNamed, coursesIn} from '../../menu/courseList.js';
 import {
   chosenModifiers,
   groupsOf,
@@ -21,7 +22,9 @@ export const CHOICES = {
   optionIds: v.optional(listUpTo(MOST_PICKS, Id)),
   note: v.optional(Note),
   seat: v.nullish(wholeNumber(1, LIMITS.guests)),
+  // A place in the list of course names, as the change's device held it.
   course: v.nullish(wholeNumber(1, MOST_COURSES)),
+  courseId: v.nullish(Note),
 };
 
 export const heldProduct = (tx, productId) =>
@@ -48,12 +51,21 @@ export function noteFor(tx, note = '') {
 export const seatFor = (tx, seat) =>
   seat && tx.setting('order.seats') ? seat : null;
 
+export const outletCourses = tx => coursesIn(tx.get('setting', COURSE_NAMES));
+
 export function courseFor(tx, course) {
   const courseName =
     course &&
     tx.setting('order.courses') &&
-    tx.setting('order.courseNames')[course - 1];
-  return courseName ? {course, courseName} : {course: null, courseName: null};
+    tx.setting(COURSE_NAMES)[course - 1];
+  if (!courseName) {
+    return {course: null, courseName: null, courseId: null};
+  }
+  const courseId = tx.pin(
+    'courseId',
+    () => courseNamed(outletCourses(tx), courseName)?.id ?? courseName,
+  );
+  return {course, courseName, courseId};
 }
 
 export function taxesFor(tx, order, line) {

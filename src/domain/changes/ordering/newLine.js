@@ -41,6 +41,7 @@ export const LineCopy = v.object({
   note: Note,
   seat: CHOICES.seat,
   course: CHOICES.course,
+  courseId: CHOICES.courseId,
   courseName: v.nullable(Note),
 });
 
