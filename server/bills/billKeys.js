@@ -15,14 +15,17 @@ export const filterKey = (name, value) => `${name}:${value}`;
 export const searchKey = key => JSON.stringify(key);
 
 function rowsOf(outletId, order) {
-  const facts = order && billFacts(order);
-  if (!facts?.isListed) {
+  if (!order) {
     return [];
   }
-  const keys = [
+  const facts = billFacts(order);
+  const filterKeys = [
     filterKey('status', facts.status),
     filterKey('table', facts.tableId),
     filterKey('waiter', facts.waiterId),
+  ];
+  const keys = [
+    ...(facts.isListed ? filterKeys : []),
     ...facts.searchKeys.map(searchKey),
   ];
   return keys.map(key => ({

@@ -25,10 +25,58 @@ const CHANGES = {
   'payment.edit': 'A payment edit',
   'bill.void': 'A void of the bill',
   refund: 'A refund',
+  attention: 'A decision about kept money',
 };
 
 const changeName = type =>
   CHANGES[type] ?? CHANGES[type.split('.')[0]] ?? 'A change';
+
+const CAUSES = {
+  'refund.give': 'Refund',
+  'bill.void': 'Void',
+  'payment.edit': 'Payment edit',
+  'attention.resolve': 'Hand-back',
+};
+
+export const discrepancyText = {
+  cause: changeType => CAUSES[changeType],
+  /** "Cash $10.00 short, Card $10.00 over" */
+  amounts: (amounts, {money}) =>
+    amounts
+      .map(
+        ({methodName, amountCents}) =>
+          `${methodName} ${money(Math.abs(amountCents))} ${amountCents < 0 ? 'short' : 'over'}`,
+      )
+      .join(', '),
+  logged: ({changeType, methodName, isRecovered}) =>
+    `${CAUSES[changeType]}: ${methodName}${isRecovered ? ', put right' : ''}`,
+};
+
+export const crossedItems = ({name, left, expected}) =>
+  `Two devices each took ${name} off the order. That leaves ${left || 'none'}, where one of them meant to leave ${expected}.`;
+
+const CROSSINGS = {
+  items: entry => ({
+    title: `${entry.name} was taken off twice`,
+    happened: crossedItems(entry),
+    advice: 'Ask the guests, and order again what they still want.',
+  }),
+  discounts: ({amountCents}, {money}) => ({
+    title: 'Two discounts met on one bill',
+    happened: `Each was given on a device that had not seen the other. Together they take off ${money(amountCents)}.`,
+    advice: 'If only one was meant, remove the other.',
+  }),
+  refunds: ({amountCents}, {money}) => ({
+    title: 'A bill was refunded on two devices',
+    happened: `Neither had seen the other’s refund. Both count, and come to ${money(amountCents)}.`,
+    advice: 'Check that the guest was not refunded twice for one thing.',
+  }),
+  edits: ({amountCents}, {money}) => ({
+    title: 'Payments were edited on two devices',
+    happened: `Neither had seen the other’s edit, and the later one stands. The bill now has ${money(amountCents)} paid.`,
+    advice: 'Check its payments against the drawer and the card slips.',
+  }),
+};
 
 /** By the type of an entry: what happened, and what to do about it. */
 export const attentionEntryText = {
@@ -73,6 +121,24 @@ export const attentionEntryText = {
       ? `${format.money(amountCents)} may have been handed back for it. Check the bill and the drawer.`
       : 'Check the bill, and do it again if it is still needed.',
   }),
+  discrepancy: ({changeType, amounts, message}, format) => ({
+    title: discrepancyText.amounts(amounts, format),
+    happened: [
+      `A ${CAUSES[changeType].toLowerCase()} met another device’s change, so the money that moved is not what the bill shows.`,
+      message,
+      'The report counts it as a drawer difference.',
+    ]
+      .filter(Boolean)
+      .join(' '),
+    advice:
+      'Put it right with the guest if you can. If it was only entered twice, no money moved.',
+  }),
+  unapplied: ({amountCents, message}, {money}) => ({
+    title: `${money(amountCents)} did not go towards this bill`,
+    happened: `A kept payment was put towards it. ${message}`,
+    advice: 'If the bill is still open, take payment for it, or void it.',
+  }),
+  crossed: (entry, format) => CROSSINGS[entry.what](entry, format),
   restored: () => ({
     title: 'Two copies of a bill were joined',
     happened:

@@ -42,6 +42,7 @@ export const reportText = {
     edits: 'Payment edits',
     refunds: 'Refunds',
     overpayments: 'Overpayments',
+    discrepancies: 'Drawer differences',
     exemptions: 'Tax-exempt bills',
   },
 
@@ -100,5 +101,7 @@ export const reportText = {
     returnedCents: 'handed back for voided bills',
     overpaidCents: 'overpayments',
     overpaidReturnedCents: 'overpayments handed back',
+    discrepancyCents: 'drawer differences',
+    recoveredCents: 'drawer differences put right',
   },
 };

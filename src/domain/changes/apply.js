@@ -1,6 +1,9 @@
 import {changeText} from '../../localization/changes.js';
 import {adoptClosingBill} from '../conflicts/closingBill.js';
+import {reportCrossing} from '../conflicts/crossedChanges.js';
+import {keepUnbookedMoney} from '../conflicts/discrepancies.js';
 import {keepRefusedChange} from '../conflicts/lateChanges.js';
+import {keepReceiptNumber} from '../conflicts/otherReceipts.js';
 import {isInRestoredBill} from '../conflicts/restoreRecord.js';
 import {witness} from '../conflicts/witness.js';
 import {parseOrRefuse, Refusal} from './refusal.js';
@@ -75,6 +78,9 @@ function replay(source, sent, check) {
       if (!isInRestoredBill(tx)) {
         adoptClosingBill(tx);
         apply();
+        reportCrossing(tx);
+        keepUnbookedMoney(tx);
+        keepReceiptNumber(tx);
       }
     });
     return outcome.refusal

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {Amounts} from '../conflicts/schema.js';
 import {Counter, Id, Instant, LIMITS, listUpTo, textUpTo} from '../limits.js';
 
 const AnyObject = v.custom(
@@ -28,6 +29,8 @@ export const ChangeSchema = v.object({
   ),
   bill: v.optional(AnyObject),
   paymentIds: v.optional(listUpTo(4 * LIMITS.paymentsPerOrder, Id)),
+  moved: v.optional(Amounts),
+  tally: v.optional(Counter),
   receiptNumber: v.optional(textUpTo(20)),
   callNumber: v.optional(textUpTo(20)),
 });

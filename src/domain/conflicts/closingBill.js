@@ -1,5 +1,6 @@
 import differenceBy from 'lodash/differenceBy.js';
 import keyBy from 'lodash/keyBy.js';
+import omit from 'lodash/omit.js';
 import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
@@ -57,7 +58,9 @@ const NEVER_ADOPTED = [
   'payments',
   'overpayments',
   'refunds',
+  'discrepancies',
   'receiptNumber',
+  'otherReceiptNumbers',
   'closed',
   'closedAt',
   'voidReason',
@@ -128,7 +131,7 @@ function adoptContents(tx, current, isSeenPayment) {
   checkClosingBill(tx, bill, [...current.lines, ...reclaimed.lines], unseen);
   takeStockAgain(tx, current, bill, reclaimed.lines);
   const order = {
-    ...bill,
+    ...omit(bill, NEVER_ADOPTED),
     ...pick(current, NEVER_ADOPTED),
     status: 'billing',
     mergedInto: null,

@@ -1,13 +1,13 @@
 import pick from 'lodash/pick.js';
 import {closeAttention, raiseAttention} from './attention.js';
 
-const entryId = payment => `payment:${payment.id}`;
+export const paymentEntryId = payment => `payment:${payment.id}`;
 
 export const reportOverpayment = (tx, order, payment) =>
   raiseAttention(tx, 'payment', order, {
-    id: entryId(payment),
+    id: paymentEntryId(payment),
     paymentId: payment.id,
-    staffName: payment.taken.staffName,
+    ...pick(payment.taken, ['staffName', 'deviceId']),
     ...pick(payment, ['methodName', 'amountCents', 'tipCents']),
   });
 
@@ -17,13 +17,22 @@ export function withOverpayments(tx, order, payments) {
   return {...order, overpayments: [...order.overpayments, ...payments]};
 }
 
+export const withKeptReplaced = (order, paymentId, replacements) => ({
+  ...order,
+  overpayments: order.overpayments.flatMap(payment =>
+    payment.id === paymentId ? replacements : payment,
+  ),
+});
+
 /** Whether a kept payment can go back on its bill: nobody has dealt with any of it. */
 export const isUntouched = (tx, payment) =>
-  !payment.usedCents && !tx.get('attention', entryId(payment))?.resolvedAt;
+  !payment.usedCents &&
+  !payment.returned &&
+  !tx.get('attention', paymentEntryId(payment))?.resolvedAt;
 
-export function withdrawOverpayment(tx, payment) {
-  const entry = tx.get('attention', entryId(payment));
+export function withdrawOverpayment(tx, payment, resolution = 'applied') {
+  const entry = tx.get('attention', paymentEntryId(payment));
   if (entry) {
-    closeAttention(tx, entry, 'applied');
+    closeAttention(tx, entry, resolution);
   }
 }

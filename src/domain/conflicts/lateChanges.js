@@ -4,8 +4,13 @@ import {takenPayment} from '../changes/paying/takePayment.js';
 import {relatedOrders} from '../orders/related.js';
 import {isAmendable} from '../orders/status.js';
 import {raiseAttention} from './attention.js';
+import {keepUnbookedMoney} from './discrepancies.js';
 import {followOnBill, reportFollowOn} from './followOn.js';
+import {entryNamed, holderOf} from './holder.js';
 import {withOverpayments} from './keptPayments.js';
+import {keepPaymentEdit} from './latePaymentEdits.js';
+import {keepReceiptNumber} from './otherReceipts.js';
+import {reportUnapplied} from './resolveAttention.js';
 import {unknownOrder} from './unknownOrder.js';
 
 function keepItem(tx, apply) {
@@ -24,8 +29,8 @@ function keepItem(tx, apply) {
 }
 
 function keepPayment(tx, _, refusal) {
-  const {payload, place} = tx.change;
-  const {orderId, tenderedCents, tipCents = 0} = payload;
+  const {payload} = tx.change;
+  const {tenderedCents, tipCents = 0} = payload;
   // A device says what it took. Of another program's tender, only that much is known.
   if (!payload.payment) {
     if (refusal.code !== 'billClosed' || !(tenderedCents > tipCents)) {
@@ -34,12 +39,10 @@ function keepPayment(tx, _, refusal) {
     const amountCents = tenderedCents - tipCents;
     payload.payment = {amountCents, tipCents, tenderedCents, changeCents: 0};
   }
-  const holderId = [orderId, place?.rootId].find(
-    id => id && tx.get('order', id),
-  );
-  const holder = holderId
-    ? tx.heirOf(holderId)
-    : {...tx.save(unknownOrder(tx)), status: 'dropped'};
+  const holder = holderOf(tx) ?? {
+    ...tx.save(unknownOrder(tx)),
+    status: 'dropped',
+  };
   tx.save(withOverpayments(tx, holder, [takenPayment(tx)]));
 }
 
@@ -75,8 +78,12 @@ function itemsNamed(order, payload) {
 }
 
 function report(tx, _, refusal) {
+  if (keepUnbookedMoney(tx, refusal)) {
+    return;
+  }
   const {type, payload, place} = tx.change;
-  const order = [payload.orderId, place?.rootId]
+  const entry = entryNamed(tx);
+  const order = [payload.orderId, place?.rootId, entry?.orderId]
     .map(id => id && tx.get('order', id))
     .find(Boolean);
   raiseAttention(tx, 'refused', order, {
@@ -84,8 +91,17 @@ function report(tx, _, refusal) {
     message: refusal.message,
     items: itemsNamed(order, payload),
     discount: payload.discount ?? null,
-    amountCents: payload.givenCents ?? payload.handBackCents ?? null,
+    amountCents:
+      payload.givenCents ?? payload.handBackCents ?? entry?.amountCents ?? null,
   });
+}
+
+function keepResolution(tx, _, refusal) {
+  const {billId, usedCents = entryNamed(tx)?.amountCents} = tx.change.payload;
+  if (!billId || !usedCents) {
+    tx.refuse(refusal.code, refusal.message);
+  }
+  reportUnapplied(tx, tx.heirOf(billId), usedCents, refusal.message);
 }
 
 /** A payment or a split that was refused has still printed its ticket, which must not go again. */
@@ -100,6 +116,8 @@ const RESCUES = new Map([
   ['line.add', keepItem],
   ['line.edit', keepEdit],
   ['payment.take', keepPayment],
+  ['payment.edit', keepPaymentEdit],
+  ['attention.resolve', keepResolution],
 ]);
 
 const rescueFor = ({type, payload}) =>
@@ -114,6 +132,7 @@ export function keepRefusedChange(change, outcome, transact) {
     transact((tx, apply) => {
       work(tx, apply, outcome.refusal);
       keepSentMarks(tx);
+      keepReceiptNumber(tx);
     });
   const rescued = attempt(rescueFor(change));
   const {writes, stockMoves} = rescued.refusal ? attempt(report) : rescued;

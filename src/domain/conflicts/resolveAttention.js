@@ -3,31 +3,93 @@ import {conflictText} from '../../localization/conflicts.js';
 import {SEND_FIELDS} from '../changes/ordering/index.js';
 import {payableOrder} from '../changes/paying/guards.js';
 import {closeSettled, readyToPay} from '../changes/paying/settling.js';
-import {Id} from '../limits.js';
-import {balanceCents} from '../orders/status.js';
+import {Cents, Id} from '../limits.js';
+import {balanceCents, holdsMoney} from '../orders/status.js';
 import {dueBy} from '../payments/cashRounding.js';
 import {standingOf} from '../payments/standing.js';
-import {closeAttention} from './attention.js';
-import {reportOverpayment} from './keptPayments.js';
+import {closeAttention, raiseAttention} from './attention.js';
+import {discrepancyEntryId} from './discrepancies.js';
+import {entryNamed, wasMadeOnDevice} from './holder.js';
+import {
+  paymentEntryId,
+  reportOverpayment,
+  withKeptReplaced,
+} from './keptPayments.js';
+import {discrepanciesOf} from './moneyMoved.js';
 
-const keptPayment = (tx, entry) =>
-  tx.order(entry.orderId).overpayments.find(({id}) => id === entry.paymentId) ??
+// Money that was kept can be dealt with at any time after. By then a device no longer holds its
+// entry, so the money is found on its bill.
+
+const refuseAsResolved = tx =>
   tx.refuse('alreadyResolved', conflictText.alreadyResolved);
 
-function replaceKept(tx, entry, replacements) {
-  const order = tx.order(entry.orderId);
-  const overpayments = order.overpayments.flatMap(payment =>
-    payment.id === entry.paymentId ? replacements : payment,
-  );
-  return tx.save({...order, overpayments});
+function holdingOrder(tx) {
+  const orderId = entryNamed(tx)?.orderId ?? tx.change.payload.orderId;
+  return orderId ? tx.order(orderId) : refuseAsResolved(tx);
+}
+
+export const isStillKept = payment => !payment.returned && holdsMoney(payment);
+
+export const isUnsettled = ({recovered, withdrawn}) => !recovered && !withdrawn;
+
+const keptPayment = (tx, attentionId) =>
+  holdingOrder(tx).overpayments.find(
+    payment => paymentEntryId(payment) === attentionId && isStillKept(payment),
+  ) ?? refuseAsResolved(tx);
+
+const replaceKept = (tx, kept, replacements) =>
+  tx.save(withKeptReplaced(holdingOrder(tx), kept.id, replacements));
+
+function close(tx) {
+  const entry = entryNamed(tx);
+  if (entry) {
+    closeAttention(tx, entry, tx.change.payload.resolution);
+  }
+}
+
+/** Its device took the bill for paid by this much more than it is. */
+export const reportUnapplied = (tx, bill, amountCents, message) =>
+  raiseAttention(tx, 'unapplied', bill, {
+    deviceId: tx.change.deviceId ?? null,
+    amountCents,
+    message,
+  });
+
+function payBill(tx, bill, payment) {
+  const paid = {...bill, payments: [...bill.payments, payment]};
+  const {state} = standingOf(paid);
+  if (payment.amountCents === 0 || !['settled', 'short'].includes(state)) {
+    tx.refuse('doesNotFit', conflictText.doesNotFit);
+  }
+  if (state === 'settled') {
+    tx.emit({type: 'bill.closed', order: closeSettled(tx, paid)});
+    return;
+  }
+  tx.save(paid);
+  const missingCents = tx.change.payload.usedCents - payment.amountCents;
+  if (missingCents > 0) {
+    reportUnapplied(tx, paid, missingCents, conflictText.partlyUsed);
+  }
 }
 
 /** Pays as much of a bill as the kept payment covers. What is left of it stays on the list. */
-function putTowards(tx, entry, billId) {
-  const kept = keptPayment(tx, entry);
+function putTowards(tx, {attentionId, billId}) {
+  const isFromEntry = ({id, partOf = id}) =>
+    paymentEntryId({id: partOf}) === attentionId;
+  const target = tx.heirOf(billId);
+  // Another manager put it towards the same bill.
+  if (
+    !tx.isFresh &&
+    target.status === 'paid' &&
+    target.payments.some(isFromEntry)
+  ) {
+    return;
+  }
+  const kept = keptPayment(tx, attentionId);
   const bill = readyToPay(tx, payableOrder(tx, billId));
   const dueCents = dueBy(kept, bill, balanceCents(bill));
   const amountCents = Math.min(kept.amountCents, dueCents);
+  tx.pin('usedCents', () => amountCents);
   const leftCents = kept.amountCents - amountCents;
   const exactly = (cents, tipCents) => ({
     ...kept,
@@ -41,58 +103,73 @@ function putTowards(tx, entry, billId) {
     id: tx.derivedId('used'),
     partOf: kept.partOf ?? kept.id,
   };
-  const paid = {...bill, payments: [...bill.payments, leftCents ? used : kept]};
-  const {state} = standingOf(paid);
-  if (amountCents === 0 || !['settled', 'short'].includes(state)) {
-    tx.refuse('doesNotFit', conflictText.doesNotFit);
-  }
-  if (state === 'settled') {
-    tx.emit({type: 'bill.closed', order: closeSettled(tx, paid)});
-  } else {
-    tx.save(paid);
-  }
+  payBill(tx, bill, leftCents ? used : kept);
   if (leftCents === 0) {
-    replaceKept(tx, entry, []);
-    closeAttention(tx, entry, 'applied');
+    replaceKept(tx, kept, []);
+    close(tx);
     return;
   }
   const usedCents = (kept.usedCents ?? 0) + amountCents;
   const left = {...exactly(leftCents, 0), usedCents};
-  reportOverpayment(tx, replaceKept(tx, entry, [left]), left);
+  reportOverpayment(tx, replaceKept(tx, kept, [left]), left);
 }
+
+function handBack(tx, {attentionId}) {
+  const kept = keptPayment(tx, attentionId);
+  const payment = {...kept, returned: tx.stamp()};
+  const order = replaceKept(tx, kept, [payment]);
+  tx.emit({type: 'payment.returned', order, payment});
+  close(tx);
+}
+
+function settleDiscrepancy(tx, {attentionId, resolution}) {
+  const order = holdingOrder(tx);
+  const all = discrepanciesOf(order);
+  const found = all.find(each => discrepancyEntryId(each) === attentionId);
+  // Whoever got the money back knows better than one who thought that it had never left.
+  if (!found || found.recovered) {
+    refuseAsResolved(tx);
+  }
+  const settled = {...found, withdrawn: null, [resolution]: tx.stamp()};
+  tx.save({
+    ...order,
+    discrepancies: all.map(each => (each === found ? settled : each)),
+  });
+  close(tx);
+}
+
+const RESOLUTIONS = {
+  seen: tx => entryNamed(tx)?.resolvedAt || close(tx),
+  'handed back': handBack,
+  applied: putTowards,
+  recovered: settleDiscrepancy,
+  withdrawn: settleDiscrepancy,
+};
+
+const TARGET = {attentionId: Id, orderId: v.optional(Id)};
 
 export const resolveAttention = {
   schema: v.variant('resolution', [
     v.object({
-      attentionId: Id,
-      resolution: v.picklist(['seen', 'handed back']),
+      ...TARGET,
+      resolution: v.picklist(['seen', 'handed back', 'recovered', 'withdrawn']),
     }),
     v.object({
-      attentionId: Id,
+      ...TARGET,
       resolution: v.literal('applied'),
       billId: Id,
+      usedCents: v.optional(Cents),
       ...SEND_FIELDS,
     }),
   ]),
   storeFirst: true,
-  apply(tx, {attentionId, resolution, billId}) {
+  apply(tx, payload) {
     tx.requireManager(conflictText.resolveTitle);
-    const entry = tx.get('attention', attentionId);
-    if (!entry || entry.resolvedAt) {
-      if (resolution === 'seen' || resolution === entry?.resolution) {
-        return;
-      }
-      tx.refuse('alreadyResolved', conflictText.alreadyResolved);
+    const isRepeat =
+      payload.resolution === entryNamed(tx)?.resolution &&
+      (tx.isFresh || !wasMadeOnDevice(tx));
+    if (!isRepeat) {
+      RESOLUTIONS[payload.resolution](tx, payload);
     }
-    if (resolution === 'applied') {
-      putTowards(tx, entry, billId);
-      return;
-    }
-    if (resolution === 'handed back') {
-      const payment = {...keptPayment(tx, entry), returned: tx.stamp()};
-      const order = replaceKept(tx, entry, [payment]);
-      tx.emit({type: 'payment.returned', order, payment});
-    }
-    closeAttention(tx, entry, resolution);
   },
 };

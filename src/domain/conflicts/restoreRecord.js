@@ -37,6 +37,9 @@ const SCHEMAS = {
       'dishChanged',
       'surplus',
       'refused',
+      'discrepancy',
+      'unapplied',
+      'crossed',
       'restored',
     ]),
     at: Instant,
@@ -65,7 +68,13 @@ function joinCopies(tx, current, copy) {
     Math.max(a, b),
   );
   const refunds = unionBy(kept.refunds, other.refunds, 'id');
-  const joined = tx.put('order', {...kept, refunds, seen, restoredSeen: seen});
+  const joined = tx.put('order', {
+    ...kept,
+    refunds,
+    discrepancies: unionBy(kept.discrepancies, other.discrepancies, 'id'),
+    seen,
+    restoredSeen: seen,
+  });
   const order = tx.save(
     withOverpayments(tx, joined, payments.filter(holdsMoney)),
   );

@@ -1,16 +1,21 @@
 import {isEditable, isOpen} from '../orders/status.js';
 import {rootOf} from '../splits/family.js';
+import {tallyAfter} from './crossedChanges.js';
+import {moneyMoved} from './moneyMoved.js';
 
 /**
  * What a change that was just made must carry, in case its bill has moved on by the time that
- * it arrives: where the bill stood and, if it settles it, the bill as this device held it.
+ * it arrives: where the bill stood, the money that went back, a tally of what it left and, if it
+ * settles it, the bill as this device held it.
  */
 export function witness(tx) {
   const {orderId} = tx.change.payload;
   const before = orderId && tx.source.get('order', orderId);
+  const moved = moneyMoved(tx);
   if (!before) {
-    return {};
+    return moved && {moved};
   }
+  const tally = tallyAfter(tx);
   const after = tx.order(orderId);
   const {tableId, tableLabel, payments} = before;
   const rootId = rootOf(before, id => tx.get('order', id)).id;
@@ -18,6 +23,8 @@ export function witness(tx) {
     isOpen(before) && !isOpen(after) && after.status !== 'dropped';
   return {
     place: {tableId, tableLabel, ...(rootId !== orderId && {rootId})},
+    ...(moved && {moved}),
+    ...(tally !== undefined && {tally}),
     ...(settles && {paymentIds: payments.map(({id}) => id)}),
     ...(settles &&
       isEditable(before) && {bill: {...before, totals: null, payments: []}}),

@@ -1,5 +1,5 @@
 import {wasSplit} from '../orders/status.js';
-import {keysOfBill, keysOfSearch} from './searchKeys.js';
+import {keysBesideBill, keysOfBill, keysOfSearch} from './searchKeys.js';
 
 export const BILL_STATUSES = ['open', 'paid', 'voided'];
 
@@ -25,7 +25,8 @@ export function billFacts(order) {
     status: BILL_STATUSES.includes(order.status) ? order.status : 'open',
     tableId: order.tableId ?? NO_TABLE,
     waiterId: order.waiterId,
-    searchKeys: keysOfBill(order),
+    // A guest must be able to come back for money that is kept beside an unlisted order too.
+    searchKeys: isListed(order) ? keysOfBill(order) : keysBesideBill(order),
   };
 }
 
@@ -34,12 +35,13 @@ export function matchesBillFilter(order, filter) {
   const facts = billFacts(order);
   const wanted = keysOfSearch(filter);
   return (
-    facts.isListed &&
     (!filter.from || facts.day >= filter.from) &&
     (!filter.to || facts.day <= filter.to) &&
     ['status', 'tableId', 'waiterId'].every(
       name => !filter[name] || facts[name] === filter[name],
     ) &&
-    (wanted.length === 0 || wanted.some(key => facts.searchKeys.includes(key)))
+    (wanted.length === 0
+      ? facts.isListed
+      : wanted.some(key => facts.searchKeys.includes(key)))
   );
 }

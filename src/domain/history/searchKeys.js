@@ -1,4 +1,5 @@
 import uniq from 'lodash/uniq.js';
+import {discrepanciesOf} from '../conflicts/moneyMoved.js';
 
 // A bill is found by exact keys, so that the server can answer from an index.
 const RECEIPT_NUMBER = /^([a-z]*)0*(\d+)$/;
@@ -13,16 +14,29 @@ function receiptKeys(text) {
   return serial ? [`receipt:${letter}${serial}`, `receipt:${serial}`] : [];
 }
 
-/** Every key under which a bill can be found. */
-export function keysOfBill({receiptNumber, totals, payments}) {
-  const references = payments.map(({reference}) => reference).filter(Boolean);
-  const amounts = payments.map(({amountCents}) => amountCents).filter(Boolean);
-  return uniq([
-    ...receiptKeys(receiptNumber ?? ''),
-    ...references.map(slipKey),
-    ...[totals.totalCents, ...amounts].map(amountKey),
+const paymentKeys = ({reference, amountCents}) => [
+  ...(reference ? [slipKey(reference)] : []),
+  ...(amountCents ? [amountKey(Math.abs(amountCents))] : []),
+];
+
+/** The keys of what lost a race: a second receipt, and money that is kept beside the bill. */
+export const keysBesideBill = order =>
+  uniq([
+    ...(order.otherReceiptNumbers ?? []).flatMap(receiptKeys),
+    ...order.overpayments.flatMap(paymentKeys),
+    ...discrepanciesOf(order).flatMap(({amounts}) =>
+      amounts.flatMap(paymentKeys),
+    ),
   ]);
-}
+
+/** Every key under which a bill can be found. */
+export const keysOfBill = order =>
+  uniq([
+    ...receiptKeys(order.receiptNumber ?? ''),
+    ...order.payments.flatMap(paymentKeys),
+    amountKey(order.totals.totalCents),
+    ...keysBesideBill(order),
+  ]);
 
 /** The keys that a search asks for. A bill needs any one of them; none means no search. */
 export function keysOfSearch({text, amountCents}) {

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {LEFT_BY_RACES} from '../conflicts/schema.js';
 import {Cents, Counter, Id, Instant, LIMITS, wholeNumber} from '../limits.js';
 import {canBeReported} from '../reports/days.js';
 import {
@@ -100,6 +101,7 @@ const StoredOrder = v.looseObject({
   refunds: listOf(
     v.looseObject({id: Id, amountCents: Cents, by: Stamp, totals: Totals}),
   ),
+  ...LEFT_BY_RACES,
   receiptNumber: v.nullable(Text),
   closed: v.nullable(Stamp),
   voidedBy: v.nullable(Stamp),

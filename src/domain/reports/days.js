@@ -3,6 +3,7 @@ import mapValues from 'lodash/mapValues.js';
 import uniq from 'lodash/uniq.js';
 import {isDay} from '../calendar.js';
 import {latestFirst, noFigures} from './figures.js';
+import {discrepancyPostings} from './postings/discrepancies.js';
 import {logPostings} from './postings/logs.js';
 import {moneyPostings} from './postings/money.js';
 import {salePostings} from './postings/sale.js';
@@ -11,6 +12,7 @@ import {salePostings} from './postings/sale.js';
 const postingsOf = order => [
   ...salePostings(order),
   ...moneyPostings(order),
+  ...discrepancyPostings(order),
   ...logPostings(order),
 ];
 

@@ -28,7 +28,7 @@ const Edits = v.pipe(
   ),
 );
 
-function withEdit(tx, payment, edit, reason) {
+export function withEdit(tx, payment, edit, reason) {
   const {
     methodId = payment.methodId,
     amountCents = payment.amountCents,

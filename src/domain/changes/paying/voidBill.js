@@ -13,7 +13,7 @@ import {withdrawFood} from './voidedFood.js';
 /** Money taken on another device, which the manager never saw, was not handed back. */
 function checkMoneySeen(tx, order) {
   const cents = sumBy(handBack(order), row => row.amountCents + row.tipCents);
-  if (tx.pin('handBackCents', () => cents) !== cents) {
+  if (tx.pin('handBackCents', () => cents) < cents) {
     tx.refuse('paymentsChanged', payingText.paymentsChanged);
   }
   if (cents > 0) {

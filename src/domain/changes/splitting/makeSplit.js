@@ -55,6 +55,8 @@ const NOT_INHERITED = [
   'movedFrom',
   'payments',
   'overpayments',
+  'discrepancies',
+  'otherReceiptNumbers',
 ];
 
 function childrenOf(tx, parent, plan) {

@@ -7,6 +7,7 @@ import {refundedCents} from '../../payments/records.js';
 import {discountOn, lineCents, unitCents} from '../../pricing.js';
 import {billedLines} from '../../totals.js';
 import {addEntry} from '../figures.js';
+import {loggedDiscrepancies} from './discrepancies.js';
 import {isSale} from './sale.js';
 
 // Each finder gives `{by, reason, cents, …}` for what an order holds of its kind.
@@ -104,7 +105,15 @@ function exemptions(order) {
   return [{day: order.closed.day, by, reason, cents: order.totals.totalCents}];
 }
 
-const FINDERS = {discounts, voids, edits, refunds, overpayments, exemptions};
+const FINDERS = {
+  discounts,
+  voids,
+  edits,
+  refunds,
+  overpayments,
+  discrepancies: loggedDiscrepancies,
+  exemptions,
+};
 
 const logging = (order, kind, {by, day = by.day, reason, ...fields}) => ({
   day,

@@ -1,6 +1,7 @@
 import {reportText} from '../../../localization/reports.js';
 import {
   discounts,
+  discrepancies,
   edits,
   exemptions,
   overpayments,
@@ -26,6 +27,7 @@ const TABLES = {
   edits,
   refunds,
   overpayments,
+  discrepancies,
   exemptions,
 };
 

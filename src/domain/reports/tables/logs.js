@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy.js';
+import {discrepancyText} from '../../../localization/attention.js';
 import {commonText} from '../../../localization/common.js';
 import {reportText} from '../../../localization/reports.js';
 import {totalsText} from '../../../localization/totals.js';
@@ -64,5 +65,7 @@ export const refunds = logOf('refunds', ({methodName}) => methodName);
 export const overpayments = logOf('overpayments', ({methodName, isReturned}) =>
   isReturned ? labels.handedBack(methodName) : methodName,
 );
+
+export const discrepancies = logOf('discrepancies', discrepancyText.logged);
 
 export const exemptions = logOf('exemptions', itemOrBill);

@@ -1,0 +1,86 @@
+import sumBy from 'lodash/sumBy.js';
+import {holdsMoney} from '../orders/status.js';
+import {refundMethod} from '../refunds/index.js';
+import {raiseAttention} from './attention.js';
+import {entryNamed, holderOf, wasMadeOnDevice} from './holder.js';
+import {
+  amountBy,
+  discrepanciesOf,
+  moneyMoved,
+  netted,
+  reversed,
+  wholeCents,
+} from './moneyMoved.js';
+
+export const discrepancyEntryId = ({id}) => `discrepancy:${id}`;
+
+/**
+ * Keeps beside the bill the money that changed hands and that nothing on it accounts for, and
+ * tells the manager. Returns whether there was any.
+ */
+export function keepDiscrepancy(tx, unbooked, refusal) {
+  const amounts = netted(unbooked);
+  const order = amounts.length > 0 && holderOf(tx);
+  if (!order) {
+    return false;
+  }
+  const {id, type: changeType} = tx.change;
+  const by = tx.stamp();
+  const kept = {id, changeType, amounts, by, recovered: null, withdrawn: null};
+  tx.save({...order, discrepancies: [...discrepanciesOf(order), kept]});
+  raiseAttention(tx, 'discrepancy', order, {
+    id: discrepancyEntryId(kept),
+    deviceId: by.deviceId,
+    changeType,
+    amounts,
+    message: refusal?.message ?? null,
+  });
+  return true;
+}
+
+/** An amount shared over payments, each filled before the next. The last takes what is left. */
+function outOf(payments, cents) {
+  let left = cents;
+  return payments.map((payment, index) => {
+    const isLast = index === payments.length - 1;
+    const taken = isLast ? left : Math.min(left, wholeCents(payment));
+    left -= taken;
+    return amountBy(payment, -taken);
+  });
+}
+
+/** A change from release 1.0.0 says only how much went out. The bill tells by which method. */
+function inferredPayout(tx, booked) {
+  const {methodId, givenCents, handBackCents, resolution} = tx.change.payload;
+  const entry = resolution === 'handed back' && entryNamed(tx);
+  const cents =
+    entry && wasMadeOnDevice(tx) && booked.length === 0
+      ? wholeCents(entry)
+      : (givenCents ?? handBackCents ?? 0);
+  const beyondCents = cents + sumBy(booked, 'amountCents');
+  const order = beyondCents > 0 && holderOf(tx);
+  if (!order) {
+    return [];
+  }
+  const named =
+    methodId &&
+    refundMethod(order, methodId, tx.held('paymentMethod', methodId));
+  const payments = entry
+    ? order.overpayments.filter(({id}) => id === entry.paymentId)
+    : [...order.payments, ...order.overpayments].filter(holdsMoney);
+  return outOf(named ? [named] : payments, beyondCents);
+}
+
+/** Whether a change was applied or refused, what its device handed over has left the drawer. */
+export function keepUnbookedMoney(tx, refusal) {
+  const {moved, type} = tx.change;
+  // An edit that is applied says what a payment was, whatever stood there before.
+  const booked = (refusal || type !== 'payment.edit') && moneyMoved(tx);
+  if (!booked) {
+    return false;
+  }
+  const unbooked = moved
+    ? [...moved, ...reversed(booked)]
+    : inferredPayout(tx, booked);
+  return keepDiscrepancy(tx, unbooked, refusal);
+}

@@ -1,0 +1,73 @@
+import groupBy from 'lodash/groupBy.js';
+import pick from 'lodash/pick.js';
+import sumBy from 'lodash/sumBy.js';
+import {handBack} from '../payments/records.js';
+
+// Money is told as amounts by method, `{methodId, methodName, isCash, amountCents}`.
+// What came in is positive and what went out negative, tips included.
+
+export const amountBy = (method, amountCents) => ({
+  ...pick(method, ['methodId', 'methodName']),
+  isCash: Boolean(method.isCash),
+  amountCents,
+});
+
+export const wholeCents = ({amountCents, tipCents = 0}) =>
+  amountCents + tipCents;
+
+export const broughtBy = payment => amountBy(payment, wholeCents(payment));
+
+export const reversed = amounts =>
+  amounts.map(each => amountBy(each, -each.amountCents));
+
+/** One amount for each method, and none of 0. */
+export const netted = amounts =>
+  Object.values(groupBy(amounts, 'methodId'))
+    .map(same => amountBy(same[0], sumBy(same, 'amountCents')))
+    .filter(({amountCents}) => amountCents !== 0);
+
+export const discrepanciesOf = order => order.discrepancies ?? [];
+
+const voidHandBack = order =>
+  handBack(order).map(row => ({
+    ...order.payments.find(({methodId}) => methodId === row.methodId),
+    ...row,
+  }));
+
+const goneBack = order => [
+  ...reversed(
+    [
+      ...order.refunds,
+      ...(order.voidedBy ? voidHandBack(order) : []),
+      ...order.overpayments.filter(payment => payment.returned),
+    ].map(broughtBy),
+  ),
+  ...discrepanciesOf(order)
+    .filter(({recovered}) => recovered)
+    .flatMap(({amounts}) => reversed(amounts)),
+];
+
+const paidIn = order => order.payments.map(broughtBy);
+
+// A payment needs no place here: one that comes too late is kept whole, as an overpayment.
+const MONEY_OF = new Map([
+  ['refund.give', goneBack],
+  ['bill.void', goneBack],
+  ['attention.resolve', goneBack],
+  ['payment.edit', paidIn],
+]);
+
+/** What this change has booked so far; undefined for a kind that moves no such money. */
+export function moneyMoved(tx) {
+  const moneyOf = MONEY_OF.get(tx.change.type);
+  if (!moneyOf) {
+    return undefined;
+  }
+  const changeIn = ({id, data}) => {
+    const before = tx.source.get('order', id);
+    return [...moneyOf(data), ...reversed(before ? moneyOf(before) : [])];
+  };
+  return netted(
+    tx.writes.filter(({kind}) => kind === 'order').flatMap(changeIn),
+  );
+}
