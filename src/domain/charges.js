@@ -1,4 +1,3 @@
-import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
 import {discountText} from '../localization/discount.js';
 import {
@@ -7,7 +6,7 @@ import {
   fractionRoundedUp,
 } from './money.js';
 import {hasPayments} from './orders/status.js';
-import {discountOn, priceOrder} from './pricing.js';
+import {priceOrder} from './pricing.js';
 
 function roundingAtOpening(tx) {
   const stepCents = tx.setting('rounding.step');
@@ -104,22 +103,4 @@ export function checkDiscountLimit(tx, order) {
       by: tx.stamp(),
     },
   };
-}
-
-/** Hands a bill's discount to its lines, so that it can follow them elsewhere. */
-export function withDiscountOnLines(order) {
-  if (!order.discount) {
-    return order;
-  }
-  const figures = keyBy(priceOrder(order).lines, 'id');
-  const lines = order.lines.map(line => {
-    const {grossCents = 0, discountCents = 0} = figures[line.id] ?? {};
-    return discountCents === discountOn(grossCents, line.discount)
-      ? line
-      : {
-          ...line,
-          discount: {...order.discount, type: 'amount', value: discountCents},
-        };
-  });
-  return {...order, lines, discount: null};
 }

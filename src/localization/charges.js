@@ -9,10 +9,15 @@ export const chargesText = {
     taxExempt: bill => `Only ${bill} is tax exempt.`,
     serviceWaived: bill => `Only ${bill} had its service charge removed.`,
   },
-  otherCharges: (bill, differences) => ({
-    title: `Charge these items as on ${bill}?`,
-    message: differences.join(' '),
-    action: 'Move them',
+  otherService: (bill, was, becomes) =>
+    `The service charge for ${bill} goes from ${was} to ${becomes}.`,
+  otherTaxes: 'Dine-in and takeaway are taxed differently.',
+  otherSettings:
+    'The bills were opened under different settings for rounding or for tax on service.',
+  otherCharges: (was, becomes, reasons) => ({
+    title: `The total due changes from ${was} to ${becomes}`,
+    message: reasons.join(' '),
+    action: 'Go ahead',
   }),
   reference: 'Exemption reference',
 };

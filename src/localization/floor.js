@@ -30,6 +30,16 @@ export const floorText = {
   guestRange: max => `Type a number from 1 to ${max}`,
 };
 
+export const seatingText = {
+  freeTable: 'Free the table',
+  freed: table => `${table} is free`,
+  seatsGone: (guestCount, seats) => ({
+    title: `Change to ${counted(guestCount, 'guest')}?`,
+    message: `The items of ${seats.length > 1 ? 'seats' : 'seat'} ${seats.join(', ')} stay on the bill, for the whole table.`,
+    action: 'Change guests',
+  }),
+};
+
 export const rearrangeText = {
   move: {
     action: 'Move',

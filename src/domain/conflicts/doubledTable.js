@@ -2,11 +2,13 @@ import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import {mergeOrders} from '../changes/ordering/index.js';
 import {Transaction} from '../changes/transaction.js';
-import {withServiceRate} from '../charges.js';
 import {hasPayments, isEditable} from '../orders/status.js';
 
 const tookFreeTable = order =>
   isEditable(order) && !hasPayments(order) && !order.isFurther;
+
+// A percentage goes on for what is ordered later only on the order that stays.
+const hasNoPercent = order => order.discount?.type !== 'pct';
 
 /** Both waiters served the same party, so it is counted once and keeps what either granted it. */
 const asOneParty = (kept, other) => ({
@@ -20,7 +22,7 @@ const asOneParty = (kept, other) => ({
 export function joinDoubledOrders(source, tableId, at) {
   const [first, ...others] = sortBy(
     source.openOrdersAt(tableId).filter(tookFreeTable),
-    'id',
+    [hasNoPercent, 'id'],
   );
   const change = {
     id: `join.${at}`,
@@ -32,12 +34,8 @@ export function joinDoubledOrders(source, tableId, at) {
   const tx = new Transaction(source, change);
   for (const other of others) {
     const kept = tx.order(first.id);
-    tx.save(
-      withServiceRate({
-        ...mergeOrders(tx, other, kept),
-        ...asOneParty(kept, other),
-      }),
-    );
+    const party = {...kept, ...asOneParty(kept, other)};
+    tx.save(mergeOrders(tx, other, party, 0).target);
   }
   return tx.outcome();
 }

@@ -24,7 +24,7 @@ function tableStatus(bills = []) {
 }
 
 /** A further bill is for guests who are already counted, and for any who have joined them since. */
-function guestsAt(bills) {
+export function guestsAt(bills) {
   const [further, first] = partition(bills, 'isFurther');
   return max([sumBy(first, countedGuests), ...further.map(countedGuests)]) ?? 0;
 }

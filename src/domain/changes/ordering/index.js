@@ -1,7 +1,9 @@
 import {addLine} from './addLine.js';
 import {editLine, setPrice} from './editLine.js';
 import {fireCourse, sendToKitchen} from './kitchen.js';
-import {mergeOrder, moveLines, moveOrder} from './moves.js';
+import {mergeOrder} from './mergeOrder.js';
+import {moveLines} from './moveLines.js';
+import {moveOrder} from './moveOrder.js';
 import {
   admitStaff,
   dropOrder,
@@ -13,7 +15,7 @@ import {removeLine, voidLine} from './removeLine.js';
 import {setAvailable} from './stock.js';
 
 export {prepareToSettle, SEND_FIELDS, sendOnPayment} from './kitchen.js';
-export {mergeOrders} from './moves.js';
+export {mergeOrders} from './mergeOrder.js';
 export {withdrawLines} from './removeLine.js';
 
 export const orderingChanges = {

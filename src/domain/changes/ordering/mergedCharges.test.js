@@ -45,6 +45,6 @@ test('a merge that would bring back a removed service charge asks first', () => 
 test('a large party that has paid a part keeps its rate when it joins a small one', () => {
   const till = twoTables({'service.largePartyPct': 20}, 8);
   pay(till, 'bill', 'card', 100);
-  change(till, 'order.merge', MERGE);
+  change(till, 'order.merge', MERGE, AGREED);
   expect(totalOf(till.order('other'))).toBe(2520);
 });

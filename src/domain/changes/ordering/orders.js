@@ -1,9 +1,11 @@
 import * as v from 'valibot';
+import {seatingText} from '../../../localization/floor.js';
 import {orderingText} from '../../../localization/ordering.js';
 import {isInUse} from '../../catalogue/records.js';
 import {withServiceRate} from '../../charges.js';
 import {Id, LIMITS, wholeNumber} from '../../limits.js';
 import {isEmptyOrder} from '../../orders/lines.js';
+import {reseated, seatsUpTo, seatsUsed} from '../../orders/seats.js';
 import {isEditable, isOpen} from '../../orders/status.js';
 import {orderToChange, withStaffAdmitted} from './guards.js';
 import {newOrder} from './place.js';
@@ -35,20 +37,27 @@ export const dropOrder = {
   apply(tx, {orderId}) {
     const order = tx.get('order', orderId);
     if (order && isEditable(order) && isEmptyOrder(order)) {
-      tx.save({...order, status: 'dropped', isSettling: false});
+      tx.save({
+        ...withStaffAdmitted(tx, order),
+        status: 'dropped',
+        isSettling: false,
+      });
     }
   },
 };
 
+/** Items on a seat that is gone become the whole table's. */
 export const setGuests = {
   schema: v.object({orderId: Id, guestCount: Guests}),
   apply(tx, {orderId, guestCount}) {
+    const order = orderToChange(tx, orderId);
+    const gone = seatsUsed(order.lines).filter(seat => seat > guestCount);
+    if (gone.length > 0) {
+      tx.confirm('seatsGone', seatingText.seatsGone(guestCount, gone));
+    }
+    const lines = reseated(order.lines, seatsUpTo(guestCount));
     tx.save(
-      withServiceRate({
-        ...orderToChange(tx, orderId),
-        guestCount,
-        guestsUncounted: false,
-      }),
+      withServiceRate({...order, guestCount, guestsUncounted: false, lines}),
     );
   },
 };

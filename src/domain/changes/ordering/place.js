@@ -1,10 +1,14 @@
 import {orderingText} from '../../../localization/ordering.js';
 import {chargesAtOpening, withServiceRate} from '../../charges.js';
+import {orderName} from '../../orders/names.js';
 import {blankOrder} from '../../orders/status.js';
 import {holdsTable, offersTakeaway} from '../../orders/tables.js';
 
 export const billsAt = (tx, tableId) =>
   tx.openOrdersAt(tableId).filter(holdsTable);
+
+export const nameOf = (tx, order) =>
+  orderName(order, tx.setting('order.takeawayLabel'));
 
 function atTable(tx, tableId, guestCount) {
   const table = tx.held('table', tableId);
@@ -19,7 +23,8 @@ function atTable(tx, tableId, guestCount) {
   return {
     type: 'dineIn',
     tableId,
-    tableLabel: label,
+    // The table may have been renamed since an offline change was made.
+    tableLabel: tx.get('table', tableId)?.label ?? label,
     isFurther,
     callNumber: null,
   };

@@ -11,6 +11,7 @@ import {balanceCents} from '../../orders/status.js';
 import {billsByTable, tableSummary} from '../../orders/tables.js';
 
 const OTHER = {orderId: 'other'};
+const AGREED = {confirmed: ['otherCharges']};
 
 const table = (till, id) => tableSummary(billsByTable(till.list('order'))[id]);
 
@@ -104,11 +105,11 @@ test('lines that move open their new table once, and take their discount along',
 
 test('changing between dine-in and takeaway works the taxes out again', () => {
   const till = tillWith({pasta: 1}, {settings: {'tax.takeaway': 'none'}});
-  expect(change(till, 'order.move', {tableId: null})).toMatchObject({
+  expect(change(till, 'order.move', {tableId: null}, AGREED)).toMatchObject({
     type: 'takeaway',
     totals: {totalCents: 1000},
   });
-  expect(change(till, 'order.move', {tableId: 't1'})).toMatchObject({
+  expect(change(till, 'order.move', {tableId: 't1'}, AGREED)).toMatchObject({
     type: 'dineIn',
     totals: {totalCents: 1060},
   });

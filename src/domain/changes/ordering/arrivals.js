@@ -1,0 +1,53 @@
+import maxBy from 'lodash/maxBy.js';
+import union from 'lodash/union.js';
+import {orderingText} from '../../../localization/ordering.js';
+import {isSent, withLinesAdded} from '../../orders/lines.js';
+import {reseated} from '../../orders/seats.js';
+import {hasPayments} from '../../orders/status.js';
+import {takeParcel, withParcelFigures} from '../../orders/transfer.js';
+import {taxedFor} from './lineParts.js';
+import {nameOf} from './place.js';
+
+export const allowMove = tx =>
+  tx.allow('staff.moveTables', orderingText.moveTitle);
+
+/** Between dine-in and takeaway, taxes are worked out again unless money has been taken. */
+export const linesFor = (tx, from, to, lines) =>
+  from.type === to.type || hasPayments(from)
+    ? lines
+    : lines.map(line => taxedFor(tx, to, line));
+
+export function tellKitchen(tx, from, order, movedLines) {
+  const lines = movedLines.filter(isSent);
+  const isSameTable = from.tableId && from.tableId === order.tableId;
+  if (lines.length > 0 && !isSameTable) {
+    const fromLabel = nameOf(tx, from);
+    tx.emit({type: 'kitchen.moved', order, lines, fromLabel});
+  }
+}
+
+/**
+ * Takes `lines` from `source` to `target`, which may differ from how they were saved: the first
+ * by cut lines, the second by its charges. Returns both, not yet saved, and the `arrived` lines.
+ */
+export function passLines(tx, {source, target, lines, seatFor}) {
+  const {left, parcel} = takeParcel(tx.order(source.id), source, lines);
+  const arrived = reseated(
+    linesFor(tx, source, target, parcel.lines),
+    seatFor,
+  ).map(line => ({...line, skipsBillDiscount: Boolean(target.discount)}));
+  // Both ends remember a move, so that a late change can follow its line.
+  const joined = {
+    ...withLinesAdded(tx, target, arrived),
+    movedFrom: union(target.movedFrom, source.movedFrom, [source.id]),
+    discountApproval: maxBy(
+      [target.discountApproval, source.discountApproval],
+      'basisPoints',
+    ),
+  };
+  return {
+    source: {...left, movedTo: union(source.movedTo, [target.id])},
+    target: withParcelFigures(tx.order(target.id), joined, parcel),
+    arrived,
+  };
+}

@@ -1,0 +1,62 @@
+import uniq from 'lodash/uniq.js';
+import uniqBy from 'lodash/uniqBy.js';
+import * as v from 'valibot';
+import {Id} from '../../limits.js';
+import {listOf} from '../../orders/lineSchema.js';
+import {holdsTable} from '../../orders/tables.js';
+import {descendantsOf, rootOf} from '../../splits/family.js';
+import {withStaffAdmitted} from './guards.js';
+import {billsAt} from './place.js';
+
+// A party is everyone at one table. It may have several orders: a split, and a further bill.
+
+export const PARTY_FIELDS = {partyIds: v.optional(listOf(Id))};
+
+/** An order and the parts of its split, but for those that are settled. */
+export const unsettledBills = (tx, order) =>
+  [order, ...descendantsOf(order, id => tx.get('order', id))].filter(
+    bill => bill.status === 'split' || holdsTable(bill),
+  );
+
+const openBills = (tx, order) => unsettledBills(tx, order).filter(holdsTable);
+
+export const billsOfParty = (tx, party) =>
+  party.flatMap(order => openBills(tx, order));
+
+/** The order that a bill is, or is a part of. */
+export const wholeOrder = (tx, orderId) =>
+  rootOf(tx.heirOf(orderId), id => tx.get('order', id));
+
+// A change from a device that names no party was made when an order moved by itself.
+const idsAtTable = (tx, {tableId}) =>
+  tx.change.place && !tx.isFresh
+    ? []
+    : uniq(billsAt(tx, tableId).map(({id}) => wholeOrder(tx, id).id));
+
+/**
+ * The orders that leave a table with this one, itself first. They are those that the device saw,
+ * since a colleague may have seated other guests at the table meanwhile.
+ */
+export function partyOf(tx, named) {
+  const others = named.tableId
+    ? tx
+        .pin('partyIds', () => idsAtTable(tx, named))
+        .filter(id => tx.get('order', id))
+        .map(id => wholeOrder(tx, id))
+        .filter(order => order.tableId === named.tableId)
+    : [];
+  const party = uniqBy([named, ...others], 'id').filter(
+    order => openBills(tx, order).length > 0,
+  );
+  return party.length > 0 ? party : [tx.editableOrder(named.id)];
+}
+
+/** Takes a split to another table as it stands. A paid part stays as it was issued. */
+export function moveSplit(tx, order, {tableId, tableLabel, isFurther}) {
+  // Saving a part rewrites its parents, so each is read when its turn comes.
+  for (const {id} of unsettledBills(tx, order)) {
+    const bill = withStaffAdmitted(tx, tx.order(id));
+    tx.save({...bill, tableId, tableLabel, isFurther});
+  }
+  return tx.order(order.id);
+}
