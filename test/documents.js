@@ -9,9 +9,10 @@ export const rowsOf = document =>
 export const rowsMatching = (document, pattern) =>
   rowsOf(document).filter(row => pattern.test(row));
 
-export const printContextOf = ({outlet, settings, format, now}) => ({
-  outlet,
-  settings,
-  format,
-  at: now,
+export const printContextOf = till => ({
+  outlet: till.outlet,
+  settings: till.settings,
+  format: till.format,
+  at: till.now,
+  wordings: till.records?.wording,
 });

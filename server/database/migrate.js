@@ -2,11 +2,13 @@ import {DEFAULT_MIGRATION_TABLE, Migrator} from 'kysely';
 import mapValues from 'lodash/mapValues.js';
 import {createCore} from './migrations/001-core.js';
 import {createReports} from './migrations/002-reports.js';
+import {recoverWordings} from './migrations/003-wordings.js';
 
 /** The newest name here is the format's version. Add to the list; never edit a released step. */
 const MIGRATIONS = {
   '001-core': createCore,
   '002-reports': createReports,
+  '003-wordings': recoverWordings,
 };
 
 export const FORMAT = Object.keys(MIGRATIONS).at(-1);

@@ -49,7 +49,9 @@ async function outcomeOf(ledger, change) {
   const {refusal, touched} = await enact(ledger, apply);
   const named = namedOrderIds(change);
   const isUnnamed = ([kind, id]) => kind !== 'order' || !named.includes(id);
-  return {refusal, touched: touched.filter(isUnnamed)};
+  // Only a device that sent a wording waits to have it confirmed.
+  const isWanted = ([kind]) => kind !== 'wording' || change.wording;
+  return {refusal, touched: touched.filter(isUnnamed).filter(isWanted)};
 }
 
 async function entriesOf(ledger, touched) {

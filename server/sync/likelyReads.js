@@ -1,4 +1,5 @@
 import isPlainObject from 'lodash/isPlainObject.js';
+import {WORDING_KEYS} from '../../src/domain/printing/wording.js';
 import {settingOf} from '../../src/domain/settings/registry.js';
 
 export const namedOrderIds = ({payload}) => [
@@ -6,15 +7,17 @@ export const namedOrderIds = ({payload}) => [
   payload?.intoOrderId,
 ];
 
+// A change that is no device's brings no settings, and may issue a receipt under the present ones.
 const settingKeysIn = ({held}) =>
   isPlainObject(held?.setting)
     ? Object.keys(held.setting).filter(settingOf)
-    : [];
+    : WORDING_KEYS;
 
 const IDS_BY_KIND = Object.entries({
   order: namedOrderIds,
   setting: settingKeysIn,
   outlet: () => ['outlet'],
+  wording: ({wordingId}) => [wordingId],
   staff: ({staffId, approvedBy}) => [staffId, approvedBy],
   stock: ({payload}) => [payload?.productId],
 });

@@ -4,11 +4,13 @@ import Box from 'common/Box';
 import Icon from 'common/Icon';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
+import {refundedCents} from 'domain/payments/records';
 import {printingText} from 'localization/printing';
 import {useFormat} from 'store/hooks';
 import {radii, spacing, tones} from 'theme';
 
-function outcomeOf({status, payments, totals}) {
+function outcomeOf(order) {
+  const {status, payments, totals} = order;
   const changeCents = last(payments)?.changeCents;
   if (status === 'voided') {
     return {
@@ -16,6 +18,18 @@ function outcomeOf({status, payments, totals}) {
       cents: totals.totalCents,
       icon: 'ban',
       tone: 'red',
+    };
+  }
+  const refunded = refundedCents(order);
+  if (refunded > 0) {
+    return {
+      label:
+        refunded < totals.totalCents
+          ? printingText.partRefunded
+          : printingText.refunded,
+      cents: refunded,
+      icon: 'undo-2',
+      tone: 'amber',
     };
   }
   return changeCents

@@ -12,7 +12,7 @@ import {useHardwareKeys} from 'common/useHardwareKeys';
 import {useLayout} from 'common/useLayout';
 import PaperPreview from 'components/Printing/PaperPreview';
 import {orderTitle} from 'domain/orders/names';
-import {receiptOf} from 'domain/printing/receipts';
+import {receiptContext, receiptOf} from 'domain/printing/receipts';
 import {commonText} from 'localization/common';
 import {printingText} from 'localization/printing';
 import {useFlow, useRecord} from 'store/hooks';
@@ -43,6 +43,7 @@ export default function Receipt({route}) {
     );
   }
 
+  const {settings} = receiptContext(order, context);
   const receipt = receiptOf(order, context);
   const outcome = <Outcome order={order} />;
   const actions = (
@@ -77,8 +78,7 @@ export default function Receipt({route}) {
           </>
         )
       }>
-      <ScreenHeader
-        title={printingText.heading(orderTitle(order, context.settings))}>
+      <ScreenHeader title={printingText.heading(orderTitle(order, settings))}>
         {!isPhone && <StatusBadges />}
       </ScreenHeader>
       {isPhone && outcome}

@@ -6,6 +6,7 @@ import {keepRefusedChange} from '../conflicts/lateChanges.js';
 import {keepReceiptNumber} from '../conflicts/otherReceipts.js';
 import {isInRestoredBill} from '../conflicts/restoreRecord.js';
 import {witness} from '../conflicts/witness.js';
+import {keepCarriedWording} from './issuing.js';
 import {parseOrRefuse, Refusal} from './refusal.js';
 import {HANDLERS} from './registry.js';
 import {ChangeSchema} from './schema.js';
@@ -71,6 +72,7 @@ function replay(source, sent, check) {
     const transact = work =>
       attempt(() => {
         const tx = begin(source, change, {check});
+        keepCarriedWording(tx);
         work(tx, () => run(tx));
         return tx.outcome();
       });

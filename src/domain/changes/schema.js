@@ -32,5 +32,7 @@ export const ChangeSchema = v.object({
   moved: v.optional(Amounts),
   tally: v.optional(Counter),
   receiptNumber: v.optional(textUpTo(20)),
+  wordingId: v.optional(Id),
+  wording: v.optional(AnyObject),
   callNumber: v.optional(textUpTo(20)),
 });

@@ -12,6 +12,7 @@ import {withLinesAdded} from '../orders/lines.js';
 import {relatedOrders} from '../orders/related.js';
 import {StoredOrderSchema} from '../orders/schema.js';
 import {holdsMoney, isEditable} from '../orders/status.js';
+import {WordingHistorySchema, WordingSchema} from '../printing/wording.js';
 import {checkSetting} from '../settings/values.js';
 import {raiseAttention} from './attention.js';
 import {followOnBill} from './followOn.js';
@@ -22,6 +23,8 @@ const SCHEMAS = {
   ...CATALOGUE_SCHEMAS,
   order: StoredOrderSchema,
   setting: v.object({id: Id, value: v.unknown(), courses: v.optional(Courses)}),
+  wording: WordingSchema,
+  wordingHistory: WordingHistorySchema,
   series: v.object({id: Id, count: Counter}),
   device: v.object({
     id: Id,

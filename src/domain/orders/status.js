@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy.js';
+import {issuingStamp} from '../changes/issuing.js';
 
 const OPEN_STATUSES = ['open', 'sent', 'billing'];
 
@@ -92,7 +93,7 @@ export function blankOrder(tx, fields) {
 
 /** A bill that closes again keeps its number and the day of its first closing. */
 export function closedOrder(tx, order) {
-  const closed = order.closed ?? tx.stamp();
+  const closed = order.closed ?? issuingStamp(tx);
   return {
     ...order,
     status: 'paid',

@@ -5,7 +5,7 @@ import {totalsText} from '../../localization/totals.js';
 import {countedGuests} from '../orders/guests.js';
 import {orderTitle} from '../orders/names.js';
 import {balanceCents, hasPayments, isOpen} from '../orders/status.js';
-import {standingPayments} from '../payments/records.js';
+import {handBack, standingPayments} from '../payments/records.js';
 import {tipSuggestions} from '../payments/suggestions.js';
 import {totalRows} from '../totalRows.js';
 import {centred, detail, heading, textRow} from './document.js';
@@ -53,23 +53,36 @@ export const sumRows = (order, {format}) => [
 function tenderRows(payment, {amount}) {
   const {methodName, amountCents, tipCents, tenderedCents, changeCents} =
     payment;
-  const label = payment.returned
-    ? receiptText.returned(methodName)
-    : methodName;
+  const wasCharged = tipCents > 0 && !payment.isCash;
   return [
-    textRow(label, {amount: amount(amountCents)}),
+    textRow(methodName, {amount: amount(amountCents)}),
     tipCents && detail(receiptText.tip, amount(tipCents)),
-    changeCents && detail(receiptText.given, amount(tenderedCents)),
+    wasCharged
+      ? textRow(receiptText.charged(methodName), {
+          amount: amount(tenderedCents),
+          isBold: true,
+        })
+      : (changeCents || tipCents) &&
+        detail(receiptText.given, amount(tenderedCents)),
     changeCents && detail(receiptText.change, amount(changeCents)),
   ];
 }
 
+const outgoingRow = (label, cents, {amount}) =>
+  textRow(label, {amount: amount(-cents)});
+
 export const moneyRows = (order, {format}) => [
   ...standingPayments(order).flatMap(payment => tenderRows(payment, format)),
   ...order.refunds.map(({methodName, amountCents}) =>
-    textRow(receiptText.refunded(methodName), {
-      amount: format.amount(-amountCents),
-    }),
+    outgoingRow(receiptText.refunded(methodName), amountCents, format),
+  ),
+  ...(order.voidedBy ? handBack(order) : []).map(
+    ({methodName, amountCents, tipCents}) =>
+      outgoingRow(
+        receiptText.handedBack(methodName),
+        amountCents + tipCents,
+        format,
+      ),
   ),
   isOpen(order) &&
     hasPayments(order) &&

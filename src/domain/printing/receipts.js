@@ -1,4 +1,5 @@
 import keyBy from 'lodash/keyBy.js';
+import sumBy from 'lodash/sumBy.js';
 import {dotted} from '../../localization/common.js';
 import {receiptText} from '../../localization/printing.js';
 import {orderTitle} from '../orders/names.js';
@@ -13,13 +14,15 @@ import {
   tipRows,
 } from './receiptParts.js';
 import {taxTableRows} from './taxTable.js';
+import {asIssued} from './wording.js';
 
 // A context is `{outlet, settings, format, at}`, where `at` is the time of printing.
+// With the outlet's `wordings` in it, what was issued earlier is worded as it was then.
 
 function billDocument(
   order,
   context,
-  {title, at, items = order.lines, marks = [], closing = []},
+  {title, at, items = itemRows(order, context), marks = [], closing = []},
 ) {
   const {outlet, settings, format} = context;
   const {receiptNumber} = order;
@@ -33,7 +36,7 @@ function billDocument(
         centred(format.dateTime(at)),
         ...serviceRows(order, context),
       ],
-      itemRows({...order, lines: items}, context),
+      items,
       sumRows(order, context),
       moneyRows(order, context),
       settings['receipt.taxTable'] && taxTableRows(order, format),
@@ -43,9 +46,13 @@ function billDocument(
   );
 }
 
+export const receiptContext = (order, context) =>
+  asIssued(order.closed ?? order.voidedBy, context);
+
 /** Once a bill's receipt has been printed, on any device, every further one is a copy. */
-export const receiptOf = (order, context) =>
-  billDocument(order, context, {
+export function receiptOf(order, present) {
+  const context = receiptContext(order, present);
+  return billDocument(order, context, {
     title: context.settings['receipt.title'],
     at: order.closedAt,
     marks: [
@@ -54,6 +61,7 @@ export const receiptOf = (order, context) =>
       centred(order.voidReason),
     ],
   });
+}
 
 export const preBillOf = (order, context) =>
   billDocument(order, context, {
@@ -63,11 +71,31 @@ export const preBillOf = (order, context) =>
     closing: [[perGuestRow(order, context)], tipRows(order, context)],
   });
 
-export function refundSlipOf(order, refund, context) {
-  const refunded = keyBy(refund.lines, 'lineId');
-  const items = order.lines
-    .filter(line => refunded[line.id])
-    .map(line => ({...line, ...refunded[line.id]}));
+/** The items stand at what they cost. A row leads from there to what this slip gives back. */
+function refundedRows(order, {lines: items, totals}, context) {
+  const refunded = keyBy(items, 'lineId');
+  const figures = keyBy(totals.lines, 'id');
+  const lines = order.lines
+    .filter(({id}) => refunded[id])
+    .map(line => ({
+      ...line,
+      grossCents: figures[line.id]?.grossCents ?? 0,
+      ...refunded[line.id],
+    }));
+  const otherCents = totals.subtotalCents - sumBy(lines, 'grossCents');
+  return (
+    lines.length > 0 && [
+      ...itemRows({lines, totals: {...totals, lines}}, context),
+      otherCents !== 0 &&
+        textRow(receiptText.otherRefunds, {
+          amount: context.format.amount(otherCents),
+        }),
+    ]
+  );
+}
+
+export function refundSlipOf(order, refund, present) {
+  const context = asIssued(refund.by, present);
   const slip = {
     ...order,
     totals: refund.totals,
@@ -77,7 +105,7 @@ export function refundSlipOf(order, refund, context) {
   return billDocument(slip, context, {
     title: receiptText.refund,
     at: refund.by.at,
-    items,
+    items: refundedRows(order, refund, context),
     marks: [
       order.printedRefundIds?.includes(refund.id) && heading(receiptText.copy),
     ],

@@ -73,6 +73,7 @@ test('a receipt has a row for each tax rate and each payment', () => {
     'Total $32.20',
     'Card 20.00',
     'Tip 2.00',
+    'Charged to Card 22.00',
     'Cash 12.20',
     'Given 20.00',
     'Change 7.80',

@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {addressOf, STATIONS} from 'domain/printing/jobs';
 import {
+  selectAll,
   selectCourses,
   selectFormat,
   selectOutlet,
@@ -12,13 +13,23 @@ export const selectPrintJobs = state => state.printJobs;
 
 /** What documents are made with, but for the time. */
 export const selectPrintContext = createSelector(
-  [selectOutlet, selectSettings, selectFormat, selectNamesakes, selectCourses],
-  (outlet, settings, format, namesakes, courses) => ({
+  [
+    selectOutlet,
+    selectSettings,
+    selectFormat,
+    selectNamesakes,
+    selectCourses,
+    state => selectAll(state, 'wording'),
+    state => selectAll(state, 'wordingHistory').outlet,
+  ],
+  (outlet, settings, format, namesakes, courses, wordings, wordingHistory) => ({
     courses,
     outlet,
     settings,
     format,
     namesakes,
+    wordings,
+    wordingHistory,
   }),
 );
 

@@ -5,6 +5,7 @@ import {Cents, Id, Qty, Reason} from '../../limits.js';
 import {listOfLines} from '../../orders/lineSchema.js';
 import {planRefund, refundMethod, refundObstacle} from '../../refunds/index.js';
 import {wholeUnits} from '../../splits/quantity.js';
+import {issuingStamp} from '../issuing.js';
 
 const Lines = v.pipe(
   listOfLines(v.object({lineId: Id, qty: Qty})),
@@ -89,7 +90,7 @@ export const giveRefund = {
       id: index === 0 ? payload.refundId : tx.derivedId(index),
       ...refund,
       reason,
-      by: tx.stamp(),
+      by: issuingStamp(tx),
     }));
     const order = tx.save({...bill, refunds: [...bill.refunds, ...refunds]});
     for (const refund of refunds) {

@@ -7,6 +7,7 @@ import {
   handBackText,
   standingPayments,
 } from '../../payments/records.js';
+import {issuingStamp} from '../issuing.js';
 import {checkCorrectable} from './guards.js';
 import {withdrawFood} from './voidedFood.js';
 
@@ -40,7 +41,7 @@ export const voidBill = {
     });
     checkMoneySeen(tx, order);
 
-    const voidedBy = tx.stamp();
+    const voidedBy = order.closed ? tx.stamp() : issuingStamp(tx);
     const voided = tx.save({
       ...order,
       status: 'voided',
