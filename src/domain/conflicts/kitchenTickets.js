@@ -8,6 +8,7 @@ import {
   unitCount,
 } from '../orders/lines.js';
 import {relatedOrders} from '../orders/related.js';
+import {isAmendable} from '../orders/status.js';
 import {billedLines} from '../totals.js';
 import {itemsOf, raiseAttention} from './attention.js';
 import {linesBeyond} from './units.js';
@@ -39,12 +40,14 @@ export function reportSurplus(tx, order, lines) {
 const printsTickets = tx =>
   Boolean(tx.setting('printer.kitchen') || tx.setting('printer.bar'));
 
-function surplusOn(tx, order, ticket) {
-  const wanted = [order, ...relatedOrders(tx, order)]
+/** An unsent dish on an open bill that this ticket did not mark will have a ticket of its own. */
+function surplusOn(tx, order, ticket, marked) {
+  const isCovered = (bill, line) =>
+    line.sentToKitchen ? !printsTickets(tx) : !isAmendable(bill);
+  const covered = [order, ...relatedOrders(tx, order)]
     .filter(({status}) => status !== 'voided')
-    .flatMap(billedLines)
-    .filter(line => !(line.sentToKitchen && printsTickets(tx)));
-  return linesBeyond(ticket, wanted);
+    .flatMap(bill => billedLines(bill).filter(line => isCovered(bill, line)));
+  return linesBeyond(ticket, [...marked, ...covered]);
 }
 
 /** Compares a ticket with the order as it now stands, of which it covers `lines`. */
@@ -60,7 +63,7 @@ export function checkLateTicket(tx, order, ticket, lines) {
     lines.filter(line => !isAsPrinted(line)),
   );
   if (unitCount(lines) < unitCount(ticket)) {
-    reportSurplus(tx, order, surplusOn(tx, order, ticket));
+    reportSurplus(tx, order, surplusOn(tx, order, ticket, lines));
   }
 }
 

@@ -13,7 +13,7 @@ import {
 } from '../../orders/lines.js';
 import {billToAmend, checkUnsent, lineOn} from './guards.js';
 import {returnStock} from './stock.js';
-import {findUnits, Units, unitsOfLine} from './units.js';
+import {findUnits, isPieceOf, Units, unitsOfLine} from './units.js';
 
 const TARGET = {
   orderId: Id,
@@ -39,10 +39,7 @@ function findToWithdraw(tx, order, units, isEligible) {
     const stuck = [order, ...relatedOrders(tx, order)]
       .flatMap(({lines}) => lines)
       .find(
-        line =>
-          line.originId === units.originId &&
-          !line.voided &&
-          !taken.includes(line),
+        line => isPieceOf(units, line) && !line.voided && !taken.includes(line),
       );
     if (stuck) {
       tx.refuse('stillBilled', orderingText.stillBilled(stuck.name));
