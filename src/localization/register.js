@@ -76,6 +76,11 @@ export const registerText = {
   lineStates: {new: 'New', held: 'Held', sent: 'Sent', voided: 'Voided'},
   earlierLines: 'Show earlier items',
   sameAgain: 'Same again',
+  restOfRound: why => ({
+    title: why,
+    message: 'Order the rest of the round without it?',
+    action: 'Order the rest',
+  }),
   quantity: 'quantity',
   howMany: 'How many?',
   note: 'Note',

@@ -1,7 +1,8 @@
-import {call, fork, join, put, select} from 'redux-saga/effects';
+import {all, call, fork, join, put, select} from 'redux-saga/effects';
 import {makeChange} from 'domain/changes/apply';
 import {HANDLERS} from 'domain/changes/registry';
 import {countersAfter, nextNumbers} from 'domain/numbering';
+import {overlaid} from 'domain/sync/overlay';
 import {syncText} from 'localization/sync';
 import {newId, now, reportFault, today} from 'store/context';
 import {outletStore} from 'store/local/sagas';
@@ -13,70 +14,111 @@ import {changeStored} from 'store/sync/slice';
 import {toastError} from 'store/toasts/sagas';
 import {answered} from './questions';
 
-// Nothing waits between reading the counters and using them, so no number is given twice.
-function* makeAndStore({confirmed, ...attempt}) {
-  const store = yield call(outletStore);
+/** The outcome of each attempt, on top of those before it; or the first `refusal` and its `step`. */
+function* makeAll(store, attempts) {
   const device = yield select(selectDevice);
   const day = yield call(today);
-  const {number, counters} = store.queue.made;
-  const draft = {
-    id: yield call(newId),
-    ...attempt,
-    at: yield call(now),
-    staffId: (yield select(selectStaff))?.id,
-    deviceId: device.id,
-    number: number + 1,
-    cursor: store.synced.cursor,
-  };
-  const numbers = nextNumbers(device.letter, counters, day);
-  const outcome = makeChange(store.replica, draft, {numbers, confirmed});
-  const {change, events, refusal, writes} = outcome;
-  if (refusal || writes.length === 0) {
-    return outcome;
-  }
-  const jobs = yield call(jobsOfEvents, events);
-  try {
-    yield call([store, store.add], outcome, {
-      counters: countersAfter(change, counters, day),
-      storeFirst: HANDLERS.get(change.type).storeFirst,
-      extraRows: jobRows(jobs),
+  let {number, counters} = store.queue.made;
+  let source = store.replica;
+  const made = [];
+  for (const {confirmed, ...attempt} of attempts) {
+    const draft = {
+      id: yield call(newId),
+      ...attempt,
+      at: yield call(now),
+      staffId: (yield select(selectStaff))?.id,
+      deviceId: device.id,
+      number: number + 1,
+      cursor: store.synced.cursor,
+    };
+    const numbers = nextNumbers(device.letter, counters, day);
+    const outcome = makeChange(source, draft, {numbers, confirmed});
+    if (outcome.refusal) {
+      return {refusal: outcome.refusal, step: made.length};
+    }
+    if (outcome.writes.length > 0) {
+      number += 1;
+      counters = countersAfter(outcome.change, counters, day);
+      source = overlaid(source, outcome);
+    }
+    made.push({
+      outcome,
+      counters,
+      jobs: yield call(jobsOfEvents, outcome.events),
     });
+  }
+  return {made};
+}
+
+// Nothing waits between reading the counters and using them, so no number is given twice.
+function* makeAndStore(attempts) {
+  const store = yield call(outletStore);
+  const {made, ...refused} = yield call(makeAll, store, attempts);
+  if (!made) {
+    return refused;
+  }
+  const toStore = made.filter(({outcome}) => outcome.writes.length > 0);
+  try {
+    yield all(
+      toStore.map(({outcome, counters, jobs}, index) =>
+        call([store, store.add], outcome, {
+          counters,
+          storeFirst: HANDLERS.get(outcome.change.type).storeFirst,
+          extraRows: jobRows(jobs),
+          waitsForNext: index < toStore.length - 1,
+        }),
+      ),
+    );
   } catch (error) {
     yield call(reportFault, error, 'storage');
     return {refusal: {code: 'notStored', message: syncText.notStored}};
   }
-  if (jobs.length > 0) {
-    yield put(jobsQueued(jobs));
+  for (const {outcome, jobs} of toStore) {
+    if (jobs.length > 0) {
+      yield put(jobsQueued(jobs));
+    }
+    yield put(changeStored({change: outcome.change, events: outcome.events}));
   }
-  yield put(changeStored({change, events}));
-  return outcome;
+  return made.at(-1).outcome;
 }
 
 /** For a caller of `perform` that shows a refusal itself, in place of the toast. */
 export const QUIET = {quiet: true};
 
 /**
- * Makes a change, asking whatever its rule asks for. Returns, once it is stored,
- * `{ok: true, change, order, events}`; or `{ok: false}`, with the `refusal` unless staff backed out.
+ * As `perform`, for an action of several `[type, payload]` steps: all are made and stored, or
+ * none. It returns the last one's result, or the `step` that was refused.
  */
-export function* perform(type, payload, {quiet = false} = {}) {
-  let attempt = {type, payload, confirmed: []};
-  while (attempt) {
-    const {refusal, change, events} = yield call(makeAndStore, attempt);
+export function* performTogether(steps, {quiet = false} = {}) {
+  const attempts = steps.map(([type, payload]) => ({
+    type,
+    payload,
+    confirmed: [],
+  }));
+  while (attempts.every(Boolean)) {
+    const {refusal, step, change, events} = yield call(makeAndStore, attempts);
     if (!refusal) {
       const {replica} = yield call(outletStore);
-      const order = replica.get('order', payload.orderId);
+      const order = replica.get('order', attempts.at(-1).payload.orderId);
       return {ok: true, change, order, events};
     }
     if (!refusal.question) {
       if (!quiet) {
         yield call(toastError, refusal.message);
       }
-      return {ok: false, refusal};
+      return {ok: false, refusal, step};
     }
-    attempt = yield call(answered, attempt, refusal.question);
+    attempts[step] = yield call(answered, attempts[step], refusal.question);
   }
   return {ok: false};
+}
+
+/**
+ * Makes a change, asking whatever its rule asks for. Returns, once it is stored,
+ * `{ok: true, change, order, events}`; or `{ok: false}`, with the `refusal` unless staff backed out.
+ */
+export function* perform(type, payload, options) {
+  return yield* performTogether([[type, payload]], options);
 }
 
 /**

@@ -27,21 +27,39 @@ export class ChangeQueue {
     return this.unstored.some(entry => entry.storeFirst);
   }
 
-  /** Resolves once the change, and the `extraRows` that go with it, are on disk. */
-  append(change, {counters, extraRows, storeFirst}) {
+  /**
+   * Resolves once the change, and the `extraRows` that go with it, are on disk. One that
+   * `waitsForNext` is stored in one write with the next, which must follow at once.
+   */
+  append(change, {counters, extraRows, storeFirst, waitsForNext}) {
     return new Promise((resolve, reject) => {
       const made = {number: change.number, counters};
       const rows = [[changeKey(change.number), change], ...extraRows];
-      this.unstored.push({change, made, rows, storeFirst, resolve, reject});
-      if (this.unstored.length === 1) {
+      this.unstored.push({
+        change,
+        made,
+        rows,
+        storeFirst,
+        waitsForNext,
+        resolve,
+        reject,
+      });
+      if (this.nextWrite().at(-1)?.change === change) {
         this.storeAll();
       }
     });
   }
 
+  nextWrite() {
+    const last = this.unstored.findIndex(entry => !entry.waitsForNext);
+    return this.unstored.slice(0, last + 1);
+  }
+
   async storeAll() {
     while (this.unstored.length > 0) {
-      const [{made, rows, resolve}] = this.unstored;
+      const entries = this.nextWrite();
+      const {made} = entries.at(-1);
+      const rows = entries.flatMap(entry => entry.rows);
       try {
         await this.rows.write([...rows, ['made', made]]);
       } catch (error) {
@@ -52,10 +70,10 @@ export class ChangeQueue {
         return;
       }
       this.stored = made;
-      this.unstored.shift();
+      this.unstored.splice(0, entries.length);
       const isLast = this.unstored.length === 0;
       this.onStored();
-      resolve();
+      entries.forEach(entry => entry.resolve());
       // A change made from within `onStored` has started a loop of its own.
       if (isLast) {
         return;

@@ -3,14 +3,15 @@ import {lastRound} from 'domain/orders/lines';
 import {countedGuests} from 'domain/orders/guests';
 import {isEditable} from 'domain/orders/status';
 import {registerText} from 'localization/register';
-import {perform, performUntilShown} from 'store/changes/sagas';
+import {perform, performTogether, QUIET} from 'store/changes/sagas';
 import {newId} from 'store/context';
+import {askToConfirm} from 'store/prompts/sagas';
 import {
   selectOpenOrders,
   selectOrder,
   selectSettings,
 } from 'store/records/selectors';
-import {toast} from 'store/toasts/sagas';
+import {toast, toastError} from 'store/toasts/sagas';
 import {selectHasNamesake, selectModifierGroups} from './menuSelectors';
 import {
   selectCourseId,
@@ -23,62 +24,62 @@ import {
 } from './selectors';
 import {lineSelected, orderFollowed, sheetOpened} from './slice';
 
-/** Goes on as soon as the order shows, so that items tapped while it is stored keep their turn. */
-function* openWithoutWaiting(payload) {
-  const orderId = yield call(newId);
-  const isOpened = yield* performUntilShown('order.open', {
-    orderId,
-    ...payload,
-  });
-  return isOpened ? orderId : undefined;
-}
-
-/** After a split or a closing, items go on a further bill at that table. With no table, on a takeaway. */
-function* orderIdForItems() {
+/**
+ * The order that items go on, with the `opening` step if it is a new one. After a split or a
+ * closing that is a further bill at the table. With no table, it is a takeaway.
+ */
+function* orderForItems() {
   const current = yield select(selectCurrentOrder);
   if (current && isEditable(current)) {
-    return current.id;
+    return {orderId: current.id};
   }
   const tableId = current?.tableId;
-  const guestCount = current && countedGuests(current);
   const further = (yield select(selectOpenOrders)).find(
     order => tableId && order.tableId === tableId && isEditable(order),
   );
-  const orderId =
-    further?.id ?? (yield* openWithoutWaiting({tableId, guestCount}));
-  if (orderId) {
-    yield put(orderFollowed(orderId));
+  if (further) {
+    return {orderId: further.id};
   }
-  return orderId;
+  const orderId = yield call(newId);
+  const guestCount = current && countedGuests(current);
+  return {orderId, opening: ['order.open', {orderId, tableId, guestCount}]};
 }
 
-function* addAndSelect(orderId, payload) {
-  const before = yield select(selectOrder, orderId);
-  const adding = yield fork(perform, 'line.add', {orderId, ...payload});
-  const quantities = new Map(before.lines.map(line => [line.id, line.qty]));
-  const {lines} = yield select(selectOrder, orderId);
-  const grown = lines.find(line => line.qty !== quantities.get(line.id));
+/** Selects the line that has grown since `before`, and says whether one has. */
+function* showAdded(orderId, before) {
+  const quantities = new Map(before?.lines.map(line => [line.id, line.qty]));
+  const order = yield select(selectOrder, orderId);
+  const grown = order?.lines.find(line => line.qty !== quantities.get(line.id));
+  if (grown && orderId !== (yield select(selectCurrentOrderId))) {
+    yield put(orderFollowed(orderId));
+  }
   if (grown) {
     yield put(lineSelected(grown.id));
   }
-  return yield join(adding);
+  return Boolean(grown);
+}
+
+/** It shows before it is stored, so that items tapped meanwhile go on the same order. */
+function* addAndSelect(orderId, payload, opening) {
+  const before = yield select(selectOrder, orderId);
+  const steps = [opening, ['line.add', {orderId, ...payload}]];
+  const adding = yield fork(performTogether, steps.filter(Boolean));
+  const isShown = yield call(showAdded, orderId, before);
+  const result = yield join(adding);
+  if (result.ok && !isShown) {
+    yield call(showAdded, orderId, before);
+  }
+  return result;
 }
 
 /** Adds `{productId, optionIds?, note?, qty?}` or `{item}`, at the chosen seat and course. */
 export function* addItem(payload) {
-  const orderId = yield* orderIdForItems();
-  if (!orderId) {
-    return {ok: false};
-  }
+  const {orderId, opening} = yield call(orderForItems);
   const seat = yield select(selectSeat);
   const course = yield select(selectCourseNumber, yield select(selectCourseId));
   const hasNamesake = yield select(selectHasNamesake, payload.productId);
-  return yield call(addAndSelect, orderId, {
-    seat,
-    course,
-    ...(hasNamesake && {hasNamesake}),
-    ...payload,
-  });
+  const item = {seat, course, ...(hasNamesake && {hasNamesake}), ...payload};
+  return yield call(addAndSelect, orderId, item, opening);
 }
 
 export function* changeLine(type, lineId, payload) {
@@ -128,17 +129,24 @@ export function* changeQty(lineId, step) {
 }
 
 export function* editLine(lineId, {qty, courseId, ...choices}) {
+  if (qty === 0) {
+    return yield call(removeLine, lineId);
+  }
   if (courseId !== undefined) {
     choices.course = yield select(selectCourseNumber, courseId);
   }
+  const orderId = yield select(selectCurrentOrderId);
   const line = yield select(selectLine, lineId);
-  if (Object.keys(choices).length > 0) {
-    const result = yield call(changeLine, 'line.edit', lineId, choices);
-    if (!result.ok) {
-      return result;
-    }
-  }
-  return yield call(changeQty, lineId, (qty ?? line.qty) - line.qty);
+  const more = line && qty ? qty - line.qty : 0;
+  const steps = [
+    Object.keys(choices).length > 0 && [
+      'line.edit',
+      {orderId, lineId, ...choices},
+    ],
+    more > 0 && ['line.add', {orderId, moreOf: lineId, qty: more}],
+    more < 0 && ['line.remove', {orderId, lineId, qty: -more}],
+  ].filter(Boolean);
+  return steps.length > 0 ? yield call(performTogether, steps) : {ok: true};
 }
 
 /** A tap on a line in the cart: it reopens the line's modifiers, or shows or hides its buttons. */
@@ -152,10 +160,26 @@ export function* pickLine({id: lineId, productId, sentToKitchen}) {
   }
 }
 
-/** "Same again". What has sold out since is left out, with a message. */
+function* addRound(steps) {
+  const {refusal, step} = yield call(performTogether, steps, QUIET);
+  const rest = steps.filter((_, index) => index !== step);
+  if (refusal && [0, steps.length].includes(rest.length)) {
+    yield call(toastError, refusal.message);
+  } else if (
+    refusal &&
+    (yield call(askToConfirm, registerText.restOfRound(refusal.message)))
+  ) {
+    yield call(addRound, rest);
+  }
+}
+
+/** "Same again". It asks before it leaves out what has sold out since. */
 export function* repeatRound() {
   const order = yield select(selectCurrentOrder);
-  for (const {id, qty} of lastRound(order, yield select(selectSettings))) {
-    yield call(perform, 'line.add', {orderId: order.id, moreOf: id, qty});
+  const steps = lastRound(order, yield select(selectSettings)).map(
+    ({id, qty}) => ['line.add', {orderId: order.id, moreOf: id, qty}],
+  );
+  if (steps.length > 0) {
+    yield call(addRound, steps);
   }
 }
