@@ -1,29 +1,68 @@
-import {useEffect, useState} from 'react';
+import {useContext, useEffect, useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
+import {InSightContext} from 'common/shellContexts';
 import {useNow} from 'common/useNow';
 import {useFlow} from 'store/hooks';
+import {selectSettledById} from 'store/records/selectors';
 import {loadReport} from 'store/reports/sagas';
 import {selectOnline, selectWaitingCount} from 'store/sync/selectors';
 
-/** The report of these days, loaded again as time passes and as this device syncs. */
+// In a rush bills close faster than a report is worth loading.
+const REST_MS = 1000;
+
+/** Loads one at a time: however often it is asked meanwhile, once more afterwards. */
+function createLoader(load, onLoaded) {
+  let [isBusy, isAsked, isStopped] = [false, false, false];
+  let resting;
+  async function work() {
+    isBusy = isAsked;
+    if (isAsked) {
+      isAsked = false;
+      const report = await load();
+      if (!isStopped) {
+        onLoaded(report);
+        resting = setTimeout(work, REST_MS);
+      }
+    }
+  }
+  return {
+    ask() {
+      isAsked = true;
+      if (!isBusy) {
+        work();
+      }
+    },
+    stop() {
+      isStopped = true;
+      clearTimeout(resting);
+    },
+  };
+}
+
+/** The report of these days, loaded again as time passes and as any device's bills arrive. */
 export function useReport({from, to}) {
   const run = useFlow();
   const tick = useNow();
+  const isInSight = useContext(InSightContext);
   const isOnline = useSelector(selectOnline);
   const waitingCount = useSelector(selectWaitingCount);
+  const bills = useSelector(state => isInSight && selectSettledById(state));
   const [retries, setRetries] = useState(0);
   const [loaded, setLoaded] = useState({});
+  const loader = useRef();
   const wanted = `${from} ${to} ${retries}`;
 
   useEffect(() => {
-    let isLatest = true;
-    run(loadReport, {from, to}).then(
-      report => isLatest && setLoaded({wanted, report}),
+    loader.current = createLoader(
+      () => run(loadReport, {from, to}),
+      report => setLoaded({wanted, report}),
     );
-    return () => {
-      isLatest = false;
-    };
-  }, [run, from, to, wanted, tick, isOnline, waitingCount]);
+    return loader.current.stop;
+  }, [run, from, to, wanted]);
+
+  useEffect(() => {
+    loader.current.ask();
+  }, [run, wanted, tick, isOnline, waitingCount, bills]);
 
   const isLoading = loaded.wanted !== wanted;
   return {

@@ -8,7 +8,7 @@ import {resolveSettings} from 'domain/settings/values';
 const NONE = {};
 
 const selectOpenById = state => state.records.openOrder ?? NONE;
-const selectSettledById = state => state.records.settledOrder ?? NONE;
+export const selectSettledById = state => state.records.settledOrder ?? NONE;
 const selectOrdersById = createSelector(
   [selectOpenById, selectSettledById],
   (open, settled) => ({...settled, ...open}),
