@@ -103,3 +103,15 @@ test('two products of one name are told apart by their categories', () => {
     'Sales | 32.20',
   ]);
 });
+
+test('a product that was billed with its category is reported with it, though its namesake sold nothing', () => {
+  const till = createTill();
+  till.make('order.open', {orderId: 'bill'});
+  till.make('line.add', {
+    orderId: 'bill',
+    productId: 'pasta',
+    hasNamesake: true,
+  });
+  pay(till, 'bill');
+  expect(shownOn(till).products[0]).toBe('Pasta (Food) | 1 | 10.60');
+});

@@ -41,7 +41,11 @@ function addItem(figures, line, amounts) {
     categoryName: line.categoryName ?? '',
   };
   const key = `${product.id} ${JSON.stringify([product.name, product.categoryName])}`;
-  addRow(figures, 'products', key, {...product, ...row});
+  addRow(figures, 'products', key, {
+    ...product,
+    ...row,
+    namesakeLines: line.hasNamesake ? 1 : 0,
+  });
   addNamedRow(figures, 'categories', {
     id: line.categoryId ?? OFF_MENU,
     name: product.categoryName,

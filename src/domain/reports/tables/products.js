@@ -1,21 +1,26 @@
 import groupBy from 'lodash/groupBy.js';
-import uniqBy from 'lodash/uniqBy.js';
+import minBy from 'lodash/minBy.js';
 import {reportText} from '../../../localization/reports.js';
+import {dishName, sharedNames} from '../../menu/naming.js';
 import {addRow, noFigures, rowsOf} from '../figures.js';
 
-const differ = (rows, field) => uniqBy(rows, field).length > 1;
-
-/** One row for each name. Where different products bear it, one for each of their categories. */
+/** A row for each name. One that different products bear carries its category, as on a bill. */
 export function productRows(figures) {
+  const rows = rowsOf(figures, 'products').map(row => ({
+    ...row,
+    categoryName: row.categoryName || reportText.rows.offMenu,
+  }));
+  // A product that moved to another category is not its own namesake.
+  const byProduct = Object.values(
+    groupBy(rows, row => `${row.id} ${row.name}`),
+  );
+  const shared = sharedNames(byProduct.map(each => minBy(each, 'key')));
   const joined = noFigures();
-  for (const rows of Object.values(
-    groupBy(rowsOf(figures, 'products'), 'name'),
-  )) {
-    const isShared = differ(rows, 'id') && differ(rows, 'categoryName');
-    for (const {key, ...row} of rows) {
-      const category = row.categoryName || reportText.rows.offMenu;
-      const name = isShared ? `${row.name} (${category})` : row.name;
-      addRow(joined, 'products', name, {...row, name});
+  for (const ofProduct of byProduct) {
+    const hasNamesake = ofProduct.some(row => row.namesakeLines > 0);
+    for (const row of ofProduct) {
+      const name = dishName({...row, hasNamesake}, shared);
+      addRow(joined, 'products', name, {...row, name, key: name});
     }
   }
   return rowsOf(joined, 'products');
