@@ -57,7 +57,7 @@ export const registerText = {
   paidSoFar: 'Paid so far',
   discount: 'Discount',
   split: 'Split',
-  preBill: 'Pre-bill',
+  preBill: 'Print bill',
   pay: 'Pay',
   payAmount: (amount, part) =>
     part ? `Pay bill ${part} · ${amount}` : `Pay ${amount}`,

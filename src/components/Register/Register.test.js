@@ -156,7 +156,7 @@ settingEffect(
     [true, true],
     [false, false],
   ],
-  onRegister(shows('Pre-bill')),
+  onRegister(shows('Print bill')),
 );
 
 settingEffect(

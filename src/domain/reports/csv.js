@@ -9,6 +9,11 @@ const STYLES = {
   'semicolon with decimal comma': {delimiter: ';', decimalMark: ','},
 };
 
+// A spreadsheet that reads decimal commas expects semicolons between them.
+const styleOf = (settings, {decimalMark}) =>
+  STYLES[settings['report.csvStyle']] ??
+  Object.values(STYLES).find(style => style.decimalMark === decimalMark);
+
 // What a spreadsheet would run. A negative amount is let through, to stay a number.
 const STARTS_A_FORMULA = /^(?!-\d+([.,]\d+)?$)[=+\-@\t\r]/;
 
@@ -30,7 +35,7 @@ const linesOf = ({title, note, columns, rows, footer}) => [
 
 /** A report `{from, to, tables, warning?}` as a file to share: its tables one below the other. */
 export function reportCsv({from, to, tables, warning}, settings, format) {
-  const {delimiter, decimalMark} = STYLES[settings['report.csvStyle']];
+  const {delimiter, decimalMark} = styleOf(settings, format);
   const write = figureWriters(decimalMark, settings['region.timeZone'], format);
   // Text is quoted and figures are not.
   const field = cell =>

@@ -110,23 +110,42 @@ test('a failed export says so', async () => {
   expect(device.seen.toasts).toMatchObject([{tone: 'error'}]);
 });
 
+async function exportedRows(settings) {
+  const device = await openDevice(await openShop({settings}));
+  await sell(device, 8640, {card: 3000, voucher: 2000, cash: 5000});
+  await device.synced();
+  await device.run(exportReport, await reportOf(device));
+  return device.seen.shared[0].text.match(/^"(Bills|Cash|Card|Voucher)".*/gm);
+}
+
+const COMMAS = [
+  '"Bills",1',
+  '"Cash",1,36.40',
+  '"Card",1,30.00',
+  '"Voucher",1,20.00',
+];
+const SEMICOLONS = [
+  '"Bills";1',
+  '"Cash";1;36,40',
+  '"Card";1;30,00',
+  '"Voucher";1;20,00',
+];
+
 settingEffect(
   'report.csvStyle',
   [
-    [
-      'comma',
-      ['"Bills",1', '"Cash",1,36.40', '"Card",1,30.00', '"Voucher",1,20.00'],
-    ],
-    [
-      'semicolon with decimal comma',
-      ['"Bills";1', '"Cash";1;36,40', '"Card";1;30,00', '"Voucher";1;20,00'],
-    ],
+    ['like the number format', [COMMAS, SEMICOLONS]],
+    ['comma', [COMMAS, COMMAS]],
+    ['semicolon with decimal comma', [SEMICOLONS, SEMICOLONS]],
   ],
-  async settings => {
-    const device = await openDevice(await openShop({settings}));
-    await sell(device, 8640, {card: 3000, voucher: 2000, cash: 5000});
-    await device.synced();
-    await device.run(exportReport, await reportOf(device));
-    return device.seen.shared[0].text.match(/^"(Bills|Cash|Card|Voucher)".*/gm);
-  },
+  async settings => [
+    await exportedRows(settings),
+    await exportedRows({...settings, 'region.numberFormat': '1.234,50'}),
+  ],
 );
+
+test('an outlet that writes decimal commas exports them with no setting chosen', async () => {
+  expect(await exportedRows({'region.numberFormat': '1.234,50'})).toEqual(
+    SEMICOLONS,
+  );
+});

@@ -24,6 +24,10 @@ export const reports = defineGroup('Reports', [
     words: `export format, delimiter, separator, Excel, Google Sheets,
       download, all in one column, accountant, bookkeeping, European
       spreadsheet, comma, semicolon, export reports`,
-    ...choice('comma', ['comma', 'semicolon with decimal comma']),
+    ...choice('like the number format', [
+      'like the number format',
+      'comma',
+      'semicolon with decimal comma',
+    ]),
   },
 ]);
