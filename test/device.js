@@ -11,7 +11,7 @@ import {signIn} from '../src/store/session/sagas.js';
 import {selectStage} from '../src/store/session/selectors.js';
 import {staffEntered} from '../src/store/session/slice.js';
 import {selectWaitingCount} from '../src/store/sync/selectors.js';
-import {createFakeServices} from './fakeServices.js';
+import {createFakeServices, createMemoryStorage} from './fakeServices.js';
 import {sendToFake, signUpOutlet} from './outletOnServer.js';
 
 const isDeviceSetting = (_, key) => settingOf(key).scope === 'device';
@@ -128,5 +128,18 @@ export async function openDevice(outlet, {staffId = 'mia', services} = {}) {
     await device.run(saveDeviceSetting, key, value);
   }
   device.enter(staffId);
+  return device;
+}
+
+/** The device and the server of a sample in test/released, as they were left. It starts offline. */
+export async function reopenDevice({stored, rows, secret, now}) {
+  const clock = {now: () => now + 60_000};
+  const server = await createFakeServer({clock, stored});
+  toClose.push(() => server.close());
+  const storage = createMemoryStorage(new Map(Object.entries(rows)));
+  const device = new Device({server, clock}, {storage});
+  await device.services.secrets.set(secret);
+  device.isOffline = true;
+  await device.restart();
   return device;
 }
