@@ -42,3 +42,8 @@ export const withDiscount = (order, lineId, discount) =>
         ),
       }
     : {...order, lines: order.lines.map(covered), discount};
+
+/** Whether staff have any discount to choose or type, for a line or for the whole bill. */
+export const offersDiscount = (settings, isForLine) =>
+  settings[isForLine ? 'discount.onLine' : 'discount.onOrder'] &&
+  (settings['discount.custom'] || settings['discount.presets'].length > 0);

@@ -9,6 +9,7 @@ import {
   ON_THE_HOUSE,
   discountTarget,
   discountableCents,
+  offersDiscount,
 } from 'domain/discounts';
 import {discountText} from 'localization/discount';
 import {QUIET} from 'store/changes/sagas';
@@ -44,7 +45,7 @@ export default function DiscountSheet({orderId, lineId, onClose}) {
     return result.ok ? onClose() : setRefusal(result.refusal);
   };
   const baseCents = discountableCents(order, lineId);
-  const isAllowed = settings[lineId ? 'discount.onLine' : 'discount.onOrder'];
+  const isAllowed = offersDiscount(settings, Boolean(lineId));
   return (
     <Sheet
       title={discountText.title}

@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from 'common/Button';
 import Row from 'common/Row';
+import {offersDiscount} from 'domain/discounts';
 import {splitModes} from 'domain/splits';
 import {registerText} from 'localization/register';
 import {useFlow} from 'store/hooks';
@@ -20,16 +21,20 @@ import {useOpenSheet} from '../sheets/useOpenSheet';
 const selectHasBill = state =>
   Boolean(selectBillToPay(state)) && selectItemCount(state) > 0;
 
+// One that was given can be taken off, also once no more are allowed.
+const selectHasDiscount = state => Boolean(selectBillToPay(state)?.discount);
+
 export default function BillButtons() {
   const run = useFlow();
   const openSheet = useOpenSheet();
   const settings = useSelector(selectSettings);
   const orderId = useSelector(selectCurrentOrderId);
   const isEditable = useSelector(selectIsEditable);
+  const hasDiscount = useSelector(selectHasDiscount);
   const hasBill = useSelector(selectHasBill);
   return (
     <Row wrap>
-      {settings['discount.onOrder'] && (
+      {(offersDiscount(settings) || hasDiscount) && (
         <Button
           icon="percent"
           title={registerText.discount}

@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from 'common/Button';
 import Row from 'common/Row';
+import {offersDiscount} from 'domain/discounts';
 import {registerText} from 'localization/register';
 import {useFlow, useRecord} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
@@ -14,6 +15,8 @@ export default function LineActions({line, saveFirst, onRemove}) {
   const openSheet = useOpenSheet();
   const settings = useSelector(selectSettings);
   const product = useRecord('product', line.productId);
+  const takesDiscount =
+    offersDiscount(settings, true) || Boolean(line.discount);
   const goOnTo = name => async () => {
     if (await saveFirst()) {
       openSheet(name, {lineId: line.id});
@@ -28,13 +31,11 @@ export default function LineActions({line, saveFirst, onRemove}) {
           onPress={goOnTo('price')}
         />
       )}
-      {(settings['discount.onLine'] || settings['discount.comps']) && (
+      {(takesDiscount || settings['discount.comps']) && (
         <Button
           icon="percent"
           title={
-            settings['discount.onLine']
-              ? registerText.discount
-              : registerText.onTheHouse
+            takesDiscount ? registerText.discount : registerText.onTheHouse
           }
           onPress={goOnTo('discount')}
         />
