@@ -42,6 +42,11 @@ export const payingText = {
     message: `Check that the guest gave you ${given}.`,
     action: 'Keep it',
   }),
+  unusualTip: ({tip, amount, sum, methodName}) => ({
+    title: `A tip of ${tip} on ${amount}?`,
+    message: `${methodName} pays ${sum} with the tip.`,
+    action: 'Take the tip',
+  }),
   closePrompt: (method, amount) => ({
     title: 'Close this bill?',
     message: `${method} pays the last ${amount}.`,

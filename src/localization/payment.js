@@ -20,6 +20,7 @@ export const paymentText = {
 
   changeDue: change => `Change due ${change}`,
   changeGiven: 'Change given',
+  numberGiven: 'Number given',
 
   tip: amount => `tip ${amount}`,
   given: (given, change) => `${given} given, ${change} change`,

@@ -5,6 +5,7 @@ import IconButton from 'common/IconButton';
 import Row from 'common/Row';
 import Text from 'common/Text';
 import Totals from 'common/Totals';
+import {lineDiscountText} from 'domain/orders/lineText';
 import {balanceCents, paidCents} from 'domain/orders/status';
 import {standingPayments} from 'domain/payments/records';
 import {billedLines} from 'domain/totals';
@@ -16,13 +17,18 @@ import PaymentRow from './PaymentRow';
 
 /** What is being paid for, and what has been paid so far. */
 function BillSummary({order, onEdit}) {
+  const format = useFormat();
   return (
     <>
       <FlatList
         tabIndex={0}
         data={billedLines(order)}
         renderItem={({item, index}) => (
-          <BillLine line={item} figures={order.totals.lines[index]} />
+          <BillLine
+            line={item}
+            figures={order.totals.lines[index]}
+            remarks={[item.discount && lineDiscountText(item.discount, format)]}
+          />
         )}
       />
       <Totals order={order} />

@@ -11,7 +11,7 @@ import {selectChangeDue} from 'store/payment/selectors';
 import {changeGiven} from 'store/payment/slice';
 import {colors, sizes, spacing} from 'theme';
 
-/** The last tender's change, above whichever screen follows, until it is given or the next is taken. */
+/** The last sale's change and call number, above whichever screen follows, until seen or the next is paid. */
 export default function ChangeDue({style}) {
   const changeDue = useSelector(selectChangeDue);
   return changeDue && <Strip {...changeDue} style={style} />;
@@ -22,22 +22,25 @@ function Strip({orderId, changeCents, style}) {
   const format = useFormat();
   const order = useRecord('order', orderId);
   const titleOf = useOrderTitle();
+  const title = order && titleOf(order);
   return (
     <Row role="status" style={[styles.strip, style]}>
-      <Icon name="coins" tone="green" />
+      <Icon name={changeCents ? 'coins' : 'circle-check'} tone="green" />
       <Box style={styles.words}>
         <Text variant="heading" tone="green">
-          {paymentText.changeDue(format.money(changeCents))}
+          {changeCents
+            ? paymentText.changeDue(format.money(changeCents))
+            : title}
         </Text>
         {order && (
-          <Text variant="small" numberOfLines={1}>
-            {titleOf(order)}
+          <Text variant="strong" numberOfLines={1}>
+            {changeCents ? title : paymentText.billPaid(order.receiptNumber)}
           </Text>
         )}
       </Box>
       <IconButton
         icon="check"
-        label={paymentText.changeGiven}
+        label={changeCents ? paymentText.changeGiven : paymentText.numberGiven}
         onPress={() => dispatch(changeGiven())}
       />
     </Row>

@@ -8,7 +8,7 @@ import Sheet from 'common/Sheet';
 import Stepper from 'common/Stepper';
 import {useTypedCount} from 'common/useTypedCount';
 import {balanceCents} from 'domain/orders/status';
-import {nextPortionCents} from 'domain/payments/tender';
+import {firstShareCents} from 'domain/payments/division';
 import {paymentText} from 'localization/payment';
 import {useFormat} from 'store/hooks';
 
@@ -67,7 +67,7 @@ function Parties({order, people, onCount, onChoose}) {
       selected={count === people}
       title={paymentText.ways(
         count,
-        format.amount(nextPortionCents(order, count)),
+        format.amount(firstShareCents(order, count)),
       )}
       onPress={() => onChoose(count)}
       style={styles.half}

@@ -1,6 +1,8 @@
+import times from 'lodash/times';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Banner from 'common/Banner';
+import Box from 'common/Box';
 import Button from 'common/Button';
 import Scroller from 'common/Scroller';
 import Text from 'common/Text';
@@ -14,6 +16,7 @@ import {spacing} from 'theme';
 import {methodIcon} from './methodIcon';
 
 const BUTTON_HEIGHT = 64;
+const COLUMNS = 3;
 
 /**
  * One tap records the tender. A button names its sum when a tip or cash rounding changes it.
@@ -27,6 +30,10 @@ export default function MethodButtons({tender, layout}) {
     return <Banner icon="triangle-alert" message={paymentText.noMethods} />;
   }
   const shownCents = tender.enteredCents ?? tender.offeredCents;
+  const columns = methods.length === 4 ? 4 : Math.min(methods.length, COLUMNS);
+  const cell = {flexGrow: 1, flexBasis: `${90 / columns}%`};
+  // Blanks fill the last row, so that its methods are no wider than the others.
+  const blanks = (columns - (methods.length % columns)) % columns;
   return (
     <Scroller
       role="group"
@@ -49,7 +56,7 @@ export default function MethodButtons({tender, layout}) {
             title={method.name}
             disabled={isHeld}
             onPress={() => tender.payBy(method)}
-            style={[styles.method, buttons[layout]]}>
+            style={[styles.method, layout === 'grid' ? cell : buttons[layout]]}>
             {cents !== shownCents && (
               <Text variant="strong" tone="inverse">
                 {format.amount(cents)}
@@ -58,6 +65,8 @@ export default function MethodButtons({tender, layout}) {
           </Button>
         );
       })}
+      {layout === 'grid' &&
+        times(blanks, index => <Box key={index} style={cell} />)}
     </Scroller>
   );
 }
@@ -70,7 +79,6 @@ const scrollers = StyleSheet.create({
 });
 
 const buttons = StyleSheet.create({
-  grid: {flexBasis: '30%'},
   row: {width: 92},
 });
 

@@ -20,7 +20,7 @@ function methodLayout({isPhone, height}) {
   return height >= ROOMY_HEIGHT ? 'grid' : 'column';
 }
 
-/** The keypad scrolls if it must, between the figures and the methods, which stay in sight. */
+/** The keypad scrolls if it must, between the figures and the options and methods, which stay in sight. */
 export default function TenderEntry({order, tender, children}) {
   const window = useLayout();
   const {decimals, decimalMark} = useFormat();
@@ -48,8 +48,8 @@ export default function TenderEntry({order, tender, children}) {
             onKey={tender.press}
             onEnter={tender.submit}
           />
-          {children}
         </Scroller>
+        {children}
         <MethodButtons tender={tender} layout={layout} />
       </Box>
     </>

@@ -1,17 +1,12 @@
 import {useSelector} from 'react-redux';
 import {balanceCents} from 'domain/orders/status';
-import {
-  askedCents,
-  divideTender,
-  nextPortionCents,
-  tenderedFor,
-} from 'domain/payments/tender';
+import {divisionAmong, progressOf} from 'domain/payments/division';
+import {askedCents, divideTender, tenderedFor} from 'domain/payments/tender';
 import {useFlow, useFormat} from 'store/hooks';
 import {takePayment} from 'store/payment/sagas';
 import {selectTenderMethods} from 'store/payment/selectors';
 import {buzz} from 'store/toasts/sagas';
 import {afterKey} from './afterKey';
-import {divisionAmong, progressOf} from './division';
 import {useKeptEntry} from './useKeptEntry';
 
 const CASH = {isCash: true};
@@ -49,9 +44,7 @@ export function useTender(order) {
   const {tipCents, keepsChange, division} = draft;
   const sharing = division && progressOf(division, order);
   const entered = draft.text.trim() ? format.parseAmount(draft.text) : {};
-  const portionCents = sharing
-    ? nextPortionCents(order, sharing.count - sharing.paid)
-    : undefined;
+  const portionCents = sharing?.dueCents;
 
   const tenderBy = method => ({
     tenderedCents:

@@ -1,11 +1,10 @@
 import {balanceCents} from '../orders/status.js';
-import {billStep} from '../totals.js';
 import {dueBy} from './cashRounding.js';
 
 /** What this payer is asked for: their portion when the rest is divided, else the balance. */
 export function askedCents(order, method, portionCents) {
   const dueCents = dueBy(method, order, balanceCents(order));
-  const portion = portionCents && dueBy(method, order, portionCents);
+  const portion = dueBy(method, order, portionCents ?? 0) || portionCents;
   return portion ? Math.min(portion, dueCents) : dueCents;
 }
 
@@ -32,11 +31,4 @@ export function divideTender(order, method, tender) {
     tenderedCents,
     changeCents: keepsChange ? 0 : overCents,
   };
-}
-
-/** The next payer's portion when `ways` people share the balance. Earlier payers take the odd cents. */
-export function nextPortionCents(order, ways) {
-  const step = billStep(order);
-  const balance = balanceCents(order);
-  return Math.min(Math.ceil(balance / (ways * step)) * step, balance);
 }

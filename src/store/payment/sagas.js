@@ -81,7 +81,10 @@ function* afterClosing(order, changeCents) {
     yield call(goTo, 'Payment', {orderId: nextId});
     return;
   }
-  if (!changeCents) {
+  if (order.callNumber) {
+    // With no receipt on the screen, this is where the guest learns their number.
+    yield put(changeOwed({orderId: order.id, changeCents}));
+  } else if (!changeCents) {
     const message = paymentText.billPaid(order.receiptNumber);
     yield call(toastSuccess, message);
   }

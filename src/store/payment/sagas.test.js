@@ -79,3 +79,19 @@ test("a restart ends this device's billing, but not another's", async () => {
   await other.until(() => other.order('bill').status !== 'billing');
   expect(device.order('bill').isSettling).toBe(false);
 });
+
+test.each(['floor', 'new takeaway', 'lock'])(
+  'a takeaway paid by card keeps its call number in sight on the way to %s',
+  async afterClose => {
+    const device = await openDevice(
+      await openOutlet({settings: {'pay.afterClose': afterClose}}),
+    );
+    await device.make('order.open', {orderId: 'bill'});
+    await device.make('line.add', {orderId: 'bill', productId: 'soup'});
+    await pay(device, 'bill', 'card');
+    expect(device.select(selectChangeDue)).toEqual({
+      orderId: 'bill',
+      changeCents: 0,
+    });
+  },
+);

@@ -16,7 +16,7 @@ const {actions, reducer} = createSlice({
     tendersReleased(state) {
       state.holds -= 1;
     },
-    /** `{orderId, changeCents}`: it stays in sight, whichever screen follows. */
+    /** `{orderId, changeCents}`: it stays in sight with the bill's name, whichever screen follows. */
     changeOwed(state, {payload}) {
       state.changeDue = payload;
     },

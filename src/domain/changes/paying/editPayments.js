@@ -10,6 +10,7 @@ import {standingOf} from '../../payments/standing.js';
 import {SEND_FIELDS} from '../ordering/index.js';
 import {activeMethod, checkCorrectable, checkTipsTaken} from './guards.js';
 import {closeSettled, readyToPay} from './settling.js';
+import {confirmLargeTip} from './tenderChecks.js';
 
 // What an edit leaves out stays as it is.
 const Edit = v.object({
@@ -90,6 +91,9 @@ export const editPayments = {
     const after = withEdits(tx, before, payload);
     const standing = standingOf(after);
     checkSums(tx, after, standing);
+    after.payments
+      .filter(({tipCents}, index) => tipCents > before.payments[index].tipCents)
+      .forEach(each => confirmLargeTip(tx, each, `largeTip ${each.id}`));
     tx.requireManager(payingText.editTitle);
     tx.askText('reason', {
       ...payingText.editReasonPrompt,

@@ -4,7 +4,7 @@ import {
   settlingOn,
 } from '../../../../test/billToPay.js';
 import {balanceCents} from '../../orders/status.js';
-import {nextPortionCents} from '../../payments/tender.js';
+import {firstShareCents} from '../../payments/division.js';
 
 const TIPS = {'tip.enabled': true};
 const amounts = order => order.payments.map(each => each.amountCents);
@@ -82,7 +82,7 @@ describe('several tenders', () => {
 describe('dividing the rest', () => {
   function payInPortions({pay, order}, ways) {
     for (let left = ways; left > 0; left -= 1) {
-      pay('card', undefined, {portionCents: nextPortionCents(order(), left)});
+      pay('card', undefined, {portionCents: firstShareCents(order(), left)});
     }
     return order();
   }

@@ -1,5 +1,6 @@
 import {payingText} from '../../../localization/paying.js';
 import {LIMITS} from '../../limits.js';
+import {percentOf} from '../../money.js';
 import {balanceCents} from '../../orders/status.js';
 import {dueBy} from '../../payments/cashRounding.js';
 import {checkTipsTaken} from './guards.js';
@@ -76,8 +77,27 @@ function confirmLargeChange(tx, payment, {tipCents = 0, keepsChange}) {
   }
 }
 
+/** `payment` is one being taken, or one whose tip is being raised. */
+export function confirmLargeTip(tx, {amountCents, tipCents, methodName}, name) {
+  const limitPct = tipCents > 0 && tx.setting('tip.confirmAbove');
+  if (limitPct > 0 && tipCents > percentOf(amountCents, limitPct)) {
+    const {amount} = tx.format;
+    tx.confirm(
+      name,
+      payingText.unusualTip({
+        tip: amount(tipCents),
+        amount: amount(amountCents),
+        sum: amount(amountCents + tipCents),
+        methodName,
+      }),
+    );
+  }
+}
+
 /** The questions come last, so that nobody answers them for a tender that is then refused. */
 export function askAboutTender(tx, payment, tender, closes) {
+  // One question is enough for change that is kept.
+  confirmLargeTip(tx, payment, tender.keepsChange ? 'largeChange' : 'largeTip');
   if (payment.isCash) {
     confirmLargeChange(tx, payment, tender);
   } else {

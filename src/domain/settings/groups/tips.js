@@ -1,4 +1,4 @@
-import {choice, defineGroup, percentList, toggle} from '../define.js';
+import {choice, defineGroup, percent, percentList, toggle} from '../define.js';
 
 export const tips = defineGroup('Tips', [
   {
@@ -25,6 +25,15 @@ export const tips = defineGroup('Tips', [
     words: `calculate tips, tip calculation, pre-tax, pretax, post-tax, after
       tax, tip on subtotal, tip basis, net or gross`,
     ...choice('before tax', ['before tax', 'total']),
+    needs: ['tip.enabled'],
+  },
+  {
+    key: 'tip.confirmAbove',
+    label: 'Confirm a tip above',
+    help: 'Asks before taking a tip of more than this share of its payment, to catch an extra zero.',
+    words: `large tip warning, tip too high, maximum tip, tip limit, mistyped
+      tip, huge gratuity, check the tip, tip bigger than the bill`,
+    ...percent(100, {zeroMeans: 'never'}),
     needs: ['tip.enabled'],
   },
   {
