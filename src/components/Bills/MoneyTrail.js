@@ -13,6 +13,12 @@ import {editText, stampText} from './wording';
 
 const renderPayment = payment => <Payment key={payment.id} payment={payment} />;
 
+// After a refund, a void hands back less than the payments. The void's own line says how much.
+const paymentsOf = ({payments, refunds}) =>
+  refunds.length > 0
+    ? payments.map(payment => ({...payment, returned: null}))
+    : payments;
+
 /** All the money that came in for a bill or went back out, with each payment's history. */
 export default function MoneyTrail({order}) {
   const format = useFormat();
@@ -20,7 +26,7 @@ export default function MoneyTrail({order}) {
     <>
       <Section
         title={billsText.payments}
-        items={order.payments}
+        items={paymentsOf(order)}
         renderItem={renderPayment}
       />
       {isOpen(order) && (
@@ -68,9 +74,8 @@ function Refund({refund, order}) {
   const run = useFlow();
   const amount = useFormat().amount(refund.amountCents);
   const isHeld = Boolean(useRecord('order', order.id));
-  const nameOf = lineId => order.lines.find(({id}) => id === lineId).name;
   const items = refund.lines.map(part =>
-    itemText({...part, name: nameOf(part.lineId)}),
+    itemText({...order.lines.find(({id}) => id === part.lineId), ...part}),
   );
   return (
     <Row spread>

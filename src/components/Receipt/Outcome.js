@@ -1,17 +1,16 @@
-import last from 'lodash/last';
 import {StyleSheet} from 'react-native';
 import Box from 'common/Box';
 import Icon from 'common/Icon';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
+import {balanceCents, isOpen} from 'domain/orders/status';
 import {refundedCents} from 'domain/payments/records';
-import {printingText} from 'localization/printing';
+import {printingText, receiptText} from 'localization/printing';
 import {useFormat} from 'store/hooks';
 import {radii, spacing, tones} from 'theme';
 
-function outcomeOf(order) {
-  const {status, payments, totals} = order;
-  const changeCents = last(payments)?.changeCents;
+function outcomeOf(order, changeCents) {
+  const {status, totals} = order;
   if (status === 'voided') {
     return {
       label: printingText.voided,
@@ -19,6 +18,10 @@ function outcomeOf(order) {
       icon: 'ban',
       tone: 'red',
     };
+  }
+  if (isOpen(order)) {
+    const cents = balanceCents(order);
+    return {label: receiptText.due, cents, icon: 'info', tone: 'amber'};
   }
   const refunded = refundedCents(order);
   if (refunded > 0) {
@@ -41,11 +44,11 @@ function outcomeOf(order) {
       };
 }
 
-/** The one figure that a waiter needs now: the change to give, or else what was paid. */
-export default function Outcome({order}) {
+/** The one figure that a waiter needs now: the change to give, or else how the bill stands. */
+export default function Outcome({order, changeCents}) {
   const format = useFormat();
   const {isPhone} = useLayout();
-  const {label, cents, icon, tone = 'green'} = outcomeOf(order);
+  const {label, cents, icon, tone = 'green'} = outcomeOf(order, changeCents);
   return (
     <Box
       role="status"

@@ -23,7 +23,7 @@ import {sizes, spacing} from 'theme';
 import Outcome from './Outcome';
 
 export default function Receipt({route}) {
-  const {orderId} = route.params;
+  const {orderId, changeCents} = route.params;
   const run = useFlow();
   const order = useRecord('order', orderId);
   const context = useSelector(selectPrintContext);
@@ -45,7 +45,7 @@ export default function Receipt({route}) {
 
   const {settings} = receiptContext(order, context);
   const receipt = receiptOf(order, context);
-  const outcome = <Outcome order={order} />;
+  const outcome = <Outcome order={order} changeCents={changeCents} />;
   const actions = (
     <Box style={styles.actions}>
       <Row>

@@ -48,8 +48,9 @@ export function* startPayment(orderId) {
   }
 }
 
-export function* showReceipt(orderId) {
-  yield call(goTo, 'Receipt', {orderId});
+/** `changeCents` is still to be given, so only the payment that just closed the bill has any. */
+export function* showReceipt(orderId, changeCents) {
+  yield call(goTo, 'Receipt', {orderId, changeCents});
 }
 
 function* nextPartId(orderId) {
@@ -73,7 +74,7 @@ function* afterClosing(order, changeCents) {
   if (!nextId && !onward) {
     // The receipt shows the change itself.
     yield put(changeGiven());
-    yield call(showReceipt, order.id);
+    yield call(showReceipt, order.id, changeCents);
     return;
   }
   yield call(keepChangeInSight, order.id, changeCents);

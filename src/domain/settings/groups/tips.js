@@ -56,7 +56,7 @@ export const tips = defineGroup('Tips', [
   },
   {
     key: 'tip.onPreBill',
-    label: 'Print a tip line on the pre-bill',
+    label: 'Print a tip line on the bill',
     help: 'The bill has suggested tips, and blanks to write in a tip and a total.',
     words: `tip line, tip guide on receipt, write-in tip, space for gratuity,
       printed tip suggestions, signature slip`,
