@@ -5,12 +5,26 @@ import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 import {isNew} from './courses.js';
 import {countedGuests} from './guests.js';
-import {unitCount} from './lines.js';
-import {balanceCents, isOpen} from './status.js';
+import {isEmptyOrder, unitCount} from './lines.js';
+import {balanceCents, isEditable, isOpen} from './status.js';
+
+/** It has never been closed: it is open, or split with something left to pay. */
+export const isUnsettled = order =>
+  (isOpen(order) || order.status === 'split') && !order.closed;
 
 /** A reopened bill never takes its table back. */
 export const holdsTable = order =>
   Boolean(order.tableId) && isOpen(order) && !order.closed;
+
+const isUnused = order => isEditable(order) && isEmptyOrder(order);
+
+const seatsGuests = order => Boolean(order.tableId) && !order.isFurther;
+
+/** Seated guests keep their table, ordered or not, until staff free it. */
+export const canFreeTable = order => isUnused(order) && seatsGuests(order);
+
+/** A takeaway or a further bill with nothing on it stands for nobody. */
+export const isLeftOver = order => isUnused(order) && !seatsGuests(order);
 
 /** By table id, the bills that hold it. */
 export const billsByTable = orders =>

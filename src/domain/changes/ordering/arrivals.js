@@ -26,6 +26,17 @@ export function tellKitchen(tx, from, order, movedLines) {
   }
 }
 
+// Both ends remember a move, so that a late change can follow its line.
+export const withArrivals = (tx, target, source, lines) => ({
+  ...withLinesAdded(tx, target, lines),
+  movedFrom: union(target.movedFrom, source.movedFrom, [source.id]),
+});
+
+export const withDepartures = (source, target) => ({
+  ...source,
+  movedTo: union(source.movedTo, [target.id]),
+});
+
 /**
  * Takes `lines` from `source` to `target`, which may differ from how they were saved: the first
  * by cut lines, the second by its charges. Returns both, not yet saved, and the `arrived` lines.
@@ -36,17 +47,15 @@ export function passLines(tx, {source, target, lines, seatFor}) {
     linesFor(tx, source, target, parcel.lines),
     seatFor,
   ).map(line => ({...line, skipsBillDiscount: Boolean(target.discount)}));
-  // Both ends remember a move, so that a late change can follow its line.
   const joined = {
-    ...withLinesAdded(tx, target, arrived),
-    movedFrom: union(target.movedFrom, source.movedFrom, [source.id]),
+    ...withArrivals(tx, target, source, arrived),
     discountApproval: maxBy(
       [target.discountApproval, source.discountApproval],
       'basisPoints',
     ),
   };
   return {
-    source: {...left, movedTo: union(source.movedTo, [target.id])},
+    source: withDepartures(left, target),
     target: withParcelFigures(tx.order(target.id), joined, parcel),
     arrived,
   };

@@ -8,6 +8,7 @@ import {hasPayments, wasSplit} from '../../orders/status.js';
 import {guestsAt} from '../../orders/tables.js';
 import {allowMove, passLines, tellKitchen} from './arrivals.js';
 import {orderToChange, withStaffAdmitted} from './guards.js';
+import {isOlderMove, passAllAsShown} from './olderMoves.js';
 import {confirmOtherCharges} from './otherCharges.js';
 import {
   billsOfParty,
@@ -28,7 +29,7 @@ const mergedServicePct = (source, target) =>
  * the `arrived` lines. Their seats go up by `seatOffset`.
  */
 export function mergeOrders(tx, source, target, seatOffset) {
-  const passed = passLines(tx, {
+  const passed = (isOlderMove(tx) ? passAllAsShown : passLines)(tx, {
     source,
     target: withServiceRate({
       ...target,
@@ -42,7 +43,7 @@ export function mergeOrders(tx, source, target, seatOffset) {
     ...passed.source,
     status: 'dropped',
     mergedInto: target.id,
-    seatOffset,
+    seatOffset: isOlderMove(tx) ? 0 : seatOffset,
     isSettling: false,
     payments: [],
   });

@@ -9,6 +9,7 @@ import {guestsAt} from '../../orders/tables.js';
 import {isBilled} from '../../totals.js';
 import {allowMove, passLines, tellKitchen} from './arrivals.js';
 import {lineOn, orderToChange, withStaffAdmitted} from './guards.js';
+import {isOlderMove, MOVE_FIELDS, passLinesAsShown} from './olderMoves.js';
 import {confirmOtherCharges} from './otherCharges.js';
 import {billsAt, newOrder} from './place.js';
 import {findUnits, Units, unitsOfLine} from './units.js';
@@ -19,8 +20,9 @@ const noSeat = () => null;
 function newReceiver(tx, source, id, tableId, lines) {
   const seated = tableId ? guestsAt(billsAt(tx, tableId)) : 0;
   const seats = tableId ? seatsUsed(lines).length : 0;
+  const guestCount = isOlderMove(tx) ? 1 : seated || seats || 1;
   const target = tx.save({
-    ...newOrder(tx, id, tableId, seated || seats || 1),
+    ...newOrder(tx, id, tableId, guestCount),
     guestsUncounted: !tableId || tx.setting('floor.guestCount') === 'never',
   });
   if (!tableId || (target.isFurther && tableId !== source.tableId)) {
@@ -56,6 +58,7 @@ export const moveLines = {
     units: v.optional(listOfLines(Units)),
     intoOrderId: v.optional(Id),
     isFurther: v.optional(v.boolean()),
+    ...MOVE_FIELDS,
   }),
   apply(tx, {orderId, tableId, lines: chosen}) {
     const named = orderToChange(tx, orderId);
@@ -65,6 +68,7 @@ export const moveLines = {
       ),
     );
     allowMove(tx);
+    const pass = isOlderMove(tx) ? passLinesAsShown : passLines;
     const found = findUnits(tx, named, units, isBilled).filter(({order}) =>
       isEditable(order),
     );
@@ -76,7 +80,7 @@ export const moveLines = {
     for (const {order, lines} of found.filter(
       each => each.order.id !== target.id,
     )) {
-      const passed = passLines(tx, {source: order, target, lines, seatFor});
+      const passed = pass(tx, {source: order, target, lines, seatFor});
       tx.save(checkDiscountLimit(tx, passed.source));
       target = tx.save(checkDiscountLimit(tx, passed.target));
       tellKitchen(tx, order, target, passed.arrived);

@@ -175,12 +175,15 @@ describe('a party with a split and a further bill', () => {
     expect(labels(server, 'other', 'further')).toEqual(['T2', 'T3']);
   });
 
-  test('a waiting change that names no party moves its one order', () => {
+  test('a waiting change from release 1.0 moves its one order', () => {
     const {till, unpaidId} = party();
     const device = till.copy('B');
     device.make('order.move', {...FURTHER, tableId: 't3'});
     const [made] = device.changes;
-    till.receive({...made, payload: {...made.payload, partyIds: undefined}});
+    till.receive({
+      ...made,
+      payload: {...FURTHER, tableId: 't3', isFurther: false},
+    });
     expect(labels(till, unpaidId, 'further')).toEqual(['T1', 'T3']);
   });
 });

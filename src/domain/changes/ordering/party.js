@@ -3,19 +3,20 @@ import uniqBy from 'lodash/uniqBy.js';
 import * as v from 'valibot';
 import {Id} from '../../limits.js';
 import {listOf} from '../../orders/lineSchema.js';
-import {holdsTable} from '../../orders/tables.js';
+import {holdsTable, isUnsettled} from '../../orders/tables.js';
 import {descendantsOf, rootOf} from '../../splits/family.js';
 import {withStaffAdmitted} from './guards.js';
+import {isOlderMove, MOVE_FIELDS} from './olderMoves.js';
 import {billsAt} from './place.js';
 
 // A party is everyone at one table. It may have several orders: a split, and a further bill.
 
-export const PARTY_FIELDS = {partyIds: v.optional(listOf(Id))};
+export const PARTY_FIELDS = {...MOVE_FIELDS, partyIds: v.optional(listOf(Id))};
 
 /** An order and the parts of its split, but for those that are settled. */
-export const unsettledBills = (tx, order) =>
+const unsettledBills = (tx, order) =>
   [order, ...descendantsOf(order, id => tx.get('order', id))].filter(
-    bill => bill.status === 'split' || holdsTable(bill),
+    isUnsettled,
   );
 
 const openBills = (tx, order) => unsettledBills(tx, order).filter(holdsTable);
@@ -27,24 +28,22 @@ export const billsOfParty = (tx, party) =>
 export const wholeOrder = (tx, orderId) =>
   rootOf(tx.heirOf(orderId), id => tx.get('order', id));
 
-// A change from a device that names no party was made when an order moved by itself.
 const idsAtTable = (tx, {tableId}) =>
-  tx.change.place && !tx.isFresh
-    ? []
-    : uniq(billsAt(tx, tableId).map(({id}) => wholeOrder(tx, id).id));
+  uniq(billsAt(tx, tableId).map(({id}) => wholeOrder(tx, id).id));
 
 /**
  * The orders that leave a table with this one, itself first. They are those that the device saw,
  * since a colleague may have seated other guests at the table meanwhile.
  */
 export function partyOf(tx, named) {
-  const others = named.tableId
-    ? tx
-        .pin('partyIds', () => idsAtTable(tx, named))
-        .filter(id => tx.get('order', id))
-        .map(id => wholeOrder(tx, id))
-        .filter(order => order.tableId === named.tableId)
-    : [];
+  const others =
+    !isOlderMove(tx) && named.tableId
+      ? tx
+          .pin('partyIds', () => idsAtTable(tx, named))
+          .filter(id => tx.get('order', id))
+          .map(id => wholeOrder(tx, id))
+          .filter(order => order.tableId === named.tableId)
+      : [];
   const party = uniqBy([named, ...others], 'id').filter(
     order => openBills(tx, order).length > 0,
   );
