@@ -19,6 +19,7 @@ const IDS_BY_KIND = Object.entries({
   outlet: () => ['outlet'],
   wording: ({wordingId}) => [wordingId],
   staff: ({staffId, approvedBy}) => [staffId, approvedBy],
+  table: ({payload}) => [payload?.tableId],
   stock: ({payload}) => [payload?.productId],
 });
 

@@ -1,5 +1,6 @@
 import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
+import {withPresentNames} from '../orders/names.js';
 import {followOnId} from '../orders/related.js';
 import {blankOrder, isEditable} from '../orders/status.js';
 import {billedLines} from '../totals.js';
@@ -30,7 +31,7 @@ export function followOnBill(tx, order) {
   const movedFrom = union(order.movedFrom, [order.id]);
   if (!existing) {
     return blankOrder(tx, {
-      ...pick(order, INHERITED),
+      ...pick(withPresentNames(tx, order), INHERITED),
       id,
       movedFrom,
       isFurther: true,

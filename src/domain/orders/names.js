@@ -13,5 +13,15 @@ export function orderName(order, takeawayLabel) {
 export const orderTitle = (order, settings) =>
   orderName(order, settings['order.takeawayLabel']);
 
+/** The order with what its table and its waiter are called now, among `records`. */
+export function withPresentNames(records, order) {
+  const {tableId, tableLabel, waiterId, waiterName} = order;
+  const label = (tableId && records.get('table', tableId)?.label) ?? tableLabel;
+  const name = (waiterId && records.get('staff', waiterId)?.name) ?? waiterName;
+  return label === tableLabel && name === waiterName
+    ? order
+    : {...order, tableLabel: label, waiterName: name};
+}
+
 export const tableName = label =>
   /^\d+$/.test(label) ? orderText.table(label) : label;
