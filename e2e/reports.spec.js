@@ -93,6 +93,22 @@ test('offline, a phone reports today from its own bills, and says so @reports', 
   await expect(warning).toBeHidden();
 });
 
+test('an open report takes in a late device’s sales as they arrive @reports', async ({
+  createOutlet,
+  openTill,
+}) => {
+  const outlet = await createOutlet();
+  const [late, page] = [await openTill(outlet), await openTill(outlet)];
+  await late.context().setOffline(true);
+  await sell(late, ['Soup']);
+  // With the time of day standing still, only the sale itself can refresh the report.
+  await page.clock.setFixedTime(Date.now());
+  await goTo(page, 'Reports');
+  await expectSummary(page, ['Sales $0.00']);
+  await late.context().setOffline(false);
+  await expectSummary(page, ['Sales $5.00']);
+});
+
 test('a report downloads as CSV, and its summary prints @reports', async ({
   createOutlet,
   openTill,
