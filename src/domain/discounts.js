@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy.js';
 import {discountText} from '../localization/discount.js';
-import {discountOn, lineCents} from './pricing.js';
+import {lineCents, ownDiscountCents} from './pricing.js';
 import {billedLines} from './totals.js';
 
 export const ON_THE_HOUSE = {type: 'pct', value: 100};
@@ -18,7 +18,7 @@ export const discountableCents = (order, lineId) =>
     ? lineCents(discountTarget(order, lineId))
     : sumBy(
         billedLines(order),
-        line => lineCents(line) - discountOn(lineCents(line), line.discount),
+        line => lineCents(line) - ownDiscountCents(line),
       );
 
 export function sizeError(order, lineId, {type, value}, format) {

@@ -1,4 +1,5 @@
 import sum from 'lodash/sum.js';
+import sumBy from 'lodash/sumBy.js';
 import {keptOrPriced} from './keptFigures.js';
 import {
   WHOLE_IN_BASIS_POINTS,
@@ -8,7 +9,13 @@ import {
   roundToStep,
   share,
 } from './money.js';
-import {addUp, billRounding, billedLines, roundedTo} from './totals.js';
+import {
+  addUp,
+  billRounding,
+  billedLines,
+  roundedTo,
+  taxOnLine,
+} from './totals.js';
 
 /** The price of one, with its modifiers. */
 export const unitCents = ({unitPriceCents, modifiers}) =>
@@ -20,8 +27,18 @@ export const unitCents = ({unitPriceCents, modifiers}) =>
     ),
   );
 
-/** The price of a whole line, before any discount. */
-export const lineCents = line => unitCents(line) * line.qty;
+/** A line's quantity at its price. */
+export const listCents = line =>
+  line.share
+    ? fractionOf(unitCents(line), line.share.num, line.share.den)
+    : unitCents(line) * line.qty;
+
+const isAsAllotted = line =>
+  Boolean(line.allotted) && line.allotted.listCents === listCents(line);
+
+/** The price of a whole line, before any discount. A split may have allotted it a cent more or less. */
+export const lineCents = line =>
+  isAsAllotted(line) ? line.allotted.grossCents : listCents(line);
 
 /** What a discount takes off an amount, which is never more than the amount. */
 export function discountOn(cents, discount) {
@@ -31,6 +48,12 @@ export function discountOn(cents, discount) {
   const {type, value} = discount;
   return Math.min(cents, type === 'pct' ? percentOf(cents, value) : value);
 }
+
+/** What a line's own discount takes off it. */
+export const ownDiscountCents = (line, grossCents = lineCents(line)) =>
+  line.discount?.isAllotted && isAsAllotted(line)
+    ? line.allotted.ownDiscountCents
+    : discountOn(grossCents, line.discount);
 
 // Included taxes come out together, at their summed rate: taken one at a time,
 // each would be charged on the others.
@@ -55,38 +78,137 @@ function taxesOn(baseCents, taxes) {
   }));
 }
 
+/** What a line keeps of a bill's discount that came with a split, or null if it is worked out anew. */
+function allottedOff({discount}, {allotted}, cents) {
+  const isAmount = discount.type === 'amount';
+  if (!allotted) {
+    return isAmount ? 0 : null;
+  }
+  const {grossCents, discountCents, ownDiscountCents: ownCents} = allotted;
+  return isAmount || cents === grossCents - ownCents
+    ? Math.min(cents, discountCents - ownCents)
+    : null;
+}
+
 function netAmounts(order, lines, grosses) {
   const afterOwnDiscount = grosses.map(
-    (gross, index) => gross - discountOn(gross, lines[index].discount),
+    (gross, index) => gross - ownDiscountCents(lines[index], gross),
+  );
+  const kept = afterOwnDiscount.map((cents, index) =>
+    order.discount?.isAllotted ? allottedOff(order, lines[index], cents) : null,
   );
   // A line from another bill was not there when this one was given its discount.
   const covered = afterOwnDiscount.map((cents, index) =>
-    lines[index].skipsBillDiscount ? 0 : cents,
+    lines[index].skipsBillDiscount || kept[index] !== null ? 0 : cents,
   );
   const orderDiscounts = share(
     discountOn(sum(covered), order.discount),
     covered,
   );
-  return afterOwnDiscount.map((cents, index) => cents - orderDiscounts[index]);
+  return afterOwnDiscount.map(
+    (cents, index) => cents - (kept[index] ?? orderDiscounts[index]),
+  );
+}
+
+const serviceOn = (order, cents) =>
+  percentOf(cents, order.serviceChargePct ?? 0);
+
+const taxesOfLine = (order, line, netCents, serviceCents) =>
+  taxesOn(
+    netCents + (order.serviceTaxed ? serviceCents : 0),
+    order.taxExempt ? line.taxes.filter(tax => tax.inclusive) : line.taxes,
+  );
+
+const allottedNet = ({allotted}) =>
+  allotted.grossCents - allotted.discountCents;
+
+// What a split allotted is never priced again: it only moves by the difference that a new net
+// makes. So a cent that the split gave to another bill stays there.
+const shifted = (allottedCents, from, to) =>
+  Math.max(0, allottedCents + to - from);
+
+function serviceAmounts(order, lines, nets) {
+  const added = nets.map((net, index) => (lines[index].allotted ? 0 : net));
+  const services = share(serviceOn(order, sum(added)), added);
+  if (!lines.some(line => line.allotted)) {
+    return services;
+  }
+  const changed = lines.filter(
+    (line, index) => line.allotted && nets[index] !== allottedNet(line),
+  );
+  const changedNets = changed.map(line => nets[lines.indexOf(line)]);
+  const changedServices = share(
+    sum(changedNets) &&
+      shifted(
+        sumBy(changed, line => line.allotted.serviceCents),
+        serviceOn(order, sumBy(changed, allottedNet)),
+        serviceOn(order, sum(changedNets)),
+      ),
+    changedNets,
+  );
+  return lines.map(
+    (line, index) =>
+      changedServices[changed.indexOf(line)] ??
+      line.allotted?.serviceCents ??
+      services[index],
+  );
+}
+
+function allottedTaxes(order, line, netCents, serviceCents) {
+  const {allotted} = line;
+  if (netCents === allottedNet(line)) {
+    return allotted.taxes;
+  }
+  const from = taxesOfLine(
+    order,
+    line,
+    allottedNet(line),
+    allotted.serviceCents,
+  );
+  const to = taxesOfLine(order, line, netCents, serviceCents);
+  let room = netCents;
+  return allotted.taxes.map(({taxId, amountCents}, index) => {
+    const cents =
+      netCents &&
+      shifted(amountCents, from[index].amountCents, to[index].amountCents);
+    if (!taxOnLine(line, taxId).inclusive) {
+      return {taxId, amountCents: cents};
+    }
+    const included = Math.min(cents, room);
+    room -= included;
+    return {taxId, amountCents: included};
+  });
 }
 
 function lineFigures(order, lines) {
   const grosses = lines.map(lineCents);
   const nets = netAmounts(order, lines, grosses);
-  const services = share(
-    percentOf(sum(nets), order.serviceChargePct ?? 0),
-    nets,
-  );
+  const services = serviceAmounts(order, lines, nets);
   return lines.map((line, index) => ({
     id: line.id,
     grossCents: grosses[index],
     discountCents: grosses[index] - nets[index],
     serviceCents: services[index],
-    taxes: taxesOn(
-      nets[index] + (order.serviceTaxed ? services[index] : 0),
-      order.taxExempt ? line.taxes.filter(tax => tax.inclusive) : line.taxes,
+    taxes: (line.allotted ? allottedTaxes : taxesOfLine)(
+      order,
+      line,
+      nets[index],
+      services[index],
     ),
   }));
+}
+
+/** A part keeps the total that the split rounded it to, and never rounds against a change. */
+function roundedTotal({allotment}, cents, rounding) {
+  const rounded = roundToStep(cents, rounding);
+  if (!allotment) {
+    return rounded;
+  }
+  const {unroundedCents, totalCents} = allotment;
+  if (cents === unroundedCents) {
+    return totalCents;
+  }
+  return (cents < unroundedCents ? Math.min : Math.max)(rounded, totalCents);
 }
 
 /**
@@ -100,7 +222,7 @@ export function priceOrder(order) {
   return keptOrPriced(
     order,
     rounding
-      ? roundedTo(totals, roundToStep(totals.totalCents, rounding))
+      ? roundedTo(totals, roundedTotal(order, totals.totalCents, rounding))
       : totals,
   );
 }

@@ -16,12 +16,27 @@ export const splitText = {
   notOpen: 'This bill is no longer open, so it can’t be split.',
   hasPayment:
     'A bill with a payment can’t be split. Use “Divide the rest” in Payment.',
+  hasReceipt:
+    'A reopened bill keeps its receipt, so it can’t be split. Use “Divide the rest” in Payment.',
   noItems: 'There is nothing to split yet. Add an item first.',
   notSplit: 'This bill is not split, so there is nothing to undo.',
   undoAfterPayment: part =>
     `Bill ${part} has a payment, so the split can’t be undone. The unpaid bills can still be split again.`,
-  undoAfterVoid: part =>
-    `Bill ${part} was voided, so the split can’t be undone. The unpaid bills can still be split again.`,
+  undoAfter: {
+    paid: part =>
+      `Bill ${part} is closed, so the split can’t be undone. The unpaid bills can still be split again.`,
+    voided: part =>
+      `Bill ${part} was voided, so the split can’t be undone. The unpaid bills can still be split again.`,
+  },
+  undoAfterReceipts:
+    'Every bill has had its receipt, so the split can’t be undone. Pay or void each one.',
+  undone: 'Split undone',
+  undoneMeanwhile:
+    'The split was undone, and this was meant for one of its bills. Make the change again on the whole bill.',
+  shareIsFixed: name =>
+    `${name} is shared with another bill, so it takes only a discount or a void here.`,
+  yourShare: 'Your share',
+  yourShareOf: (num, den) => `Your share, ${num} of ${den}`,
 
   title: name => `Split · ${name}`,
   order: 'Order',

@@ -4,6 +4,7 @@ import {createFormat} from '../format/index.js';
 import {nextSharedReceiptNumber} from '../numbering.js';
 import {saveOrder} from '../orders/save.js';
 import {isEditable, isOpen, lockReason} from '../orders/status.js';
+import {withAllotment} from '../splits/allotment.js';
 import {isActiveManager} from '../staff/roles.js';
 import {carriedReader, currentSetting, recordingReader} from './heldRecords.js';
 import {Refusal} from './refusal.js';
@@ -29,7 +30,8 @@ export class Transaction {
   }
 
   get(kind, id) {
-    return this.writeOf(kind, id)?.data ?? this.source.get(kind, id);
+    const data = this.writeOf(kind, id)?.data ?? this.source.get(kind, id);
+    return kind === 'order' && !data?.closed ? withAllotment(data) : data;
   }
 
   writeOf(kind, id) {

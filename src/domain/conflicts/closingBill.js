@@ -12,10 +12,11 @@ import {ClosingBillSchema} from '../orders/schema.js';
 import {
   balanceCents,
   holdsMoney,
-  isEditable,
+  isAmendable,
   isOpen,
 } from '../orders/status.js';
 import {isSameData} from '../sameData.js';
+import {wholeDishes} from '../splits/dishes.js';
 import {billedLines, isBilled} from '../totals.js';
 import {itemsOf, raiseAttention} from './attention.js';
 import {followOnBill, reportFollowOn} from './followOn.js';
@@ -54,6 +55,7 @@ const NEVER_ADOPTED = [
   'parentOrderId',
   'childOrderIds',
   'part',
+  'allotment',
   'movedTo',
   'payments',
   'overpayments',
@@ -98,11 +100,12 @@ function takeStockAgain(tx, current, bill, reclaimedLines) {
         bill.lines.filter(line => line.voided),
         'id',
       );
-  linesBeyond(bill.lines, [
+  const back = linesBeyond(bill.lines, [
     ...billed,
     ...reclaimedLines,
     ...neverReturned,
-  ]).forEach(line => takeStock(tx, line));
+  ]);
+  wholeDishes(tx, current, back).forEach(line => takeStock(tx, line));
 }
 
 function linesAsShown(tx, current, bill, reclaimedLines) {
@@ -179,11 +182,16 @@ export function adoptClosingBill(tx) {
     return;
   }
   const current =
-    tx.get('order', payload.orderId) ?? (bill && unknownOrder(tx));
+    tx.get('order', payload.orderId) ??
+    (bill && !bill.parentOrderId && unknownOrder(tx));
+  // A part of a split that was refused: its food is on the bill that it came from.
+  if (!current || (bill?.parentOrderId && !current.parentOrderId)) {
+    return;
+  }
   const isRevivable =
     bill && current.status === 'dropped' && !current.parentOrderId;
-  const canSettle = bill ? isEditable : isOpen;
-  if (!current || !(isRevivable || canSettle(current))) {
+  const canSettle = bill ? isAmendable : isOpen;
+  if (!isRevivable && !canSettle(current)) {
     return;
   }
   const isSeenPayment = ({id}) => paymentIds.includes(id);

@@ -62,6 +62,9 @@ function keepEdit(tx, _, refusal) {
 // The line may have gone to a follow-on bill, or been moved, since its device last heard.
 function followLine(tx, apply, refusal) {
   const {payload} = tx.change;
+  if (refusal.code === 'splitUndone') {
+    tx.refuse(refusal.code, refusal.message);
+  }
   const holder = relatedOrders(tx, tx.order(payload.orderId)).find(
     order => isAmendable(order) && order.lines.some(isNamedBy(payload)),
   );

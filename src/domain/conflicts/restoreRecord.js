@@ -11,8 +11,9 @@ import {raiseSharedCount, sharedCountOf} from '../numbering.js';
 import {withLinesAdded} from '../orders/lines.js';
 import {relatedOrders} from '../orders/related.js';
 import {StoredOrderSchema} from '../orders/schema.js';
-import {holdsMoney, isEditable} from '../orders/status.js';
+import {holdsMoney, isAmendable, wasSplit} from '../orders/status.js';
 import {WordingHistorySchema, WordingSchema} from '../printing/wording.js';
+import {isSameData} from '../sameData.js';
 import {checkSetting} from '../settings/values.js';
 import {raiseAttention} from './attention.js';
 import {followOnBill} from './followOn.js';
@@ -58,13 +59,16 @@ const moneyOn = order => [...order.payments, ...order.overpayments];
 /** Each copy has changes that the other lacks. A settled one stands, and gains the other's extras. */
 function joinCopies(tx, current, copy) {
   const [kept, other] =
-    isEditable(current) && !isEditable(copy)
+    isAmendable(current) && !isAmendable(copy)
       ? [copy, current]
       : [current, copy];
   const places = [kept, ...relatedOrders(tx, kept)];
   const payments = differenceBy(moneyOn(other), places.flatMap(moneyOn), 'id');
+  // The lines of a split bill only mirror those of its parts, which are joined in their turn.
+  const isSameSplit =
+    wasSplit(kept) && isSameData(kept.childOrderIds, other.childOrderIds);
   const lines = linesBeyond(
-    other.lines,
+    isSameSplit ? [] : other.lines,
     places.flatMap(order => order.lines),
   );
   const seen = mergeWith({...current.seen}, copy.seen, (a = 0, b) =>
@@ -82,7 +86,7 @@ function joinCopies(tx, current, copy) {
     withOverpayments(tx, joined, payments.filter(holdsMoney)),
   );
   if (lines.length > 0) {
-    const bill = isEditable(order) ? order : followOnBill(tx, order);
+    const bill = isAmendable(order) ? order : followOnBill(tx, order);
     tx.save(withLinesAdded(tx, bill, lines));
   }
   raiseAttention(tx, 'restored', order);

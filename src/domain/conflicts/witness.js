@@ -1,4 +1,5 @@
-import {isEditable, isOpen} from '../orders/status.js';
+import {isAmendable, isOpen} from '../orders/status.js';
+import {withAllotment} from '../splits/allotment.js';
 import {rootOf} from '../splits/family.js';
 import {tallyAfter} from './crossedChanges.js';
 import {moneyMoved} from './moneyMoved.js';
@@ -27,6 +28,8 @@ export function witness(tx) {
     ...(tally !== undefined && {tally}),
     ...(settles && {paymentIds: payments.map(({id}) => id)}),
     ...(settles &&
-      isEditable(before) && {bill: {...before, totals: null, payments: []}}),
+      isAmendable(before) && {
+        bill: {...withAllotment(before), totals: null, payments: []},
+      }),
   };
 }

@@ -2,12 +2,12 @@ import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 import minBy from 'lodash/minBy.js';
 import partition from 'lodash/partition.js';
-import {courseIdOf, isSent, isUnsent} from './lines.js';
+import {awaitsKitchen, courseIdOf, isSent} from './lines.js';
 
 // A held line is not sent at all until it is fired, so the kitchen sees each dish once.
-export const isHeld = line => isUnsent(line) && Boolean(line.isHeld);
+export const isHeld = line => awaitsKitchen(line) && Boolean(line.isHeld);
 
-export const isNew = line => isUnsent(line) && !line.isHeld;
+export const isNew = line => awaitsKitchen(line) && !line.isHeld;
 
 /** `{id, name, place}` of a line's course as the outlet's `courses` stand now, if it has one. */
 export function courseOf(line, courses = []) {
@@ -33,7 +33,7 @@ export const coursePlace = (line, courses) =>
 export function planSend({lines}, courses) {
   const placeOf = line => coursePlace(line, courses);
   const placesOf = test => lines.filter(test).map(placeOf).filter(Boolean);
-  const reached = max([min(placesOf(isUnsent)), ...placesOf(isSent)]);
+  const reached = max([min(placesOf(awaitsKitchen)), ...placesOf(isSent)]);
   const [toHold, toSend] = partition(
     lines.filter(isNew),
     line => placeOf(line) > reached,

@@ -1,4 +1,17 @@
+import {seatsOf} from '../splits/draft.js';
+
 /** How many guests there are, if anyone counted them. The usual number is only a guess. */
 export const countedGuests = order =>
   (order.type === 'dineIn' && !order.guestsUncounted && order.guestCount) ||
   null;
+
+/**
+ * How many guests one bill is for. The parts of a split share the table's count only so that they
+ * add up to it: who pays a part is known from its seats, or not at all.
+ */
+export function guestsOnBill(bill) {
+  if (!bill.parentOrderId) {
+    return countedGuests(bill);
+  }
+  return (bill.splitMode === 'by item' && seatsOf(bill).length) || null;
+}

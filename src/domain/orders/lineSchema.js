@@ -32,6 +32,26 @@ export const Discount = v.nullish(
   ]),
 );
 
+/** The figures that a split gave a line. */
+const Allotted = v.object({
+  ...v.entriesFromList(
+    [
+      'listCents',
+      'grossCents',
+      'ownDiscountCents',
+      'discountCents',
+      'serviceCents',
+    ],
+    Cents,
+  ),
+  taxes: listOf(v.object({taxId: Id, amountCents: Cents})),
+});
+
+const Share = v.object({
+  num: wholeNumber(0, Number.MAX_SAFE_INTEGER),
+  den: wholeNumber(1, Number.MAX_SAFE_INTEGER),
+});
+
 /** A line that a device sent whole: every field that money rests on. */
 export const LineSchema = v.looseObject({
   id: Id,
@@ -39,6 +59,8 @@ export const LineSchema = v.looseObject({
   name: Text,
   unitPriceCents: PriceCents,
   qty: Qty,
+  share: v.nullish(Share),
+  allotted: v.nullish(Allotted),
   modifiers: listOf(
     v.looseObject({
       name: Text,

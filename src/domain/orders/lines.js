@@ -2,6 +2,7 @@ import sumBy from 'lodash/sumBy.js';
 import {namedOptions} from '../menu/naming.js';
 import {share} from '../money.js';
 import {isSameData} from '../sameData.js';
+import {cutSplitLine} from '../splits/cut.js';
 
 const ITEM_FIELDS = [
   'productId',
@@ -14,6 +15,13 @@ const ITEM_FIELDS = [
 ];
 
 export const isUnsent = line => !line.sentToKitchen && !line.voided;
+
+/** A part of a split holds only a share of the dish. Release 1.0 marked that with `unsplitQty`. */
+export const isSharedDish = line =>
+  Boolean(line.share && (line.sharedQty ?? line.unsplitQty));
+
+/** Half a dish cannot be cooked, so a shared one is sent only from the whole bill. */
+export const awaitsKitchen = line => isUnsent(line) && !isSharedDish(line);
 
 export const isSent = line => line.sentToKitchen && !line.voided;
 
@@ -36,6 +44,8 @@ export const hasInstructions = (line, instructions) =>
 /** One more of `other` can go on `line`. A discount was given for a quantity, so it never grows. */
 export const canJoin = (line, other) =>
   isUnsent(line) &&
+  !line.allotted &&
+  !line.share &&
   !line.discount &&
   !line.skipsBillDiscount &&
   !other.discount &&
@@ -50,6 +60,11 @@ export const discountParts = (discount, quantities) =>
 
 /** `qty` of a line, and the rest of it. */
 export function cutLine(line, qty) {
+  if ((line.allotted || line.share) && qty < line.qty) {
+    return cutSplitLine(line, qty, weights =>
+      discountParts(line.discount, weights),
+    );
+  }
   const quantities = [qty, line.qty - qty];
   return discountParts(line.discount, quantities).map((discount, index) => ({
     ...line,

@@ -1,9 +1,12 @@
 import sumBy from 'lodash/sumBy.js';
 import {changeText} from '../../localization/changes.js';
 import {priceOrder} from '../pricing.js';
+import {withAllotment} from '../splits/allotment.js';
+import {rejoined} from '../splits/rejoin.js';
+import {roundedTo} from '../totals.js';
 import {
   balanceCents,
-  isEditable,
+  isAmendable,
   isOpen,
   openStatus,
   paidCents,
@@ -16,7 +19,16 @@ function parentStatus(children) {
   return children.every(child => child.status === 'voided') ? 'voided' : 'paid';
 }
 
-function updateParent(tx, child) {
+// Cash rounding happens on each child as it is settled.
+const withRoundingOf = (parent, children) => ({
+  ...parent,
+  totals: roundedTo(
+    parent.totals,
+    sumBy(children, each => each.totals.totalCents),
+  ),
+});
+
+function updateParent(tx, child, isAmended) {
   const parent = tx.order(child.parentOrderId);
   const children = parent.childOrderIds.map(id => tx.get('order', id));
   const isWhole =
@@ -27,15 +39,9 @@ function updateParent(tx, child) {
   }
   const status = parentStatus(children);
   saveOrder(tx, {
-    ...parent,
+    ...(isAmended ? rejoined : withRoundingOf)(parent, children),
     status,
     closedAt: status === 'split' ? null : (parent.closedAt ?? tx.at),
-    // Cash rounding happens on each child as it is settled.
-    totals: {
-      ...parent.totals,
-      roundingCents: sumBy(children, each => each.totals.roundingCents),
-      totalCents: sumBy(children, each => each.totals.totalCents),
-    },
   });
 }
 
@@ -49,10 +55,10 @@ function seenAfter(tx, id) {
 /** The one way that an order is written: priced, with its status derived and its parents told. */
 export function saveOrder(tx, draft) {
   // A spread is several times slower here, where drafts of every shape meet.
-  const order = Object.assign({}, draft);
+  const order = Object.assign({}, draft.closed ? draft : withAllotment(draft));
   order.updatedAt = Math.max(tx.at, draft.updatedAt ?? 0);
   order.seen = seenAfter(tx, draft.id);
-  if (isEditable(order)) {
+  if (isAmendable(order)) {
     order.totals = priceOrder(order);
   }
   if (isOpen(order)) {
@@ -62,9 +68,12 @@ export function saveOrder(tx, draft) {
       tx.refuse('belowPaid', changeText.belowPaid(paid));
     }
   }
+  const before = tx.get('order', order.id);
   tx.put('order', order);
   if (order.parentOrderId) {
-    updateParent(tx, order);
+    const isAmended =
+      before?.lines !== order.lines || before.discount !== order.discount;
+    updateParent(tx, order, isAmended);
   }
   return order;
 }

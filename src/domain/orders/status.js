@@ -6,8 +6,7 @@ const OPEN_STATUSES = ['open', 'sent', 'billing'];
 export const isOpen = order => OPEN_STATUSES.includes(order.status);
 
 /** Its lines and discounts can still change: it is not settled, split or reopened. */
-export const isAmendable = order =>
-  isOpen(order) && !order.parentOrderId && !order.closed;
+export const isAmendable = order => isOpen(order) && !order.closed;
 
 /** It can also move, merge and change its charges, which a part of a split cannot. */
 export const isEditable = order => isAmendable(order) && !order.parentOrderId;

@@ -4,7 +4,8 @@ import sumBy from 'lodash/sumBy.js';
 import {receiptText} from '../../localization/printing.js';
 import {dishName, namedOptions, sharedNames} from '../menu/naming.js';
 import {lineDiscountText, quantityText} from '../orders/lineText.js';
-import {unitCents} from '../pricing.js';
+import {lineCents, unitCents} from '../pricing.js';
+import {byShare, wholeLine} from '../splits/shares.js';
 import {taxKey} from '../totals.js';
 import {detail, textRow} from './document.js';
 import {taxLetters} from './taxTable.js';
@@ -59,21 +60,40 @@ function rowsOf(item, totals, {settings, format}) {
   ];
 }
 
-/** The lines that `totals` has figures for. Their amounts add up to its subtotal. */
-export function itemRows({lines, totals}, context) {
-  const {settings} = context;
+/**
+ * The lines that `totals` has figures for. What the bill shares with others stands at its own
+ * price, above the bill's share of it. The shares and the other items add up to the subtotal.
+ */
+export function itemRows(bill, context) {
+  const {settings, format} = context;
+  const {lines, totals} = bill;
   const figures = keyBy(totals.lines, 'id');
+  const billedCents = line => figures[line.id].grossCents;
   const isFree = item => item.menuPriceCents === 0 && item.grossCents === 0;
-  const shared = sharedNames(lines);
-  const items = lines
-    .filter(line => figures[line.id])
-    .map(line => ({
-      ...line,
-      name: dishName(line, shared),
-      grossCents: figures[line.id].grossCents,
-    }))
-    .filter(item => settings['receipt.showFreeItems'] || !isFree(item));
-  return combined(items, settings).flatMap(item =>
-    rowsOf(item, totals, context),
+  const namesakes = sharedNames(lines);
+  const rowsFor = (some, centsOf) => {
+    const items = some
+      .map(line => ({
+        ...line,
+        name: dishName(line, namesakes),
+        grossCents: centsOf(line),
+      }))
+      .filter(item => settings['receipt.showFreeItems'] || !isFree(item));
+    return combined(items, settings).flatMap(item =>
+      rowsOf(item, totals, context),
+    );
+  };
+  const shareRows = ({label, lines: shared}) => {
+    const rows = rowsFor(
+      shared.map(line => wholeLine(bill, line)),
+      lineCents,
+    );
+    const amount = format.amount(sumBy(shared, billedCents));
+    return [...rows, rows.length > 0 && textRow(label, {amount, isBold: true})];
+  };
+  const {shares, own} = byShare(
+    bill,
+    lines.filter(line => figures[line.id]),
   );
+  return [...shares.flatMap(shareRows), ...rowsFor(own, billedCents)];
 }

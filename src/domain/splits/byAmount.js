@@ -14,7 +14,7 @@ function billsWorth(order, amounts, quantityWeights) {
     (totals, position) => ({
       position,
       lines: lines.map((line, index) =>
-        partOfLine(line, quantities[index][position]),
+        partOfLine(line, quantities[index][position], line.qty),
       ),
       totals,
     }),

@@ -1,5 +1,5 @@
 import {splitText} from '../../localization/split.js';
-import {hasPayments, isOpen, wasSplit} from '../orders/status.js';
+import {hasPayments, isAmendable, isOpen, wasSplit} from '../orders/status.js';
 import {billedLines} from '../totals.js';
 
 /** Every bill that came from splitting this one, each before its own children. */
@@ -26,8 +26,11 @@ export function splitObstacle(order) {
   if (!isOpen(order)) {
     return splitText.notOpen;
   }
-  if (hasPayments(order) || order.closed) {
+  if (hasPayments(order)) {
     return splitText.hasPayment;
+  }
+  if (order.closed) {
+    return splitText.hasReceipt;
   }
   return billedLines(order).length === 0 ? splitText.noItems : undefined;
 }
@@ -38,10 +41,16 @@ export function undoObstacle(order, getOrder) {
   if (bills.length === 0 || order.status === 'dropped') {
     return splitText.notSplit;
   }
-  const paid = bills.find(bill => bill.payments.length > 0 || bill.closed);
+  const paid = bills.find(hasPayments);
   if (paid) {
     return splitText.undoAfterPayment(paid.part);
   }
-  const voided = bills.find(bill => bill.status === 'voided');
-  return voided && splitText.undoAfterVoid(voided.part);
+  const settled = bills.find(bill => !isOpen(bill) && !wasSplit(bill));
+  if (settled) {
+    return (
+      splitText.undoAfter[settled.status]?.(settled.part) ?? splitText.notSplit
+    );
+  }
+  // The guests have left, and a reopened bill never takes its table back.
+  return bills.some(isAmendable) ? undefined : splitText.undoAfterReceipts;
 }

@@ -22,16 +22,20 @@ export const noFigures = ({id, taxes}) => ({
   taxes: taxes.map(({taxId}) => ({taxId, amountCents: 0})),
 });
 
-export const figuresLess = (figures, part) => ({
+const withPart = sign => (figures, part) => ({
   id: figures.id,
-  grossCents: figures.grossCents - part.grossCents,
-  discountCents: figures.discountCents - part.discountCents,
-  serviceCents: figures.serviceCents - part.serviceCents,
+  grossCents: figures.grossCents + sign * part.grossCents,
+  discountCents: figures.discountCents + sign * part.discountCents,
+  serviceCents: figures.serviceCents + sign * part.serviceCents,
   taxes: figures.taxes.map(({taxId, amountCents}, index) => ({
     taxId,
-    amountCents: amountCents - part.taxes[index].amountCents,
+    amountCents: amountCents + sign * part.taxes[index].amountCents,
   })),
 });
+
+export const figuresLess = withPart(-1);
+
+export const figuresPlus = withPart(1);
 
 // An included tax is shared by the room left in each net, so it always fits.
 function shareTaxes(line, taxes, nets) {

@@ -27,12 +27,25 @@ export function quantityFields({num, den}) {
   };
 }
 
-/** A part of a line. Its own discount is still that of the `unsplitQty`. */
-export const partOfLine = (line, quantity) => ({
-  ...line,
-  unsplitQty: line.unsplitQty ?? line.qty,
-  ...quantityFields(quantity),
-});
+/** A part of a line. One that is a share has the `sharedQty` of items that it is a share of. */
+export function partOfLine(line, quantity, sharedQty) {
+  const fields = quantityFields(quantity);
+  return {
+    ...line,
+    ...fields,
+    sharedQty: line.sharedQty ?? sharedQty ?? (fields.share && fields.qty),
+  };
+}
+
+export const sumOfQuantities = quantities =>
+  quantities.reduce(
+    (all, each) => {
+      const den = (all.den / commonDivisor(all.den, each.den)) * each.den;
+      const num = all.num * (den / all.den) + each.num * (den / each.den);
+      return {num, den};
+    },
+    {num: 0, den: 1},
+  );
 
 /** What to multiply a denominator by, to cut its fraction into so many parts. */
 export const refinement = (den, parts) =>

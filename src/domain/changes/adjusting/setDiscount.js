@@ -7,6 +7,7 @@ import {basisPoints} from '../../money.js';
 import {discountParts} from '../../orders/lines.js';
 import {billToAmend} from '../ordering/guards.js';
 import {findPieces, linesIn, SeenLine, toReprice} from '../ordering/pieces.js';
+import {checkSplitStands} from '../splitting/guards.js';
 
 const Percent = v.pipe(
   v.number(discountText.badPercent),
@@ -98,6 +99,7 @@ export const setDiscount = {
   }),
   apply(tx, payload) {
     const named = billToAmend(tx, payload.orderId);
+    checkSplitStands(tx, payload);
     const pieces = payload.lineId && findPieces(tx, named, payload.lineId);
     const discount = payload.discount && asGiven(tx, named, payload);
     const orders = pieces

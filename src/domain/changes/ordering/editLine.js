@@ -11,6 +11,7 @@ import {
   withoutLines,
 } from '../../orders/lines.js';
 import {isAmendable} from '../../orders/status.js';
+import {checkOwnDish} from '../splitting/guards.js';
 import {billToAmend, checkUnsent} from './guards.js';
 import {
   CHOICES,
@@ -76,7 +77,9 @@ export function editPieces(tx, named, payload) {
 export const editLine = {
   schema: v.object({...TARGET, ...CHOICES}),
   apply(tx, payload) {
-    editPieces(tx, billToAmend(tx, payload.orderId), payload);
+    const bill = billToAmend(tx, payload.orderId);
+    checkOwnDish(tx, payload);
+    editPieces(tx, bill, payload);
   },
 };
 
@@ -84,6 +87,7 @@ export const setPrice = {
   schema: v.object({...TARGET, unitPriceCents: Price}),
   apply(tx, {orderId, lineId, unitPriceCents}) {
     const pieces = findPieces(tx, billToAmend(tx, orderId), lineId);
+    checkOwnDish(tx, {orderId, lineId});
     tx.allow('order.priceOverride', orderingText.priceTitle);
     for (const {order, lines} of toReprice(tx, pieces)) {
       const changed = withLinesChanged(order, lines, {unitPriceCents});

@@ -2,7 +2,11 @@ import * as v from 'valibot';
 import {orderingText} from '../../../localization/ordering.js';
 import {Id, LIMITS, textUpTo} from '../../limits.js';
 import {isHeld, isNew, nextToFire, planSend} from '../../orders/courses.js';
-import {courseIdOf, isUnsent, withLinesChanged} from '../../orders/lines.js';
+import {
+  awaitsKitchen,
+  courseIdOf,
+  withLinesChanged,
+} from '../../orders/lines.js';
 import {listOfLines} from '../../orders/lineSchema.js';
 import {isAmendable, isEditable} from '../../orders/status.js';
 import {billToAmend} from './guards.js';
@@ -87,7 +91,7 @@ const ruleBeforePay = tx =>
 
 /** What Pay and Split need first: the guest's name, and perhaps a send. Returns the order to save. */
 export function prepareToSettle(tx, order) {
-  const unsent = order.lines.filter(isUnsent);
+  const unsent = order.lines.filter(awaitsKitchen);
   if (
     tx.isFresh &&
     unsent.length > 0 &&
@@ -103,7 +107,7 @@ export function prepareToSettle(tx, order) {
 export function sendOnPayment(tx, order) {
   const ticket =
     ruleBeforePay(tx) === 'send on payment'
-      ? pinTicket(tx, () => order.lines.filter(isUnsent))
+      ? pinTicket(tx, () => order.lines.filter(awaitsKitchen))
       : [];
   if (ticket.length === 0) {
     return order;

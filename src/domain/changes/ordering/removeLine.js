@@ -2,8 +2,9 @@ import partition from 'lodash/partition.js';
 import * as v from 'valibot';
 import {orderingText} from '../../../localization/ordering.js';
 import {checkDiscountLimit} from '../../charges.js';
+import {reportSurplus} from '../../conflicts/kitchenTickets.js';
 import {relatedOrders} from '../../orders/related.js';
-import {Id, Qty, Reason} from '../../limits.js';
+import {Counter, Id, Qty, Reason} from '../../limits.js';
 import {
   isSent,
   isUnsent,
@@ -11,6 +12,8 @@ import {
   withLinesChanged,
   withoutLines,
 } from '../../orders/lines.js';
+import {wholeDishes} from '../../splits/dishes.js';
+import {checkSplitStands} from '../splitting/guards.js';
 import {billToAmend, checkUnsent, lineOn} from './guards.js';
 import {returnStock} from './stock.js';
 import {findUnits, isPieceOf, Units, unitsOfLine} from './units.js';
@@ -52,14 +55,15 @@ export const removeLine = {
   schema: v.object(TARGET),
   apply(tx, {orderId, lineId, qty}) {
     const named = billToAmend(tx, orderId);
+    checkSplitStands(tx, {orderId, lineId}, line => line.share);
     const units = tx.pin('units', () => {
       const line = lineOn(tx, named, lineId);
       checkUnsent(tx, line);
       return unitsOfLine(tx, line, qty);
     });
     for (const {order, lines} of findToWithdraw(tx, named, units, isUnsent)) {
-      returnStock(tx, lines);
-      tx.save(checkDiscountLimit(tx, withoutLines(order, lines)));
+      const saved = tx.save(checkDiscountLimit(tx, withoutLines(order, lines)));
+      returnStock(tx, wholeDishes(tx, saved, lines));
     }
   },
 };
@@ -76,10 +80,26 @@ function approveVoid(tx, name, qty) {
   });
 }
 
+/** Two devices that each void a share of one dish print no ticket for it, so staff are told. */
+function voidedDishes(tx, bill, lines) {
+  const dishes = wholeDishes(tx, bill, lines);
+  if (lines.some(line => line.share)) {
+    const printed = tx.pin('dishCount', () => unitCount(dishes));
+    const qty = unitCount(dishes) - printed;
+    reportSurplus(tx, bill, qty > 0 ? [{...dishes[0], qty}] : []);
+  }
+  return dishes;
+}
+
 export const voidLine = {
-  schema: v.object({...TARGET, reason: v.optional(Reason)}),
+  schema: v.object({
+    ...TARGET,
+    reason: v.optional(Reason),
+    dishCount: v.optional(Counter),
+  }),
   apply(tx, {orderId, lineId, qty}) {
     const named = billToAmend(tx, orderId);
+    checkSplitStands(tx, {orderId, lineId}, line => line.share);
     const units = tx.pin('units', () => {
       const line = lineOn(tx, named, lineId);
       return line.sentToKitchen
@@ -100,11 +120,8 @@ export const voidLine = {
       const saved = tx.save(
         checkDiscountLimit(tx, withLinesChanged(order, lines, mark)),
       );
-      withdrawLines(
-        tx,
-        saved,
-        lines.map(each => ({...each, ...mark})),
-      );
+      const voided = lines.map(each => ({...each, ...mark}));
+      withdrawLines(tx, saved, voidedDishes(tx, saved, voided));
     }
   },
 };

@@ -4,6 +4,7 @@ import {Id} from '../../limits.js';
 import {
   balanceCents,
   closedOrder,
+  isAmendable,
   isEditable,
   paidCents,
 } from '../../orders/status.js';
@@ -19,7 +20,8 @@ import {payableOrder} from './guards.js';
 const schema = v.object({orderId: Id, ...SEND_FIELDS});
 
 function checkedForSettling(tx, order) {
-  if (tx.isFresh && order.lines.length === 0) {
+  // A part that has lost all its items still has to close, for its split to end.
+  if (tx.isFresh && order.lines.length === 0 && !order.parentOrderId) {
     tx.refuse('emptyOrder', payingText.emptyOrder);
   }
   return prepareToSettle(tx, withStaffAdmitted(tx, order));
@@ -30,7 +32,7 @@ function checkedForSettling(tx, order) {
  * can still change their mind, and a look at the bill fires no held course.
  */
 export const readyToPay = (tx, order) =>
-  isEditable(order) ? sendOnPayment(tx, checkedForSettling(tx, order)) : order;
+  isAmendable(order) ? sendOnPayment(tx, checkedForSettling(tx, order)) : order;
 
 /** Closes a settled bill. What its payments differ from its total by is the cash rounding. */
 export function closeSettled(tx, order) {
@@ -48,6 +50,8 @@ export const beginSettling = {
         isSettling: true,
         settlingDeviceId: tx.change.deviceId ?? null,
       });
+    } else if (isAmendable(order)) {
+      prepareToSettle(tx, order);
     }
   },
 };

@@ -1,16 +1,16 @@
 import sumBy from 'lodash/sumBy.js';
 import {reportSurplus} from '../../conflicts/kitchenTickets.js';
+import {linesBeyond} from '../../conflicts/units.js';
 import {isSent} from '../../orders/lines.js';
 import {payableBillsOf, rootOf} from '../../splits/family.js';
 import {wholeUnits} from '../../splits/quantity.js';
+import {sharedQtyOf} from '../../splits/shares.js';
 import {billedLines} from '../../totals.js';
 import {withdrawLines} from '../ordering/index.js';
 
 /** The lines that no other bill of a split has a share in. */
 const ownLines = bill =>
-  !bill.parentOrderId || bill.splitMode === 'by item'
-    ? billedLines(bill).filter(line => !line.share)
-    : [];
+  billedLines(bill).filter(line => !sharedQtyOf(bill, line));
 
 const refundedUnits = (bill, {id}) =>
   sumBy(
@@ -18,12 +18,17 @@ const refundedUnits = (bill, {id}) =>
     item => (item.lineId === id ? wholeUnits(item) : 0),
   );
 
-const unitsDealtWith = (bill, line) =>
-  ownLines(bill).find(({id}) => id === line.id)?.qty ??
-  refundedUnits(bill, line);
+/** What a part's own void or refunds have withdrawn already. */
+const dealtWith = bill =>
+  billedLines(bill).map(line =>
+    sharedQtyOf(bill, line) ? {...line, qty: refundedUnits(bill, line)} : line,
+  );
+
+/** What is left of a dish that was once shared is a whole one to the kitchen. */
+const asDishes = lines => lines.map(line => ({...line, share: null}));
 
 const less = (lines, unitsOf) =>
-  lines
+  asDishes(lines)
     .map(line => ({...line, qty: line.qty - unitsOf(line)}))
     .filter(line => line.qty > 0);
 
@@ -44,8 +49,9 @@ export function withdrawFood(tx, bill) {
   const seemedLast = tx.pin('isLastPart', () => isLast);
   if (isLast) {
     const parts = payableBillsOf(root, getOrder);
-    const shared = less(billedLines(root), line =>
-      sumBy(parts, part => unitsDealtWith(part, line)),
+    const shared = linesBeyond(
+      asDishes(billedLines(root)),
+      parts.flatMap(dealtWith),
     );
     withdrawLines(tx, root, shared);
     // Its device still saw another part open, so it printed no ticket for these.

@@ -1,12 +1,16 @@
+import groupBy from 'lodash/groupBy.js';
 import omit from 'lodash/omit.js';
+import zip from 'lodash/zip.js';
 import * as v from 'valibot';
 import {splitText} from '../../../localization/split.js';
 import {Cents, Id, listUpTo, wholeNumber} from '../../limits.js';
 import {share} from '../../money.js';
 import {listOfLines} from '../../orders/lineSchema.js';
 import {blankOrder} from '../../orders/status.js';
+import {allot, lineDiscountCents} from '../../splits/allotment.js';
 import {splitObstacle} from '../../splits/family.js';
 import {SPLIT_MODES, splitBills} from '../../splits/index.js';
+import {billedLines} from '../../totals.js';
 import {SEND_FIELDS} from '../ordering/index.js';
 import {readyToPay} from '../paying/settling.js';
 
@@ -59,13 +63,33 @@ const NOT_INHERITED = [
   'otherReceiptNumbers',
 ];
 
+/** By the figures of each piece of a line, its share of that line's own discount. */
+function ownDiscounts(parent, bills) {
+  const pieces = groupBy(
+    bills.flatMap(bill => bill.totals.lines),
+    'id',
+  );
+  return new Map(
+    billedLines(parent).flatMap((line, index) =>
+      zip(
+        pieces[line.id],
+        share(
+          lineDiscountCents(parent, line, parent.totals.lines[index]),
+          pieces[line.id].map(piece => piece.discountCents),
+        ),
+      ),
+    ),
+  );
+}
+
 function childrenOf(tx, parent, plan) {
   const bills = plannedBills(tx, parent, plan);
   const guests = share(
     parent.guestCount,
     bills.map(() => 1),
   );
-  return bills.map(({lines, totals}, index) =>
+  const ownCents = ownDiscounts(parent, bills);
+  const children = bills.map(({lines, totals}, index) =>
     blankOrder(tx, {
       ...omit(parent, NOT_INHERITED),
       id: tx.derivedId(index + 1),
@@ -76,6 +100,9 @@ function childrenOf(tx, parent, plan) {
       lines,
       totals,
     }),
+  );
+  return children.map(child =>
+    allot(child, (_, figures) => ownCents.get(figures)),
   );
 }
 

@@ -1,7 +1,34 @@
 import * as v from 'valibot';
+import {splitText} from '../../../localization/split.js';
+import {figuresToKeep} from '../../keptFigures.js';
 import {Id} from '../../limits.js';
+import {priceOrder} from '../../pricing.js';
+import {withDiscountsApproved} from '../../splits/allotment.js';
 import {descendantsOf, undoObstacle} from '../../splits/family.js';
+import {billedLines, isBilled} from '../../totals.js';
 
+/** Priced as one, the bill could differ by cents from the sum of its amended parts. */
+function withItsFigures(bill) {
+  if (bill.parentOrderId) {
+    return bill;
+  }
+  const priced = priceOrder({...bill, keptFigures: null});
+  return {...bill, keptFigures: figuresToKeep(priced, bill.totals)};
+}
+
+/** A receipt number is never lost: the part that has one stays on record, as voided. */
+const ended = (tx, part, parent) =>
+  part.closed
+    ? {
+        ...part,
+        status: 'voided',
+        voidReason: splitText.undone,
+        voidedBy: tx.stamp(),
+        closedAt: part.closed.at,
+      }
+    : {...part, status: 'dropped', mergedInto: parent.id, payments: []};
+
+/** The parent already holds what its parts bill. It takes over their history too. */
 export const undoSplit = {
   schema: v.object({orderId: Id}),
   apply(tx, {orderId}) {
@@ -11,10 +38,20 @@ export const undoSplit = {
     if (obstacle) {
       tx.refuse('cannotUndoSplit', obstacle);
     }
-    const bills = descendantsOf(parent, getOrder);
-    tx.save({...parent, status: 'billing', childOrderIds: []});
-    for (const bill of bills) {
-      tx.save({...bill, status: 'dropped', mergedInto: parent.id});
+    const parts = descendantsOf(parent, getOrder);
+    const voided = parts
+      .flatMap(part => part.lines.filter(line => !isBilled(line)))
+      .map((line, index) => ({...line, id: tx.derivedId(`void${index}`)}));
+    const cancelled = parts.flatMap(part => (part.closed ? [] : part.payments));
+    tx.save({
+      ...withDiscountsApproved(withItsFigures(parent)),
+      status: 'billing',
+      childOrderIds: [],
+      lines: [...parent.lines, ...voided],
+      payments: [...parent.payments, ...cancelled],
+    });
+    for (const part of parts) {
+      tx.save({...ended(tx, part, parent), lines: billedLines(part)});
     }
   },
 };

@@ -1,10 +1,10 @@
 import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
-import {fractionOf} from '../../money.js';
 import {itemText} from '../../orders/lineText.js';
 import {wasSplit} from '../../orders/status.js';
 import {refundedCents} from '../../payments/records.js';
-import {discountOn, lineCents, unitCents} from '../../pricing.js';
+import {lineCents} from '../../pricing.js';
+import {lineDiscountCents} from '../../splits/allotment.js';
 import {billedLines} from '../../totals.js';
 import {addEntry} from '../figures.js';
 import {loggedDiscrepancies} from './discrepancies.js';
@@ -15,16 +15,6 @@ import {isSale} from './sale.js';
 
 const NAMING_FIELDS = ['receiptNumber', 'tableLabel', 'callNumber', 'part'];
 
-/** The part of a line's discount that is its own, and not its share of the bill's. */
-function ownDiscountCents(order, line, {grossCents, discountCents}) {
-  if (!order.discount || discountCents === 0) {
-    return discountCents;
-  }
-  const wholeCents = unitCents(line) * (line.unsplitQty ?? line.qty);
-  const offWhole = discountOn(wholeCents, line.discount);
-  return Math.min(discountCents, fractionOf(offWhole, grossCents, wholeCents));
-}
-
 function discounts(order) {
   if (!isSale(order) || order.totals.discountCents === 0) {
     return [];
@@ -32,7 +22,7 @@ function discounts(order) {
   const onLines = billedLines(order).map((line, index) => ({
     discount: line.discount,
     item: itemText(line),
-    cents: ownDiscountCents(order, line, order.totals.lines[index]),
+    cents: lineDiscountCents(order, line, order.totals.lines[index]),
   }));
   const onBill = {
     discount: order.discount,

@@ -1,0 +1,26 @@
+import {billedLines} from '../totals.js';
+import {rootOf} from './family.js';
+import {quantityOf, sumOfQuantities} from './quantity.js';
+
+const dishesIn = lines => {
+  const {num, den} = sumOfQuantities(lines.map(quantityOf));
+  return Math.ceil(num / den);
+};
+
+/**
+ * What lines that are not on a bill, but were or will be, mean to the kitchen and the stock:
+ * whole dishes. A share counts for one only if no other bill of the split has the rest of it.
+ */
+export function wholeDishes(tx, bill, lines) {
+  return lines.flatMap(line => {
+    if (!line.share) {
+      return line;
+    }
+    const root = rootOf(bill, id => tx.get('order', id));
+    const others = billedLines(root).filter(
+      ({originId}) => originId === line.originId,
+    );
+    const qty = dishesIn([...others, line]) - dishesIn(others);
+    return qty > 0 ? {...line, qty, share: null} : [];
+  });
+}

@@ -1,0 +1,130 @@
+import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
+import omit from 'lodash/omit.js';
+import sumBy from 'lodash/sumBy.js';
+import {addUp, billedLines, roundedTo} from '../totals.js';
+import {allot, lineDiscountCents, withAllotment} from './allotment.js';
+import {figuresPlus} from './figures.js';
+import {quantityFields, quantityOf, sumOfQuantities} from './quantity.js';
+
+// A split bill is the sum of its parts. This works it out from them alone, so that a change
+// which is taken back leaves no trace on it.
+
+const DISH = [
+  'unitPriceCents',
+  'modifiers',
+  'note',
+  'seat',
+  'course',
+  'sentToKitchen',
+  'isHeld',
+];
+const OF_A_PART = ['allotted', 'sharedQty', 'share'];
+
+const asGiven = discount => omit(discount, 'isAllotted');
+
+const isOneRate = discounts =>
+  discounts.every(
+    each => each?.type === 'pct' && each.value === discounts[0].value,
+  );
+
+/** One amount for several discounts, in the name of one that was given on a part. */
+function asAmount(discounts, value) {
+  const given = discounts.filter(Boolean);
+  const named = given.find(each => !each.isAllotted) ?? given[0];
+  return value > 0 ? {...asGiven(named), type: 'amount', value} : null;
+}
+
+const piecesOf = part =>
+  billedLines(part).map((line, index) => {
+    const figures = part.totals.lines[index];
+    const ownCents = lineDiscountCents(part, line, figures);
+    return {part, line, figures, ownCents, discount: line.discount};
+  });
+
+const billCentsOf = ({figures, ownCents}) => figures.discountCents - ownCents;
+
+const withBillDiscount = piece =>
+  billCentsOf(piece) > 0
+    ? {
+        ...piece,
+        ownCents: piece.figures.discountCents,
+        discount: asAmount(
+          [piece.discount, piece.part.discount],
+          piece.figures.discountCents,
+        ),
+      }
+    : piece;
+
+/** What the parts still share stays the bill's discount. Otherwise each one's goes on its lines. */
+function joinDiscounts(parts) {
+  const pieces = parts.flatMap(piecesOf);
+  const discounts = parts.map(part => part.discount);
+  if (isOneRate(discounts)) {
+    return {pieces, discount: asGiven(discounts[0])};
+  }
+  return discounts.every(
+    each => !each || (each.isAllotted && each.type === 'amount'),
+  )
+    ? {pieces, discount: asAmount(discounts, sumBy(pieces, billCentsOf))}
+    : {pieces: pieces.map(withBillDiscount), discount: null};
+}
+
+function joinPieces(pieces, id) {
+  const discounts = pieces.map(piece => piece.discount);
+  const ownCents = sumBy(pieces, 'ownCents');
+  const {qty, share} = quantityFields(
+    sumOfQuantities(pieces.map(({line}) => quantityOf(line))),
+  );
+  return {
+    ownCents,
+    figures: {...pieces.map(piece => piece.figures).reduce(figuresPlus), id},
+    line: {
+      ...omit(pieces[0].line, OF_A_PART),
+      id,
+      qty,
+      ...(share && {share}),
+      discount: isOneRate(discounts)
+        ? asGiven(discounts[0])
+        : asAmount(discounts, ownCents),
+    },
+  };
+}
+
+/** The pieces of a line are one line again, unless a part changed the dish. */
+const joinLines = pieces =>
+  Object.values(groupBy(pieces, ({line}) => `line ${line.id}`)).flatMap(ofId =>
+    Object.values(
+      groupBy(ofId, ({line}) => JSON.stringify(DISH.map(key => line[key]))),
+    ).map((alike, index) => {
+      const [{line, part}] = alike;
+      return joinPieces(alike, index ? `${line.id}.${part.part}` : line.id);
+    }),
+  );
+
+/** The split bill with the lines, discounts and figures that its parts now have. */
+export function rejoined(stored, parts) {
+  const parent = withAllotment(stored);
+  const {pieces, discount} = joinDiscounts(parts.map(withAllotment));
+  const all = joinLines(pieces);
+  const joined = keyBy(all, ({line}) => line.id);
+  const earlier = keyBy(billedLines(parent), 'id');
+  const inPlace = ({id, sharedQty}) =>
+    joined[id] ? {...joined[id].line, ...(sharedQty && {sharedQty})} : [];
+  const lines = [
+    ...parent.lines.flatMap(line => (line.voided ? line : inPlace(line))),
+    ...all.map(({line}) => line).filter(({id}) => !earlier[id]),
+  ];
+  const billed = billedLines({lines});
+  const totals = roundedTo(
+    addUp(
+      billed,
+      billed.map(({id}) => joined[id].figures),
+    ),
+    sumBy(parts, part => part.totals.totalCents),
+  );
+  const bill = {...parent, lines, discount, totals};
+  return parent.parentOrderId
+    ? allot(bill, ({id}) => joined[id].ownCents)
+    : bill;
+}
