@@ -6,7 +6,7 @@ import Text from 'common/Text';
 import Totals from 'common/Totals';
 import BillLine from 'components/Payment/BillLine';
 import {billTime} from 'domain/history';
-import {countedGuests} from 'domain/orders/guests';
+import {guestsOnBill} from 'domain/orders/guests';
 import {wasSplit} from 'domain/orders/status';
 import {handBackText} from 'domain/payments/records';
 import {billsText} from 'localization/bills';
@@ -42,7 +42,7 @@ function Circumstances({order}) {
   const device = useRecord('device', order.closed?.deviceId);
   const facts = [
     format.dateTime(billTime(order)),
-    countedGuests(order) && orderText.guests(order.guestCount),
+    guestsOnBill(order) && orderText.guests(guestsOnBill(order)),
     order.waiterName && billsText.servedBy(order.waiterName),
     device && billsText.closedOn(`${device.name} (${device.letter})`),
   ];

@@ -1,7 +1,7 @@
 import {shallowEqual, useSelector} from 'react-redux';
 import {useNow} from 'common/useNow';
 import {minutesBetween} from 'domain/calendar';
-import {countedGuests} from 'domain/orders/guests';
+import {guestsOnBill} from 'domain/orders/guests';
 import {orderTitle} from 'domain/orders/names';
 import {isOpen} from 'domain/orders/status';
 import {commonText, dotted, orderStatusText} from 'localization/common';
@@ -28,7 +28,7 @@ function selectHeading(state, now) {
   return {
     title: orderTitle(order, settings),
     subtitle: dotted(
-      countedGuests(order) && orderText.guests(order.guestCount),
+      guestsOnBill(order) && orderText.guests(guestsOnBill(order)),
       minutes,
       !isOpen(order) && orderStatusText[order.status],
     ),

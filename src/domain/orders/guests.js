@@ -1,4 +1,5 @@
 import {seatsOf} from '../splits/draft.js';
+import {sharedQtyOf} from '../splits/shares.js';
 
 /** How many guests there are, if anyone counted them. The usual number is only a guess. */
 export const countedGuests = order =>
@@ -13,5 +14,7 @@ export function guestsOnBill(bill) {
   if (!bill.parentOrderId) {
     return countedGuests(bill);
   }
-  return (bill.splitMode === 'by item' && seatsOf(bill).length) || null;
+  const own = bill.lines.filter(line => !sharedQtyOf(bill, line));
+  const isBySeat = bill.splitMode === 'by item' && !bill.guestsUncounted;
+  return (isBySeat && seatsOf({lines: own}).length) || null;
 }

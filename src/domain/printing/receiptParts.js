@@ -2,7 +2,7 @@ import {dotted} from '../../localization/common.js';
 import {orderText} from '../../localization/ordering.js';
 import {receiptText} from '../../localization/printing.js';
 import {totalsText} from '../../localization/totals.js';
-import {countedGuests} from '../orders/guests.js';
+import {guestsOnBill} from '../orders/guests.js';
 import {orderTitle} from '../orders/names.js';
 import {balanceCents, hasPayments, isOpen} from '../orders/status.js';
 import {handBack, standingPayments} from '../payments/records.js';
@@ -26,13 +26,13 @@ export function serviceRows(order, {settings}) {
       ? orderTitle(order, settings)
       : order.part && receiptText.part(order.part);
   const showsGuests =
-    isSeated && settings['receipt.showGuests'] && countedGuests(order);
+    isSeated && settings['receipt.showGuests'] && guestsOnBill(order);
   const showsWaiter = settings['receipt.showStaff'] && order.waiterName;
   return [
     order.callNumber
       ? heading(place)
       : centred(
-          dotted(place, showsGuests && orderText.guests(order.guestCount)),
+          dotted(place, showsGuests && orderText.guests(guestsOnBill(order))),
         ),
     showsWaiter && centred(receiptText.servedBy(order.waiterName)),
   ];
@@ -95,10 +95,10 @@ export const moneyRows = (order, {format}) => [
 /** Rounded up, so that the guests' shares cover the bill. */
 export const perGuestRow = (order, {settings, format}) =>
   settings['receipt.perGuest'] &&
-  countedGuests(order) > 1 &&
-  textRow(receiptText.perGuest(order.guestCount), {
+  guestsOnBill(order) > 1 &&
+  textRow(receiptText.perGuest(guestsOnBill(order)), {
     amount: format.amount(
-      Math.ceil(order.totals.totalCents / order.guestCount),
+      Math.ceil(order.totals.totalCents / guestsOnBill(order)),
     ),
   });
 

@@ -85,9 +85,10 @@ test('a split bill’s receipt shows its share', () => {
   const till = tillWith({pasta: 1, wine: 1});
   const [, second] = split(till, byItem({pasta: [1, 0, 0], wine: [1, 1, 1]}));
   const receipt = receiptOf(pay(till, second.id), printContextOf(till));
-  expect(rowsMatching(receipt, /bill|Wine|Pasta|tax|Total/)).toEqual([
-    'T1 · bill 2 · 1 guest',
-    '1/3 Wine 6.67',
+  expect(rowsMatching(receipt, /bill|Wine|Pasta|share|tax|Total/)).toEqual([
+    'T1 · bill 2',
+    '1× Wine 20.00',
+    'Your share, 1 of 3 6.67',
     'Alcohol tax 8% 0.53',
     'Total $7.20',
   ]);

@@ -8,7 +8,7 @@ import {ticketText} from '../../localization/printing.js';
 import {dishName, sharedNames} from '../menu/naming.js';
 import {courseOf, coursePlace} from '../orders/courses.js';
 import {modifierNames, quantityText} from '../orders/lineText.js';
-import {countedGuests} from '../orders/guests.js';
+import {guestsOnBill} from '../orders/guests.js';
 import {orderTitle} from '../orders/names.js';
 import {lineCents} from '../pricing.js';
 import {centred, documentOf, heading, textRow} from './document.js';
@@ -76,7 +76,7 @@ function ticketOf({order, banner, station}, lines, context) {
     ticketText.stations[station],
     orderTitle(order, settings),
   ];
-  const guests = countedGuests(order) && orderText.guests(order.guestCount);
+  const guests = guestsOnBill(order) && orderText.guests(guestsOnBill(order));
   const takers = uniq(lines.map(line => line.orderedBy ?? order.waiterName));
   return documentOf(ticketText.title(name, title), [
     banner,

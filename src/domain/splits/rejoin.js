@@ -91,16 +91,21 @@ function joinPieces(pieces, id) {
   };
 }
 
-/** The pieces of a line are one line again, unless a part changed the dish. */
-const joinLines = pieces =>
-  Object.values(groupBy(pieces, ({line}) => `line ${line.id}`)).flatMap(ofId =>
-    Object.values(
-      groupBy(ofId, ({line}) => JSON.stringify(DISH.map(key => line[key]))),
-    ).map((alike, index) => {
-      const [{line, part}] = alike;
-      return joinPieces(alike, index ? `${line.id}.${part.part}` : line.id);
+/** The pieces of a line are one line again, unless a part changed the dish. That one needs an id. */
+function joinLines(pieces) {
+  const byId = groupBy(pieces, ({line}) => `line ${line.id}`);
+  const taken = new Set(pieces.map(({line}) => line.id));
+  const freeId = (id, count = 2) =>
+    taken.has(`${id}~${count}`) ? freeId(id, count + 1) : `${id}~${count}`;
+  const dishOf = ({line}) => JSON.stringify(DISH.map(key => line[key]));
+  return Object.values(byId).flatMap(ofId =>
+    Object.values(groupBy(ofId, dishOf)).map((alike, index) => {
+      const id = index === 0 ? ofId[0].line.id : freeId(ofId[0].line.id);
+      taken.add(id);
+      return joinPieces(alike, id);
     }),
   );
+}
 
 /** The split bill with the lines, discounts and figures that its parts now have. */
 export function rejoined(stored, parts) {

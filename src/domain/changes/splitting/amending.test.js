@@ -7,6 +7,7 @@ import {
   totalOf,
 } from '../../../../test/ordering.js';
 import {itemText} from '../../orders/lineText.js';
+import {noFigures} from '../../reports/figures.js';
 import {logPostings} from '../../reports/postings/logs.js';
 import {billedLines} from '../../totals.js';
 
@@ -249,9 +250,11 @@ describe.each([
 describe('a shared dish', () => {
   const voidsOf = till =>
     till.list('order').flatMap(order => {
-      const figures = {voids: []};
+      const figures = noFigures();
       logPostings(order).forEach(({post}) => post(figures));
-      return figures.voids.map(({item, cents}) => `${item} ${cents}`);
+      return (figures.logs.voids ?? []).map(
+        ({item, cents}) => `${item} ${cents}`,
+      );
     });
 
   test('reaches the kitchen and the stock when its last share is voided', () => {
