@@ -2,6 +2,7 @@ import {BILL, pay, split, tillWith} from '../../../test/bills.js';
 import {printContextOf, rowsMatching, rowsOf} from '../../../test/documents.js';
 import {createRandom} from '../../../test/random.js';
 import {randomSettings} from '../../../test/randomSettings.js';
+import {refund} from '../../../test/refunding.js';
 import {receiptOf, refundSlipOf} from './receipts.js';
 import {WORDING_KEYS} from './wording.js';
 
@@ -12,14 +13,6 @@ function slipOn(till, index = 0) {
   const order = till.order('bill');
   return refundSlipOf(order, order.refunds[index], printContextOf(till));
 }
-
-const refund = (till, fields) =>
-  till.make('refund.give', {
-    ...BILL,
-    refundId: `r${till.changes.length}`,
-    reason: 'Cold',
-    ...fields,
-  });
 
 const voidBill = till =>
   till.make('bill.void', {...BILL, reason: 'Error'}, {confirmed: ['handBack']});
@@ -66,7 +59,8 @@ describe('what was issued keeps its wording', () => {
   test('a wording holds every setting that a receipt or a slip reads', () => {
     const till = tillWith({pasta: 2});
     pay(till, 'bill');
-    const order = refund(till, {lines: [{lineId: 'pasta', qty: 1}]});
+    refund(till, {lines: [{lineId: 'pasta', qty: 1}]});
+    const order = till.order('bill');
     const read = new Set();
     const settings = new Proxy(till.settings, {
       get: (all, key) => read.add(key) && all[key],
@@ -99,6 +93,21 @@ describe('what was issued keeps its wording', () => {
       'Receipt · A-000001',
       'Tax invoice · A-000002',
     ]);
+  });
+
+  test('a paid part keeps its table and waiter when the others move on', () => {
+    const till = tillWith({pasta: 1});
+    const [paid, open] = split(till, {mode: 'equal', count: 2});
+    pay(till, paid.id);
+    const issued = receiptOn(till, paid.id);
+    till.make('order.move', {orderId: open.id, tableId: 't2'});
+    till.put('table', {...till.get('table', 't1'), label: 'Window'});
+    till.put('staff', {...till.get('staff', 'mia'), name: 'Noor'});
+    pay(till, open.id);
+    refund(till, {orderId: paid.id, amountCents: 100});
+    expect(rowsOf(receiptOn(till, paid.id))).toEqual(
+      expect.arrayContaining(rowsOf(issued)),
+    );
   });
 
   test('a bill does that is reopened, paid again and voided', () => {
@@ -166,6 +175,18 @@ describe('the money on a receipt', () => {
       'Card 10.60',
       'Refunded, Card -3.00',
       'Handed back, Card -7.60',
+    ]);
+  });
+
+  test('a slip for a part of an equal split lists the share that goes back', () => {
+    const till = tillWith({pasta: 1, wine: 1});
+    const [{id: orderId}] = split(till, {mode: 'equal', count: 2});
+    pay(till, orderId);
+    const given = refund(till, {orderId, lines: [{lineId: 'wine', qty: 1}]});
+    const slip = refundSlipOf(till.order(orderId), given, printContextOf(till));
+    expect(rowsMatching(slip, /Wine|Pasta|share|Adjusted|Subtotal/)).toEqual([
+      expect.stringMatching(/^(1\/2|½).* Wine 10.00$/),
+      'Subtotal 10.00',
     ]);
   });
 

@@ -1,4 +1,5 @@
 import keyBy from 'lodash/keyBy.js';
+import omit from 'lodash/omit.js';
 import sumBy from 'lodash/sumBy.js';
 import {dotted} from '../../localization/common.js';
 import {receiptText} from '../../localization/printing.js';
@@ -78,7 +79,8 @@ function refundedRows(order, {lines: items, totals}, context) {
   const lines = order.lines
     .filter(({id}) => refunded[id])
     .map(line => ({
-      ...line,
+      // What goes back is listed as it is, not as a share of the table's order.
+      ...omit(line, ['sharedQty', 'unsplitQty']),
       grossCents: figures[line.id]?.grossCents ?? 0,
       ...refunded[line.id],
     }));

@@ -2,18 +2,10 @@ import sumBy from 'lodash/sumBy.js';
 import times from 'lodash/times.js';
 import {BILL, pay, tillWith} from '../../../test/bills.js';
 import {createRandom} from '../../../test/random.js';
+import {one, refund, request} from '../../../test/refunding.js';
 import {planRefund} from './index.js';
 import {refundableCents, refundableQty} from './remaining.js';
 
-const request = (till, fields) => ({
-  ...BILL,
-  refundId: `r${till.changes.length}`,
-  reason: 'Cold',
-  ...fields,
-});
-const refund = (till, fields) =>
-  till.make('refund.give', request(till, fields)).refunds.at(-1);
-const one = lineId => ({lines: [{lineId, qty: 1}]});
 const noteOn = (till, fields) =>
   planRefund(till.order('bill'), fields, {format: till.format}).note;
 

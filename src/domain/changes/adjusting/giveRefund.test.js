@@ -6,21 +6,13 @@ import {
   split,
   tillWith,
 } from '../../../../test/bills.js';
+import {one, refund, request} from '../../../../test/refunding.js';
 import {settingEffect} from '../../../../test/settingEffect.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-const request = (till, fields) => ({
-  ...BILL,
-  refundId: `r${till.changes.length}`,
-  reason: 'Cold',
-  ...fields,
-});
-const refund = (till, fields) =>
-  till.make('refund.give', request(till, fields)).refunds.at(-1);
 const refusalOf = (till, fields) =>
   till.attempt('refund.give', request(till, fields)).refusal.message;
-const one = lineId => ({lines: [{lineId, qty: 1}]});
 
 function paidByCard(items, options) {
   const till = tillWith(items, options);
