@@ -84,7 +84,7 @@ test('one payment becomes two while new guests sit at the table @settling', asyn
   await button(page, 'Done').click();
 
   await expect(billDetail(page)).toContainText('Card 64.00 → Card 40.00');
-  await expect(billDetail(page)).toContainText('PaidSynced');
+  await expect(billDetail(page)).toContainText('EditedPaid');
   const [bill] = await billsOnServer(outlet, 1);
   expect(bill.receiptNumber).toBe('A-000001');
   expect(bill.payments.map(each => each.amountCents)).toEqual([4000, 2400]);
@@ -131,7 +131,8 @@ test('offline, a bill is found and voided, with what to hand back @settling', as
   await expect(billDetail(page)).toContainText('Voided: Entered by mistake');
 
   await page.context().setOffline(false);
-  await expect(billRows(page)).toContainText(['VoidedSynced']);
+  await expect(billRows(page)).toContainText(['Voided']);
+  await expect(billRows(page)).not.toContainText(['Pending']);
   await billsOnServer(outlet, 1, 'voided');
 });
 
@@ -193,7 +194,7 @@ test('bills that the device does not hold come from the server in pages, and can
   }).toPass({intervals: [100]});
   await billRow(page, 'Z-000001').click();
   await editPayments(page, {1: {method: 'Cash'}}, 'Wrong method');
-  await expect(billRow(page, 'Z-000001')).toContainText('CashEditedPaidSynced');
+  await expect(billRow(page, 'Z-000001')).toContainText(/CashEditedPaid\d/);
 });
 
 test('a cashier who may see no bills gets them with a manager’s PIN @settling', async ({

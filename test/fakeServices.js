@@ -31,6 +31,7 @@ export function createFakeServices({name, ...overrides} = {}) {
     faults: [],
   };
   const watchers = new Set();
+  const copies = new Map();
   let secret = null;
   let lastId = 0;
   return {
@@ -41,6 +42,10 @@ export function createFakeServices({name, ...overrides} = {}) {
       set: async value => (secret = value),
       clear: async () => (secret = null),
     },
+    counterCopy: {
+      get: async key => copies.get(key),
+      set: async (key, text) => copies.set(key, text),
+    },
     soleInstance: {acquire: async () => true},
     clock: {now: () => Date.now()},
     ids: {next: () => `${prefix}-${(lastId += 1)}`},
@@ -49,6 +54,7 @@ export function createFakeServices({name, ...overrides} = {}) {
       locale: 'en-US',
       timeZone: 'UTC',
       defaultServerUrl: 'http://localhost',
+      storageRisks: async () => ({}),
       vibrate: () => seen.vibrations.push(true),
     },
     network: {

@@ -18,14 +18,14 @@ export async function sellSoup(device, orderId, tableId) {
 }
 
 /** Another device pays the bill while this one is offline, and then this one does too. */
-export async function payTwice(device, other, orderId) {
+export async function payTwice(device, other, orderId, paymentId = 'again') {
   await other.until(state => selectOrder(state, orderId));
   await device.synced();
   device.setOffline(true);
   await other.make('payment.take', cardPayment(orderId));
   await device.make('payment.take', {
     ...cardPayment(orderId),
-    paymentId: 'again',
+    paymentId,
   });
   await other.synced();
   device.setOffline(false);

@@ -9,7 +9,7 @@ export const sheet = page => page.getByRole('dialog');
 /** The rail, or on a phone the drawer, which this opens. */
 async function rail(page) {
   const items = page.getByRole('navigation', {name: 'Screens'});
-  const opener = button(page, 'Open navigation');
+  const opener = button(page, /^Open navigation/);
   await expect(items.or(opener).first()).toBeVisible();
   if (!(await items.isVisible())) {
     await opener.click();

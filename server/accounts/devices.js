@@ -37,6 +37,7 @@ export async function admitDevice(ledger, asked) {
   const id = asked.id ?? newId();
   const known = devices.find(device => device.id === id);
   const device = {
+    ...(known?.backlog && {backlog: known.backlog}),
     id,
     name: asked.name || known?.name || serverText.deviceUnnamed,
     letter: known?.letter ?? freeLetter(ledger, devices, asked.letter),
@@ -56,6 +57,16 @@ export const renameDevice = (context, {outletId, deviceId}, name) =>
     ledger.put('device', deviceId, device);
     return device;
   });
+
+/** Remembers that a device came with bills that had waited, and how many it has yet to send. */
+export async function noteBacklog(ledger, {deviceId, backlog, more}) {
+  const device = await ledger.read('device', deviceId);
+  const unfinished = device?.backlog?.isSent === false && device.backlog;
+  if (device && !(unfinished && more)) {
+    const noted = {...(unfinished || backlog), at: ledger.now, isSent: !more};
+    ledger.put('device', deviceId, {...device, backlog: noted});
+  }
+}
 
 export async function listDevices(db, outletId) {
   const activity = await db

@@ -60,6 +60,7 @@ export async function accountRoutes(app, {context}) {
 
   app.get('/devices', async ({session}) => ({
     devices: await listDevices(db, session.outletId),
+    now: context.clock.now(),
   }));
 
   app.put(

@@ -3,6 +3,7 @@ import {joinDoubledOrders} from '../../src/domain/conflicts/doubledTable.js';
 import {isId} from '../../src/domain/limits.js';
 import {movedStock} from '../../src/domain/sync/stock.js';
 import {serverText} from '../../src/localization/server.js';
+import {noteBacklog} from '../accounts/devices.js';
 import {meanwhile} from '../database/meanwhile.js';
 import {writeTogether} from '../database/together.js';
 import {auditTrailWrites} from '../records/auditTrail.js';
@@ -88,6 +89,10 @@ async function applyBatch(ledger, {outcomes, tablesToJoin}, batch) {
     results.push({id: change.id, status, ...outcome.refusal});
     namedOrderIds(change).forEach(id => id && touched.push(['order', id]));
     touched.push(...outcome.touched);
+  }
+  if (batch.backlog) {
+    await noteBacklog(ledger, batch);
+    touched.push(['device', batch.deviceId]);
   }
   const entries = await entriesOf(ledger, touched);
   const occupied = entries.map(occupiedTable).filter(Boolean);

@@ -1,4 +1,9 @@
+import difference from 'lodash/difference.js';
+import uniq from 'lodash/uniq.js';
+import {billsWithListedMoney} from '../../src/domain/conflicts/attention.js';
 import {
+  isOrder,
+  orderRows,
   readConsistently,
   selectLive,
   selectRecords,
@@ -25,6 +30,15 @@ export async function readPage(db, {outletId, seq}, since) {
   return {rows, cursor: more ? last : Math.max(last, seq), more};
 }
 
+function listedBills(db, outletId, live) {
+  const entries = live
+    .filter(({kind}) => kind === 'attention')
+    .map(({json}) => JSON.parse(json));
+  const openIds = live.filter(isOrder).map(({id}) => id);
+  const ids = difference(uniq(billsWithListedMoney(entries)), openIds);
+  return orderRows(db, outletId, ids);
+}
+
 /** All that a new device needs, and the cursor from which it goes on. */
 export const readSnapshot = (database, outletId) =>
   readConsistently(database, async db => {
@@ -34,5 +48,6 @@ export const readSnapshot = (database, outletId) =>
       .where('outlet_id', '=', outletId)
       .executeTakeFirstOrThrow();
     const live = await selectLive(db, outletId).execute();
-    return {rows: await withFamilies(db, outletId, live), ...counter};
+    const rows = [...live, ...(await listedBills(db, outletId, live))];
+    return {rows: await withFamilies(db, outletId, rows), ...counter};
   });

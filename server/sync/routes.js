@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {LIMITS} from '../../src/domain/limits.js';
+import {Counter, Instant, LIMITS} from '../../src/domain/limits.js';
 import {serverText} from '../../src/localization/server.js';
 import {createBatcher} from '../database/batcher.js';
 import {ApiError} from '../http/errors.js';
@@ -20,6 +20,7 @@ const Batch = v.object({
   changes: listOfAtMost(LIMITS.changesPerBatch),
   more: v.nullish(v.boolean()),
   epoch: v.nullish(v.number()),
+  backlog: v.nullish(v.object({bills: Counter, since: Instant})),
 });
 
 export async function syncRoutes(app, {context}) {

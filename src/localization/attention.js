@@ -147,6 +147,16 @@ export const attentionEntryText = {
   }),
 };
 
+/** By the type of an entry: what the till that handled the money is told at once. */
+export const moneyAlertText = {
+  payment: (bill, {methodName, amountCents, tipCents}, {money}) =>
+    `${bill} was paid or changed on another device first. The ${methodName} ${money(amountCents + tipCents)} taken here is on no bill: give it back unless the guest owes more.`,
+  discrepancy: (bill, {amounts}, format) =>
+    `${bill} was changed on another device first. That leaves ${discrepancyText.amounts(amounts, format)}: put it right with the guest.`,
+  unapplied: (bill, {amountCents}, {money}) =>
+    `${money(amountCents)} did not go towards ${bill}, as another device was first. Check what is still due.`,
+};
+
 export const attentionText = {
   title: 'Needs attention',
   emptyTitle: 'Nothing needs attention',
@@ -156,6 +166,18 @@ export const attentionText = {
   done: 'Done',
   handedBack: 'Handed back',
   keep: 'Keep the money',
+  recovered: 'Put right',
+  withdrawn: 'No money moved',
+  accept: 'Accept the difference',
+  findLater:
+    'If the guest returns, search Bills for the receipt number or the amount, and deal with it there.',
+  resolve: 'Resolve',
+  later: 'Leave it for a manager',
+  besidesChange: amount => `besides the change of ${amount}`,
+  changedFirst:
+    'Another device changed this bill first, so it has no receipt yet.',
+  paidElsewhere: 'Paid on another device',
+  paidTwice: method => `Already paid elsewhere. Give back ${method}`,
   putTowards: 'Put towards a bill',
   chooseBill: 'Which bill does it pay?',
   noOpenBills: 'No bill has anything due.',

@@ -23,6 +23,7 @@ export const billsText = {
 
   pending: 'Pending',
   refunded: 'Refunded',
+  overpaid: 'Overpaid',
   edited: 'Edited',
   due: amount => `${amount} due`,
 
@@ -41,6 +42,11 @@ export const billsText = {
   overpayments: 'Overpayments',
   overpaymentsHint:
     'Taken on another device after this bill was settled. They are not part of its total.',
+  discrepancies: 'Drawer differences',
+  discrepanciesHint:
+    'Money that moved while another device changed this bill. It is not part of its total.',
+  alsoPrintedAs: numbers =>
+    `Another device gave it receipt ${numbers.join(', ')}.`,
   refunds: 'Refunds',
   refund: (method, amount, reason) => `${method} ${amount}: ${reason}`,
   printRefund: amount => `Print the slip for the refund of ${amount}`,

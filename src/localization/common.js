@@ -14,6 +14,7 @@ export const commonText = {
   retry: 'Try again',
   loading: 'Loading',
   openMenu: 'Open navigation',
+  openMenuFor: count => `Open navigation (${count} to attend to)`,
   search: 'Search',
   clearSearch: 'Clear search',
   choose: 'Choose…',
@@ -33,7 +34,10 @@ export const commonText = {
   synced: 'Synced',
   syncing: 'Syncing',
   offline: 'Offline',
-  offlineWaiting: count => `Offline – ${counted(count, 'change')} waiting`,
+  offlineWaiting: count =>
+    count === 0
+      ? 'Offline – you can keep selling'
+      : `Offline – ${counted(count, 'change')} waiting`,
   from: 'From',
   to: 'To',
   otherDates: 'Other dates',

@@ -8,16 +8,14 @@ import Scroller from 'common/Scroller';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
 import {navigationText} from 'localization/navigation';
+import {selectAttentionCount} from 'store/attention/selectors';
 import {selectStaff} from 'store/session/selectors';
 import {staffLeft} from 'store/session/slice';
-import {selectOpenAttention} from 'store/sync/selectors';
 import {colors, spacing} from 'theme';
 import {version} from '../../package.json';
 import {isDrawerOpen} from './drawerState';
 import RailItem from './RailItem';
 import {ROUTES} from './routes';
-
-const selectAttentionCount = state => selectOpenAttention(state).length;
 
 export default function Rail({state, navigation}) {
   const {isPhone} = useLayout();

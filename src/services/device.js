@@ -4,5 +4,6 @@ import {deviceBasics} from './deviceBasics';
 export const device = {
   ...deviceBasics,
   name: () => getDeviceName(),
+  storageRisks: async () => ({}),
   defaultServerUrl: null,
 };

@@ -4,11 +4,26 @@ import {deviceBasics} from './deviceBasics';
 // In this order, since Android also calls itself Linux, and an iPad a Mac.
 const SYSTEMS = ['Android', 'iPad', 'iPhone', 'Windows', 'Mac', 'Linux'];
 
+const NUMERIC_HOST = /^(\d+\.){3}\d+$/;
+
+async function storageRisks() {
+  const {origin, hostname} = window.location;
+  const isInstalled = window.matchMedia('(display-mode: standalone)').matches;
+  return {
+    address: origin,
+    // `navigator.storage` exists only in a secure context.
+    mayBeCleared: !isInstalled && !(await navigator.storage?.persisted()),
+    addressMayChange:
+      NUMERIC_HOST.test(hostname) && !hostname.startsWith('127.'),
+  };
+}
+
 export const device = {
   ...deviceBasics,
   name: async () =>
     deviceText.browser(
       SYSTEMS.find(system => navigator.userAgent.includes(system)),
     ),
+  storageRisks,
   defaultServerUrl: window.location.origin,
 };

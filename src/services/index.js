@@ -1,3 +1,4 @@
+import {counterCopy} from './counterCopy';
 import {createCrashReports} from './crashReports';
 import {device} from './device';
 import {ids} from './ids';
@@ -15,6 +16,7 @@ export function createServices() {
   const crashReports = createCrashReports();
   return {
     clock: {now: () => Date.now()},
+    counterCopy,
     crashReports,
     device,
     ids,

@@ -1,4 +1,6 @@
 import {adminReducer} from './admin/slice';
+import {attentionReducer} from './attention/slice';
+import {historyReducer} from './history/slice';
 import {watchSettling} from './payment/sagas';
 import {paymentReducer} from './payment/slice';
 import {watchPrintQueue} from './printing/queue';
@@ -26,6 +28,8 @@ export const REDUCERS = {
   admin: adminReducer,
   register: registerReducer,
   payment: paymentReducer,
+  history: historyReducer,
+  attention: attentionReducer,
   settingDefaults: settingDefaultsReducer,
 };
 

@@ -1,10 +1,12 @@
+import {useEffect} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import Button from 'common/Button';
 import EmptyState from 'common/EmptyState';
 import Screen from 'common/Screen';
 import ScreenHeader from 'common/ScreenHeader';
 import {attentionText} from 'localization/attention';
+import {alertsNoted} from 'store/attention/slice';
 import {useFlow} from 'store/hooks';
 import {goHome} from 'store/register/sagas';
 import {selectOpenAttention} from 'store/sync/selectors';
@@ -14,6 +16,10 @@ import AttentionEntry from './AttentionEntry';
 export default function Attention() {
   const run = useFlow();
   const entries = useSelector(selectOpenAttention);
+  const dispatch = useDispatch();
+  useEffect(() => {
+    dispatch(alertsNoted(entries.map(({id}) => id)));
+  }, [dispatch, entries]);
   return (
     <Screen>
       <ScreenHeader title={attentionText.title} />

@@ -1,79 +1,76 @@
-import {useState} from 'react';
 import Button from 'common/Button';
 import Card from 'common/Card';
 import Row from 'common/Row';
 import Text from 'common/Text';
 import {attentionEntryText, attentionText} from 'localization/attention';
 import {dotted} from 'localization/common';
-import {showEntryBill} from 'store/attention/sagas';
-import {useFlow, useFormat, useOrderTitle, usePerform} from 'store/hooks';
-import BillChooser from './BillChooser';
+import {leaveMoney, resolveEntry, showEntryBill} from 'store/attention/sagas';
+import {useFlow, useFormat, useOrderTitle} from 'store/hooks';
+import {DiscrepancyActions, KeptPaymentActions} from './MoneyActions';
+
+const MONEY = {
+  payment: {Actions: KeptPaymentActions, leave: attentionText.keep},
+  discrepancy: {Actions: DiscrepancyActions, leave: attentionText.accept},
+};
+
+export const useEntryText = entry =>
+  attentionEntryText[entry.type](entry, useFormat());
 
 export default function AttentionEntry({entry}) {
   const run = useFlow();
-  const perform = usePerform();
-  const format = useFormat();
-  const titleOf = useOrderTitle();
-  const [isChoosing, setChoosing] = useState(false);
-  const {title, happened, advice} = attentionEntryText[entry.type](
-    entry,
-    format,
-  );
-  const facts = [
-    entry.bill && titleOf(entry.bill),
-    entry.bill?.receiptNumber,
-    entry.staffName,
-    format.dateTime(entry.at),
-  ];
-  const resolve = (resolution, billId) => {
-    setChoosing(false);
-    perform('attention.resolve', {attentionId: entry.id, resolution, billId});
-  };
+  const {title} = useEntryText(entry);
   return (
     <Card role="group" aria-label={title} title={title}>
-      <Text variant="small" tone="muted">
-        {dotted(...facts)}
-      </Text>
-      <Text>{happened}</Text>
-      <Text variant="label">{advice}</Text>
-      <Row wrap>
-        {entry.type === 'payment' ? (
-          <>
-            <Button
-              variant="navy"
-              title={attentionText.handedBack}
-              onPress={() => resolve('handed back')}
-            />
-            <Button
-              title={attentionText.putTowards}
-              onPress={() => setChoosing(true)}
-            />
-            <Button
-              title={attentionText.keep}
-              onPress={() => resolve('seen')}
-            />
-          </>
-        ) : (
-          <Button
-            variant="navy"
-            title={attentionText.done}
-            onPress={() => resolve('seen')}
-          />
-        )}
+      <EntryBody entry={entry}>
         {entry.orderId ? (
           <Button
             title={attentionText.showBill}
             onPress={() => run(showEntryBill, entry)}
           />
         ) : null}
-      </Row>
-      {isChoosing && (
-        <BillChooser
-          entry={entry}
-          onChoose={billId => resolve('applied', billId)}
-          onClose={() => setChoosing(false)}
-        />
-      )}
+      </EntryBody>
     </Card>
+  );
+}
+
+/** What happened and what to do. Children are further buttons. */
+export function EntryBody({entry, children}) {
+  const run = useFlow();
+  const format = useFormat();
+  const titleOf = useOrderTitle();
+  const {happened, advice} = useEntryText(entry);
+  const money = MONEY[entry.type];
+  const facts = [
+    entry.bill && titleOf(entry.bill),
+    entry.bill?.receiptNumber,
+    entry.staffName,
+    format.dateTime(entry.at),
+  ];
+  return (
+    <>
+      <Text variant="small" tone="muted">
+        {dotted(...facts)}
+      </Text>
+      <Text>{happened}</Text>
+      <Text variant="label">{advice}</Text>
+      <Row wrap>
+        {money ? (
+          <>
+            <money.Actions entry={entry} />
+            <Button
+              title={money.leave}
+              onPress={() => run(leaveMoney, entry)}
+            />
+          </>
+        ) : (
+          <Button
+            variant="navy"
+            title={attentionText.done}
+            onPress={() => run(resolveEntry, entry, 'seen')}
+          />
+        )}
+        {children}
+      </Row>
+    </>
   );
 }

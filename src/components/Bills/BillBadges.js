@@ -2,12 +2,9 @@ import {useSelector} from 'react-redux';
 import Badge from 'common/Badge';
 import OrderStatusBadge from 'common/OrderStatusBadge';
 import Row from 'common/Row';
+import {isStillKept} from 'domain/conflicts/resolveAttention';
 import {billsText} from 'localization/bills';
-import {commonText} from 'localization/common';
 import {selectIsWaiting} from 'store/sync/selectors';
-
-const SYNCED = {title: commonText.synced, icon: 'cloud'};
-const PENDING = {title: billsText.pending, icon: 'cloud-upload', tone: 'amber'};
 
 export default function BillBadges({order}) {
   const isWaiting = useSelector(state => selectIsWaiting(state, order.id));
@@ -18,8 +15,13 @@ export default function BillBadges({order}) {
       {order.refunds.length > 0 && (
         <Badge title={billsText.refunded} tone="amber" />
       )}
-      <OrderStatusBadge status={order.status} />
-      <Badge {...(isWaiting ? PENDING : SYNCED)} />
+      {order.overpayments.some(isStillKept) && (
+        <Badge title={billsText.overpaid} tone="amber" />
+      )}
+      {order.status !== 'dropped' && <OrderStatusBadge status={order.status} />}
+      {isWaiting && (
+        <Badge title={billsText.pending} icon="cloud-upload" tone="amber" />
+      )}
     </Row>
   );
 }

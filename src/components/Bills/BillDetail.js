@@ -15,6 +15,7 @@ import {orderText} from 'localization/ordering';
 import {useFormat, useRecord} from 'store/hooks';
 import {spacing} from 'theme';
 import BillBadges from './BillBadges';
+import MoneyBesideBill from './MoneyBesideBill';
 import MoneyTrail from './MoneyTrail';
 import SplitParts from './SplitParts';
 import Stamped from './Stamped';
@@ -30,6 +31,7 @@ function BillDetail({order, onSelect}) {
       <Totals order={order} />
       <Adjustments order={order} />
       <MoneyTrail order={order} />
+      <MoneyBesideBill order={order} />
       {order.parentOrderId || wasSplit(order) ? (
         <SplitParts order={order} onSelect={onSelect} />
       ) : null}

@@ -11,6 +11,7 @@ import {payingText} from 'localization/paying';
 import {useOrderTitle} from 'store/hooks';
 import BillActions from './BillActions';
 import BillDetail from './BillDetail';
+import MoneyBesideBill from './MoneyBesideBill';
 
 /** The chosen bill over its actions: a column, or `asSheet` with any further sheet as its child. */
 export default function BillPane({
@@ -68,7 +69,10 @@ function Body({order, isOutOfReach, onSelect}) {
     );
   }
   return order.status === 'dropped' ? (
-    <EmptyState icon="info" message={payingText.notCorrectable.dropped} />
+    <>
+      <EmptyState icon="info" message={payingText.notCorrectable.dropped} />
+      <MoneyBesideBill order={order} />
+    </>
   ) : (
     <BillDetail order={order} onSelect={onSelect} />
   );

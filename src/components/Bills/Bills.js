@@ -20,7 +20,7 @@ import {useBillList} from './useBillList';
 import {useRecalledBill} from './useRecalledBill';
 
 export default function Bills({route, navigation}) {
-  const choices = useBillFilter();
+  const choices = useBillFilter(route.params?.orderId);
   const select = useCallback(
     orderId => navigation.setParams({orderId}),
     [navigation],

@@ -1,17 +1,14 @@
 import IconButton from 'common/IconButton';
 import Row from 'common/Row';
 import Text from 'common/Text';
-import PaymentRow from 'components/Payment/PaymentRow';
 import {itemText} from 'domain/orders/lineText';
 import {balanceCents, isOpen} from 'domain/orders/status';
 import {billsText} from 'localization/bills';
 import {useFlow, useFormat, useRecord} from 'store/hooks';
 import {printReceipt} from 'store/printing/sagas';
+import PaymentHistory from './PaymentHistory';
 import Section from './Section';
 import Stamped from './Stamped';
-import {editText, stampText} from './wording';
-
-const renderPayment = payment => <Payment key={payment.id} payment={payment} />;
 
 // After a refund, a void hands back less than the payments. The void's own line says how much.
 const paymentsOf = ({payments, refunds}) =>
@@ -27,7 +24,9 @@ export default function MoneyTrail({order}) {
       <Section
         title={billsText.payments}
         items={paymentsOf(order)}
-        renderItem={renderPayment}
+        renderItem={payment => (
+          <PaymentHistory key={payment.id} payment={payment} />
+        )}
       />
       {isOpen(order) && (
         <Row spread>
@@ -40,12 +39,6 @@ export default function MoneyTrail({order}) {
         </Row>
       )}
       <Section
-        title={billsText.overpayments}
-        hint={billsText.overpaymentsHint}
-        items={order.overpayments}
-        renderItem={renderPayment}
-      />
-      <Section
         title={billsText.refunds}
         items={order.refunds}
         renderItem={refund => (
@@ -53,20 +46,6 @@ export default function MoneyTrail({order}) {
         )}
       />
     </>
-  );
-}
-
-function Payment({payment}) {
-  const format = useFormat();
-  return (
-    <PaymentRow payment={payment}>
-      <Text variant="small" tone="muted">
-        {billsText.takenBy(stampText(payment.taken, format))}
-      </Text>
-      {payment.edits.map((edit, index) => (
-        <Stamped key={index} text={editText(edit, format)} by={edit.by} />
-      ))}
-    </PaymentRow>
   );
 }
 

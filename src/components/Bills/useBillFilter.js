@@ -1,20 +1,34 @@
-import {useMemo, useState} from 'react';
-import {useSelector} from 'react-redux';
+import {useEffect, useMemo, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
 import {useToday} from 'common/useToday';
 import {historyLimits} from 'domain/history';
 import {billsText} from 'localization/bills';
+import {selectKeptView, viewKept} from 'store/history/slice';
 import {useFlow, useFormat, useRecord, useSetting} from 'store/hooks';
+import {selectIsFromHistory} from 'store/payment/selectors';
 import {requireManager} from 'store/prompts/sagas';
 import {selectStaff} from 'store/session/selectors';
 
 const NOTHING_CHOSEN = {query: '', days: null, status: '', tableId: ''};
 
+/** A visit to a bill's receipt or payment leads back to the list as it was left. */
+function useView(selectedId) {
+  const dispatch = useDispatch();
+  const kept = useSelector(state =>
+    selectIsFromHistory(state, selectedId) ? selectKeptView(state) : null,
+  );
+  const [view, setView] = useState(kept ?? {chosen: NOTHING_CHOSEN});
+  useEffect(() => {
+    dispatch(viewKept(view));
+  }, [dispatch, view]);
+  return [view, setView];
+}
+
 /** What the staff chose to see, and the `filter` that comes of it within what they may see. */
-export function useBillFilter() {
+export function useBillFilter(selectedId) {
   const run = useFlow();
   const format = useFormat();
-  const [chosen, setChosen] = useState(NOTHING_CHOSEN);
-  const [managerId, setManagerId] = useState();
+  const [{chosen, managerId}, setView] = useView(selectedId);
   const staff = useSelector(selectStaff);
   const viewer = useRecord('staff', managerId) ?? staff;
   const allowance = useSetting('staff.history');
@@ -42,8 +56,11 @@ export function useBillFilter() {
     today,
     limits,
     filter,
-    choose: fields => setChosen(old => ({...old, ...fields})),
-    liftLimits: async () =>
-      setManagerId(await run(requireManager, billsText.seeAll)),
+    choose: fields =>
+      setView(old => ({...old, chosen: {...old.chosen, ...fields}})),
+    liftLimits: async () => {
+      const id = await run(requireManager, billsText.seeAll);
+      setView(old => ({...old, managerId: id}));
+    },
   };
 }

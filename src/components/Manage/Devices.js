@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useState} from 'react';
-import {ScrollView} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Badge from 'common/Badge';
 import Button from 'common/Button';
@@ -12,12 +12,19 @@ import ListRow from 'common/ListRow';
 import Loading from 'common/Loading';
 import Text from 'common/Text';
 import {commonText} from 'localization/common';
+import {backlogText} from 'localization/device';
 import {manageText} from 'localization/manage';
 import {loadDevices, signDeviceOut} from 'store/admin/account';
 import {useFlow, useFormat} from 'store/hooks';
 import {selectDevice} from 'store/session/selectors';
+import {selectWaitingCount} from 'store/sync/selectors';
+import {spacing} from 'theme';
+import BrowserAdvice from './BrowserAdvice';
 
 const text = manageText.devices;
+
+// The server notes a connected device about once a minute.
+const SILENT_MS = 3 * 60_000;
 
 export default function Devices({disabled}) {
   const run = useFlow();
@@ -45,27 +52,42 @@ export default function Devices({disabled}) {
   }
   return (
     <>
-      <ScrollView>
+      <ScrollView contentContainerStyle={styles.cards}>
         <Card title={text.title}>
           <Text tone="muted">{text.intro}</Text>
           {answer.data.devices.map(device => (
             <DeviceRow
               key={device.id}
               device={device}
+              listedAt={answer.data.now}
               disabled={disabled}
               onSignOut={() => setLeaving(device)}
             />
           ))}
         </Card>
+        <BrowserAdvice />
       </ScrollView>
       {leaving && <SignOutSheet device={leaving} onClose={closeSheet} />}
     </>
   );
 }
 
-function DeviceRow({device, disabled, onSignOut}) {
+function backlogNote({bills, since, at, isSent}, {dateTime}) {
+  return isSent
+    ? backlogText.sent(bills, dateTime(since), dateTime(at))
+    : backlogText.unsent(bills, dateTime(since));
+}
+
+function DeviceRow({device, listedAt, disabled, onSignOut}) {
   const format = useFormat();
   const isThisOne = useSelector(selectDevice).id === device.id;
+  const waiting = useSelector(selectWaitingCount);
+  const isSilent = device.signedIn && listedAt - device.lastSeenAt > SILENT_MS;
+  const notes = [
+    text.lastSeen(format.dateTime(device.lastSeenAt)),
+    isSilent && backlogText.mayHoldSales,
+    device.backlog && backlogNote(device.backlog, format),
+  ];
   const signOutButton = device.signedIn && !isThisOne && (
     <Button
       variant="danger"
@@ -78,9 +100,13 @@ function DeviceRow({device, disabled, onSignOut}) {
   return (
     <ListRow
       title={text.named(device)}
-      subtitle={text.lastSeen(format.dateTime(device.lastSeenAt))}
+      subtitle={notes.filter(Boolean).join('\n')}
       actions={signOutButton}>
       {isThisOne && <Badge tone="blue" title={text.current} />}
+      {isThisOne && waiting > 0 && (
+        <Badge tone="amber" title={backlogText.waitingNow(waiting)} />
+      )}
+      {isSilent && <Badge tone="amber" title={backlogText.notConnected} />}
       {device.signedIn ? null : <Badge title={text.signedOut} />}
     </ListRow>
   );
@@ -104,3 +130,5 @@ function SignOutSheet({device, onClose}) {
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({cards: {gap: spacing.md}});

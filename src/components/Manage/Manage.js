@@ -9,6 +9,7 @@ import {manageText} from 'localization/manage';
 import {selectDraft} from 'store/admin/slice';
 import {selectOnline} from 'store/sync/selectors';
 import {spacing} from 'theme';
+import {BrowserWarning} from './BrowserAdvice';
 import Devices from './Devices';
 import Outlet from './Outlet';
 import Password from './Password';
@@ -54,6 +55,11 @@ export default function Manage({route, navigation}) {
       <View style={styles.main}>
         {isOnline ? null : (
           <Banner icon="cloud-off" message={manageText.offline} />
+        )}
+        {Page !== Devices && (
+          <BrowserWarning
+            onShow={() => navigation.setParams({section: 'devices'})}
+          />
         )}
         {Page ? (
           <Page disabled={!isOnline} />

@@ -1,12 +1,18 @@
 import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
 import Box from 'common/Box';
 import Icon from 'common/Icon';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
+import {wholeCents} from 'domain/conflicts/moneyMoved';
+import {isStillKept} from 'domain/conflicts/resolveAttention';
 import {balanceCents, isOpen} from 'domain/orders/status';
 import {refundedCents} from 'domain/payments/records';
+import {attentionText} from 'localization/attention';
 import {printingText, receiptText} from 'localization/printing';
 import {useFormat} from 'store/hooks';
+import {selectIsFromHistory} from 'store/payment/selectors';
+import {selectDevice} from 'store/session/selectors';
 import {radii, spacing, tones} from 'theme';
 
 function outcomeOf(order, changeCents) {
@@ -44,11 +50,42 @@ function outcomeOf(order, changeCents) {
       };
 }
 
+/** A cashier who was taking this bill's payment must not take another till's for their own. */
+function outcomeElsewhere(order, deviceId) {
+  const own = order.overpayments.find(
+    payment => payment.taken.deviceId === deviceId && isStillKept(payment),
+  );
+  if (own) {
+    const label = attentionText.paidTwice(own.methodName);
+    return {label, cents: wholeCents(own), icon: 'triangle-alert', tone: 'red'};
+  }
+  const isOthers =
+    order.status === 'paid' &&
+    order.closed?.deviceId !== deviceId &&
+    order.payments.at(-1)?.taken.deviceId !== deviceId;
+  return (
+    isOthers && {
+      label: attentionText.paidElsewhere,
+      cents: order.totals.totalCents,
+      icon: 'info',
+      tone: 'blue',
+    }
+  );
+}
+
 /** The one figure that a waiter needs now: the change to give, or else how the bill stands. */
 export default function Outcome({order, changeCents}) {
   const format = useFormat();
   const {isPhone} = useLayout();
-  const {label, cents, icon, tone = 'green'} = outcomeOf(order, changeCents);
+  const {id: deviceId} = useSelector(selectDevice);
+  const isPast = useSelector(state => selectIsFromHistory(state, order.id));
+  const elsewhere = !isPast && outcomeElsewhere(order, deviceId);
+  const {
+    label,
+    cents,
+    icon,
+    tone = 'green',
+  } = elsewhere || outcomeOf(order, changeCents);
   return (
     <Box
       role="status"
@@ -59,12 +96,17 @@ export default function Outcome({order, changeCents}) {
         {backgroundColor: tones[tone].tint},
       ]}>
       <Icon name={icon} size={isPhone ? 24 : 48} tone={tone} />
-      <Text variant="name" tone={tone}>
+      <Text variant="name" tone={tone} align="center">
         {label}
       </Text>
       <Text variant={isPhone ? 'title' : 'figure'} tone={tone}>
         {format.money(cents)}
       </Text>
+      {elsewhere && changeCents ? (
+        <Text tone={tone}>
+          {attentionText.besidesChange(format.money(changeCents))}
+        </Text>
+      ) : null}
     </Box>
   );
 }

@@ -13,6 +13,7 @@ import {useLayout} from 'common/useLayout';
 import PaperPreview from 'components/Printing/PaperPreview';
 import {orderTitle} from 'domain/orders/names';
 import {receiptContext, receiptOf} from 'domain/printing/receipts';
+import {attentionText} from 'localization/attention';
 import {commonText} from 'localization/common';
 import {printingText} from 'localization/printing';
 import {useFlow, useRecord} from 'store/hooks';
@@ -36,7 +37,9 @@ export default function Receipt({route}) {
   if (!order?.closedAt) {
     return (
       <Screen>
-        <EmptyState icon="receipt-text" message={printingText.gone}>
+        <EmptyState
+          icon="receipt-text"
+          message={order ? attentionText.changedFirst : printingText.gone}>
           {done}
         </EmptyState>
       </Screen>

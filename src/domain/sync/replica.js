@@ -40,6 +40,12 @@ export class Replica {
       : data;
   }
 
+  list(kind) {
+    return [...(this.slots.get(kind)?.values() ?? [])]
+      .map(({data}) => data)
+      .filter(Boolean);
+  }
+
   openOrdersAt(tableId) {
     return [...this.openIds]
       .map(id => this.get('order', id))

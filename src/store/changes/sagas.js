@@ -1,24 +1,38 @@
+import difference from 'lodash/difference';
 import {all, call, fork, join, put, select} from 'redux-saga/effects';
 import {makeChange} from 'domain/changes/apply';
 import {HANDLERS} from 'domain/changes/registry';
 import {countersAfter, nextNumbers} from 'domain/numbering';
+import {watchingBills} from 'domain/sync/missingBills';
 import {overlaid} from 'domain/sync/overlay';
+import {billsText} from 'localization/bills';
 import {syncText} from 'localization/sync';
 import {newId, now, reportFault, today} from 'store/context';
 import {outletStore} from 'store/local/sagas';
 import {jobRows, jobsOfEvents} from 'store/printing/queue';
 import {jobsQueued} from 'store/printing/slice';
+import {recallBill} from 'store/records/sagas';
 import {selectOrder} from 'store/records/selectors';
 import {selectDevice, selectStaff} from 'store/session/selectors';
+import {selectOnline} from 'store/sync/selectors';
 import {changeStored} from 'store/sync/slice';
 import {toastError} from 'store/toasts/sagas';
 import {answered} from './questions';
 
-/** The outcome of each attempt, on top of those before it; or the first `refusal` and its `step`. */
-function* makeAll(store, attempts) {
+function* explained(refusal) {
+  const mayBeOnServer =
+    refusal.code === 'billMissing' && !(yield select(selectOnline));
+  return mayBeOnServer ? {...refusal, message: billsText.notHere} : refusal;
+}
+
+/**
+ * The outcome of each attempt, on top of those before it; or the first `refusal` and its `step`;
+ * or the `missingId` of a past bill to load first, unless it is among the `recalledIds`.
+ */
+function* makeAll(store, attempts, recalledIds) {
   const device = yield select(selectDevice);
   const day = yield call(today);
-  let {number, counters} = store.queue.made;
+  let {number, counters} = store.made;
   let source = store.replica;
   const made = [];
   for (const {confirmed, ...attempt} of attempts) {
@@ -32,9 +46,20 @@ function* makeAll(store, attempts) {
       cursor: store.synced.cursor,
     };
     const numbers = nextNumbers(device.letter, counters, day);
-    const outcome = makeChange(source, draft, {numbers, confirmed});
+    const watched = watchingBills(source);
+    const outcome = makeChange(watched.source, draft, {numbers, confirmed});
+    const [missingId] = difference(
+      watched.missingIds(outcome.refusal),
+      recalledIds,
+    );
+    if (missingId) {
+      return {missingId};
+    }
     if (outcome.refusal) {
-      return {refusal: outcome.refusal, step: made.length};
+      return {
+        refusal: yield call(explained, outcome.refusal),
+        step: made.length,
+      };
     }
     if (outcome.writes.length > 0) {
       number += 1;
@@ -51,9 +76,9 @@ function* makeAll(store, attempts) {
 }
 
 // Nothing waits between reading the counters and using them, so no number is given twice.
-function* makeAndStore(attempts) {
+function* makeAndStore(attempts, recalledIds) {
   const store = yield call(outletStore);
-  const {made, ...refused} = yield call(makeAll, store, attempts);
+  const {made, ...refused} = yield call(makeAll, store, attempts, recalledIds);
   if (!made) {
     return refused;
   }
@@ -95,8 +120,18 @@ export function* performTogether(steps, {quiet = false} = {}) {
     payload,
     confirmed: [],
   }));
+  const recalledIds = [];
   while (attempts.every(Boolean)) {
-    const {refusal, step, change, events} = yield call(makeAndStore, attempts);
+    const {missingId, refusal, step, change, events} = yield call(
+      makeAndStore,
+      attempts,
+      recalledIds,
+    );
+    if (missingId) {
+      recalledIds.push(missingId);
+      yield call(recallBill, missingId);
+      continue;
+    }
     if (!refusal) {
       const {replica} = yield call(outletStore);
       const order = replica.get('order', attempts.at(-1).payload.orderId);

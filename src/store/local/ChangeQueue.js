@@ -1,21 +1,37 @@
 import range from 'lodash/range';
 import {FIRST_COUNTERS} from 'domain/numbering';
 
+const NOTHING_MADE = {number: 0, counters: FIRST_COUNTERS};
+
 const changeKey = number => `change/${number}`;
 
 /** The durable side of the queue: a row per change, stored with the counters that it used. */
 export class ChangeQueue {
-  constructor(rows, {onStored, onLost}) {
-    Object.assign(this, {rows, onStored, onLost});
+  /** `copy` reads and writes the counters where a power cut cannot undo them. */
+  constructor(rows, {copy, onStored, onLost}) {
+    Object.assign(this, {rows, copy, onStored, onLost});
     this.unstored = [];
   }
 
   /** Returns the changes that the server has not answered. */
   async load(answeredThrough) {
-    const [made] = await this.rows.read(['made']);
-    this.stored = made ?? {number: 0, counters: FIRST_COUNTERS};
-    const numbers = range(answeredThrough + 1, this.stored.number + 1, 1);
-    return this.rows.read(numbers.map(changeKey));
+    const [[made = NOTHING_MADE], copied] = await Promise.all([
+      this.rows.read(['made']),
+      this.copy.read(),
+    ]);
+    this.stored = copied?.number > made.number ? copied : made;
+    const numbers = range(answeredThrough + 1, made.number + 1, 1);
+    // Numbers that were skipped after a power cut have no row.
+    return (await this.rows.read(numbers.map(changeKey))).filter(Boolean);
+  }
+
+  /** Call it before changes leave the device, so that the server never sees a number twice. */
+  async copyCounters() {
+    const {stored} = this;
+    if (this.copied !== stored) {
+      await this.copy.write(stored);
+      this.copied = stored;
+    }
   }
 
   /** The number and counters after the newest change, stored or not. */

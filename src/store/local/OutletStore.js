@@ -5,6 +5,7 @@ import partition from 'lodash/partition';
 import union from 'lodash/union';
 import {keyOf, Replica} from 'domain/sync/replica';
 import {billsToShelve} from 'domain/sync/retention';
+import {pastUsed} from 'domain/sync/usedNumbers';
 import {ChangeQueue} from './ChangeQueue';
 import {RecordRows} from './RecordRows';
 
@@ -27,11 +28,12 @@ const isSpent = ({kind, data}) => kind === 'attention' && data.resolvedAt;
  * sends reaches the disk before memory, so a restart never finds less than was on screen.
  */
 export class OutletStore {
-  constructor(rows, onChange) {
+  constructor(rows, copy, onChange) {
     Object.assign(this, {rows, onChange});
     this.replica = new Replica();
     this.records = new RecordRows(rows);
     this.queue = new ChangeQueue(rows, {
+      copy,
       onStored: () => this.publish(),
       onLost: finished => this.update({finished}),
     });
@@ -47,6 +49,11 @@ export class OutletStore {
     ]);
     this.replica.update({records});
     changes.forEach(change => this.replica.add(change));
+  }
+
+  /** The number and counters that the next change goes on from. */
+  get made() {
+    return pastUsed(this.queue.made, this.synced.used);
   }
 
   /** Adds a change that was just made. Resolves once it is stored, and rejects if it is not. */

@@ -1,6 +1,8 @@
-import {all, call, getContext, put} from 'redux-saga/effects';
+import once from 'lodash/once';
+import {all, call, getContext, put, select} from 'redux-saga/effects';
 import {shownRecords} from 'store/records/shown';
 import {outletOpened, recordsShown} from 'store/records/slice';
+import {selectDevice} from 'store/session/selectors';
 import {outletRows} from './deviceRows';
 import {OutletStore} from './OutletStore';
 
@@ -9,13 +11,29 @@ export function* outletStore() {
   return (yield getContext('local')).store;
 }
 
+// The keychain outlives the app on iOS, so the copy is named for this install. Selling goes on without it.
+function* counterCopyOf(outletId) {
+  const {get, set} = yield getContext('counterCopy');
+  const {capture} = yield getContext('crashReports');
+  const name = `${(yield select(selectDevice)).id}/${outletId}`;
+  const report = once(error => capture(error, {area: 'storage'}));
+  return {
+    read: () =>
+      get(name)
+        .then(text => JSON.parse(text ?? 'null'))
+        .catch(report),
+    write: made => set(name, JSON.stringify(made)).catch(report),
+  };
+}
+
 export function* openOutletStore(outletId) {
   const local = yield getContext('local');
   if (local.outletId === outletId) {
     return local.store;
   }
   const rows = outletRows(yield getContext('storage'), outletId);
-  const store = new OutletStore(rows, changed => {
+  const copy = yield call(counterCopyOf, outletId);
+  const store = new OutletStore(rows, copy, changed => {
     const shown = changed === local.store ? shownRecords(changed.replica) : [];
     if (shown.length > 0) {
       local.dispatch(recordsShown(shown));
@@ -30,4 +48,9 @@ export function* openOutletStore(outletId) {
   yield put(outletOpened({deviceSettings, clockOffset}));
   store.publish();
   return store;
+}
+
+/** `{address, mayBeCleared, addressMayChange}` in a browser; the phone apps' storage has none. */
+export function* findStorageRisks() {
+  return yield call((yield getContext('device')).storageRisks);
 }

@@ -8,6 +8,7 @@ import {printingText} from 'localization/printing';
 import {perform} from 'store/changes/sagas';
 import {reportFault} from 'store/context';
 import {goTo} from 'store/navigation/sagas';
+import {recallBill} from 'store/records/sagas';
 import {
   selectAll,
   selectOrder,
@@ -54,7 +55,8 @@ export function* printPreBill(...orderIds) {
 /** A bill's receipt or, with a `refundId`, the slip of that refund. */
 export function* printReceipt(orderId, refundId) {
   // As it stands before this print is noted: the first one is no copy.
-  const order = yield select(selectOrder, orderId);
+  const order =
+    (yield select(selectOrder, orderId)) ?? (yield call(recallBill, orderId));
   const isAllowed =
     (yield call(requirePrinter)) &&
     (yield call(perform, 'receipt.print', {orderId, refundId})).ok;

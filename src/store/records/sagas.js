@@ -6,6 +6,7 @@ import {reportFault} from 'store/context';
 import {outletStore} from 'store/local/sagas';
 import {request} from 'store/session/request';
 import {selectActingManagerId, selectStaff} from 'store/session/selectors';
+import {selectOnline} from 'store/sync/selectors';
 import {selectAll, selectDeviceSettings} from './selectors';
 import {deviceSettingsSaved} from './slice';
 
@@ -25,27 +26,22 @@ function* recallFamily(store, id) {
   let wanted = [id];
   while (wanted.length > 0) {
     const found = yield call([store, store.recall], wanted);
-    if (found.length < wanted.length) {
-      return false;
-    }
     wanted = found.flatMap(familyIds).filter(other => !known.has(other));
     wanted.forEach(other => known.add(other));
   }
-  return true;
+  return [...known].every(each => store.replica.get('order', each));
 }
 
 /** Brings a past bill and its whole split into memory, so that it can be shown and changed. */
 export function* recallBill(id) {
   const store = yield call(outletStore);
   try {
-    if (!(yield call(recallFamily, store, id))) {
+    const isWhole = yield call(recallFamily, store, id);
+    if (!isWhole && (yield select(selectOnline))) {
       const url = `/bills/${encodeURIComponent(id)}`;
       const {ok, data} = yield call(request, {url});
-      if (!ok) {
-        return undefined;
-      }
       // What is in memory is kept current by the sync, in step with its waiting changes.
-      const records = data.records.filter(
+      const records = (ok ? data.records : []).filter(
         record => !store.replica.get('order', record.id),
       );
       yield call([store, store.confirm], {records});

@@ -3,10 +3,10 @@ import {TIMEOUT_MS} from 'http/client';
 import {request} from 'store/session/request';
 import {selectClockOffset} from 'store/session/selectors';
 import {clockCompared} from 'store/session/slice';
-import {tellStaff} from './notices';
 import {awaitBatchInDoubt} from './push';
 import {untilDone} from './retry';
 import {networkChanged, restoreNoticed, wentOffline} from './slice';
+import {takeRecords} from './takeRecords';
 
 const SERVER_WAIT_MS = 7000;
 // A smaller difference is the network's delay, not the clock's.
@@ -54,8 +54,7 @@ function* takePage(store, {records, cursor, epoch, now}) {
   }
   yield call(awaitBatchInDoubt, store);
   if (isClockNew || records.some(record => store.isNewer(record))) {
-    yield call(tellStaff, store, records);
-    yield call([store, store.confirm], {records, cursor, clockOffset});
+    yield call(takeRecords, store, {records, cursor, clockOffset});
   } else {
     yield call([store, store.skipTo], cursor);
   }

@@ -1,13 +1,18 @@
-import {call, delay, put, race, take} from 'redux-saga/effects';
+import {call, delay, put, race, select, take} from 'redux-saga/effects';
+import {now} from 'store/context';
+import {selectRecord} from 'store/records/selectors';
 import {request} from 'store/session/request';
+import {selectDevice} from 'store/session/selectors';
 import {BATCH_CHANGES, firstBatch} from './batch';
-import {tellStaff} from './notices';
 import {untilDone} from './retry';
+import {selectWaitingCount} from './selectors';
 import {batchAnswered, changeStored, restoreNoticed} from './slice';
+import {takeRecords} from './takeRecords';
 
 // Keeps the screen responsive while a long queue drains.
 const BREATH_MS = 25;
 const TAPPING_PAUSE_MS = 1000;
+const LONG_WAIT_MS = 60_000;
 
 export function* postChanges(data) {
   const answer = yield call(request, {method: 'post', url: '/sync', data});
@@ -19,21 +24,33 @@ export function* postChanges(data) {
   return answer.status && answer.data.results ? answer.data : undefined;
 }
 
+/** For the owner's list of devices: the bills that have had to wait, if they have. */
+function* backlogSince(since) {
+  const bills = yield select(selectWaitingCount);
+  const {id} = yield select(selectDevice);
+  const {backlog} = (yield select(selectRecord, 'device', id)) ?? {};
+  const hasWaited = bills > 0 && (yield call(now)) - since > LONG_WAIT_MS;
+  return hasWaited || backlog?.isSent === false ? {bills, since} : undefined;
+}
+
 function* pushBatch(store) {
   const unanswered = store.unanswered(BATCH_CHANGES + 1);
   const changes = firstBatch(unanswered);
   if (changes.length === 0) {
     return true;
   }
+  yield call([store.queue, store.queue.copyCounters]);
   const answer = yield call(postChanges, {
     changes,
     more: unanswered.length > changes.length,
     epoch: store.synced.epoch,
+    backlog: yield call(backlogSince, changes[0].at),
   });
   if (answer) {
-    const {records} = answer;
-    yield call(tellStaff, store, records);
-    yield call([store, store.confirm], {records, answered: changes});
+    yield call(takeRecords, store, {
+      records: answer.records,
+      answered: changes,
+    });
   }
   return Boolean(answer);
 }

@@ -1,0 +1,56 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import Banner from 'common/Banner';
+import Button from 'common/Button';
+import IconButton from 'common/IconButton';
+import Sheet from 'common/Sheet';
+import {useLayout} from 'common/useLayout';
+import {attentionText, moneyAlertText} from 'localization/attention';
+import {selectMoneyAlert} from 'store/attention/selectors';
+import {alertsNoted} from 'store/attention/slice';
+import {useFormat, useOrderTitle} from 'store/hooks';
+import {EntryBody, useEntryText} from './AttentionEntry';
+
+/** Tells the till whose money lost a race, on any screen, while the guest may still be there. */
+export default function MoneyAlert({style}) {
+  const entry = useSelector(selectMoneyAlert);
+  return entry ? <Strip key={entry.id} entry={entry} style={style} /> : null;
+}
+
+function Strip({entry, style}) {
+  const dispatch = useDispatch();
+  const format = useFormat();
+  const titleOf = useOrderTitle();
+  const {isPhone} = useLayout();
+  const {title} = useEntryText(entry);
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Banner
+        tone="red"
+        icon={!isPhone && 'triangle-alert'}
+        message={moneyAlertText[entry.type](titleOf(entry.bill), entry, format)}
+        style={style}>
+        <Button
+          title={attentionText.resolve}
+          onPress={() => setOpen(true)}
+          style={styles.whole}
+        />
+        <IconButton
+          icon="x"
+          variant="plain"
+          label={attentionText.later}
+          onPress={() => dispatch(alertsNoted([entry.id]))}
+        />
+      </Banner>
+      {isOpen && (
+        <Sheet title={title} onClose={() => setOpen(false)}>
+          <EntryBody entry={entry} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({whole: {flexShrink: 0}});

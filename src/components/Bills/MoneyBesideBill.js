@@ -1,0 +1,74 @@
+import Row from 'common/Row';
+import Text from 'common/Text';
+import {
+  DiscrepancyActions,
+  KeptPaymentActions,
+} from 'components/Attention/MoneyActions';
+import {discrepancyEntryId} from 'domain/conflicts/discrepancies';
+import {paymentEntryId} from 'domain/conflicts/keptPayments';
+import {discrepanciesOf} from 'domain/conflicts/moneyMoved';
+import {isStillKept, isUnsettled} from 'domain/conflicts/resolveAttention';
+import {attentionText, discrepancyText} from 'localization/attention';
+import {billsText} from 'localization/bills';
+import {useFormat, useRecord} from 'store/hooks';
+import PaymentHistory from './PaymentHistory';
+import Section from './Section';
+import Stamped from './Stamped';
+
+/** What lost a race with another device. It can be dealt with here on any later day. */
+export default function MoneyBesideBill({order}) {
+  const isHeld = Boolean(useRecord('order', order.id));
+  const actionsFor = id => ({
+    entry: {id, orderId: order.id, bill: order},
+    disabled: !isHeld,
+  });
+  return (
+    <>
+      {order.otherReceiptNumbers ? (
+        <Text variant="small" tone="muted">
+          {billsText.alsoPrintedAs(order.otherReceiptNumbers)}
+        </Text>
+      ) : null}
+      <Section
+        title={billsText.overpayments}
+        hint={billsText.overpaymentsHint}
+        items={order.overpayments}
+        renderItem={payment => (
+          <PaymentHistory key={payment.id} payment={payment}>
+            {isStillKept(payment) && (
+              <Row wrap>
+                <KeptPaymentActions {...actionsFor(paymentEntryId(payment))} />
+              </Row>
+            )}
+          </PaymentHistory>
+        )}
+      />
+      <Section
+        title={billsText.discrepancies}
+        hint={billsText.discrepanciesHint}
+        items={discrepanciesOf(order)}
+        renderItem={each => (
+          <Discrepancy key={each.id} discrepancy={each}>
+            <DiscrepancyActions {...actionsFor(discrepancyEntryId(each))} />
+          </Discrepancy>
+        )}
+      />
+    </>
+  );
+}
+
+function Discrepancy({discrepancy, children}) {
+  const {changeType, amounts, by, recovered, withdrawn} = discrepancy;
+  return (
+    <>
+      <Stamped
+        text={discrepancyText.amounts(amounts, useFormat())}
+        detail={discrepancyText.cause(changeType)}
+        by={by}
+      />
+      {recovered && <Stamped text={attentionText.recovered} by={recovered} />}
+      {withdrawn && <Stamped text={attentionText.withdrawn} by={withdrawn} />}
+      {isUnsettled(discrepancy) && <Row wrap>{children}</Row>}
+    </>
+  );
+}

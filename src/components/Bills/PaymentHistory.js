@@ -1,0 +1,21 @@
+import Text from 'common/Text';
+import PaymentRow from 'components/Payment/PaymentRow';
+import {billsText} from 'localization/bills';
+import {useFormat} from 'store/hooks';
+import Stamped from './Stamped';
+import {editText, stampText} from './wording';
+
+export default function PaymentHistory({payment, children}) {
+  const format = useFormat();
+  return (
+    <PaymentRow payment={payment}>
+      <Text variant="small" tone="muted">
+        {billsText.takenBy(stampText(payment.taken, format))}
+      </Text>
+      {payment.edits.map((edit, index) => (
+        <Stamped key={index} text={editText(edit, format)} by={edit.by} />
+      ))}
+      {children}
+    </PaymentRow>
+  );
+}

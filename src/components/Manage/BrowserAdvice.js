@@ -1,0 +1,44 @@
+import {useEffect, useState} from 'react';
+import Banner from 'common/Banner';
+import Button from 'common/Button';
+import Card from 'common/Card';
+import Text from 'common/Text';
+import {storageText} from 'localization/device';
+import {findStorageRisks} from 'store/local/sagas';
+import {useFlow} from 'store/hooks';
+
+function useStorageRisks() {
+  const run = useFlow();
+  const [risks, setRisks] = useState({});
+  useEffect(() => {
+    run(findStorageRisks).then(setRisks);
+  }, [run]);
+  return risks;
+}
+
+/** Leads a manager to the advice. It shows in Manage alone, so that no waiter meets it. */
+export function BrowserWarning({onShow}) {
+  return useStorageRisks().mayBeCleared ? (
+    <Banner tone="blue" message={storageText.warning}>
+      <Button title={storageText.showHow} onPress={onShow} />
+    </Banner>
+  ) : null;
+}
+
+/** How to keep what a browser has not sent yet. The Android and iOS apps need none of it. */
+export default function BrowserAdvice() {
+  const {address, mayBeCleared, addressMayChange} = useStorageRisks();
+  return address ? (
+    <Card title={storageText.title}>
+      <Text tone="muted">{storageText.intro}</Text>
+      <Text variant="label">{storageText.homeScreen}</Text>
+      <Text>{mayBeCleared ? storageText.install : storageText.installed}</Text>
+      <Text variant="label">{storageText.address}</Text>
+      <Text>
+        {addressMayChange
+          ? storageText.fixAddress(address)
+          : storageText.keepAddress(address)}
+      </Text>
+    </Card>
+  ) : null;
+}
