@@ -31,8 +31,24 @@ export const ticketText = {
   voided: 'VOID: DO NOT MAKE',
   fired: 'FIRE NOW',
   moved: from => `MOVED FROM ${from}`,
+  reseated: 'SEAT CHANGED',
+  wholeTable: 'Whole table',
+  seatWas: (seat, before) => `${seat} (was ${before})`,
+  updated: 'UPDATED: replaces earlier tickets for these items',
   alreadyOrdered: 'Already ordered: do not make again',
   mayRepeat: 'MAY BE A REPEAT: CHECK FIRST',
+};
+
+const items = count => counted(count, 'item');
+
+/** By what became of the items that Send gave to a station. */
+export const sendText = {
+  sent: (count, station) => `${items(count)} sent to the ${station}`,
+  waiting: (count, station) =>
+    `${items(count)} waiting for the ${station}’s printer`,
+  noPrinter: (count, station) =>
+    `${items(count)} marked as sent. Tell the ${station}: it has no printer`,
+  noTicket: count => `${items(count)} marked as sent, with no ticket`,
 };
 
 export const sampleText = {
@@ -58,8 +74,8 @@ export const printingText = {
   noPrinter:
     'Printer not reachable. Add its address in Settings, under Printers.',
   failed: title => `Printer not reachable: ${title}`,
-  ticketsFailed: count =>
-    `Printer not reachable. ${counted(count, 'ticket')} did not reach the kitchen.`,
+  ticketsFailed: (count, stations) =>
+    `Printer not reachable. ${counted(count, 'ticket')} did not reach the ${stations.join(' and the ')}.`,
   drawer: 'Cash drawer',
   reprintTitle: 'Reprint a receipt',
   noReceipt: 'This bill has no receipt until it is paid.',

@@ -64,7 +64,6 @@ export const registerText = {
   send: count => (count ? `Send to kitchen (${count})` : 'Send to kitchen'),
   sendShort: count => (count ? `Send (${count})` : 'Send'),
   fire: course => `Fire ${course}`,
-  sent: count => `${orderText.items(count)} sent to the kitchen`,
   unsentPrompt: (name, count) => ({
     title: `${name} has ${orderText.items(count)} not sent`,
     choices: [

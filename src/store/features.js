@@ -3,6 +3,7 @@ import {attentionReducer} from './attention/slice';
 import {historyReducer} from './history/slice';
 import {watchSettling} from './payment/sagas';
 import {paymentReducer} from './payment/slice';
+import {watchLateTickets} from './printing/lateTickets';
 import {watchPrintQueue} from './printing/queue';
 import {watchAutoPrint} from './printing/sagas';
 import {printJobsReducer} from './printing/slice';
@@ -39,6 +40,7 @@ export const WATCHERS = [
   watchSettling,
   watchDeviceName,
   watchPrintQueue,
+  watchLateTickets,
   watchAutoPrint,
   watchSync,
   watchSession,

@@ -4,12 +4,16 @@ import Banner from 'common/Banner';
 import Button from 'common/Button';
 import {PrintQueueSheet} from 'components/laterParts';
 import {printingText} from 'localization/printing';
-import {selectFailedTicketCount} from 'store/printing/selectors';
+import {
+  selectFailedStations,
+  selectFailedTicketCount,
+} from 'store/printing/selectors';
 import {selectStaff} from 'store/session/selectors';
 
 /** Stays over every screen until each ticket is printed or dismissed. */
 export default function FailedTickets({style}) {
   const count = useSelector(selectFailedTicketCount);
+  const stations = useSelector(selectFailedStations);
   const isUnlocked = Boolean(useSelector(selectStaff));
   const [isOpen, setOpen] = useState(false);
   return (
@@ -18,7 +22,7 @@ export default function FailedTickets({style}) {
         <Banner
           tone="red"
           icon="printer"
-          message={printingText.ticketsFailed(count)}
+          message={printingText.ticketsFailed(count, stations)}
           style={style}>
           {isUnlocked && (
             <Button title={printingText.show} onPress={() => setOpen(true)} />

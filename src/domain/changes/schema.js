@@ -31,6 +31,7 @@ export const ChangeSchema = v.object({
   paymentIds: v.optional(listUpTo(4 * LIMITS.paymentsPerOrder, Id)),
   moved: v.optional(Amounts),
   tally: v.optional(Counter),
+  toldRounds: v.optional(listUpTo(4 * LIMITS.linesPerOrder, Id)),
   receiptNumber: v.optional(textUpTo(20)),
   wordingId: v.optional(Id),
   wording: v.optional(AnyObject),

@@ -26,6 +26,7 @@ const SCHEMAS = {
   setting: v.object({id: Id, value: v.unknown(), courses: v.optional(Courses)}),
   wording: WordingSchema,
   wordingHistory: WordingHistorySchema,
+  lateTickets: v.object({id: Id, tickets: v.array(v.object({at: Instant}))}),
   series: v.object({id: Id, count: Counter}),
   device: v.object({
     id: Id,

@@ -25,3 +25,8 @@ export function withPresentNames(records, order) {
 
 export const tableName = label =>
   /^\d+$/.test(label) ? orderText.table(label) : label;
+
+/** Food for either goes to the same table, or is called by the same number. */
+export const isSamePlace = (a, b) =>
+  a.tableId === b.tableId &&
+  Boolean(a.tableId || a.callNumber === b.callNumber);

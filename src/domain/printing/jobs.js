@@ -1,10 +1,11 @@
 import times from 'lodash/times.js';
 import {printingText} from '../../localization/printing.js';
 import {preBillOf} from './receipts.js';
-import {markedAsRepeat, ticketsFor} from './tickets.js';
+import {markedAsRepeat, ticketDocuments, ticketsFor} from './tickets.js';
 
 // A job is `{station, title, documents, opensDrawer?}`. Its printer is looked up when it is
-// printed, so that a failed job follows a corrected address.
+// printed, so that a failed job follows a corrected address. A kitchen job also keeps the
+// `ticket` that it was drawn from, so that it can follow its dishes while it waits.
 
 export const STATIONS = ['receipt', 'kitchen', 'bar'];
 
@@ -26,6 +27,37 @@ export const jobOf = (station, documents, copies = 1) => ({
 export const receiptJob = (document, settings) =>
   jobOf('receipt', [document], settings['receipt.copies']);
 
+export const ticketPart = (order, lines) => ({
+  order: {...order, totals: null, lines: []},
+  lines,
+});
+
+const ticketJobs = (event, context) =>
+  ticketsFor(event, context).map(({station, lines, documents}) => ({
+    ...jobOf(station, documents, context.settings['kitchen.copies']),
+    isTicket: true,
+    ticket: {
+      type: event.type,
+      fromLabel: event.fromLabel,
+      parts: [ticketPart(event.order, lines)],
+    },
+  }));
+
+/** A job drawn again from another ticket. It keeps the time of the first. */
+export function withTicket(job, ticket, context) {
+  const documents = ticket.parts.flatMap(part =>
+    ticketDocuments(
+      job.station,
+      {...ticket, ...part},
+      {...context, at: job.at},
+    ),
+  );
+  const copies = context.settings['kitchen.copies'];
+  return documents.length > 0
+    ? {...job, ...jobOf(job.station, documents, copies), ticket}
+    : {...job, documents};
+}
+
 function opensDrawer({payment, refund}, settings) {
   const money = payment ?? refund;
   const when = settings['printer.openDrawer'];
@@ -40,12 +72,8 @@ export function jobsFor(events, context, {hasDialog}) {
   const {settings} = context;
   const hasAddress = station => Boolean(addressOf(station, settings));
   const tickets = events
-    .flatMap(event => ticketsFor(event, context))
-    .filter(({station}) => hasAddress(station))
-    .map(({station, documents}) => ({
-      ...jobOf(station, documents, settings['kitchen.copies']),
-      isTicket: true,
-    }));
+    .flatMap(event => ticketJobs(event, context))
+    .filter(({station}) => hasAddress(station));
   const split =
     settings['split.printAll'] &&
     (hasDialog || hasAddress('receipt')) &&

@@ -26,7 +26,20 @@ const BANNERS = {
       heading(ticketText.moved(fromLabel)),
       centred(ticketText.alreadyOrdered),
     ],
+  'kitchen.reseated': (_, settings) =>
+    settings['kitchen.moveTickets'] && [
+      heading(ticketText.reseated),
+      centred(ticketText.alreadyOrdered),
+    ],
 };
+
+const seatOrTable = seat =>
+  seat ? orderText.seat(seat) : ticketText.wholeTable;
+
+const seatText = ({seat, fromSeat = seat}) =>
+  fromSeat === seat
+    ? seat && orderText.seat(seat)
+    : ticketText.seatWas(seatOrTable(seat), seatOrTable(fromSeat));
 
 function dishRows(line, {settings, format, shared}) {
   const cents = lineCents(line);
@@ -38,7 +51,7 @@ function dishRows(line, {settings, format, shared}) {
       ...(settings['kitchen.largeText'] && {size: 'double'}),
       ...(settings['kitchen.showPrices'] && {amount: format.amount(cents)}),
     }),
-    under(line.seat && orderText.seat(line.seat)),
+    under(seatText(line)),
     ...modifierNames(line).map(name => under(name)),
     under(line.note, true),
   ];
@@ -95,28 +108,47 @@ function ticketOf({order, banner, station}, lines, context) {
   ]);
 }
 
-/** What an event tells the kitchen and the bar: `[{station, documents}]`. */
-export function ticketsFor(event, context) {
+const bannerOf = (event, settings) =>
+  settings['kitchen.enabled'] && BANNERS[event.type]?.(event, settings);
+
+/** 'kitchen', 'bar', or null for what needs no ticket. */
+export function stationOf({categoryId}, settings) {
+  if (settings['kitchen.skipCategories'].includes(categoryId)) {
+    return null;
+  }
+  return settings['kitchen.barCategories'].includes(categoryId)
+    ? 'bar'
+    : 'kitchen';
+}
+
+/** The paper for an event whose lines are all of one station. */
+export function ticketDocuments(station, event, context) {
   const {settings, namesakes = []} = context;
-  const banner =
-    settings['kitchen.enabled'] && BANNERS[event.type]?.(event, settings);
-  if (!banner) {
+  const {order, lines, isUpdated} = event;
+  const banner = [
+    ...(bannerOf(event, settings) || []),
+    isUpdated && centred(ticketText.updated, {isBold: true}),
+  ];
+  const shared = sharedNames([...namesakes, ...order.lines]);
+  return linesPerTicket(lines, settings).map(each =>
+    ticketOf({order, banner, station}, each, {...context, shared}),
+  );
+}
+
+/** What an event tells the kitchen and the bar: `[{station, lines, documents}]`. */
+export function ticketsFor(event, context) {
+  const {settings} = context;
+  if (!bannerOf(event, settings)) {
     return [];
   }
-  const isIn = (key, line) => settings[key].includes(line.categoryId);
   const byStation = groupBy(
-    event.lines.filter(line => !isIn('kitchen.skipCategories', line)),
-    line => (isIn('kitchen.barCategories', line) ? 'bar' : 'kitchen'),
+    event.lines.filter(line => stationOf(line, settings)),
+    line => stationOf(line, settings),
   );
-  const shared = sharedNames([...namesakes, ...event.order.lines]);
   return Object.entries(byStation).map(([station, lines]) => ({
     station,
-    documents: linesPerTicket(lines, settings).map(each =>
-      ticketOf({order: event.order, banner, station}, each, {
-        ...context,
-        shared,
-      }),
-    ),
+    lines,
+    documents: ticketDocuments(station, {...event, lines}, context),
   }));
 }
 

@@ -1,5 +1,8 @@
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
+import {buffers} from 'redux-saga';
 import {
+  actionChannel,
   all,
   call,
   delay,
@@ -10,17 +13,20 @@ import {
   takeEvery,
 } from 'redux-saga/effects';
 import {jobsFor, printRequest, STATIONS} from 'domain/printing/jobs';
+import {outdatedJobs} from 'domain/printing/waitingTickets';
 import {printingText} from 'localization/printing';
 import {newId, now, reportFault} from 'store/context';
 import {outletStore} from 'store/local/sagas';
-import {selectSettings} from 'store/records/selectors';
-import {outletOpened} from 'store/records/slice';
+import {selectOrderFinder, selectSettings} from 'store/records/selectors';
+import {outletOpened, recordsShown} from 'store/records/slice';
 import {toastError} from 'store/toasts/sagas';
 import {selectPrintContext, selectPrintJobs} from './selectors';
 import {jobChanged, jobFinished, jobsQueued} from './slice';
 
 const TRIES = 5;
 const PAUSE_MS = 2000;
+const STORING_MS = 10;
+const FOLLOW_MS = 200;
 const KEY_START = 'print/';
 
 const keyOf = job => KEY_START + job.id;
@@ -52,7 +58,7 @@ export function* jobsOfEvents(events) {
 }
 
 // Printing goes on when the disk does not.
-function* onDisk(work) {
+export function* onDisk(work) {
   try {
     return yield call(work, (yield call(outletStore)).rows);
   } catch (error) {
@@ -66,39 +72,101 @@ export function* enqueue(job) {
   yield put(jobsQueued(jobs));
 }
 
-function* change(job) {
-  yield call(onDisk, rows => rows.write(jobRows([job])));
-  yield put(jobChanged(job));
+const selectJob = (state, id) =>
+  selectPrintJobs(state).find(job => job.id === id);
+
+/** All of it shows before the disk is waited for, so that no job is printed half changed. */
+function* change(changed, finished = []) {
+  yield all([
+    ...changed.map(job => put(jobChanged(job))),
+    ...finished.map(job => put(jobFinished(job))),
+  ]);
+  yield call(onDisk, rows =>
+    Promise.all([
+      rows.write(jobRows(changed)),
+      rows.remove(finished.map(keyOf)),
+    ]),
+  );
 }
 
-export function* retryJob(job) {
-  yield call(change, {...job, hasFailed: false});
+export function* retryJob({id}) {
+  const job = yield select(selectJob, id);
+  if (job?.hasFailed) {
+    yield call(change, [{...job, hasFailed: false}]);
+  }
 }
 
 export function* dismissJob(job) {
-  yield put(jobFinished(job));
-  yield call(onDisk, rows => rows.remove([keyOf(job)]));
+  yield call(change, [], [job]);
 }
 
-function* print(queued) {
-  const printer = yield getContext('printer');
-  const {retryPauseMs = PAUSE_MS} = printer;
-  let job = queued;
-  for (let tries = 1; tries <= TRIES; tries += 1) {
-    try {
-      yield call(
-        printer.print,
-        printRequest(job, yield select(selectSettings)),
-      );
-      yield call(dismissJob, job);
-      return;
-    } catch (error) {
-      job = error.mayHavePrinted ? {...job, mayRepeat: true} : job;
-      yield delay(tries < TRIES ? retryPauseMs : 0);
+const selectOutdatedJobs = state =>
+  outdatedJobs(
+    selectPrintJobs(state),
+    selectOrderFinder(state),
+    selectPrintContext(state),
+  );
+
+function* followDishes() {
+  if ((yield select(selectOutdatedJobs)).length === 0) {
+    return;
+  }
+  // A void shows before its own ticket is queued, and the two tickets have to change together.
+  const {queue} = yield call(outletStore);
+  do {
+    yield delay(STORING_MS);
+  } while (queue.made.number !== queue.stored.number);
+  const outdated = yield select(selectOutdatedJobs);
+  yield call(change, ...partition(outdated, job => job.documents.length > 0));
+}
+
+function* keepTicketsCurrent() {
+  const news = yield actionChannel(
+    [recordsShown, jobsQueued, jobChanged],
+    buffers.sliding(1),
+  );
+  while (true) {
+    yield take(news);
+    if ((yield select(selectPrintJobs)).some(job => job.ticket)) {
+      yield delay(FOLLOW_MS);
+      yield call(followDishes);
     }
   }
-  yield call(job.opensDrawer ? dismissJob : change, {...job, hasFailed: true});
-  yield call(toastError, printingText.failed(job.title));
+}
+
+/** One try. Returns the job if it still has to be printed. */
+function* tryToPrint(printer, id) {
+  yield call(followDishes);
+  const job = yield select(selectJob, id);
+  if (!job) {
+    return undefined;
+  }
+  try {
+    yield put(jobChanged({...job, isPrinting: true}));
+    yield call(printer.print, printRequest(job, yield select(selectSettings)));
+    yield call(dismissJob, job);
+    return undefined;
+  } catch (error) {
+    const unprinted = error.mayHavePrinted ? {...job, mayRepeat: true} : job;
+    yield put(jobChanged(unprinted));
+    return unprinted;
+  }
+}
+
+function* print({id}) {
+  const printer = yield getContext('printer');
+  const {retryPauseMs = PAUSE_MS} = printer;
+  let job = yield call(tryToPrint, printer, id);
+  for (let tries = 1; job && tries < TRIES; tries += 1) {
+    yield delay(retryPauseMs);
+    job = yield call(tryToPrint, printer, id);
+  }
+  if (job) {
+    yield call(toastError, printingText.failed(job.title));
+    yield job.opensDrawer
+      ? call(dismissJob, job)
+      : call(change, [{...job, hasFailed: true}]);
+  }
 }
 
 function* serve(station) {
@@ -123,5 +191,8 @@ function* resumeStoredJobs() {
 /** A line of jobs for each station, so that a dead receipt printer never holds up the kitchen. */
 export function* watchPrintQueue() {
   yield takeEvery(outletOpened, resumeStoredJobs);
-  yield all(STATIONS.map(station => call(serve, station)));
+  yield all([
+    call(keepTicketsCurrent),
+    ...STATIONS.map(station => call(serve, station)),
+  ]);
 }

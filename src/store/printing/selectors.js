@@ -33,8 +33,17 @@ export const selectPrintContext = createSelector(
   }),
 );
 
+const selectFailedTickets = createSelector([selectPrintJobs], jobs =>
+  jobs.filter(job => job.isTicket && job.hasFailed),
+);
+
 export const selectFailedTicketCount = state =>
-  selectPrintJobs(state).filter(job => job.isTicket && job.hasFailed).length;
+  selectFailedTickets(state).length;
+
+export const selectFailedStations = createSelector(
+  [selectFailedTickets],
+  jobs => STATIONS.filter(station => jobs.some(job => job.station === station)),
+);
 
 /** 'failed', 'printing' or 'ready'; nothing on a device that has no printer. */
 export function selectPrinterState(state) {

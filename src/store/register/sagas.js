@@ -4,10 +4,12 @@ import {planSend} from 'domain/orders/courses';
 import {isEmptyOrder, unitCount} from 'domain/orders/lines';
 import {orderTitle} from 'domain/orders/names';
 import {isEditable} from 'domain/orders/status';
+import {sendReport} from 'domain/printing/sendReport';
 import {registerText} from 'localization/register';
 import {perform} from 'store/changes/sagas';
 import {newId, now} from 'store/context';
 import {goTo} from 'store/navigation/sagas';
+import {selectPrintJobs} from 'store/printing/selectors';
 import {ask} from 'store/prompts/sagas';
 import {
   selectCourses,
@@ -19,7 +21,7 @@ import {selectDevice} from 'store/session/selectors';
 import {staffLeft} from 'store/session/slice';
 import {selectSplitRoot} from 'store/split/selectors';
 import {changeStored} from 'store/sync/slice';
-import {toastSuccess} from 'store/toasts/sagas';
+import {toast} from 'store/toasts/sagas';
 import {selectCurrentOrder} from './selectors';
 import {orderFollowed, orderShown, roundEnded} from './slice';
 
@@ -37,8 +39,12 @@ function* dropIfAbandoned(order) {
 function* send(type, orderId) {
   const {ok, events} = yield call(perform, type, {orderId});
   if (ok) {
-    const count = unitCount(events.flatMap(event => event.lines));
-    yield call(toastSuccess, registerText.sent(count));
+    const {message, isOnItsWay} = sendReport(
+      events.flatMap(event => event.lines),
+      yield select(selectSettings),
+      yield select(selectPrintJobs),
+    );
+    yield call(toast, {tone: isOnItsWay ? 'success' : 'info', message});
   }
   return ok;
 }

@@ -1,12 +1,11 @@
 import maxBy from 'lodash/maxBy.js';
 import union from 'lodash/union.js';
 import {orderingText} from '../../../localization/ordering.js';
-import {isSent, withLinesAdded} from '../../orders/lines.js';
+import {withLinesAdded} from '../../orders/lines.js';
 import {reseated} from '../../orders/seats.js';
 import {hasPayments} from '../../orders/status.js';
 import {takeParcel, withParcelFigures} from '../../orders/transfer.js';
 import {taxedFor} from './lineParts.js';
-import {nameOf} from './place.js';
 
 export const allowMove = tx =>
   tx.allow('staff.moveTables', orderingText.moveTitle);
@@ -16,15 +15,6 @@ export const linesFor = (tx, from, to, lines) =>
   from.type === to.type || hasPayments(from)
     ? lines
     : lines.map(line => taxedFor(tx, to, line));
-
-export function tellKitchen(tx, from, order, movedLines) {
-  const lines = movedLines.filter(isSent);
-  const isSameTable = from.tableId && from.tableId === order.tableId;
-  if (lines.length > 0 && !isSameTable) {
-    const fromLabel = nameOf(tx, from);
-    tx.emit({type: 'kitchen.moved', order, lines, fromLabel});
-  }
-}
 
 // Both ends remember a move, so that a late change can follow its line.
 export const withArrivals = (tx, target, source, lines) => ({

@@ -23,6 +23,7 @@ import {
   seatFor,
 } from './lineParts.js';
 import {findPieces, linesIn, SeenLine, toReprice} from './pieces.js';
+import {tellOfSeats} from './redirect.js';
 
 const TARGET = {orderId: Id, lineId: Id, seen: v.optional(SeenLine)};
 
@@ -52,7 +53,8 @@ function editOnBill(tx, {order, lines}, {seat, ...choices}) {
     fields.seat = seatFor(tx, seat);
   }
   if (isAmendable(order)) {
-    tx.save(checkDiscountLimit(tx, withLinesChanged(order, lines, fields)));
+    const changed = withLinesChanged(order, lines, fields);
+    tellOfSeats(tx, order, tx.save(checkDiscountLimit(tx, changed)));
   }
   const edited = line => ({...line, ...fields});
   const isUnheard = line =>

@@ -6,7 +6,7 @@ import {Id, LIMITS} from '../../limits.js';
 import {reseated, seatsAfter, seatsUsed} from '../../orders/seats.js';
 import {hasPayments, wasSplit} from '../../orders/status.js';
 import {guestsAt} from '../../orders/tables.js';
-import {allowMove, passLines, tellKitchen} from './arrivals.js';
+import {allowMove, passLines} from './arrivals.js';
 import {orderToChange, withStaffAdmitted} from './guards.js';
 import {isOlderMove, passAllAsShown} from './olderMoves.js';
 import {confirmOtherCharges} from './otherCharges.js';
@@ -17,6 +17,7 @@ import {
   partyOf,
   wholeOrder,
 } from './party.js';
+import {tellOfMove} from './redirect.js';
 
 /** A payment fixes a bill's service rate, which a merge with a smaller party must not lower. */
 const mergedServicePct = (source, target) =>
@@ -107,6 +108,6 @@ export const mergeOrder = {
     }
     target = tx.save(checkDiscountLimit(tx, withServiceRate(target)));
     confirmOtherCharges(tx, sources, target);
-    tellKitchen(tx, party[0], target, moved);
+    tellOfMove(tx, party[0], target, moved);
   },
 };

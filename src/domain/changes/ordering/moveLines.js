@@ -7,11 +7,12 @@ import {seatsFreeAt, seatsFromOne, seatsUsed} from '../../orders/seats.js';
 import {isEditable} from '../../orders/status.js';
 import {guestsAt} from '../../orders/tables.js';
 import {isBilled} from '../../totals.js';
-import {allowMove, passLines, tellKitchen} from './arrivals.js';
+import {allowMove, passLines} from './arrivals.js';
 import {lineOn, orderToChange, withStaffAdmitted} from './guards.js';
 import {isOlderMove, MOVE_FIELDS, passLinesAsShown} from './olderMoves.js';
 import {confirmOtherCharges} from './otherCharges.js';
 import {billsAt, newOrder} from './place.js';
+import {tellOfMove} from './redirect.js';
 import {findUnits, Units, unitsOfLine} from './units.js';
 
 const noSeat = () => null;
@@ -83,7 +84,7 @@ export const moveLines = {
       const passed = pass(tx, {source: order, target, lines, seatFor});
       tx.save(checkDiscountLimit(tx, passed.source));
       target = tx.save(checkDiscountLimit(tx, passed.target));
-      tellKitchen(tx, order, target, passed.arrived);
+      tellOfMove(tx, order, target, passed.arrived);
     }
     confirmOtherCharges(tx, [named], target);
   },

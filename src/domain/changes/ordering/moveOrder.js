@@ -3,7 +3,7 @@ import {withServiceRate} from '../../charges.js';
 import {Id} from '../../limits.js';
 import {wasSplit} from '../../orders/status.js';
 import {guestsAt} from '../../orders/tables.js';
-import {allowMove, linesFor, tellKitchen} from './arrivals.js';
+import {allowMove, linesFor} from './arrivals.js';
 import {orderToChange, withStaffAdmitted} from './guards.js';
 import {confirmOtherCharges} from './otherCharges.js';
 import {
@@ -14,6 +14,7 @@ import {
   wholeOrder,
 } from './party.js';
 import {placeOf} from './place.js';
+import {tellOfMove} from './redirect.js';
 
 function moveBill(tx, order, place) {
   const lines = linesFor(tx, order, place, order.lines);
@@ -48,7 +49,7 @@ export const moveOrder = {
       }),
     );
     confirmOtherCharges(tx, [first], moved[0]);
-    tellKitchen(
+    tellOfMove(
       tx,
       first,
       moved[party.indexOf(counted)],

@@ -9,6 +9,7 @@ import {reseated, seatsUpTo, seatsUsed} from '../../orders/seats.js';
 import {isEditable, isOpen} from '../../orders/status.js';
 import {orderToChange, withStaffAdmitted} from './guards.js';
 import {newOrder} from './place.js';
+import {tellOfSeats} from './redirect.js';
 
 const Guests = wholeNumber(1, LIMITS.guests);
 
@@ -56,9 +57,10 @@ export const setGuests = {
       tx.confirm('seatsGone', seatingText.seatsGone(guestCount, gone));
     }
     const lines = reseated(order.lines, seatsUpTo(guestCount));
-    tx.save(
+    const saved = tx.save(
       withServiceRate({...order, guestCount, guestsUncounted: false, lines}),
     );
+    tellOfSeats(tx, order, saved);
   },
 };
 

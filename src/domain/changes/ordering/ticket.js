@@ -6,11 +6,18 @@ import {
   withLinesChanged,
 } from '../../orders/lines.js';
 import {listOfLines, Text} from '../../orders/lineSchema.js';
+import {CHOICES} from './lineParts.js';
+import {redirectLateTicket} from './redirect.js';
 import {findUnits, Units, unitsOfLine} from './units.js';
 
 /** What a device told the kitchen to make. */
 export const Ticket = listOfLines(
-  v.object({...Units.entries, name: Text, instructions: v.string()}),
+  v.object({
+    ...Units.entries,
+    name: Text,
+    instructions: v.string(),
+    seat: CHOICES.seat,
+  }),
 );
 
 export const pinTicket = (tx, chooseLines) =>
@@ -19,6 +26,7 @@ export const pinTicket = (tx, chooseLines) =>
       ...unitsOfLine(tx, line),
       name: line.name,
       instructions: instructionsOf(line),
+      seat: line.seat,
     })),
   );
 
@@ -40,10 +48,10 @@ export function markSent(tx, named, ticket, type = 'kitchen.sent') {
       ...withLinesChanged(order, lines, mark),
       lastRoundId: roundId,
     });
-    tx.emit({
-      type,
-      order: saved,
-      lines: lines.map(line => ({...line, ...mark})),
-    });
+    const sent = lines.map(line => ({...line, ...mark}));
+    tx.emit({type, order: saved, lines: sent});
+    if (!tx.isFresh) {
+      redirectLateTicket(tx, ticket, saved, sent);
+    }
   }
 }

@@ -9,7 +9,7 @@ import {billedLines} from '../../totals.js';
 import {withdrawLines} from '../ordering/index.js';
 
 /** The lines that no other bill of a split has a share in. */
-const ownLines = bill =>
+export const ownLines = bill =>
   billedLines(bill).filter(line => !sharedQtyOf(bill, line));
 
 const refundedUnits = (bill, {id}) =>

@@ -74,7 +74,7 @@ export const kitchen = defineGroup('Kitchen', [
   {
     key: 'kitchen.moveTickets',
     label: 'Tell the kitchen about table moves',
-    help: 'Prints a ticket when an order with sent items moves or merges.',
+    help: 'Prints a ticket when sent items go to another table or seat.',
     words: `transfer ticket, table change slip, notify the chef of a new
       table, guests moved, food goes to the wrong table`,
     ...toggle(true),
