@@ -1,5 +1,7 @@
 import {orderText} from './ordering.js';
 
+const RESTOCK = 'Put back in stock';
+
 export const registerText = {
   search: 'Search the menu',
   closeSearch: 'Close search',
@@ -86,7 +88,15 @@ export const registerText = {
   edit: 'Edit',
   oneMore: 'One more',
   void: 'Void',
-  voidSome: (count, of) => `Void ${count} of ${of}`,
+  voidSome: (count, of) => (of > 1 ? `Void ${count} of ${of}` : 'Void'),
+  restock: RESTOCK,
+  restockHint: 'Turn this on if it was not made, or can still be sold.',
+  restockPrompt: dishes => ({
+    title: 'Void this bill',
+    label: RESTOCK,
+    hint: dishes.join(', '),
+    action: 'Continue',
+  }),
   allOf: count => `All ${count}`,
   sentLineHint:
     'The kitchen has this. To change the dish, void it and order again.',

@@ -8,13 +8,13 @@ import {isPastCorrecting} from 'domain/payments/records';
 import {offersRefund} from 'domain/refunds';
 import {billsText} from 'localization/bills';
 import {openReceipt, takeBalance} from 'store/history/sagas';
-import {useFlow, useFormat, usePerform} from 'store/hooks';
+import {useFlow, useFormat} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
 import {showOrder} from 'store/register/sagas';
+import {voidBill} from 'store/register/voidSagas';
 
 function useActions(order, openSheet) {
   const run = useFlow();
-  const perform = usePerform();
   const format = useFormat();
   const settings = useSelector(selectSettings);
   const isTooOld = isPastCorrecting(
@@ -55,7 +55,7 @@ function useActions(order, openSheet) {
       title: billsText.voidBill,
       icon: 'ban',
       variant: 'danger',
-      onPress: () => perform('bill.void', {orderId: order.id}),
+      onPress: () => run(voidBill, order.id),
     },
   ].filter(Boolean);
 }

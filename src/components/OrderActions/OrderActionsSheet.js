@@ -8,8 +8,9 @@ import GuestSheet from 'components/Floor/GuestSheet';
 import {isInUse} from 'domain/catalogue/records';
 import {orderTitle} from 'domain/orders/names';
 import {orderActionsText} from 'localization/floor';
-import {useList, usePerform, useRecord} from 'store/hooks';
+import {useFlow, useList, usePerform, useRecord} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
+import {voidBill} from 'store/register/voidSagas';
 import MoveLinesSheet from './MoveLinesSheet';
 import {orderActions} from './orderActions';
 import TargetSheet from './TargetSheet';
@@ -24,6 +25,7 @@ const STEPS = {
 
 /** The Register's menu of what can be done to a whole order. */
 export default function OrderActionsSheet({orderId, onClose}) {
+  const run = useFlow();
   const perform = usePerform();
   const order = useRecord('order', orderId);
   const settings = useSelector(selectSettings);
@@ -38,7 +40,9 @@ export default function OrderActionsSheet({orderId, onClose}) {
   );
   const actions = orderActions(order, settings, colleagues.length > 0);
   const make = async (type, payload) => {
-    const {ok} = await perform(type, {orderId, ...payload});
+    const {ok} = await (type === 'bill.void'
+      ? run(voidBill, orderId)
+      : perform(type, {orderId, ...payload}));
     if (ok) {
       onClose();
     }

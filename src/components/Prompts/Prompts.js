@@ -1,7 +1,9 @@
+import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import Button from 'common/Button';
 import Sheet from 'common/Sheet';
 import Text from 'common/Text';
+import Toggle from 'common/Toggle';
 import ManagerApproval from 'components/StaffPin/ManagerApproval';
 import {promptText} from 'localization/prompts';
 import {promptAnswered, selectPrompt} from 'store/prompts/slice';
@@ -13,6 +15,7 @@ const KINDS = {
   confirm: ConfirmPrompt,
   choice: ChoicePrompt,
   text: TextPrompt,
+  toggle: TogglePrompt,
 };
 
 /** Draws the question that a flow is waiting on. */
@@ -51,6 +54,17 @@ function ConfirmPrompt({title, message, action, onAnswer, onClose}) {
       {...{title, action, onClose}}
       onSubmit={() => onAnswer(true)}>
       {message ? <Text>{message}</Text> : null}
+    </QuestionSheet>
+  );
+}
+
+function TogglePrompt({title, label, hint, value, action, onAnswer, onClose}) {
+  const [isOn, setOn] = useState(value);
+  return (
+    <QuestionSheet
+      {...{title, action, onClose}}
+      onSubmit={() => onAnswer(isOn)}>
+      <Toggle {...{label, hint}} value={isOn} onChange={setOn} />
     </QuestionSheet>
   );
 }

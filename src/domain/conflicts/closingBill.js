@@ -93,13 +93,11 @@ function reportUnseenEdits(tx, current, bill, reclaimedLines) {
 /** What another device took off the bill and put back in stock is on the bill after all. */
 function takeStockAgain(tx, current, bill, reclaimedLines) {
   const [billed, voided] = partition(current.lines, isBilled);
-  const neverReturned = tx.setting('stock.returnOnVoid')
-    ? []
-    : differenceBy(
-        voided,
-        bill.lines.filter(line => line.voided),
-        'id',
-      );
+  const neverReturned = differenceBy(
+    voided,
+    bill.lines.filter(line => line.voided),
+    'id',
+  ).filter(line => !(line.isRestocked ?? tx.setting('stock.returnOnVoid')));
   const back = linesBeyond(bill.lines, [
     ...billed,
     ...reclaimedLines,

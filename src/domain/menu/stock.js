@@ -15,5 +15,5 @@ export function lowCount(stock, setting) {
   return count !== null && count <= setting('stock.lowAt') ? count : null;
 }
 
-const countOf = (stock, setting) =>
+export const countOf = (stock, setting) =>
   setting('stock.track') ? (stock?.count ?? null) : null;

@@ -3,7 +3,7 @@ import {ALL, menuPriceCents, POPULAR, sortMenu} from 'domain/menu/listing';
 import {groupsOf} from 'domain/menu/modifiers';
 import {dishName, hasNamesake, sharedNames} from 'domain/menu/naming';
 import {indexMenu} from 'domain/menu/search';
-import {lowCount, unitsOnSale} from 'domain/menu/stock';
+import {countOf, lowCount, unitsOnSale} from 'domain/menu/stock';
 import {registerText} from 'localization/register';
 import {
   selectAll,
@@ -75,6 +75,11 @@ const selectSoldOutIds = createSelector(
       .map(({id}) => id),
   STEADY,
 );
+
+export const selectIsCounted = (state, productId) =>
+  countOf(selectRecord(state, 'stock', productId), key =>
+    selectSetting(state, key),
+  ) !== null;
 
 export const selectHiddenIds = state =>
   selectSetting(state, 'menu.hideSoldOut') ? selectSoldOutIds(state) : NONE;

@@ -7,8 +7,9 @@ import Stepper from 'common/Stepper';
 import {LIMITS} from 'domain/limits';
 import {registerText} from 'localization/register';
 import {useFlow} from 'store/hooks';
-import {changeLine, changeQty, removeLine} from 'store/register/lineSagas';
+import {changeQty, removeLine} from 'store/register/lineSagas';
 import {selectOffersNotes} from 'store/register/selectors';
+import {startVoid} from 'store/register/voidSagas';
 import {spacing} from 'theme';
 import {useOpenSheet} from '../sheets/useOpenSheet';
 
@@ -52,8 +53,6 @@ function UnsentControls({line, open}) {
 
 function SentControls({line, open}) {
   const run = useFlow();
-  const startVoid = () =>
-    line.qty > 1 ? open('void') : run(changeLine, 'line.void', line.id);
   return (
     <>
       <Button
@@ -66,7 +65,7 @@ function SentControls({line, open}) {
         <Button
           variant="danger"
           title={registerText.void}
-          onPress={startVoid}
+          onPress={() => run(startVoid, line)}
         />
       </Row>
     </>

@@ -1,9 +1,13 @@
 import {useState} from 'react';
+import {useSelector} from 'react-redux';
 import Chip from 'common/Chip';
 import Row from 'common/Row';
 import Text from 'common/Text';
+import Toggle from 'common/Toggle';
 import {registerText} from 'localization/register';
+import {useSetting} from 'store/hooks';
 import {changeLine} from 'store/register/lineSagas';
+import {selectIsCounted} from 'store/register/menuSelectors';
 import QuantityStepper from './QuantityStepper';
 import SmallSheet from './SmallSheet';
 import {useDishName} from '../useDishName';
@@ -14,22 +18,38 @@ export default function VoidSheet({line, onClose}) {
   const submit = useSubmit(onClose);
   const name = useDishName(line);
   const [qty, setQty] = useState(1);
+  const isCounted = useSelector(state =>
+    selectIsCounted(state, line.productId),
+  );
+  const [restock, setRestock] = useState(useSetting('stock.returnOnVoid'));
   return (
     <SmallSheet
       title={name}
       action={registerText.voidSome(qty, line.qty)}
       onClose={onClose}
-      onSubmit={() => submit(changeLine, 'line.void', line.id, {qty})}>
-      <Text variant="label">{registerText.howMany}</Text>
-      <Row spread>
-        <QuantityStepper value={qty} max={line.qty} onChange={setQty} />
-        <Chip
-          soft
-          title={registerText.allOf(line.qty)}
-          selected={qty === line.qty}
-          onPress={() => setQty(line.qty)}
+      onSubmit={() => submit(changeLine, 'line.void', line.id, {qty, restock})}>
+      {line.qty > 1 && (
+        <>
+          <Text variant="label">{registerText.howMany}</Text>
+          <Row spread>
+            <QuantityStepper value={qty} max={line.qty} onChange={setQty} />
+            <Chip
+              soft
+              title={registerText.allOf(line.qty)}
+              selected={qty === line.qty}
+              onPress={() => setQty(line.qty)}
+            />
+          </Row>
+        </>
+      )}
+      {isCounted && (
+        <Toggle
+          label={registerText.restock}
+          hint={registerText.restockHint}
+          value={restock}
+          onChange={setRestock}
         />
-      </Row>
+      )}
     </SmallSheet>
   );
 }

@@ -25,10 +25,14 @@ const TARGET = {
   units: v.optional(Units),
 };
 
+/** Whether voided dishes that were sent go back in stock. Staff may overrule the setting. */
+const restocks = tx =>
+  tx.change.payload.restock ?? tx.setting('stock.returnOnVoid');
+
 /** Puts stock back for lines that will not be served, and tells the kitchen of those it has. */
 export function withdrawLines(tx, order, lines) {
   const [sent, unsent] = partition(lines, 'sentToKitchen');
-  returnStock(tx, tx.setting('stock.returnOnVoid') ? lines : unsent);
+  returnStock(tx, restocks(tx) ? lines : unsent);
   if (sent.length > 0) {
     tx.emit({type: 'kitchen.voided', order, lines: sent});
   }
@@ -95,6 +99,7 @@ export const voidLine = {
   schema: v.object({
     ...TARGET,
     reason: v.optional(Reason),
+    restock: v.optional(v.boolean()),
     dishCount: v.optional(Counter),
   }),
   apply(tx, {orderId, lineId, qty}) {
@@ -115,7 +120,12 @@ export const voidLine = {
     if (line?.voided) {
       return;
     }
-    const mark = {voided: true, voidReason, voidedBy: tx.stamp()};
+    const mark = {
+      voided: true,
+      voidReason,
+      voidedBy: tx.stamp(),
+      isRestocked: restocks(tx),
+    };
     for (const {order, lines} of findToWithdraw(tx, named, units, isSent)) {
       const saved = tx.save(
         checkDiscountLimit(tx, withLinesChanged(order, lines, mark)),

@@ -27,6 +27,7 @@ export const voidBill = {
   schema: v.object({
     orderId: Id,
     reason: v.optional(Reason),
+    restock: v.optional(v.boolean()),
     handBackCents: v.optional(Cents),
     isLastPart: v.optional(v.boolean()),
   }),

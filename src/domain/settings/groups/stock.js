@@ -33,7 +33,7 @@ export const stock = defineGroup('Stock', [
   {
     key: 'stock.returnOnVoid',
     label: 'Return voided items to stock',
-    help: 'Voiding an item that was already sent puts it back in the count.',
+    help: 'Voiding an item that was already sent puts it back in the count. Staff can choose otherwise at each void.',
     words: `restock on void, cancelled items back into inventory, add back,
       restore stock, waste, wastage`,
     ...toggle(false),
