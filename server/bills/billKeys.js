@@ -1,8 +1,8 @@
 import differenceBy from 'lodash/differenceBy.js';
 import pick from 'lodash/pick.js';
 import {billFacts} from '../../src/domain/history/index.js';
+import {insertsOf} from '../database/chunks.js';
 import {replacing} from '../database/replacing.js';
-import {insertOfShortRows} from '../database/shortRows.js';
 
 /*
  * The index of the history: a bill has a row under each key by which it is found,
@@ -70,7 +70,10 @@ export function billKeyWrites(db, outletId, orders) {
   }
   return [
     ...deletions,
-    insertOfShortRows(db, 'bill_keys', changed)?.onConflict(
+    ...insertsOf(
+      db,
+      'bill_keys',
+      changed,
       replacing(PRIMARY_KEY, ['status', 'table_id', 'waiter_id']),
     ),
   ];

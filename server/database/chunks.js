@@ -7,9 +7,12 @@ import {writeTogether} from './together.js';
 const rowsPerStatement = db => (isSqlite(db) ? 25 : 500);
 
 /** The statements that insert any number of rows. */
-export const insertsOf = (db, table, rows) =>
+export const insertsOf = (db, table, rows, onConflict) =>
   chunk(rows, rowsPerStatement(db)).map(part =>
-    db.insertInto(table).values(part),
+    db
+      .insertInto(table)
+      .values(part)
+      .$if(onConflict, insert => insert.onConflict(onConflict)),
   );
 
 export const insertRows = (db, table, rows) =>

@@ -1,7 +1,6 @@
 import times from 'lodash/times.js';
 import {describeServer} from '../testing/testApp.js';
 import {insertsOf} from './chunks.js';
-import {insertOfShortRows} from './shortRows.js';
 import {readTogether, writeTogether} from './together.js';
 
 const AWKWARD_TEXT = JSON.stringify('\'; -- "\\ \u0000 \ud800 🍜');
@@ -23,8 +22,8 @@ describeServer('statements that go together', server => {
     const second = {outlet_id: 'b', day: '007', writes: 0};
     await writeTogether(
       db,
-      [[first], [], [second]].map(rows =>
-        insertOfShortRows(db, 'report_days', rows),
+      [[first], [], [second]].flatMap(rows =>
+        insertsOf(db, 'report_days', rows),
       ),
     );
     expect(

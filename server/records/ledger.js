@@ -29,6 +29,7 @@ export class Ledger {
   #written = new Set();
   #loadedTables = new Set();
   #seenAtTable = new Map();
+  otherWrites = [];
 
   constructor({db, outletId, seq, epoch, now, log}) {
     Object.assign(this, {db, outletId, seq, epoch, now, log});
@@ -116,6 +117,11 @@ export class Ledger {
     this.#written.add(entry);
     this.#index(entry);
     return entry;
+  }
+
+  /** Has statements on other tables go with the records. */
+  alsoWrite(statements) {
+    this.otherWrites.push(...statements);
   }
 
   written() {

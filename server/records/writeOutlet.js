@@ -29,7 +29,7 @@ const replacingRecord = replacing(
   ['seq', 'live', 'table_id', 'data'],
 );
 
-function store(ledger) {
+function recordWrites(ledger) {
   const {db, outletId, seq} = ledger;
   const written = ledger.written();
   const rows = written.map(entry => ({
@@ -45,14 +45,12 @@ function store(ledger) {
   const orders = written
     .filter(isOrder)
     .map(({stored, data}) => ({before: stored, after: data}));
-  return writeTogether(db, [
-    ...insertsOf(db, 'records', rows).map(insert =>
-      insert.onConflict(replacingRecord),
-    ),
+  return [
+    ...insertsOf(db, 'records', rows, replacingRecord),
     ...billKeyWrites(db, outletId, orders),
     ...reportDayWrites(db, outletId, orders),
     db.updateTable('outlets').set({seq}).where('outlet_id', '=', outletId),
-  ]);
+  ];
 }
 
 /**
@@ -71,10 +69,11 @@ export async function writeOutlet({db, clock, feed, log}, outletId, work) {
       ...counter,
     });
     const value = await work(ledger);
-    if (ledger.seq > counter.seq) {
-      await store(ledger);
-      newSeq = ledger.seq;
-    }
+    newSeq = ledger.seq > counter.seq && ledger.seq;
+    await writeTogether(trx, [
+      ...(newSeq ? recordWrites(ledger) : []),
+      ...ledger.otherWrites,
+    ]);
     return value;
   });
   if (newSeq) {

@@ -1,6 +1,6 @@
 import difference from 'lodash/difference.js';
 import {daysTouchedBy} from '../../src/domain/reports/days.js';
-import {insertOfShortRows} from '../database/shortRows.js';
+import {insertsOf} from '../database/chunks.js';
 import {orderRows} from '../records/queries.js';
 
 /*
@@ -21,10 +21,8 @@ export function reportDayWrites(db, outletId, orders) {
   }
   const days = [...written].map(day => ({outlet_id: outletId, day, writes: 1}));
   return [
-    insertOfShortRows(db, 'report_orders', listed)?.onConflict(conflict =>
-      conflict.doNothing(),
-    ),
-    insertOfShortRows(db, 'report_days', days)?.onConflict(conflict =>
+    ...insertsOf(db, 'report_orders', listed, conflict => conflict.doNothing()),
+    ...insertsOf(db, 'report_days', days, conflict =>
       conflict
         .columns(['outlet_id', 'day'])
         .doUpdateSet(sum => ({writes: sum('report_days.writes', '+', 1)})),

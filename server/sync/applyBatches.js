@@ -4,8 +4,6 @@ import {isId} from '../../src/domain/limits.js';
 import {movedStock} from '../../src/domain/sync/stock.js';
 import {serverText} from '../../src/localization/server.js';
 import {noteBacklog} from '../accounts/devices.js';
-import {meanwhile} from '../database/meanwhile.js';
-import {writeTogether} from '../database/together.js';
 import {auditTrailWrites} from '../records/auditTrail.js';
 import {occupiedTable} from '../records/ledger.js';
 import {likelyReads, namedOrderIds} from './likelyReads.js';
@@ -103,51 +101,43 @@ async function applyBatch(ledger, {outcomes, tablesToJoin}, batch) {
   return {results, entries: [...new Set([...entries, ...joined])]};
 }
 
+/** Reads in one trip all that the batches are likely to need. */
+async function load(ledger, batches) {
+  const changes = batches.flatMap(batch => batch.changes).filter(hasId);
+  const ids = [...new Set(changes.map(({id}) => id))];
+  const deviceIds = batches.map(({deviceId}) => deviceId);
+  const [outcomes, tables] = await ledger.loadAlongWith(likelyReads(changes), [
+    selectOutcomes(ledger, ids),
+    takeTablesToJoin(ledger, deviceIds),
+  ]);
+  return {
+    outcomes: trackOutcomes(ledger, outcomes),
+    tablesToJoin: trackTablesToJoin(ledger, tables),
+  };
+}
+
 /**
  * Applies each device's batch in turn, and returns `{epoch, results, rows}` for each.
  * A batch from before a restore is left alone, and gets `{epoch, isStale: true}`.
  */
 export async function applyBatches(ledger, batches) {
-  const {db, epoch} = ledger;
-  const isCurrent = batch => (batch.epoch ?? epoch) === epoch;
-  const changes = batches
-    .filter(isCurrent)
-    .flatMap(batch => batch.changes)
-    .filter(hasId);
-  const ids = [...new Set(changes.map(({id}) => id))];
-  const deviceIds = batches.map(({deviceId}) => deviceId);
-  const [pastOutcomes, pastTables] = await ledger.loadAlongWith(
-    likelyReads(changes),
-    [selectOutcomes(ledger, ids), takeTablesToJoin(ledger, deviceIds)],
-  );
-  const outcomes = trackOutcomes(ledger, pastOutcomes);
-  const tablesToJoin = trackTablesToJoin(ledger, pastTables);
+  const {epoch} = ledger;
+  const current = batches.filter(batch => (batch.epoch ?? epoch) === epoch);
+  const past = await load(ledger, batches);
+  const isNew = change => hasId(change) && !past.outcomes.of(change.id);
+  const withNews = current.filter(batch => batch.changes.some(isNew));
+  ledger.alsoWrite(auditTrailWrites(ledger, withNews));
 
-  async function applyAll() {
-    const answers = [];
-    for (const batch of batches) {
-      answers.push(
-        isCurrent(batch)
-          ? await applyBatch(ledger, {outcomes, tablesToJoin}, batch)
-          : {isStale: true},
-      );
-    }
-    return answers;
+  const answers = new Map();
+  for (const batch of current) {
+    answers.set(batch, await applyBatch(ledger, past, batch));
   }
 
-  const isNew = change => hasId(change) && !outcomes.of(change.id);
-  const withNews = batches.filter(
-    batch => isCurrent(batch) && batch.changes.some(isNew),
-  );
-  const arrivals = [
-    ...auditTrailWrites(ledger, withNews),
-    outcomes.firstWrite(ids),
-  ];
-  const answers = await meanwhile(writeTogether(db, arrivals), applyAll);
-  await writeTogether(db, [outcomes.lastWrite(), tablesToJoin.lastWrite()]);
-  return answers.map(({entries = [], ...answer}) => ({
-    epoch,
-    rows: entries.map(entry => ledger.row(entry)),
-    ...answer,
-  }));
+  ledger.alsoWrite([...past.outcomes.writes(), ...past.tablesToJoin.writes()]);
+  return batches.map(batch => {
+    const {results, entries} = answers.get(batch) ?? {};
+    return results
+      ? {epoch, results, rows: entries.map(entry => ledger.row(entry))}
+      : {epoch, isStale: true};
+  });
 }

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import union from 'lodash/union.js';
-import {insertOfShortRows} from '../database/shortRows.js';
+import {insertsOf} from '../database/chunks.js';
 
 /** Takes these devices' rows out of the table. `trackTablesToJoin` puts back what still waits. */
 export const takeTablesToJoin = ({db, outletId}, deviceIds) =>
@@ -33,7 +33,7 @@ export function trackTablesToJoin({db, outletId}, taken) {
       return more ? [] : all;
     },
 
-    lastWrite: () =>
-      insertOfShortRows(db, 'tables_to_join', Object.values(waiting).flat()),
+    writes: () =>
+      insertsOf(db, 'tables_to_join', Object.values(waiting).flat()),
   };
 }
