@@ -35,6 +35,11 @@ describeServer('query plans', (server, dialect) => {
       if (prepare) {
         await db.executeQuery(CompiledQuery.raw(prepare));
       }
+      // Analysing a commit runs it again, so the rows that it adds must not be there.
+      if (sql.includes('insert into "changes"')) {
+        await db.deleteFrom('changes').execute();
+        await db.deleteFrom('audit_trail').execute();
+      }
       const {rows} = await db.executeQuery(
         CompiledQuery.raw(`${explain} ${sql}`, parameters),
       );
