@@ -39,10 +39,12 @@ test('at the largest text, Payment fits a phone under a split and its change @se
   await button(page, 'Split').click();
   await splitEqually(page, 3);
   await payPart(page, 1);
+  await button(page, 'Divide the rest').click();
+  await button(page, /^2 people/).click();
   await tender(page, 'Cash', '20');
-  await expect(page.getByText('Change due $9.40')).toBeVisible();
+  await expect(page.getByText('Change due $14.70')).toBeVisible();
 
   await page.setViewportSize(SIZES.phone);
   await expect(button(page, 'Show the bill')).toBeVisible();
-  await expect(button(page, 'Divide the rest')).toBeInViewport({ratio: 1});
+  await expect(button(page, /2 of 2/)).toBeInViewport({ratio: 1});
 });

@@ -9,6 +9,7 @@ import {button, goTo} from './support/shell.js';
 import {
   expectBills,
   moveItem,
+  nextBill,
   payPart,
   shareAmongAll,
   splitAgain,
@@ -46,9 +47,12 @@ async function payEveryBill(page) {
   await payPart(page, 1);
   await addTip(page, '5');
   await tender(page, 'Card', '40');
-  for (const balance of ['$19.28', '$38.40', '$13.98', '$13.98']) {
+  await expectBalance(page, '$19.28');
+  await tender(page, 'Cash');
+  for (const balance of ['$38.40', '$13.98', '$13.98']) {
+    await nextBill(page);
     await expectBalance(page, balance);
-    await tender(page, balance === '$19.28' ? 'Cash' : 'Card');
+    await tender(page, 'Card');
   }
   await expect(page.getByTestId('balance')).toBeHidden();
 }

@@ -8,6 +8,7 @@ import {button, goTo} from './support/shell.js';
 import {
   expectBills,
   moveItem,
+  nextBill,
   payPart,
   splitEqually,
   splitItem,
@@ -35,7 +36,10 @@ async function splitThreeWaysAndPay(page) {
   await splitEqually(page, 3);
   await expectBills(page, '$3.34', '$3.33', '$3.33');
   await payPart(page, 1);
-  for (const balance of ['$3.34', '$3.33', '$3.33']) {
+  await expectBalance(page, '$3.34');
+  await tender(page, 'Card');
+  for (const balance of ['$3.33', '$3.33']) {
+    await nextBill(page);
     await expectBalance(page, balance);
     await tender(page, 'Card');
   }
@@ -88,7 +92,7 @@ test('three equal bills are split and paid by card in 9 taps or fewer @settling'
   });
   await splitThreeWaysAndPay(page);
   await expect.poll(() => billsOn(outlet)).toEqual(ALL_PAID);
-  expect(await page.evaluate(() => window.taps)).toBe(7);
+  expect(await page.evaluate(() => window.taps)).toBe(9);
 });
 
 test('the Register counts a paid part in what is paid so far @settling', async ({
@@ -99,7 +103,7 @@ test('the Register counts a paid part in what is paid so far @settling', async (
   await splitEqually(page, 3);
   await payPart(page, 1);
   await tender(page, 'Card');
-  await expect(page.getByRole('heading', {name: /2/, level: 1})).toBeVisible();
+  await expect(button(page, 'Next bill')).toBeVisible();
   await goTo(page, 'Register');
   await expect(page.getByRole('main')).toContainText('Paid so far4.00');
 });

@@ -6,9 +6,9 @@ import {
   lineAction,
   openCart,
   sendToKitchen,
+  startPayment,
 } from './support/register.js';
 import {button, goTo, sheet} from './support/shell.js';
-import {payPart, splitEqually} from './support/split.js';
 
 const LONG_NAME = 'Slow-roasted tomato and red pepper soup';
 
@@ -55,9 +55,9 @@ test('a toast keeps below the change that is still due', async ({
   openOrder,
 }) => {
   const page = await openOrder('Soup');
-  await button(page, 'Split').click();
-  await splitEqually(page, 2);
-  await payPart(page, 1);
+  await startPayment(page);
+  await button(page, 'Divide the rest').click();
+  await button(page, /^2 people/).click();
   await tender(page, 'Cash', '10');
   await goTo(page, 'Floor');
   await seatGuests(page, 'T2');

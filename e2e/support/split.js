@@ -15,6 +15,10 @@ export const splitItem = (page, item, bill = 1) => onBill(page, item, bill);
 
 export const payPart = (page, bill) => onBill(page, 'Pay ', bill).click();
 
+export const editPart = (page, bill) => onBill(page, 'Edit', bill).click();
+
+export const nextBill = page => button(page, 'Next bill').click();
+
 export const splitAgain = (page, bill) =>
   onBill(page, 'Split again', bill).click();
 

@@ -3,7 +3,14 @@ import {bistro} from '../bistro.js';
 import {amountGiven, methodButton, tender} from '../payment.js';
 import {startPayment} from '../register.js';
 import {button, goTo} from '../shell.js';
-import {moveItem, payPart, splitEqually, splitItem} from '../split.js';
+import {
+  editPart,
+  moveItem,
+  nextBill,
+  payPart,
+  splitEqually,
+  splitItem,
+} from '../split.js';
 import {escape, isPhone, peek, serve, showOrder} from './steps.js';
 
 const MEAL = ['Steak', 'Steak', 'Lamb curry', 'Pasta', 'Fish and chips'];
@@ -27,7 +34,17 @@ async function split(page, stop) {
   await button(page, 'Save split').click();
   await button(page, 'Undo split').waitFor();
   await stop(page, 'saved split');
+  await editPart(page, 2);
+  await button(page, 'All bills').last().waitFor();
+  await stop(page, 'one bill of a split');
+  await button(page, 'All bills').last().click();
   await payPart(page, 1);
+  await tender(page, 'Cash', '60');
+  await button(page, 'Next bill').waitFor();
+  await stop(page, 'receipt of a split');
+  await nextBill(page);
+  await button(page, 'Divide the rest').click();
+  await button(page, /^2 people/).click();
   await tender(page, 'Cash', '60');
   await button(page, 'Change given').waitFor();
   await methodButton(page, 'Cash').click({trial: true});

@@ -1,7 +1,7 @@
-import keyBy from 'lodash/keyBy';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import Box from 'common/Box';
+import ShareRow from 'common/ShareRow';
 import Text from 'common/Text';
 import Totals from 'common/Totals';
 import BillLine from 'components/Payment/BillLine';
@@ -9,6 +9,7 @@ import {billTime} from 'domain/history';
 import {guestsOnBill} from 'domain/orders/guests';
 import {wasSplit} from 'domain/orders/status';
 import {handBackText} from 'domain/payments/records';
+import {billRows} from 'domain/splits/shares';
 import {billsText} from 'localization/bills';
 import {dotted} from 'localization/common';
 import {orderText} from 'localization/ordering';
@@ -69,17 +70,20 @@ function Void({order}) {
 
 function Lines({order}) {
   const format = useFormat();
-  const figures = keyBy(order.totals.lines, 'id');
   return (
     <Box>
-      {order.lines.map(line => (
-        <BillLine
-          key={line.id}
-          line={line}
-          figures={figures[line.id]}
-          remarks={lineRemarks(line, format)}
-        />
-      ))}
+      {billRows(order, order.lines).map(({key, line, label, cents}) =>
+        line ? (
+          <BillLine
+            key={key}
+            line={line}
+            cents={cents}
+            remarks={lineRemarks(line, format)}
+          />
+        ) : (
+          <ShareRow key={key} label={label} cents={cents} />
+        ),
+      )}
     </Box>
   );
 }

@@ -6,8 +6,8 @@ import {modifierNames, quantityText} from 'domain/orders/lineText';
 import {useFormat} from 'store/hooks';
 import {colors, spacing} from 'theme';
 
-/** A line that is read, not edited. A voided one has no `figures`; `remarks` go under its name. */
-export default function BillLine({line, figures, remarks = []}) {
+/** A line that is read, not edited. A voided one has no `cents`; `remarks` go under its name. */
+export default function BillLine({line, cents, remarks = []}) {
   const format = useFormat();
   const options = modifierNames(line).join(' · ');
   return (
@@ -25,8 +25,8 @@ export default function BillLine({line, figures, remarks = []}) {
           </Text>
         ))}
       </Box>
-      {figures && (
-        <Text variant="strong">{format.amount(figures.grossCents)}</Text>
+      {cents !== undefined && (
+        <Text variant="strong">{format.amount(cents)}</Text>
       )}
     </Box>
   );

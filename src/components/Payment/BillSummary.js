@@ -3,11 +3,13 @@ import {FlatList, ScrollView, StyleSheet} from 'react-native';
 import Box from 'common/Box';
 import IconButton from 'common/IconButton';
 import Row from 'common/Row';
+import ShareRow from 'common/ShareRow';
 import Text from 'common/Text';
 import Totals from 'common/Totals';
 import {lineDiscountText} from 'domain/orders/lineText';
 import {balanceCents, paidCents} from 'domain/orders/status';
 import {standingPayments} from 'domain/payments/records';
+import {billRows} from 'domain/splits/shares';
 import {billedLines} from 'domain/totals';
 import {paymentEditText, paymentText} from 'localization/payment';
 import {useFormat} from 'store/hooks';
@@ -22,14 +24,20 @@ function BillSummary({order, onEdit}) {
     <>
       <FlatList
         tabIndex={0}
-        data={billedLines(order)}
-        renderItem={({item, index}) => (
-          <BillLine
-            line={item}
-            figures={order.totals.lines[index]}
-            remarks={[item.discount && lineDiscountText(item.discount, format)]}
-          />
-        )}
+        data={billRows(order, billedLines(order))}
+        renderItem={({item: {line, label, cents}}) =>
+          line ? (
+            <BillLine
+              line={line}
+              cents={cents}
+              remarks={[
+                line.discount && lineDiscountText(line.discount, format),
+              ]}
+            />
+          ) : (
+            <ShareRow label={label} cents={cents} />
+          )
+        }
       />
       <Totals order={order} />
       {standingPayments(order).length > 0 && (

@@ -1,6 +1,7 @@
 import {memo, useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import IconButton from 'common/IconButton';
+import Row from 'common/Row';
 import Screen from 'common/Screen';
 import ScreenHeader from 'common/ScreenHeader';
 import Sheet from 'common/Sheet';
@@ -9,6 +10,7 @@ import Text from 'common/Text';
 import {useHardwareKeys} from 'common/useHardwareKeys';
 import {useLayout} from 'common/useLayout';
 import EditPaymentsSheet from 'components/EditPayments/EditPaymentsSheet';
+import ChangeBillButton from 'components/Split/ChangeBillButton';
 import {balanceCents, hasPayments, isEditable} from 'domain/orders/status';
 import {paymentText} from 'localization/payment';
 import {useFlow, useOrderTitle} from 'store/hooks';
@@ -39,11 +41,15 @@ export default function OpenBill({order}) {
   const editor = sheet === 'edit' && (
     <EditPaymentsSheet {...sheetProps} saveFlow={correctTenders} />
   );
+  const editButton = <ChangeBillButton bill={order} icon="pencil" />;
   const side = (
     <>
-      <Text role="heading" aria-level={2} variant="heading">
-        {paymentText.bill}
-      </Text>
+      <Row spread>
+        <Text role="heading" aria-level={2} variant="heading">
+          {paymentText.bill}
+        </Text>
+        {editButton}
+      </Row>
       {summary}
       {options}
     </>
@@ -74,6 +80,7 @@ export default function OpenBill({order}) {
         <Sheet
           title={paymentText.bill}
           scroll={false}
+          headerRight={editButton}
           onClose={() => setBillShown(false)}>
           {summary}
           {editor}

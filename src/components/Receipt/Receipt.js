@@ -17,10 +17,13 @@ import {attentionText} from 'localization/attention';
 import {commonText} from 'localization/common';
 import {printingText} from 'localization/printing';
 import {useFlow, useRecord} from 'store/hooks';
-import {afterReceipt} from 'store/payment/sagas';
+import {afterReceipt, startPayment} from 'store/payment/sagas';
+import {selectIsFromHistory} from 'store/payment/selectors';
 import {printReceipt, shareDocument} from 'store/printing/sagas';
 import {selectPrintContext} from 'store/printing/selectors';
+import {selectNextPartId} from 'store/split/selectors';
 import {sizes, spacing} from 'theme';
+import NextBill from './NextBill';
 import Outcome from './Outcome';
 
 export default function Receipt({route}) {
@@ -30,9 +33,23 @@ export default function Receipt({route}) {
   const context = useSelector(selectPrintContext);
   const {isPhone} = useLayout();
   const leave = () => run(afterReceipt, orderId);
-  useHardwareKeys({Enter: leave, Escape: leave, GoBack: leave});
+  const nextId = useSelector(
+    state =>
+      !selectIsFromHistory(state, orderId) && selectNextPartId(state, orderId),
+  );
+  const payNext = () => run(startPayment, nextId);
+  useHardwareKeys({
+    Enter: nextId ? payNext : leave,
+    Escape: leave,
+    GoBack: leave,
+  });
   const done = (
-    <Button large variant="accent" title={commonText.done} onPress={leave} />
+    <Button
+      large={!nextId}
+      variant={nextId ? undefined : 'accent'}
+      title={commonText.done}
+      onPress={leave}
+    />
   );
   if (!order?.closedAt) {
     return (
@@ -70,12 +87,15 @@ export default function Receipt({route}) {
       {done}
     </Box>
   );
+  // At the top, far from where the methods were, so that a late second tap pays nobody's bill.
+  const next = nextId && <NextBill orderId={orderId} onPress={payNext} />;
   return (
     <Screen
       sideWidth={sizes.cart}
       side={
         !isPhone && (
           <>
+            {next}
             {outcome}
             {actions}
           </>
@@ -85,10 +105,12 @@ export default function Receipt({route}) {
         {!isPhone && <StatusBadges />}
       </ScreenHeader>
       {isPhone && outcome}
+      {isPhone && next}
+      {isPhone && next && actions}
       <Scroller>
         <PaperPreview document={receipt} />
       </Scroller>
-      {isPhone && actions}
+      {isPhone && !next && actions}
     </Screen>
   );
 }

@@ -13,9 +13,9 @@ import {useFlow, useFormat} from 'store/hooks';
 import {selectOrder} from 'store/records/selectors';
 import {goHome, showOrder, startTakeaway} from 'store/register/sagas';
 import {
-  selectCurrentOrderId,
   selectOffersTakeaway,
   selectOrderTabs,
+  selectWholeOrder,
 } from 'store/register/selectors';
 import {spacing} from 'theme';
 import {useKeptInView} from './useKeptInView';
@@ -37,7 +37,7 @@ const OrderChip = memo(({orderId, title, width}) => {
   );
   const total = useFormat().amount(cents);
   const isCurrent = useSelector(
-    state => selectCurrentOrderId(state) === orderId,
+    state => selectWholeOrder(state)?.id === orderId,
   );
   const tone = isCurrent ? 'accent' : 'default';
   return (
@@ -66,7 +66,7 @@ export default function OrderStrip({onlyWithOthers}) {
   const run = useFlow();
   // An order that has just been opened is drawn before its chip.
   const tabs = useDeferredValue(useSelector(selectOrderTabs));
-  const currentId = useSelector(selectCurrentOrderId);
+  const currentId = useSelector(state => selectWholeOrder(state)?.id);
   const offersTakeaway = useSelector(selectOffersTakeaway);
   const scale = useTextScale();
   const chips = useMemo(() => layOut(tabs, scale), [tabs, scale]);

@@ -1,7 +1,9 @@
 import {useCallback, useState} from 'react';
 import {useFocusEffect} from '@react-navigation/native';
+import {useSelector} from 'react-redux';
 import Sheet from 'common/Sheet';
 import {useLayout} from 'common/useLayout';
+import {selectCurrentOrder} from 'store/register/selectors';
 import CartFooter from './cart/CartFooter';
 import CartLines from './cart/CartLines';
 import OrderMenuButton from './cart/OrderMenuButton';
@@ -10,11 +12,20 @@ import RegisterSheets from './sheets/RegisterSheets';
 import TabletRegister from './TabletRegister';
 import {useOrderHeading} from './useOrderHeading';
 
+const selectIsPart = state => Boolean(selectCurrentOrder(state)?.part);
+
 /** The sheets stand outside both layouts, so that turning a tablet loses nothing entered in one. */
 export default function Register() {
   const {isPhone} = useLayout();
   const [showsCart, setShowsCart] = useState(false);
-  useFocusEffect(useCallback(() => () => setShowsCart(false), []));
+  // A bill of a split is opened to change what is on it.
+  const opensCart = useSelector(selectIsPart) && isPhone;
+  useFocusEffect(
+    useCallback(() => {
+      setShowsCart(opensCart);
+      return () => setShowsCart(false);
+    }, [opensCart]),
+  );
   return (
     <>
       {isPhone ? (

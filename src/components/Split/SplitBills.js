@@ -4,7 +4,7 @@ import Button from 'common/Button';
 import OrderStatusBadge from 'common/OrderStatusBadge';
 import Row from 'common/Row';
 import {useLayout} from 'common/useLayout';
-import {balanceCents, isOpen} from 'domain/orders/status';
+import {balanceCents, isAmendable, isOpen} from 'domain/orders/status';
 import {splitObstacle} from 'domain/splits/family';
 import {commonText} from 'localization/common';
 import {splitText} from 'localization/split';
@@ -13,6 +13,7 @@ import {showReceipt, startPayment} from 'store/payment/sagas';
 import {printPreBill} from 'store/printing/sagas';
 import {goHome} from 'store/register/sagas';
 import {selectCanUndoSplit} from 'store/split/selectors';
+import ChangeBillButton from './ChangeBillButton';
 import PayButton from './PayButton';
 import PrintAllButton from './PrintAllButton';
 import SplitFrame from './SplitFrame';
@@ -115,6 +116,7 @@ function BillActions({bill, onSplitAgain, onRejoin}) {
     />
   );
   const actions = [
+    isAmendable(bill) && <ChangeBillButton key="change" grow bill={bill} />,
     onSplitAgain &&
       !splitObstacle(bill) &&
       action(splitText.splitAgain, () => onSplitAgain(id)),
@@ -124,5 +126,5 @@ function BillActions({bill, onSplitAgain, onRejoin}) {
     bill.status === 'paid' &&
       action(splitText.receipt, () => run(showReceipt, id)),
   ].filter(Boolean);
-  return actions.length > 0 && <Row>{actions}</Row>;
+  return actions.length > 0 && <Row wrap>{actions}</Row>;
 }

@@ -5,7 +5,7 @@ import {receiptText} from '../../localization/printing.js';
 import {dishName, namedOptions, sharedNames} from '../menu/naming.js';
 import {lineDiscountText, quantityText} from '../orders/lineText.js';
 import {lineCents, unitCents} from '../pricing.js';
-import {byShare, wholeLine} from '../splits/shares.js';
+import {byShare} from '../splits/shares.js';
 import {taxKey} from '../totals.js';
 import {detail, textRow} from './document.js';
 import {taxLetters} from './taxTable.js';
@@ -83,12 +83,9 @@ export function itemRows(bill, context) {
       rowsOf(item, totals, context),
     );
   };
-  const shareRows = ({label, lines: shared}) => {
-    const rows = rowsFor(
-      shared.map(line => wholeLine(bill, line)),
-      lineCents,
-    );
-    const amount = format.amount(sumBy(shared, billedCents));
+  const shareRows = ({label, lines: whole, cents}) => {
+    const rows = rowsFor(whole, lineCents);
+    const amount = format.amount(cents);
     return [...rows, rows.length > 0 && textRow(label, {amount, isBold: true})];
   };
   const {shares, own} = byShare(

@@ -1,6 +1,5 @@
 import pickBy from 'lodash/pickBy.js';
 import {call, put, select, takeEvery} from 'redux-saga/effects';
-import {nextOpenPart} from 'domain/payments/parts';
 import {paymentText} from 'localization/payment';
 import {perform, performUntilShown, QUIET} from 'store/changes/sagas';
 import {newId} from 'store/context';
@@ -13,7 +12,7 @@ import {
 import {goHome, lockTill, showOrder, startTakeaway} from 'store/register/sagas';
 import {selectDevice} from 'store/session/selectors';
 import {phaseReached} from 'store/session/slice';
-import {selectParts} from 'store/split/selectors';
+import {selectNextPartId} from 'store/split/selectors';
 import {toastSuccess} from 'store/toasts/sagas';
 import {
   selectAreTendersHeld,
@@ -53,10 +52,6 @@ export function* showReceipt(orderId, changeCents) {
   yield call(goTo, 'Receipt', {orderId, changeCents});
 }
 
-function* nextPartId(orderId) {
-  return nextOpenPart(yield select(selectParts, orderId), orderId)?.id;
-}
-
 const AFTER_CLOSE = {
   floor: goHome,
   'new takeaway': startTakeaway,
@@ -67,21 +62,20 @@ function* keepChangeInSight(orderId, changeCents) {
   yield put(changeCents ? changeOwed({orderId, changeCents}) : changeGiven());
 }
 
-/** Leads on from a bill that has just closed: to its next part, or where pay.afterClose says. */
+/**
+ * Leads on from a bill that has just closed, to where pay.afterClose says. While its split has
+ * bills to pay that is always its receipt, so that one more tap on a method cannot pay the next.
+ */
 function* afterClosing(order, changeCents) {
-  const nextId = yield call(nextPartId, order.id);
+  const nextId = yield select(selectNextPartId, order.id);
   const onward = AFTER_CLOSE[yield select(selectSetting, 'pay.afterClose')];
-  if (!nextId && !onward) {
+  if (nextId || !onward) {
     // The receipt shows the change itself.
     yield put(changeGiven());
     yield call(showReceipt, order.id, changeCents);
     return;
   }
   yield call(keepChangeInSight, order.id, changeCents);
-  if (nextId) {
-    yield call(goTo, 'Payment', {orderId: nextId});
-    return;
-  }
   if (order.callNumber) {
     // With no receipt on the screen, this is where the guest learns their number.
     yield put(changeOwed({orderId: order.id, changeCents}));
@@ -134,12 +128,8 @@ export function* correctTenders(payload) {
 }
 
 export function* afterReceipt(orderId) {
-  if (yield select(selectIsFromHistory, orderId)) {
-    yield call(goTo, 'Bills', {orderId});
-    return;
-  }
-  const nextId = yield call(nextPartId, orderId);
-  yield nextId ? call(startPayment, nextId) : call(goHome);
+  const isFromHistory = yield select(selectIsFromHistory, orderId);
+  yield isFromHistory ? call(goTo, 'Bills', {orderId}) : call(goHome);
 }
 
 export function* backFromPayment(orderId) {

@@ -1,4 +1,5 @@
 import {selectStage} from 'store/session/selectors';
+import {selectNextPartId} from 'store/split/selectors';
 import {openDevice, openOutlet} from '../../../test/device.js';
 import {settingEffect} from '../../../test/settingEffect.js';
 import {afterReceipt, startPayment, takePayment} from './sagas';
@@ -49,21 +50,24 @@ test('a second tender is ignored while the first is being stored', async () => {
   expect(device.order('bill').payments).toHaveLength(1);
 });
 
-test('each part of a split leads on to the next, with its change in sight', async () => {
-  const device = await deviceWithBill();
+test('a part of a split leads to its receipt while others are to pay, whatever the setting', async () => {
+  const device = await deviceWithBill({'pay.afterClose': 'floor'});
   const plan = {mode: 'equal', count: 3};
   const parent = await device.make('split.make', {orderId: 'bill', plan});
   const [first, second, third] = parent.childOrderIds;
 
   await pay(device, second, 'cash', 500);
-  expect(screenOf(device).params).toEqual({orderId: third});
-  expect(device.select(selectChangeDue).changeCents).toBe(167);
+  expect(screenOf(device)).toMatchObject({
+    name: 'Receipt',
+    params: {orderId: second, changeCents: 167},
+  });
+  expect(device.select(selectNextPartId, second)).toBe(third);
   await pay(device, third, 'card');
-  expect(screenOf(device).params).toEqual({orderId: first});
-  expect(device.select(selectChangeDue)).toBeNull();
+  expect(device.select(selectNextPartId, third)).toBe(first);
+  await device.run(afterReceipt, third);
+  expect(screenOf(device).name).toBe('Floor');
+  await device.run(startPayment, first);
   await pay(device, first, 'card');
-  expect(screenOf(device).name).toBe('Receipt');
-  await device.run(afterReceipt, first);
   expect(screenOf(device).name).toBe('Floor');
 });
 

@@ -1,7 +1,7 @@
 import {call, fork, join, put, select} from 'redux-saga/effects';
 import {lastRound} from 'domain/orders/lines';
 import {countedGuests} from 'domain/orders/guests';
-import {isEditable} from 'domain/orders/status';
+import {isAmendable, isEditable} from 'domain/orders/status';
 import {registerText} from 'localization/register';
 import {perform, performTogether, QUIET} from 'store/changes/sagas';
 import {newId} from 'store/context';
@@ -14,6 +14,7 @@ import {
 import {toast, toastError} from 'store/toasts/sagas';
 import {selectHasNamesake, selectModifierGroups} from './menuSelectors';
 import {
+  selectCartLine,
   selectCourseId,
   selectCourseNumber,
   selectCurrentOrder,
@@ -21,6 +22,7 @@ import {
   selectLine,
   selectSeat,
   selectSelectedLineId,
+  selectWholeOrder,
 } from './selectors';
 import {lineSelected, orderFollowed, sheetOpened} from './slice';
 
@@ -30,7 +32,7 @@ import {lineSelected, orderFollowed, sheetOpened} from './slice';
  */
 function* orderForItems() {
   const current = yield select(selectCurrentOrder);
-  if (current && isEditable(current)) {
+  if (current && isAmendable(current)) {
     return {orderId: current.id};
   }
   const tableId = current?.tableId;
@@ -41,7 +43,7 @@ function* orderForItems() {
     return {orderId: further.id};
   }
   const orderId = yield call(newId);
-  const guestCount = current && countedGuests(current);
+  const guestCount = current && countedGuests(yield select(selectWholeOrder));
   return {orderId, opening: ['order.open', {orderId, tableId, guestCount}]};
 }
 
@@ -100,8 +102,9 @@ export function* removeLine(lineId) {
   const {id: orderId, lines} = yield select(selectCurrentOrder);
   const position = lines.findIndex(line => line.id === lineId);
   const result = yield call(changeLine, 'line.remove', lineId);
-  if (result.ok) {
-    const line = lines[position];
+  const line = lines[position];
+  // Undo would add a whole dish in place of a share.
+  if (result.ok && !line.share) {
     yield call(toast, {
       tone: 'info',
       message: registerText.removed(line.name),
@@ -152,7 +155,8 @@ export function* editLine(lineId, {qty, courseId, ...choices}) {
 /** A tap on a line in the cart: it reopens the line's modifiers, or shows or hides its buttons. */
 export function* pickLine({id: lineId, productId, sentToKitchen}) {
   const groups = yield select(selectModifierGroups, productId);
-  const hasChoices = groups.length > 0 && !sentToKitchen;
+  const {sharedQty} = yield select(selectCartLine, lineId);
+  const hasChoices = groups.length > 0 && !sentToKitchen && !sharedQty;
   const wasSelected = (yield select(selectSelectedLineId)) === lineId;
   yield put(lineSelected(wasSelected && !hasChoices ? null : lineId));
   if (hasChoices) {

@@ -3,7 +3,7 @@ import {minutesBetween} from 'domain/calendar';
 import {planSend} from 'domain/orders/courses';
 import {isEmptyOrder, unitCount} from 'domain/orders/lines';
 import {orderTitle} from 'domain/orders/names';
-import {isEditable} from 'domain/orders/status';
+import {isAmendable} from 'domain/orders/status';
 import {sendReport} from 'domain/printing/sendReport';
 import {registerText} from 'localization/register';
 import {perform} from 'store/changes/sagas';
@@ -73,7 +73,7 @@ function* switchTo(orderId, route) {
   if (route) {
     yield call(goTo, route);
   }
-  if (left && left.id !== orderId && isEditable(left)) {
+  if (left && left.id !== orderId && isAmendable(left)) {
     yield fork(isEmptyOrder(left) ? dropIfAbandoned : sendIfWanted, left);
   }
 }
@@ -83,15 +83,25 @@ export function* leaveOrder() {
   yield call(switchTo, null);
 }
 
+function* isAdmitted(orderId) {
+  return (
+    !(yield select(selectSetting, 'staff.ownTablesOnly')) ||
+    (yield call(perform, 'order.admit', {orderId})).ok
+  );
+}
+
 export function* showOrder(orderId) {
-  if (yield select(selectSetting, 'staff.ownTablesOnly')) {
-    const {ok} = yield call(perform, 'order.admit', {orderId});
-    if (!ok) {
-      return;
-    }
+  if (yield call(isAdmitted, orderId)) {
+    const root = yield select(selectSplitRoot, orderId);
+    yield call(switchTo, root?.id ?? null, 'Register');
   }
-  const root = yield select(selectSplitRoot, orderId);
-  yield call(switchTo, root?.id ?? null, 'Register');
+}
+
+/** Shows one bill of a split in place of the whole order, so that changes go to it alone. */
+export function* showPart(orderId) {
+  if (yield call(isAdmitted, orderId)) {
+    yield call(switchTo, orderId, 'Register');
+  }
 }
 
 export function* openTable(tableId, guestCount) {

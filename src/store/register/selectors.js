@@ -8,9 +8,10 @@ import {cartRows} from 'domain/orders/cart';
 import {courseOf, isNew, nextToFire, planSend} from 'domain/orders/courses';
 import {lastRound, orderedCounts, unitCount} from 'domain/orders/lines';
 import {orderTitle} from 'domain/orders/names';
-import {isEditable, isOpen, paidCents} from 'domain/orders/status';
+import {isAmendable, isEditable, isOpen, paidCents} from 'domain/orders/status';
 import {offersTakeaway} from 'domain/orders/tables';
 import {descendantsOf, rootOf} from 'domain/splits/family';
+import {byShare, sharedQtyOf} from 'domain/splits/shares';
 import {isBilled} from 'domain/totals';
 import {
   selectCourses,
@@ -20,6 +21,7 @@ import {
   selectSetting,
   selectSettings,
 } from 'store/records/selectors';
+import {selectSplitRoot} from 'store/split/selectors';
 
 const NO_LINES = [];
 
@@ -43,8 +45,17 @@ export function selectIsEditable(state) {
   return Boolean(order) && isEditable(order);
 }
 
+export function selectIsAmendable(state) {
+  const order = selectCurrentOrder(state);
+  return Boolean(order) && isAmendable(order);
+}
+
+/** The order on the Register or, if that is a bill of a split, the order that was split. */
+export const selectWholeOrder = state =>
+  selectSplitRoot(state, selectCurrentOrderId(state));
+
 export const selectSeatCount = state =>
-  selectIsAtTable(state) ? selectCurrentOrder(state).guestCount : 0;
+  selectIsAtTable(state) ? selectWholeOrder(state).guestCount : 0;
 
 export const selectOffersTakeaway = state =>
   offersTakeaway(key => selectSetting(state, key));
@@ -92,18 +103,30 @@ export function selectCourseId(state) {
     : null;
 }
 
+/** As `cartRows`, after what the bill shares with others: those lines, and `{key, label, cents}`. */
 export const selectCartRows = createSelector(
-  [selectLines, selectSettings, selectCourses],
-  cartRows,
+  [selectCurrentOrder, selectSettings, selectCourses],
+  (order, settings, courses) => {
+    const {shares, own} = byShare(order, order?.lines ?? NO_LINES);
+    return [
+      ...shares.flatMap(({label, lines, cents}) => [
+        ...lines.map(({id}) => ({key: id})),
+        {key: label, label, cents},
+      ]),
+      ...cartRows(own, settings, courses),
+    ];
+  },
   STEADY,
 );
 
 export function selectCartLine(state, lineId) {
   const line = selectLine(state, lineId);
-  const canChange = selectIsEditable(state) && !line?.voided;
+  const canChange = selectIsAmendable(state) && !line?.voided;
   return {
     line,
     canChange,
+    sharedQty:
+      line?.voided === false && sharedQtyOf(selectCurrentOrder(state), line),
     courseName: line && courseOf(line, selectCourses(state))?.name,
     grossCents: selectFiguresById(state)[lineId]?.grossCents,
     isSelected: canChange && selectSelectedLineId(state) === lineId,
@@ -112,12 +135,12 @@ export function selectCartLine(state, lineId) {
 
 /** Only while nothing new waits to be sent, so that a double tap adds one round. */
 export const selectOffersSameAgain = state =>
-  selectIsEditable(state) &&
+  selectIsAmendable(state) &&
   !selectLines(state).some(isNew) &&
   lastRound(selectCurrentOrder(state), selectSettings(state)).length > 0;
 
 const selectOpenForChanges = state =>
-  selectIsEditable(state) ? selectCurrentOrder(state) : undefined;
+  selectIsAmendable(state) ? selectCurrentOrder(state) : undefined;
 
 export const selectSendCount = createSelector(
   [selectOpenForChanges, selectCourses],

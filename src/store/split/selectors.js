@@ -1,4 +1,4 @@
-import {partsAround} from 'domain/payments/parts';
+import {nextOpenPart, partsAround} from 'domain/payments/parts';
 import {rootOf, undoObstacle} from 'domain/splits/family';
 import {selectOrder} from 'store/records/selectors';
 
@@ -17,3 +17,6 @@ export function selectParts(state, orderId) {
   const order = selectOrder(state, orderId);
   return order ? partsAround(order, id => selectOrder(state, id)) : [];
 }
+
+export const selectNextPartId = (state, orderId) =>
+  nextOpenPart(selectParts(state, orderId), orderId)?.id;

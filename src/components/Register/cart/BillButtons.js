@@ -11,7 +11,7 @@ import {selectSettings} from 'store/records/selectors';
 import {
   selectBillToPay,
   selectCurrentOrderId,
-  selectIsEditable,
+  selectIsAmendable,
   selectItemCount,
 } from 'store/register/selectors';
 import {startSplit} from 'store/split/sagas';
@@ -29,7 +29,7 @@ export default function BillButtons() {
   const openSheet = useOpenSheet();
   const settings = useSelector(selectSettings);
   const orderId = useSelector(selectCurrentOrderId);
-  const isEditable = useSelector(selectIsEditable);
+  const isAmendable = useSelector(selectIsAmendable);
   const hasDiscount = useSelector(selectHasDiscount);
   const hasBill = useSelector(selectHasBill);
   return (
@@ -38,7 +38,7 @@ export default function BillButtons() {
         <Button
           icon="percent"
           title={registerText.discount}
-          disabled={!hasBill || !isEditable}
+          disabled={!hasBill || !isAmendable}
           onPress={() => openSheet('discount')}
           style={styles.button}
         />

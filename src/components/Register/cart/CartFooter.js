@@ -2,17 +2,39 @@ import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Banner from 'common/Banner';
 import Box from 'common/Box';
+import Button from 'common/Button';
 import Row from 'common/Row';
 import Text from 'common/Text';
 import Totals from 'common/Totals';
-import {isEditable, lockReason} from 'domain/orders/status';
+import {isAmendable, isEditable, lockReason} from 'domain/orders/status';
 import {registerText} from 'localization/register';
-import {useFormat} from 'store/hooks';
+import {splitText} from 'localization/split';
+import {useFlow, useFormat} from 'store/hooks';
 import {selectCurrentOrder, selectPaidSoFar} from 'store/register/selectors';
+import {startSplit} from 'store/split/sagas';
 import {spacing} from 'theme';
 import BillButtons from './BillButtons';
 import FireButton from './FireButton';
 import SendAndPay from './SendAndPay';
+
+/** Why the order is locked, or that it is one bill of a split. Either leads to the split's bills. */
+function Notice({order}) {
+  const run = useFlow();
+  const isPart = isAmendable(order);
+  const message = isPart
+    ? splitText.onlyThisBill(order.part)
+    : registerText.locked[lockReason(order)];
+  return (
+    <Banner tone="blue" icon="info" message={message}>
+      {(isPart || order.status === 'split') && (
+        <Button
+          title={isPart ? splitText.allBills : splitText.changeOne}
+          onPress={() => run(startSplit, order.id)}
+        />
+      )}
+    </Banner>
+  );
+}
 
 function Standing() {
   const format = useFormat();
@@ -23,13 +45,7 @@ function Standing() {
   }
   return (
     <>
-      {!isEditable(order) && (
-        <Banner
-          tone="blue"
-          icon="info"
-          message={registerText.locked[lockReason(order)]}
-        />
-      )}
+      {!isEditable(order) && <Notice order={order} />}
       <Totals order={order} />
       {paid > 0 && (
         <Row spread>

@@ -6,6 +6,8 @@ import Box from 'common/Box';
 import Text from 'common/Text';
 import Touchable from 'common/Touchable';
 import {quantityText} from 'domain/orders/lineText';
+import {lineCents} from 'domain/pricing';
+import {wholeLine} from 'domain/splits/shares';
 import {useFlow, useFormat, useSetting} from 'store/hooks';
 import {pickLine} from 'store/register/lineSagas';
 import {selectCartLine} from 'store/register/selectors';
@@ -55,15 +57,20 @@ const LineSummary = memo(({line, grossCents, courseName}) => {
 
 function CartLine({lineId, cart}) {
   const run = useFlow();
-  const {line, grossCents, courseName, canChange, isSelected} = useSelector(
-    state => selectCartLine(state, lineId),
-    shallowEqual,
-  );
+  const {line, grossCents, sharedQty, courseName, canChange, isSelected} =
+    useSelector(state => selectCartLine(state, lineId), shallowEqual);
   const revealed = useRevealed(Boolean(line) && isSelected, cart);
   if (!line) {
     return null;
   }
-  const summary = <LineSummary {...{line, grossCents, courseName}} />;
+  const shown = sharedQty ? wholeLine(line, sharedQty) : line;
+  const summary = (
+    <LineSummary
+      line={shown}
+      grossCents={sharedQty ? lineCents(shown) : grossCents}
+      courseName={courseName}
+    />
+  );
   return (
     <Box
       {...revealed}
@@ -81,7 +88,7 @@ function CartLine({lineId, cart}) {
           {summary}
         </Box>
       )}
-      {isSelected && <LineControls line={line} />}
+      {isSelected && <LineControls line={line} isShared={Boolean(sharedQty)} />}
     </Box>
   );
 }

@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import Button from 'common/Button';
 import EmptyState from 'common/EmptyState';
+import ShareRow from 'common/ShareRow';
 import Text from 'common/Text';
 import {registerText} from 'localization/register';
 import {
@@ -56,6 +57,17 @@ function EarlierLines({onShow}) {
   );
 }
 
+function rowOf({key, heading, label, cents}, cart) {
+  if (label) {
+    return <ShareRow key={key} label={label} cents={cents} />;
+  }
+  return heading === undefined ? (
+    <CartLine key={key} lineId={key} cart={cart} />
+  ) : (
+    <GroupHeading key={key} title={heading} />
+  );
+}
+
 function Lines() {
   const rows = useSelector(selectCartRows);
   const selectedId = useSelector(selectSelectedLineId);
@@ -77,15 +89,7 @@ function Lines() {
       contentContainerStyle={styles.content}>
       {from > 0 && <EarlierLines onShow={unfold} />}
       {rows.length === 0 && <NoLines />}
-      {rows
-        .slice(from, to)
-        .map(({key, heading}) =>
-          heading === undefined ? (
-            <CartLine key={key} lineId={key} cart={cart} />
-          ) : (
-            <GroupHeading key={key} title={heading} />
-          ),
-        )}
+      {rows.slice(from, to).map(row => rowOf(row, cart))}
       {to >= rows.length && <SameAgain />}
     </ScrollView>
   );

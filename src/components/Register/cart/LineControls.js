@@ -12,11 +12,13 @@ import {selectOffersNotes} from 'store/register/selectors';
 import {startVoid} from 'store/register/voidSagas';
 import {spacing} from 'theme';
 import {useOpenSheet} from '../sheets/useOpenSheet';
+import SharedControls from './SharedControls';
 
-export default function LineControls({line}) {
+export default function LineControls({line, isShared}) {
   const openSheet = useOpenSheet();
   const open = name => openSheet(name, {lineId: line.id});
-  const Controls = line.sentToKitchen ? SentControls : UnsentControls;
+  const OwnControls = line.sentToKitchen ? SentControls : UnsentControls;
+  const Controls = isShared ? SharedControls : OwnControls;
   return (
     <Row spread wrap style={styles.controls}>
       <Controls line={line} open={open} />

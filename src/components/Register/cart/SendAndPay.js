@@ -35,7 +35,7 @@ function PayButton({style}) {
   const run = useFlow();
   const format = useFormat();
   const bill = useSelector(selectBillToPay);
-  const canPay = Boolean(bill) && bill.lines.length > 0;
+  const canPay = Boolean(bill) && (bill.lines.length > 0 || Boolean(bill.part));
   return (
     <Button
       large

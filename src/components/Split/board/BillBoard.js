@@ -1,18 +1,28 @@
+import ShareRow from 'common/ShareRow';
 import {useLayout} from 'common/useLayout';
+import {billRows} from 'domain/splits/shares';
+import {billedLines} from 'domain/totals';
 import BillColumns from './BillColumns';
 import BillStack from './BillStack';
 import ItemFace from './ItemFace';
 
 const NARROWEST_COLUMN = {plain: 216, movable: 250};
 
-const itemsOf = bill =>
-  bill?.lines.map((line, index) => ({
+const piecesOf = bill =>
+  bill.lines.map((line, index) => ({
     key: line.id,
     line,
     cents: bill.totals.lines[index].grossCents,
-  })) ?? [];
+  }));
 
-const plainItem = ({line, cents}) => <ItemFace line={line} cents={cents} />;
+const rowsOf = bill => billRows(bill, billedLines(bill));
+
+const plainItem = ({line, label, cents}) =>
+  line ? (
+    <ItemFace line={line} cents={cents} />
+  ) : (
+    <ShareRow label={label} cents={cents} />
+  );
 
 /**
  * Bills side by side on a tablet, and one under another on a phone. A card is
@@ -21,9 +31,14 @@ const plainItem = ({line, cents}) => <ItemFace line={line} cents={cents} />;
  */
 export default function BillBoard({cards, renderItem, adder}) {
   const Layout = useLayout().isPhone ? BillStack : BillColumns;
+  // What can be moved is a piece of an item. Elsewhere, items stand whole above the share of them.
+  const itemsOf = renderItem ? piecesOf : rowsOf;
   return (
     <Layout
-      cards={cards.map(card => ({...card, items: itemsOf(card.bill)}))}
+      cards={cards.map(card => ({
+        ...card,
+        items: card.bill ? itemsOf(card.bill) : [],
+      }))}
       renderItem={renderItem ?? plainItem}
       narrowest={NARROWEST_COLUMN[renderItem ? 'movable' : 'plain']}
       adder={adder}

@@ -1,5 +1,6 @@
 import {SectionList, StyleSheet} from 'react-native';
 import Text from 'common/Text';
+import {unroundedCents} from 'domain/totals';
 import {useFormat} from 'store/hooks';
 import {colors, radii, spacing} from 'theme';
 import DropTarget from '../drag/DropTarget';
@@ -15,10 +16,15 @@ const slice = (card, style, content) => (
   </DropTarget>
 );
 
-// Equal parts all read the same, so each is one row and all of them are in sight.
+// Equal parts all read the same until one is changed, so each is one row and all of them are in sight.
+const listsItems = bill =>
+  bill?.splitMode === 'by item' ||
+  (bill?.allotment &&
+    bill.allotment.unroundedCents !== unroundedCents(bill.totals));
+
 const sectionOf = card => ({
   key: String(card.number),
-  data: card.bill?.splitMode === 'by item' ? card.items : [],
+  data: listsItems(card.bill) ? card.items : [],
   card,
 });
 
