@@ -61,6 +61,12 @@ const CROSSINGS = {
     happened: crossedItems(entry),
     advice: 'Ask the guests, and order again what they still want.',
   }),
+  orders: ({items}) => ({
+    title: 'Two orders at one table became one',
+    happened: `Two devices each took this table for free. The second order brought: ${itemList(items)}.`,
+    advice:
+      'Take off what was ordered twice, or move another party’s items to their own table.',
+  }),
   discounts: ({amountCents}, {money}) => ({
     title: 'Two discounts met on one bill',
     happened: `Each was given on a device that had not seen the other. Together they take off ${money(amountCents)}.`,
@@ -121,15 +127,9 @@ export const attentionEntryText = {
       ? `${format.money(amountCents)} may have been handed back for it. Check the bill and the drawer.`
       : 'Check the bill, and do it again if it is still needed.',
   }),
-  discrepancy: ({changeType, amounts, message}, format) => ({
+  discrepancy: ({changeType, amounts}, format) => ({
     title: discrepancyText.amounts(amounts, format),
-    happened: [
-      `A ${CAUSES[changeType].toLowerCase()} met another device’s change, so the money that moved is not what the bill shows.`,
-      message,
-      'The report counts it as a drawer difference.',
-    ]
-      .filter(Boolean)
-      .join(' '),
+    happened: `A ${CAUSES[changeType].toLowerCase()} was made on a device that had not seen another’s change to this bill, so the money that moved is not what the bill shows. The report counts it as a drawer difference.`,
     advice:
       'Put it right with the guest if you can. If it was only entered twice, no money moved.',
   }),
@@ -150,7 +150,7 @@ export const attentionEntryText = {
 /** By the type of an entry: what the till that handled the money is told at once. */
 export const moneyAlertText = {
   payment: (bill, {methodName, amountCents, tipCents}, {money}) =>
-    `${bill} was paid or changed on another device first. The ${methodName} ${money(amountCents + tipCents)} taken here is on no bill: give it back unless the guest owes more.`,
+    `${bill} was paid or changed elsewhere first. Give back the ${methodName} ${money(amountCents + tipCents)} taken here, unless more is owed.`,
   discrepancy: (bill, {amounts}, format) =>
     `${bill} was changed on another device first. That leaves ${discrepancyText.amounts(amounts, format)}: put it right with the guest.`,
   unapplied: (bill, {amountCents}, {money}) =>
@@ -168,6 +168,12 @@ export const attentionText = {
   keep: 'Keep the money',
   recovered: 'Put right',
   withdrawn: 'No money moved',
+  confirmWithdrawn: {
+    title: 'No money moved?',
+    message:
+      'The difference leaves the report for good. Check the drawer and the card slips first.',
+    action: 'Remove the difference',
+  },
   accept: 'Accept the difference',
   findLater:
     'If the guest returns, search Bills for the receipt number or the amount, and deal with it there.',

@@ -6,7 +6,7 @@ export const deviceText = {
 };
 
 export const storageText = {
-  warning: 'This browser may clear sales that it has not sent yet.',
+  warning: 'A browser can lose sales that it has not sent yet.',
   showHow: 'Keep them safe',
   title: 'Keep this browser’s sales safe',
   intro: 'A sale made offline is only in this browser until it is sent.',

@@ -1,4 +1,4 @@
-import {itemList} from './attention.js';
+import {crossedItems, itemList} from './attention.js';
 
 export const syncText = {
   unreachable: "Can't reach server",
@@ -14,11 +14,16 @@ export const syncText = {
       title: 'Items moved to a new bill',
       body: `${bill} was settled on another device. Items added meanwhile are on a new bill.`,
     }),
-    dishChanged: (bill, items) => ({
+    dishChanged: (bill, {items}) => ({
       title: 'Tell the kitchen',
       body: `${bill}: the kitchen has not heard of ${itemList(items)}.`,
     }),
-    surplus: (bill, items) => ({
+    crossed: (bill, entry) =>
+      entry.what === 'items' && {
+        title: 'Ask the guests',
+        body: `${bill}: ${crossedItems(entry)}`,
+      },
+    surplus: (bill, {items}) => ({
       title: 'Tell the kitchen',
       body: `${bill}: the kitchen was asked for ${itemList(items)} too many.`,
     }),

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import Button from 'common/Button';
 import {attentionText} from 'localization/attention';
-import {resolveEntry} from 'store/attention/sagas';
+import {resolveEntry, withdrawDiscrepancy} from 'store/attention/sagas';
 import {useFlow} from 'store/hooks';
 import BillChooser from './BillChooser';
 
@@ -51,7 +51,7 @@ export function DiscrepancyActions({entry, disabled}) {
       <Button
         title={attentionText.withdrawn}
         disabled={disabled}
-        onPress={() => run(resolveEntry, entry, 'withdrawn')}
+        onPress={() => run(withdrawDiscrepancy, entry)}
       />
     </>
   );

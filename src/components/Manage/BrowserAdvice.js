@@ -4,7 +4,7 @@ import Button from 'common/Button';
 import Card from 'common/Card';
 import Text from 'common/Text';
 import {storageText} from 'localization/device';
-import {findStorageRisks} from 'store/local/sagas';
+import {findStorageRisks, noteStorageAdvised} from 'store/local/sagas';
 import {useFlow} from 'store/hooks';
 
 function useStorageRisks() {
@@ -18,9 +18,15 @@ function useStorageRisks() {
 
 /** Leads a manager to the advice. It shows in Manage alone, so that no waiter meets it. */
 export function BrowserWarning({onShow}) {
-  return useStorageRisks().mayBeCleared ? (
+  const run = useFlow();
+  const {mayBeCleared, addressMayChange, isAdvised} = useStorageRisks();
+  const show = () => {
+    run(noteStorageAdvised);
+    onShow();
+  };
+  return (mayBeCleared || addressMayChange) && !isAdvised ? (
     <Banner tone="blue" message={storageText.warning}>
-      <Button title={storageText.showHow} onPress={onShow} />
+      <Button title={storageText.showHow} onPress={show} />
     </Banner>
   ) : null;
 }

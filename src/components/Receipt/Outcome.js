@@ -57,7 +57,13 @@ function outcomeElsewhere(order, deviceId) {
   );
   if (own) {
     const label = attentionText.paidTwice(own.methodName);
-    return {label, cents: wholeCents(own), icon: 'triangle-alert', tone: 'red'};
+    return {
+      label,
+      cents: wholeCents(own),
+      icon: 'triangle-alert',
+      tone: 'red',
+      isOwed: true,
+    };
   }
   const isOthers =
     order.status === 'paid' &&
@@ -102,7 +108,7 @@ export default function Outcome({order, changeCents}) {
       <Text variant={isPhone ? 'title' : 'figure'} tone={tone}>
         {format.money(cents)}
       </Text>
-      {elsewhere && changeCents ? (
+      {elsewhere.isOwed && changeCents ? (
         <Text tone={tone}>
           {attentionText.besidesChange(format.money(changeCents))}
         </Text>

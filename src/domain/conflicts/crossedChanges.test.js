@@ -1,4 +1,5 @@
 import {BILL, pay, tillWith} from '../../../test/bills.js';
+import {joinDoubledOrders} from './doubledTable.js';
 
 const send = till => till.make('kitchen.send', BILL);
 const payCash = till => pay(till, BILL.orderId, 'cash');
@@ -69,4 +70,18 @@ test.each([
   ['both discount the bill', discount(10), discount(10)],
 ])('nothing is listed when two devices %s', (_, first, second) => {
   expect(listedAfter(first, second)).toEqual([]);
+});
+
+test('it is listed when two parties are moved to the same free table', () => {
+  const server = tillWith({soup: 2}, {letter: 'S'});
+  server.make('order.open', {orderId: 'other', tableId: 't2'});
+  server.make('line.add', {orderId: 'other', productId: 'tea'});
+  const [a, b] = [server.copy('A'), server.copy('B')];
+  a.make('order.move', {...BILL, tableId: 't5'});
+  b.make('order.move', {orderId: 'other', tableId: 't5'});
+  [...a.changes, ...b.changes].forEach(change => server.receive(change));
+  server.keep(joinDoubledOrders(server, 't5', server.now));
+  expect(server.list('attention')).toMatchObject([
+    {what: 'orders', bill: {tableId: 't5'}, items: [{name: 'Tea', qty: 1}]},
+  ]);
 });

@@ -18,7 +18,7 @@ export const discrepancyEntryId = ({id}) => `discrepancy:${id}`;
  * Keeps beside the bill the money that changed hands and that nothing on it accounts for, and
  * tells the manager. Returns whether there was any.
  */
-export function keepDiscrepancy(tx, unbooked, refusal) {
+export function keepDiscrepancy(tx, unbooked) {
   const amounts = netted(unbooked);
   const order = amounts.length > 0 && holderOf(tx);
   if (!order) {
@@ -33,7 +33,6 @@ export function keepDiscrepancy(tx, unbooked, refusal) {
     deviceId: by.deviceId,
     changeType,
     amounts,
-    message: refusal?.message ?? null,
   });
   return true;
 }
@@ -82,5 +81,5 @@ export function keepUnbookedMoney(tx, refusal) {
   const unbooked = moved
     ? [...moved, ...reversed(booked)]
     : inferredPayout(tx, booked);
-  return keepDiscrepancy(tx, unbooked, refusal);
+  return keepDiscrepancy(tx, unbooked);
 }

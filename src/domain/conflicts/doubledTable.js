@@ -3,6 +3,8 @@ import sortBy from 'lodash/sortBy.js';
 import {mergeOrders} from '../changes/ordering/index.js';
 import {Transaction} from '../changes/transaction.js';
 import {hasPayments, isEditable} from '../orders/status.js';
+import {billedLines} from '../totals.js';
+import {itemsOf, raiseAttention} from './attention.js';
 
 const tookFreeTable = order =>
   isEditable(order) && !hasPayments(order) && !order.isFurther;
@@ -17,6 +19,17 @@ const asOneParty = (kept, other) => ({
   ...(other.serviceWaived &&
     pick(other, ['serviceWaived', 'serviceChargePct'])),
 });
+
+/** Both may have taken the same order, or each may have seated or moved another party there. */
+function reportJoin(tx, kept, other) {
+  if ([kept, other].every(order => billedLines(order).length > 0)) {
+    raiseAttention(tx, 'crossed', kept, {
+      id: `joined:${other.id}`,
+      what: 'orders',
+      items: itemsOf(billedLines(other)),
+    });
+  }
+}
 
 /** Makes one order of those that several devices each opened at what they saw as a free table. */
 export function joinDoubledOrders(source, tableId, at) {
@@ -34,6 +47,7 @@ export function joinDoubledOrders(source, tableId, at) {
   const tx = new Transaction(source, change);
   for (const other of others) {
     const kept = tx.order(first.id);
+    reportJoin(tx, kept, other);
     const party = {...kept, ...asOneParty(kept, other)};
     tx.save(mergeOrders(tx, other, party, 0).target);
   }

@@ -57,5 +57,5 @@ export function keepPaymentEdit(tx, _, refusal) {
     }
     return [broughtBy(edited), ...reversed([broughtBy(payment)])];
   });
-  keepDiscrepancy(tx, unbooked, refusal);
+  keepDiscrepancy(tx, unbooked);
 }

@@ -3,6 +3,7 @@ import {isEditable} from 'domain/orders/status';
 import {attentionText} from 'localization/attention';
 import {perform} from 'store/changes/sagas';
 import {goTo} from 'store/navigation/sagas';
+import {askToConfirm} from 'store/prompts/sagas';
 import {selectOrder} from 'store/records/selectors';
 import {showOrder} from 'store/register/sagas';
 import {toast} from 'store/toasts/sagas';
@@ -14,6 +15,12 @@ export function* resolveEntry({id, orderId}, resolution, billId) {
     resolution,
     billId,
   });
+}
+
+export function* withdrawDiscrepancy(entry) {
+  if (yield call(askToConfirm, attentionText.confirmWithdrawn)) {
+    yield call(resolveEntry, entry, 'withdrawn');
+  }
 }
 
 /** Takes money off the list, and says where it is found if the guest returns. */

@@ -1,5 +1,6 @@
 import once from 'lodash/once';
 import {all, call, getContext, put, select} from 'redux-saga/effects';
+import {reportFault} from 'store/context';
 import {shownRecords} from 'store/records/shown';
 import {outletOpened, recordsShown} from 'store/records/slice';
 import {selectDevice} from 'store/session/selectors';
@@ -50,7 +51,20 @@ export function* openOutletStore(outletId) {
   return store;
 }
 
-/** `{address, mayBeCleared, addressMayChange}` in a browser; the phone apps' storage has none. */
+/** `{address, mayBeCleared, addressMayChange, isAdvised}`. Only a browser has an address. */
 export function* findStorageRisks() {
-  return yield call((yield getContext('device')).storageRisks);
+  const {rows} = yield call(outletStore);
+  const [isAdvised] = yield call(rows.read, ['storageAdvised']);
+  const risks = yield call((yield getContext('device')).storageRisks);
+  return {...risks, isAdvised};
+}
+
+/** Not every browser can be made safe, so a manager who has read the advice is left in peace. */
+export function* noteStorageAdvised() {
+  const {rows} = yield call(outletStore);
+  try {
+    yield call(rows.write, [['storageAdvised', true]]);
+  } catch (error) {
+    yield call(reportFault, error, 'storage');
+  }
 }

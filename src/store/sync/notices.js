@@ -35,8 +35,11 @@ export function* tellStaff(store, records) {
     const {kind, id, data} = record;
     const before = store.replica.confirmed.get(keyOf(record))?.data;
     const urgent = kind === 'attention' && syncText.urgent[data.type];
-    if (urgent && !data.resolvedAt) {
-      const words = urgent(orderTitle(data.bill, settings), data.items);
+    const words =
+      urgent &&
+      !data.resolvedAt &&
+      urgent(orderTitle(data.bill, settings), data);
+    if (words) {
       yield call(notifyOnce, id, {orderId: data.orderId, ...words});
     } else if (
       kind === 'order' &&

@@ -24,3 +24,23 @@ test('a waiter whose offline note came after the send is asked to tell the kitch
     {message: 'T1: the kitchen has not heard of 1× Soup (Allergy).'},
   ]);
 });
+
+test('staff hear when two devices each took one of two soups off', async () => {
+  const outlet = await openOutlet();
+  const first = await openDevice(outlet);
+  await first.make('order.open', {orderId: 'o', tableId: 't1'});
+  await first.make('line.add', {...SOUP, productId: 'soup', qty: 2});
+  await first.synced();
+  const second = await openDevice(outlet, {staffId: 'carl'});
+  second.setOffline(true);
+  for (const device of [first, second]) {
+    await device.make('line.remove', {...SOUP, qty: 1});
+  }
+  await first.synced();
+
+  second.setOffline(false);
+  await second.until(state => selectOpenAttention(state).length > 0);
+  expect(second.seen.toasts.at(-1).message).toMatch(
+    /^T1: Two devices each took Soup off the order\. That leaves none/,
+  );
+});
