@@ -7,7 +7,7 @@ import {DEFAULT_RECORDS} from './menu.js';
 /** The id of a record that was deleted after a setting named it. */
 export const SINCE_DELETED = 'since-deleted';
 
-const LETTERS = [...'abcxyzé1%$<&"茶ش'];
+const LETTERS = [...'abcxyzé$<&"茶ش'];
 
 /** Half the time at a limit, where trouble is likeliest. */
 const within = (random, min, max) =>

@@ -1,51 +1,15 @@
-import keyBy from 'lodash/keyBy.js';
-import memoize from 'lodash/memoize.js';
-import * as v from 'valibot';
 import {
   checkCatalogueWrite,
   worldNeededFor,
 } from '../../src/domain/catalogue/check.js';
-import {COURSE_NAMES, coursesAfter} from '../../src/domain/menu/courseList.js';
-import {SETTINGS} from '../../src/domain/settings/registry.js';
 import {
-  checkChosenSetting,
-  kindNamedBy,
-} from '../../src/domain/settings/values.js';
-import {serverText} from '../../src/localization/server.js';
+  KINDS_WITH_AMOUNTS,
+  recordsInNewCurrency,
+} from '../../src/domain/catalogue/currencyChange.js';
 import {hasBills} from '../bills/billKeys.js';
-import {ApiError, fieldError} from '../http/errors.js';
+import {ApiError} from '../http/errors.js';
 import {liveData} from '../records/queries.js';
-
-const OutletSetting = v.object({
-  id: v.picklist(
-    SETTINGS.filter(({scope}) => scope === 'outlet').map(({key}) => key),
-  ),
-});
-
-async function checkSettings(ledger, records) {
-  const outlet = await ledger.read('outlet', 'outlet');
-  const recordsOf = memoize(
-    async kind =>
-      kind && keyBy(await liveData(ledger.db, ledger.outletId, kind), 'id'),
-  );
-  const checked = [];
-  for (const record of records) {
-    if (!v.is(OutletSetting, record)) {
-      throw fieldError(400, 'invalid', 'id', serverText.settingUnknown);
-    }
-    const {id} = record;
-    const named = await recordsOf(kindNamedBy(id));
-    const {value, error} = checkChosenSetting(id, record.value, outlet, named);
-    if (error) {
-      throw fieldError(400, 'invalid', id, error);
-    }
-    const courses =
-      id === COURSE_NAMES &&
-      coursesAfter(await ledger.read('setting', id), value);
-    checked.push({id, value, ...(courses && {courses})});
-  }
-  return checked;
-}
+import {checkSettings} from './checkSettings.js';
 
 function loadPart({db, outletId}, name) {
   if (name === 'hasBills') {
@@ -54,20 +18,34 @@ function loadPart({db, outletId}, name) {
   return liveData(db, outletId, name === 'openOrders' ? 'order' : name);
 }
 
-async function checkCatalogue(ledger, kind, records) {
+async function loadWorld(ledger, parts) {
   const world = {outletId: ledger.outletId, list: name => world[name]};
-  for (const name of worldNeededFor(kind)) {
+  for (const name of parts) {
     world[name] = await loadPart(ledger, name);
   }
-  const {message, fields, ...checked} = checkCatalogueWrite(
-    kind,
-    records,
-    world,
-  );
-  if (!checked.records) {
+  return world;
+}
+
+function unlessRefused({message, fields, ...result}) {
+  if (message) {
     throw new ApiError(400, 'invalid', message, {fields});
   }
-  return checked.records;
+  return result;
+}
+
+async function checkCatalogue(ledger, kind, records) {
+  const world = await loadWorld(ledger, worldNeededFor(kind));
+  return unlessRefused(checkCatalogueWrite(kind, records, world)).records;
+}
+
+/** The `[kind, record]` pairs that have to change along with the outlet's record. */
+export async function writesAlongWithOutlet(ledger, outlet) {
+  const before = await ledger.read('outlet', 'outlet');
+  if (!before || !outlet || before.currency === outlet.currency) {
+    return [];
+  }
+  const {list} = await loadWorld(ledger, KINDS_WITH_AMOUNTS);
+  return unlessRefused(recordsInNewCurrency(before, outlet, list)).writes;
 }
 
 /** Returns the records cleaned, or throws what is wrong with them. */

@@ -3,7 +3,7 @@ import {serverText} from '../../src/localization/server.js';
 import {writeTogether} from '../database/together.js';
 import {ApiError} from '../http/errors.js';
 import {auditTrailWrites} from '../records/auditTrail.js';
-import {checkRecords} from './checkRecords.js';
+import {checkRecords, writesAlongWithOutlet} from './checkRecords.js';
 
 async function requireManager(ledger, staffId) {
   const staff = await ledger.read('staff', staffId);
@@ -25,10 +25,16 @@ export async function saveRecords(ledger, {kind, staffId, deviceId, ...sent}) {
     await requireManager(ledger, staffId);
   }
   const records = await checkRecords(ledger, kind, sent.records);
-  await ledger.load(records.map(({id}) => [kind, id]));
-  const entries = records.map(record => {
+  const writes = [
+    ...records.map(record => [kind, record]),
+    ...(kind === 'outlet'
+      ? await writesAlongWithOutlet(ledger, records[0])
+      : []),
+  ];
+  await ledger.load(writes.map(([itsKind, {id}]) => [itsKind, id]));
+  const entries = writes.map(([itsKind, record]) => {
     const data = kind === 'staff' ? withManagerUntil(ledger, record) : record;
-    return ledger.put(kind, data.id, data);
+    return ledger.put(itsKind, data.id, data);
   });
 
   // The records as cleaned, since those that were sent may hold a plain PIN.

@@ -35,12 +35,14 @@ export const catalogueText = {
   tooManyOptions: max => `A group can have ${max} options at most.`,
   optionIdTaken:
     'An option of another group has the same id. Give each its own.',
-  minAboveMax: 'The fewest choices cannot be more than the most.',
+  minAboveMax: 'The minimum cannot be more than the maximum.',
   tooManyOnProduct: (kind, max) =>
     `A product can have ${countOf(kind, max)} at most.`,
   tooMany: (kind, max) =>
     `An outlet can have ${countOf(kind, max)} at most. Delete some first.`,
   missing: kind => `That ${KINDS[kind][0]} does not exist. Choose another.`,
+  gone: name =>
+    `${name ? `“${name}”` : 'This'} was deleted on another device, so your change was not saved.`,
   nameTaken: (kind, name) =>
     `Another ${KINDS[kind][0]} is already called “${name}”.`,
   stillHolds: (name, kind, n) =>
@@ -48,6 +50,9 @@ export const catalogueText = {
   tableInUse: label =>
     `Table “${label}” has an open bill. Settle or move the bill first.`,
   currencyFixed: 'The currency cannot change once there are bills.',
+  currencyMisfits: (code, amounts, more) =>
+    `${amounts.join(', ')}${more > 0 ? ` and ${more} more` : ''} cannot be the same figure in ${code}, and nothing is rounded. Change ${amounts.length > 1 ? 'them' : 'it'} first.`,
+  namedAmount: (name, amount) => `“${name}” (${amount})`,
   lastManager:
     'The outlet needs an active manager. Make someone else a manager first.',
   lastMethod:

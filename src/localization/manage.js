@@ -23,6 +23,7 @@ export const manageText = {
   inactive: 'Not in use',
   saveAndAdd: 'Save and add another',
   saved: name => `Saved “${name}”`,
+  partlySaved: why => `Only part of this was saved. ${why}`,
   delete: 'Delete',
   deleteTitle: name => `Delete “${name}”?`,
   deleteMessage: (kind, affected) =>
@@ -74,9 +75,9 @@ export const manageText = {
     empty: 'No modifier groups yet',
     emptyHint:
       'A group is a choice that products offer, such as a size or extras.',
-    min: 'Fewest choices',
+    min: 'Guest picks at least',
     minHint: '0 makes it optional.',
-    max: 'Most choices',
+    max: 'Guest picks up to',
     options: 'Options, and what each adds to the price',
     option: n => `Option ${n}`,
     optionPrice: n => `Extra price ${n}`,
@@ -182,6 +183,9 @@ export const manageText = {
     current: 'Current password',
     next: 'New password',
     edit: 'Change password',
+    notChanged: 'The password was not changed. Try again.',
+    inDoubt:
+      'The server did not answer, so the password may or may not have changed. Remember both until you know.',
     changed: 'Password changed. The other devices are signed out.',
   },
   sample: {

@@ -4,6 +4,7 @@ export const settingRuleText = {
   toggle: 'Choose on or off (true or false).',
   choice: options => `Choose one of: ${options.join(' / ')}.`,
   timeZone: 'Choose a time zone from the list, such as Europe/London.',
+  sign: 'Enter a symbol or letters, such as $ or kr. This would read as part of the amount.',
   record: 'Choose one from the list.',
   number: (min, max) => `Enter a whole number from ${min} to ${max}.`,
   percent: min =>

@@ -40,6 +40,8 @@ export const settingsText = {
   approveChange: label => `Change “${label}”`,
   notApproved: 'Not saved. This setting needs a manager’s PIN.',
   notSaved: (label, why) => `“${label}” was not saved. ${why}`,
+  inDoubt: label =>
+    `The server did not answer, so “${label}” may or may not be saved. Look at it once you are online.`,
   needsConnection:
     'All devices share this setting, so it needs a connection. Try again once you are online.',
   offlineNotice:

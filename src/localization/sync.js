@@ -4,6 +4,10 @@ export const syncText = {
   unreachable: "Can't reach server",
   signedOut: 'This device was signed out. Sign in again; nothing is lost.',
   adminOffline: "Can't reach server. This can only be changed while online.",
+  unanswered:
+    'The server did not answer, so this may or may not be saved. It is safe to try again.',
+  savedOnServerOnly:
+    "Saved, but it cannot show here: this device's storage is full or failing. Free some space.",
   notStored:
     "Not saved: this device's storage is full or failing. Free some space and try again.",
   changedTitle: 'Order updated on another device',

@@ -33,7 +33,7 @@ export default function NumberedTables({disabled}) {
   );
 }
 
-function readRun({from, to, ...seating}, catalogue) {
+function readRun({from, to, ...seating}, catalogue, spareId) {
   const [first, last] = [from, to].map(typed =>
     catalogue.format.parseCount(typed),
   );
@@ -48,16 +48,17 @@ function readRun({from, to, ...seating}, catalogue) {
   if (error) {
     return {fields: {to: error}};
   }
-  const {record, areaWrite, fields} = readTable(
-    {...seating, label: labels[0]},
-    catalogue,
-  );
+  const {
+    record,
+    first: areaWrites,
+    fields,
+  } = readTable({...seating, label: labels[0]}, catalogue, spareId);
   const tables = labels.map(label => ({
     ...record,
     id: `${seating.id}.${label}`,
     label,
   }));
-  return record ? {writes: [areaWrite, ['table', tables]]} : {fields};
+  return record ? {writes: [...areaWrites, ['table', tables]]} : {fields};
 }
 
 function RunSheet({id, from, to, onClose}) {
@@ -70,8 +71,12 @@ function RunSheet({id, from, to, onClose}) {
   };
   const form = useSavingForm(
     startValues,
-    values => {
-      const {writes, fields} = readRun({...values, id}, catalogue);
+    async values => {
+      const {writes, fields} = readRun(
+        {...values, id},
+        catalogue,
+        await run(newId),
+      );
       return writes ? run(saveWrites, writes) : {fields};
     },
     onClose,

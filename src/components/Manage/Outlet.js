@@ -1,10 +1,11 @@
-import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
 import {useSelector} from 'react-redux';
 import FormSheet from 'common/form/FormSheet';
 import OutletFields from 'common/form/OutletFields';
 import ReceiptTextFields from 'common/form/ReceiptTextFields';
 import {useSavingForm} from 'common/form/useSavingForm';
 import ListRow from 'common/ListRow';
+import {changedFields} from 'domain/catalogue/edits';
 import {manageText} from 'localization/manage';
 import {useFlow} from 'store/hooks';
 import {saveRecords} from 'store/records/sagas';
@@ -35,8 +36,11 @@ export default function Outlet({disabled}) {
 function OutletSheet({onClose}) {
   const run = useFlow();
   const form = useSavingForm(
-    omit(useOutlet(), 'id'),
-    values => run(saveRecords, 'outlet', [values]),
+    pick(useOutlet(), Object.keys(BLANK)),
+    values =>
+      run(saveRecords, 'outlet', [
+        changedFields(form.formState.defaultValues, values),
+      ]),
     onClose,
   );
   return (

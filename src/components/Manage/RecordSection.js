@@ -18,7 +18,8 @@ import {useEditing} from './useEditing';
  * - `describe(record, catalogue)`: its row's `{subtitle, value, badge}`;
  * - `valuesOf(record, catalogue)`: what the form starts with, for a new record too;
  * - `Fields`: the form's fields;
- * - `read(values, catalogue, startValues)`: `{record, writes?}` or `{fields}`;
+ * - `read(values, catalogue, {startValues, spareId})`: `{fields}`, or `{record}` with any
+ *   writes that go `first` or `afterwards`;
  * - optionally `canArrange`, `keptForNext` (fields that "Save and add another"
  *   carries over), `Status` (shown in a row) and `Action` (beside "Add").
  */

@@ -3,12 +3,14 @@ import Button from 'common/Button';
 import FormSheet from 'common/form/FormSheet';
 import {showFailure, useSavingForm} from 'common/form/useSavingForm';
 import {nameOf} from 'domain/catalogue/records';
+import {catalogueText} from 'localization/catalogue';
 import {commonText} from 'localization/common';
 import {manageText} from 'localization/manage';
 import {deleteRecord, saveWrites} from 'store/admin/sagas';
 import {newId} from 'store/context';
 import {useFlow} from 'store/hooks';
 import {toastSuccess} from 'store/toasts/sagas';
+import {editOf} from './editOf';
 import {useCatalogue} from './useCatalogue';
 import {useDraft} from './useDraft';
 
@@ -21,7 +23,7 @@ export default function RecordSheet({
   record,
   isNew,
   isOneOfMany,
-  typed,
+  draft,
   onNext,
   onClose,
 }) {
@@ -29,21 +31,35 @@ export default function RecordSheet({
   const run = useFlow();
   const catalogue = useCatalogue();
   const form = useSavingForm(
-    section.valuesOf(record, catalogue),
+    draft?.startValues ?? section.valuesOf(record, catalogue),
     save,
     isOneOfMany ? startAnother : onClose,
   );
-  useDraft(form, {kind, record, isNew, typed});
+  useDraft(form, {kind, record, isNew, draft});
   const hasNothingMore = !form.formState.isDirty && isOneOfMany;
 
   async function save(values) {
-    const {defaultValues} = form.formState;
+    if (!isNew && !catalogue.list(kind).some(({id}) => id === record.id)) {
+      return {message: catalogueText.gone(nameOf(record))};
+    }
+    const startValues = form.formState.defaultValues;
     const {
       record: saved,
-      writes = [[kind, [saved]]],
+      first = [],
+      afterwards = [],
       fields,
-    } = section.read({...values, id: record.id}, catalogue, defaultValues);
-    return saved ? {...(await run(saveWrites, writes)), saved} : {fields};
+    } = section.read({...values, id: record.id}, catalogue, {
+      startValues,
+      spareId: await run(newId),
+    });
+    if (!saved) {
+      return {fields};
+    }
+    const own = isNew
+      ? saved
+      : editOf(saved, {values, startValues, opened: record});
+    const writes = [...first, [kind, [own]], ...afterwards];
+    return {...(await run(saveWrites, writes)), saved};
   }
 
   async function startAnother({saved}) {

@@ -9,10 +9,11 @@ export function useChangedKeys() {
   const run = useFlow();
   const outlet = useRecord('outlet', 'outlet');
   const taxes = useList('tax');
+  const stored = useList('setting');
 
   useEffect(() => {
     run(findDefaults);
-  }, [run, outlet, taxes]);
+  }, [run, outlet, taxes, stored]);
 
   return useSelector(selectChangedKeys, shallowEqual);
 }

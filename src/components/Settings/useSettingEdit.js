@@ -1,19 +1,50 @@
-import {useEffect, useRef, useState} from 'react';
+import isEqual from 'lodash/isEqual.js';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {fromTyped} from 'domain/settings/typing';
 import {useFlow, useFormat} from 'store/hooks';
 import {resetSetting, saveSetting, tellNotSaved} from 'store/settings/sagas';
 import {selectShownSetting} from 'store/settings/selectors';
 
-function useInSight() {
-  const inSight = useRef(false);
+/** Why a row's last save failed. A row that leaves the screen says it in a toast instead. */
+function useFailure(key, stored) {
+  const run = useFlow();
+  const [failure, setFailure] = useState();
+  // A blur and the tap that takes the row away can come with no render between them.
+  const row = useRef({}).current;
+
+  function fail(result) {
+    row.untold = result?.isTyped ? result : undefined;
+    setFailure(result);
+    if (result && row.isGone) {
+      run(tellNotSaved, key, result);
+    }
+  }
+
+  const tellOnLeaving = useEffectEvent(() => {
+    row.isGone = true;
+    if (row.untold) {
+      run(tellNotSaved, key, row.untold);
+      row.untold = undefined;
+    }
+  });
   useEffect(() => {
-    inSight.current = true;
-    return () => {
-      inSight.current = false;
-    };
-  }, []);
-  return inSight;
+    row.isGone = false;
+    return () => tellOnLeaving();
+  }, [row]);
+
+  // The sync answers what the server did not. Any new value also replaces refused text.
+  const dropIfOutdated = useEffectEvent(() => fail(undefined));
+  const isSettled =
+    Boolean(failure?.inDoubt) && isEqual(failure.inDoubt.value, stored);
+  useEffect(() => dropIfOutdated(), [stored]);
+  useEffect(() => {
+    if (isSettled) {
+      dropIfOutdated();
+    }
+  }, [isSettled]);
+
+  return [failure?.message, fail];
 }
 
 /**
@@ -24,51 +55,50 @@ export function useSettingEdit(setting, onChange) {
   const run = useFlow();
   const format = useFormat();
   const stored = useSelector(state => selectShownSetting(state, setting.key));
-  const inSight = useInSight();
   const [unsaved, setUnsaved] = useState();
-  const [error, setError] = useState();
+  const [error, fail] = useFailure(setting.key, stored);
   const lastSave = useRef(Promise.resolve());
+  const value = unsaved ?? stored;
 
-  function report({ok, message}) {
-    setError(message);
-    if (ok) {
+  function report(result, isTyped) {
+    fail(result.ok ? undefined : {...result, isTyped});
+    if (result.ok) {
       onChange(setting);
-    } else if (!inSight.current) {
-      run(tellNotSaved, setting.key, message);
     }
-    return ok;
+    return result.ok;
   }
 
   // One at a time, so that quick taps reach the server in their order.
-  async function inTurn(flow, value) {
-    const saving = lastSave.current.then(() => run(flow, setting.key, value));
+  async function inTurn(flow, next) {
+    const seen = setting.item && value;
+    const saving = lastSave.current.then(() =>
+      run(flow, setting.key, next, seen),
+    );
     lastSave.current = saving;
     const result = await saving;
     if (lastSave.current === saving) {
       setUnsaved(undefined);
     }
-    return report(result);
+    return result;
   }
 
-  const value = unsaved ?? stored;
   return {
     value,
     error,
-    clearError: () => setError(undefined),
-    reset: () => inTurn(resetSetting),
-    save(next) {
+    clearError: () => fail(undefined),
+    reset: async () => report(await inTurn(resetSetting)),
+    async save(next) {
       setUnsaved(next);
-      return inTurn(saveSetting, next);
+      return report(await inTurn(saveSetting, next));
     },
     /** Typed text replaces the value, or joins it if that is a list. */
     async saveTyped(text) {
       const typed = fromTyped(setting.item ?? setting, text, format);
-      return typed.error
-        ? report({ok: false, message: typed.error})
-        : inTurn(
-            saveSetting,
-            setting.item ? [...value, typed.value] : typed.value,
-          );
+      const next = setting.item ? [...value, typed.value] : typed.value;
+      const result = typed.error
+        ? {ok: false, message: typed.error}
+        : await inTurn(saveSetting, next);
+      return report(result, true);
     },
   };
 }

@@ -7,6 +7,7 @@ import {
   completeProducts,
   completeStaff,
 } from './completion.js';
+import {fieldsToWrite} from './edits.js';
 import {
   aManagerStays,
   aMethodStays,
@@ -88,9 +89,13 @@ function parseOverStored(kind, inputs, storedById) {
       return problem('id', text.notARecord);
     }
     const stored = storedById.get(kind === 'outlet' ? 'outlet' : input.id);
+    const {value, error} = fieldsToWrite(input, stored);
+    if (error) {
+      return problem('id', error);
+    }
     const {record, fields} = parseRecord(kind, {
       ...(stored ?? {sort: nextSort++}),
-      ...input,
+      ...value,
     });
     return record ? {record} : {message: Object.values(fields)[0], fields};
   });

@@ -4,8 +4,7 @@ export const PARENTS = {
   table: {kind: 'area', field: 'areaId'},
 };
 
-/** The whole record goes with its deletion, so that sending it twice is harmless. */
-export const deleted = record => ({...record, deleted: true});
+export const deleted = ({id}) => ({id, deleted: true});
 
 /** For a member of staff, a tax or a payment method, which can be off as well as deleted. */
 export const isInUse = record => Boolean(record?.active) && !record.deleted;

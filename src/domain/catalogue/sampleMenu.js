@@ -1,4 +1,5 @@
 import differenceBy from 'lodash/differenceBy.js';
+import intersectionBy from 'lodash/intersectionBy.js';
 import kebabCase from 'lodash/kebabCase.js';
 import partition from 'lodash/partition.js';
 import {sampleMenuText} from '../../localization/sampleMenu.js';
@@ -35,6 +36,7 @@ export function sampleMenuWrites({currency, taxIds}, list) {
         priceCents: priceOf(dollars),
         categoryId: categoryCalled(category).id,
         taxIds,
+        available: true,
         modifierGroupIds: groups.map(key => sampleId('group', key)),
       })),
   );
@@ -43,8 +45,15 @@ export function sampleMenuWrites({currency, taxIds}, list) {
     differenceBy(records, list(kind), 'id').map(record => ({
       ...record,
       sample: true,
+      // The id may be that of a sample that was removed.
+      deleted: false,
     })),
   ];
+  const oldCounts = intersectionBy(
+    list('stock'),
+    differenceBy(products, list('product'), 'id'),
+    'id',
+  );
   return [
     missing(
       'category',
@@ -52,6 +61,7 @@ export function sampleMenuWrites({currency, taxIds}, list) {
     ),
     missing('modifierGroup', sampleGroups(priceOf)),
     missing('product', products),
+    ['stock', oldCounts.map(({id}) => ({id, count: null}))],
   ];
 }
 

@@ -38,7 +38,7 @@ export function setupWrites({outlet, manager, tax, tableCount, region}, list) {
   return [
     ['outlet', [outlet]],
     ['paymentMethod', list('paymentMethod').length > 0 ? [] : METHODS],
-    ['tax', tax ? [tax] : earlierTax.map(deleted)],
+    ['tax', tax ? [{...tax, deleted: false}] : earlierTax.map(deleted)],
     ...floorWrites(tableCount, list),
     ['setting', Object.entries(settings).map(([id, value]) => ({id, value}))],
     ['staff', [{...manager, role: 'manager'}]],

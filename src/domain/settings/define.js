@@ -5,6 +5,7 @@
  * - `needs`: keys of which at least one must be on for it to have any effect
  * - `preview`: 'receipt', 'preBill' or 'ticket', the printout that it changes
  * - `defaultFor(currency)`: a default that depends on the outlet's currency
+ * - `refuses`: `{pattern, message}`, for text that may not be chosen
  * - `setBy`: 'setup' or 'sign-in', when its first value is written there
  */
 export const defineGroup = (name, settings) => ({

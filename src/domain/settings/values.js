@@ -56,6 +56,10 @@ export function kindNamedBy(key) {
  */
 export function checkChosenSetting(key, input, outlet, recordsById) {
   const checked = checkSetting(key, input, outlet);
+  const {pattern, message} = settingOf(key)?.refuses ?? {};
+  if (checked.value && pattern?.test(checked.value)) {
+    return {error: message};
+  }
   if (!checked.value || !kindNamedBy(key)) {
     return checked;
   }

@@ -1,5 +1,6 @@
 import {call} from 'redux-saga/effects';
 import {manageText} from 'localization/manage';
+import {IN_DOUBT, repeatableWrite} from 'store/session/repeatableWrite';
 import {request} from 'store/session/request';
 import {toastSuccess} from 'store/toasts/sagas';
 
@@ -9,16 +10,33 @@ export function* loadDevices() {
 
 export function* signDeviceOut(deviceId, password) {
   const url = `/devices/${encodeURIComponent(deviceId)}/sign-out`;
-  return yield call(request, {method: 'post', url, data: {password}});
+  return yield call(repeatableWrite, {method: 'post', url, data: {password}});
+}
+
+/** Sent twice, the old password would be wrong, so a lost answer is settled by trying the new one. */
+function* outcomeOfPasswordChange(newPassword) {
+  const {ok, status} = yield call(request, {
+    method: 'post',
+    url: '/auth/verify',
+    data: {password: newPassword},
+  });
+  if (ok) {
+    return {ok};
+  }
+  return status === 403
+    ? {ok, message: manageText.password.notChanged}
+    : {...IN_DOUBT, message: manageText.password.inDoubt};
 }
 
 export function* changePassword({password, newPassword}) {
-  const data = {password, newPassword};
-  const result = yield call(request, {
+  const answer = yield call(request, {
     method: 'post',
     url: '/auth/password',
-    data,
+    data: {password, newPassword},
   });
+  const result = answer.status
+    ? answer
+    : yield call(outcomeOfPasswordChange, newPassword);
   if (result.ok) {
     yield call(toastSuccess, manageText.password.changed);
   }

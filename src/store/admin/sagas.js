@@ -16,11 +16,13 @@ import {selectLists} from './selectors';
 
 /** Saves `[kind, records]` pairs in order, and stops at the first that fails. */
 export function* saveWrites(writes, managerId) {
-  for (const [kind, records] of writes) {
-    const result =
-      records.length > 0 && (yield call(saveRecords, kind, records, managerId));
-    if (result && !result.ok) {
-      return result;
+  const needed = writes.filter(([, records]) => records.length > 0);
+  for (const [done, [kind, records]] of needed.entries()) {
+    const result = yield call(saveRecords, kind, records, managerId);
+    if (!result.ok) {
+      return done > 0 && !result.isInDoubt
+        ? {...result, message: manageText.partlySaved(result.message)}
+        : result;
     }
   }
   return {ok: true};
@@ -38,27 +40,31 @@ function* saveAndTell(writes, {success, managerId} = {}) {
 
 /** Asks first, saying what else it affects. Backing out gives `{ok: false}` with no message. */
 export function* deleteRecord(kind, record) {
-  const {writes, affected} = deletionOf(
-    kind,
-    record,
-    yield select(selectLists),
-  );
+  const {affected} = deletionOf(kind, record, yield select(selectLists));
   const isSure = yield call(askToConfirm, {
     title: manageText.deleteTitle(nameOf(record)),
     message: manageText.deleteMessage(kind, affected),
     action: manageText.delete,
   });
-  return isSure ? yield call(saveWrites, writes) : {ok: false};
+  if (!isSure) {
+    return {ok: false};
+  }
+  // Another device may have moved things in or out while the question stood.
+  const now = deletionOf(kind, record, yield select(selectLists));
+  return now.affected > affected
+    ? yield call(deleteRecord, kind, record)
+    : yield call(saveWrites, now.writes);
 }
 
 /** `move` is 'up', 'down' or 'top'. */
 export function* moveRecord(kind, id, move) {
-  const list = yield select(selectLists);
-  yield call(saveAndTell, [[kind, sortsAfterMove(kind, id, move, list)]]);
+  const sorts = sortsAfterMove(kind, id, move, yield select(selectLists));
+  const edits = sorts.map(each => (each.id === id ? {...each, was: {}} : each));
+  yield call(saveAndTell, [[kind, edits]]);
 }
 
 export function* unlockStaff(id) {
-  yield call(saveAndTell, [['staff', [{id, ...UNLOCKED}]]]);
+  yield call(saveAndTell, [['staff', [{id, ...UNLOCKED, was: {}}]]]);
 }
 
 export function* addSampleMenu() {

@@ -16,5 +16,5 @@ const {actions, reducer} = createSlice({
 export const adminReducer = reducer;
 export const {draftKept, draftResumed} = actions;
 
-/** The form that was open when the till locked: `{kind, record, isNew, typed}`. */
+/** The form that was open when the till locked: `{kind, record, isNew, draft: {startValues, typed}}`. */
 export const selectDraft = state => state.admin.draft;

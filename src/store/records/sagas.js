@@ -4,9 +4,11 @@ import {familyIds} from 'domain/orders/status';
 import {syncText} from 'localization/sync';
 import {reportFault} from 'store/context';
 import {outletStore} from 'store/local/sagas';
+import {repeatableWrite} from 'store/session/repeatableWrite';
 import {request} from 'store/session/request';
 import {selectActingManagerId, selectStaff} from 'store/session/selectors';
 import {selectOnline} from 'store/sync/selectors';
+import {toastError} from 'store/toasts/sagas';
 import {selectAll, selectDeviceSettings} from './selectors';
 import {deviceSettingsSaved} from './slice';
 
@@ -58,16 +60,22 @@ export function* saveRecords(kind, records, approvedBy) {
     approvedBy ??
     (yield select(selectActingManagerId)) ??
     (yield select(selectStaff))?.id;
-  const {ok, status, data, message, fields} = yield call(request, {
+  const {ok, data, message, fields, isInDoubt} = yield call(repeatableWrite, {
     method: 'put',
     url: ADMIN_ROUTES[kind],
     data: {staffId, records},
   });
   if (!ok) {
-    return {ok, message: status ? message : syncText.adminOffline, fields};
+    return {ok, message, fields, isInDoubt};
   }
   const store = yield call(outletStore);
-  return yield call(storing, () => store.confirm({records: data.records}));
+  const shown = yield call(storing, () =>
+    store.confirm({records: data.records}),
+  );
+  if (!shown.ok) {
+    yield call(toastError, syncText.savedOnServerOnly);
+  }
+  return {ok: true};
 }
 
 /** `null` goes back to the default. */

@@ -1,11 +1,11 @@
-import memoize from 'lodash/memoize';
+import mapValues from 'lodash/mapValues';
 import {call, getContext, put, select} from 'redux-saga/effects';
 import {SETUP_IDS} from 'domain/catalogue/setupPlan';
 import {settingOf} from 'domain/settings/registry';
+import {setupValueOf} from 'domain/settings/setupValues';
 import {
   checkChosenSetting,
   kindNamedBy,
-  regionFromDevice,
   resolveSettings,
 } from 'domain/settings/values';
 import {settingsText} from 'localization/settings';
@@ -23,15 +23,12 @@ import {toast, toastError} from 'store/toasts/sagas';
 import {deviceRenamed} from './deviceName';
 import {defaultsFound} from './slice';
 
-// Intl is slow to ask, and Settings would ask it at every visit.
-const regionOf = memoize(regionFromDevice);
-
-/** Every setting's default, with those that come from this device or from setup. */
+/** Every setting's default, with this device's own name and those that set-up chose. */
 function* readDefaults() {
   const device = yield getContext('device');
   const taxes = yield select(selectList, 'tax');
   const firstValues = {
-    ...regionOf(device),
+    ...mapValues(yield select(selectAll, 'setting'), setupValueOf),
     'device.name': yield call([device, device.name]),
     'tax.defaultForNewProducts': taxes.find(({id}) => id === SETUP_IDS.tax)?.id,
   };
@@ -49,8 +46,12 @@ function* approverOf(label) {
     : undefined;
 }
 
-/** Checks, has approved and stores a value: `{ok: true}` or `{ok: false, message}`. */
-export function* saveSetting(key, input) {
+/**
+ * Checks, has approved and stores a value: `{ok: true}` or `{ok: false, message}`, with the
+ * `inDoubt` value if the server did not answer. With the list that was `seen`, only the
+ * difference is saved.
+ */
+export function* saveSetting(key, input, seen) {
   const {value, error} = checkChosenSetting(
     key,
     input,
@@ -69,7 +70,14 @@ export function* saveSetting(key, input) {
     return {ok: false, message: settingsText.notApproved};
   }
   if (scope === 'outlet') {
-    return yield call(saveRecords, 'setting', [{id: key, value}], managerId);
+    const record = {id: key, value, was: seen && {value: seen}};
+    const {isInDoubt, ...saved} = yield call(
+      saveRecords,
+      'setting',
+      [record],
+      managerId,
+    );
+    return isInDoubt ? {...saved, inDoubt: {value}} : saved;
   }
   const result = yield call(saveDeviceSetting, key, value);
   if (key === 'device.name') {
@@ -79,15 +87,20 @@ export function* saveSetting(key, input) {
 }
 
 /** For a save whose row is no longer on screen to show why it failed. */
-export function* tellNotSaved(key, why) {
-  const message = settingsText.notSaved(settingOf(key).label, why);
-  yield call(toastError, message);
+export function* tellNotSaved(key, {message, inDoubt}) {
+  const {label} = settingOf(key);
+  yield call(
+    toastError,
+    inDoubt
+      ? settingsText.inDoubt(label)
+      : settingsText.notSaved(label, message),
+  );
 }
 
 function* undoReset(key, value) {
-  const {ok, message} = yield call(saveSetting, key, value);
-  if (!ok) {
-    yield call(tellNotSaved, key, message);
+  const result = yield call(saveSetting, key, value);
+  if (!result.ok) {
+    yield call(tellNotSaved, key, result);
   }
 }
 

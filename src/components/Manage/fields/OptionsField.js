@@ -1,4 +1,4 @@
-import {useFieldArray} from 'react-hook-form';
+import {useFieldArray, useFormState} from 'react-hook-form';
 import {Platform, StyleSheet} from 'react-native';
 import Button from 'common/Button';
 import FormField from 'common/form/FormField';
@@ -29,6 +29,7 @@ export default function OptionsField({form}) {
     append,
     remove,
   } = useFieldArray({control: form.control, name: 'options', keyName: 'key'});
+  const {errors} = useFormState({control: form.control, name: 'options'});
   const add = async () =>
     append(blankOption(await run(newId)), {
       focusName: `options.${options.length}.name`,
@@ -50,7 +51,7 @@ export default function OptionsField({form}) {
   }
 
   return (
-    <Labelled label={text.options}>
+    <Labelled label={text.options} error={errors.options?.message}>
       {options.map(({key}, index) => (
         <Row key={key} style={styles.option}>
           <FormField

@@ -1,4 +1,6 @@
 import isEmpty from 'lodash/isEmpty.js';
+import unionBy from 'lodash/unionBy.js';
+import {uniqueName} from 'domain/catalogue/rules';
 import {DEFAULT_SEATS} from 'domain/catalogue/schemas';
 import {readTypedRecord} from 'domain/catalogue/typedRecord';
 import {manageText} from 'localization/manage';
@@ -21,13 +23,22 @@ export const seatingValues = (table, list) => ({
   seats: String(table.seats ?? DEFAULT_SEATS),
 });
 
-export function readTable(values, {list, format}) {
-  const area = readContainer('table', values, list);
+const labelTaken = (table, list) =>
+  uniqueName('label')({
+    kind: 'table',
+    kept: [table],
+    after: unionBy([table], list('table'), 'id'),
+  });
+
+export function readTable(values, {list, format}, spareId) {
+  const area = readContainer('table', values, list, spareId);
   const table = readTypedRecord('table', area.values, {
     seats: format.parseCount,
   });
-  const fields = {...table.fields, ...area.fields};
+  // The server would refuse the label only after it had saved a new area.
+  const taken = table.record && labelTaken(table.record, list);
+  const fields = {...table.fields, ...area.fields, ...taken?.fields};
   return isEmpty(fields)
-    ? {record: table.record, areaWrite: area.write}
+    ? {record: table.record, first: [area.write]}
     : {fields};
 }

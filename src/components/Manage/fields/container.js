@@ -19,13 +19,16 @@ export function containerValues(kind, record, list) {
   };
 }
 
-/** `values` with the container's id filled in, the `write` that makes it if it is new, and any bad `fields`. */
-export function readContainer(kind, {newContainer, ...values}, list) {
+/**
+ * `values` with the container's id filled in, the `write` that makes it if it is new, and any
+ * bad `fields`. A new one takes `spareId`, which no record may have yet.
+ */
+export function readContainer(kind, {newContainer, ...values}, list, spareId) {
   const parent = PARENTS[kind];
   if (values[parent.field] !== NEW_CONTAINER) {
     return {values, write: [parent.kind, []]};
   }
-  const wanted = {id: `${values.id}.${parent.kind}`, name: newContainer};
+  const wanted = {id: spareId, name: newContainer};
   const {record, fields} = parseRecord(parent.kind, wanted);
   const namesake = record && findByName(list(parent.kind), record.name);
   return {

@@ -14,6 +14,7 @@ export function relinkWrite({field, id, chosen, before = []}, list) {
     [field]: before.includes(product.id)
       ? without(product[field], id)
       : union(product[field], [id]),
+    was: {[field]: product[field]},
   });
   return [
     'product',

@@ -88,7 +88,7 @@ function readGroup(values, format) {
   });
 }
 
-function read({productIds, ...values}, {format, list}, startValues) {
+function read({productIds, ...values}, {format, list}, {startValues}) {
   const options = dropRightWhile(values.options, isSpareRow);
   const {record, fields} = readGroup({...values, options}, format);
   const links = {
@@ -97,9 +97,7 @@ function read({productIds, ...values}, {format, list}, startValues) {
     chosen: productIds,
     before: startValues.productIds,
   };
-  return record
-    ? {record, writes: [['modifierGroup', [record]], relinkWrite(links, list)]}
-    : {fields};
+  return record ? {record, afterwards: [relinkWrite(links, list)]} : {fields};
 }
 
 export const modifiers = {

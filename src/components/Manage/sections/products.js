@@ -102,8 +102,8 @@ function valuesOf(product, {list, stock, settings, format}) {
   };
 }
 
-function read({count, ...values}, {list, format}, startValues) {
-  const category = readContainer('product', values, list);
+function read({count, ...values}, {list, format}, {startValues, spareId}) {
+  const category = readContainer('product', values, list, spareId);
   const {record, ...product} = readTypedRecord('product', category.values, {
     priceCents: format.parseAmount,
   });
@@ -117,12 +117,10 @@ function read({count, ...values}, {list, format}, startValues) {
           {count: orBlank(format.parseCount, null)},
         );
   const fields = {...product.fields, ...category.fields, ...stock.fields};
-  const writes = [
-    category.write,
-    ['product', [record]],
-    ['stock', stock.record ? [stock.record] : []],
-  ];
-  return isEmpty(fields) ? {record, writes} : {fields};
+  const afterwards = [['stock', stock.record ? [stock.record] : []]];
+  return isEmpty(fields)
+    ? {record, first: [category.write], afterwards}
+    : {fields};
 }
 
 export const products = {

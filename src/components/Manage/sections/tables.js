@@ -39,10 +39,5 @@ export const tables = {
     label: table.label ?? '',
     ...seatingValues(table, list),
   }),
-  read(values, catalogue) {
-    const {record, areaWrite, fields} = readTable(values, catalogue);
-    return record
-      ? {record, writes: [areaWrite, ['table', [record]]]}
-      : {fields};
-  },
+  read: (values, catalogue, {spareId}) => readTable(values, catalogue, spareId),
 };

@@ -57,9 +57,7 @@ function read({coversUntaxed, ...values}, {format, list}) {
     id: values.id,
     chosen: coversUntaxed ? untaxedIds(list) : [],
   };
-  return record
-    ? {record, writes: [['tax', [record]], relinkWrite(links, list)]}
-    : {fields};
+  return record ? {record, afterwards: [relinkWrite(links, list)]} : {fields};
 }
 
 export const taxes = {

@@ -7,6 +7,9 @@ import {
 } from '../../format/styles.js';
 import {choice, defineGroup, text, time, toggle} from '../define.js';
 
+// A digit, in any script that a till is likely to meet, or nothing but a number's marks.
+const READS_AS_A_NUMBER = /[\d٠-٩۰-۹०-९০-৯๐-๙０-９]|^[.,'’%+−\- ]+$/;
+
 export const region = defineGroup('Outlet and region', [
   {
     key: 'region.timeZone',
@@ -82,6 +85,7 @@ export const region = defineGroup('Outlet and region', [
     words: `currency symbol, money symbol, currency code, dollar sign, euro,
       pound, yen, rupee, peso, ringgit, baht, USD, EUR, GBP, RM, Rs, currency`,
     ...text('$', {max: 5}),
+    refuses: {pattern: READS_AS_A_NUMBER, message: settingRuleText.sign},
     defaultFor: currency => currency.sign,
     preview: 'receipt',
   },

@@ -1,0 +1,120 @@
+import cloneDeepWith from 'lodash/cloneDeepWith.js';
+import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
+import keyBy from 'lodash/keyBy.js';
+import {catalogueText as text} from '../../localization/catalogue.js';
+import {chargesAtOpening} from '../charges.js';
+import {createFormat} from '../format/index.js';
+import {LIMITS} from '../limits.js';
+import {settingOf} from '../settings/registry.js';
+import {checkSetting, resolveSettings} from '../settings/values.js';
+import {problem} from './rules.js';
+
+const MISFITS_NAMED = 3;
+
+/** The kinds that `recordsInNewCurrency` lists. Of orders, it needs the open ones. */
+export const KINDS_WITH_AMOUNTS = [
+  'product',
+  'modifierGroup',
+  'setting',
+  'order',
+];
+
+const settingsOf = (records, outlet) =>
+  resolveSettings(mapValues(keyBy(records, 'id'), 'value'), outlet);
+
+/** `move(cents)` keeps the figure that people read; one with no place to go is noted as a misfit. */
+function createMover(from, to) {
+  const shift = to.decimals - from.decimals;
+  const misfits = [];
+  return {
+    misfits,
+    move: cents => (shift > 0 ? cents * 10 ** shift : cents / 10 ** -shift),
+    refuse: (name, cents) =>
+      misfits.push(text.namedAmount(name, from.amount(cents))),
+  };
+}
+
+const withPricesMoved = (record, {move, refuse}) =>
+  cloneDeepWith(record, (cents, field, {name} = {}) => {
+    if (!/Cents$/.test(field)) {
+      return undefined;
+    }
+    const moved = move(cents);
+    if (Number.isInteger(moved) && Math.abs(moved) <= LIMITS.priceCents) {
+      return moved;
+    }
+    if (!record.deleted) {
+      refuse(name, cents);
+    }
+    return cents;
+  });
+
+const holdsMoney = setting =>
+  (setting?.item ?? setting)?.type === 'money' || setting?.optionsAreMoney;
+
+function settingMoved(record, outlet, {move, refuse}) {
+  const {id, value} = record;
+  const setting = settingOf(id);
+  if (id === 'region.currencySign' && value) {
+    return {...record, value: null};
+  }
+  if (!holdsMoney(setting) || value === null || value === 'off') {
+    return record;
+  }
+  const inSetting = amount => (setting.item ? [amount] : amount);
+  const amounts = [value].flat().map(cents => {
+    // Rounding to the smallest coin is no rounding.
+    const moved =
+      setting.optionsAreMoney && move(cents) === 1 ? 'off' : move(cents);
+    if (checkSetting(id, inSetting(moved), outlet).error) {
+      refuse(setting.label, cents);
+    }
+    return moved;
+  });
+  return {...record, value: setting.item ? amounts : amounts[0]};
+}
+
+/** With no bills, an open order has no items. A discount off nothing has no figure to keep. */
+const orderMoved = (order, settings) => ({
+  ...order,
+  discount: order.discount?.type === 'amount' ? null : order.discount,
+  rounding: chargesAtOpening({setting: key => settings[key]}).rounding,
+});
+
+/**
+ * What changes with the outlet's currency, so that 950.00 dollars become 950 yen:
+ * `{writes}` as `[kind, record]`, or a problem that names the amounts that cannot follow.
+ */
+export function recordsInNewCurrency(before, outlet, list) {
+  const [from, to] = [before, outlet].map(({currency}) =>
+    createFormat(currency, settingsOf(list('setting'), before)),
+  );
+  const mover = createMover(from, to);
+  const moved = {
+    product: list('product').map(each => withPricesMoved(each, mover)),
+    modifierGroup: list('modifierGroup').map(each =>
+      withPricesMoved(each, mover),
+    ),
+    setting: list('setting').map(each => settingMoved(each, outlet, mover)),
+  };
+  const {misfits} = mover;
+  if (misfits.length > 0) {
+    const named = misfits.slice(0, MISFITS_NAMED);
+    const more = misfits.length - named.length;
+    return problem(
+      'currency',
+      text.currencyMisfits(outlet.currency, named, more),
+    );
+  }
+  const settings = settingsOf(moved.setting, outlet);
+  moved.order = list('order').map(order =>
+    from.decimals === to.decimals ? order : orderMoved(order, settings),
+  );
+  const writes = KINDS_WITH_AMOUNTS.flatMap(kind =>
+    moved[kind]
+      .filter((record, at) => !isEqual(record, list(kind)[at]))
+      .map(record => [kind, record]),
+  );
+  return {writes};
+}
