@@ -52,9 +52,8 @@ export const sendText = {
 };
 
 export const sampleText = {
-  table: '4',
+  call: 'A12',
   waiter: 'Sam',
-  tax: 'Tax',
   method: 'Cash',
   food: 'Mains',
   drinks: 'Drinks',

@@ -1,3 +1,4 @@
+import get from 'lodash/get.js';
 import isEmpty from 'lodash/isEmpty.js';
 import pickBy from 'lodash/pickBy.js';
 import {useEffect, useState} from 'react';
@@ -11,7 +12,13 @@ import {useHardwareKeys} from 'common/useHardwareKeys';
 import WelcomePage from 'common/WelcomePage';
 import {commonText} from 'localization/common';
 import {setupText} from 'localization/setup';
-import {finishSetup, guessRegion} from 'store/admin/setup';
+import {
+  finishSetup,
+  guessRegion,
+  hashSetupPin,
+  keepSetupDraft,
+  readSetupDraft,
+} from 'store/admin/setup';
 import {useFlow} from 'store/hooks';
 import {signOut} from 'store/session/sagas';
 import {colors, radii} from 'theme';
@@ -20,20 +27,32 @@ import {STEPS} from './steps';
 
 export default function Setup() {
   const run = useFlow();
-  const [guess, setGuess] = useState();
+  const [start, setStart] = useState();
   useEffect(() => {
-    run(guessRegion).then(setGuess);
+    Promise.all([run(guessRegion), run(readSetupDraft)]).then(
+      ([guess, draft]) => setStart({...guess, draft}),
+    );
   }, [run]);
-  return guess ? <Wizard {...guess} /> : null;
+  return start ? <Wizard {...start} /> : null;
 }
 
-function Wizard({currency, region}) {
+function useKeptForRestart({subscribe, getValues}, step) {
   const run = useFlow();
-  const [index, setIndex] = useState(0);
+  useEffect(() => {
+    const keep = () => run(keepSetupDraft, step, getValues());
+    keep();
+    return subscribe({formState: {values: true}, callback: keep});
+  }, [run, subscribe, getValues, step]);
+}
+
+function Wizard({currency, region, draft}) {
+  const run = useFlow();
+  const [index, setIndex] = useState(draft?.step ?? 0);
   const {title, intro, Fields, asks, isOptional} = STEPS[index];
   const isLast = index === STEPS.length - 1;
 
-  const form = useSavingForm(startingValues(currency), values => {
+  const blank = startingValues(currency);
+  const form = useSavingForm({...blank, ...draft?.values}, async values => {
     const {answers, fields} = readAnswers(values, region);
     const onThisStep = pickBy(fields, (_, name) => asks.includes(name));
     if (!isEmpty(onThisStep)) {
@@ -42,15 +61,22 @@ function Wizard({currency, region}) {
     if (isLast) {
       return run(finishSetup, answers);
     }
+    if (asks.includes('manager.pin') && values.manager.pin) {
+      form.setValue(
+        'manager.pinHash',
+        await run(hashSetupPin, values.manager.pin),
+      );
+    }
     setIndex(index + 1);
     return {ok: true};
   });
+  useKeptForRestart(form, index);
   const {isSubmitting} = form.formState;
   const goBack = () => setIndex(index - 1);
   useHardwareKeys({GoBack: index > 0 && !isSubmitting && goBack});
 
   function skip() {
-    asks.forEach(name => form.resetField(name));
+    asks.forEach(name => form.setValue(name, get(blank, name)));
     form.submit();
   }
 

@@ -9,7 +9,7 @@ import {setupText} from 'localization/setup';
 export const startingValues = currency => ({
   name: '',
   currency,
-  manager: {name: '', pin: ''},
+  manager: {name: '', pin: '', pinHash: ''},
   receiptHeader: '',
   receiptFooter: '',
   tax: {name: setupText.tax, ratePct: '', inclusive: false},
@@ -18,6 +18,10 @@ export const startingValues = currency => ({
 
 const within = (group, fields) =>
   mapKeys(fields, (_, name) => `${group}.${name}`);
+
+/** After a restart only the PIN's hash is left, which serves unless a new PIN is typed. */
+const withOnePin = ({pin, pinHash, name}) =>
+  pin === '' && pinHash ? {name, pinHash} : {name, pin};
 
 function readTableCount(typed, format) {
   const {value, error} = orBlank(format.parseCount, 0)(typed);
@@ -29,7 +33,10 @@ export function readAnswers({manager, tax, tableCount, ...outlet}, region) {
   const format = createFormat(outlet.currency, region);
   const read = {
     outlet: readTypedRecord('outlet', outlet),
-    manager: readTypedRecord('staff', {...manager, id: SETUP_IDS.manager}),
+    manager: readTypedRecord('staff', {
+      ...withOnePin(manager),
+      id: SETUP_IDS.manager,
+    }),
     tax: tax.ratePct.trim()
       ? readTypedRecord(
           'tax',

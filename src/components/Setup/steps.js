@@ -7,6 +7,7 @@ import {manageText} from 'localization/manage';
 import {setupText as text} from 'localization/setup';
 
 function OutletStep({form}) {
+  const hasKeptPin = Boolean(form.formState.defaultValues.manager.pinHash);
   return (
     <>
       <OutletFields form={form} next="manager.name" />
@@ -20,7 +21,7 @@ function OutletStep({form}) {
         form={form}
         name="manager.pin"
         label={text.yourPin}
-        hint={text.pinHint}
+        hint={hasKeptPin ? text.pinKept : text.pinHint}
       />
     </>
   );

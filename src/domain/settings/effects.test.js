@@ -129,11 +129,13 @@ describe('a setting that names a preview changes it', () => {
   );
 
   function sample(kind, stored) {
-    const {outlet, settings, format} = createTill({settings: stored});
+    const till = createTill({settings: stored});
+    const {outlet, settings, format} = till;
     const {rows} = SAMPLES[kind]({
       outlet,
       settings,
       format,
+      list: wanted => till.list(wanted),
       at: SUNDAY_EVENING,
     });
     return JSON.stringify(rows);

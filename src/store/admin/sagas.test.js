@@ -87,6 +87,26 @@ describe('setup', () => {
       );
     },
   );
+
+  test('brings back a tax that a try in between left out', async () => {
+    const {device, network} = await openNewAccount();
+    network.lostReply = '/settings';
+    await device.run(finishSetup, ANSWERS);
+    await device.run(finishSetup, {...ANSWERS, tax: null});
+    network.lostReply = null;
+    await device.run(finishSetup, ANSWERS);
+    expect(names(device, 'tax')).toEqual(['Tax']);
+  });
+
+  test('does not overwrite an outlet that was set up meanwhile', async () => {
+    const {device} = await openNewAccount();
+    await device.run(finishSetup, ANSWERS);
+    const late = {...ANSWERS, outlet: {name: 'Other', currency: 'EUR'}};
+    expect((await device.run(finishSetup, late)).message).toMatch(
+      /already set up/,
+    );
+    expect(names(device, 'outlet')).toEqual(['Kissa']);
+  });
 });
 
 describe('the sample menu', () => {
@@ -126,6 +146,25 @@ describe('the sample menu', () => {
     expect(names(device, 'modifierGroup')).toEqual(['Milk']);
   });
 
+  test('can be added again after it was removed, none of it sold out', async () => {
+    const device = await openWithSamples();
+    const before = names(device, 'product');
+    const id = 'sample-product-espresso';
+    await device.run(saveRecords, 'stock', [{id, count: 0}]);
+    await device.make('product.setAvailable', {
+      productId: id,
+      available: false,
+    });
+    await device.synced();
+    await Promise.all([device.run(removeSampleMenu), device.answer(true)]);
+    await device.run(addSampleMenu);
+    expect(names(device, 'product')).toEqual(before);
+    expect(names(device, 'modifierGroup')).toContain('Milk');
+    expect(names(device, 'category')).toContain('Coffee');
+    expect(device.select(selectRecord, 'product', id).available).toBe(true);
+    expect(device.select(selectRecord, 'stock', id).count).toBeNull();
+  });
+
   test('is added for a cashier once a manager approves', async () => {
     const device = await openDevice(await openOutlet(), {staffId: 'carl'});
     await Promise.all([device.run(addSampleMenu), device.answer(undefined)]);
@@ -147,6 +186,18 @@ describe('deleting', () => {
     const [, prompt] = await confirmDeletion(device, 'category', 'food');
     expect(prompt.message).toMatch(/also deletes the 6 products/);
     expect(names(device, 'product')).toEqual(['Tea', 'Coffee', 'Wine']);
+  });
+
+  test('a category spares what was moved out while the question stood', async () => {
+    const device = await openDevice(await openOutlet());
+    const drinks = device.select(selectRecord, 'category', 'drinks');
+    const deleting = device.run(deleteRecord, 'category', drinks);
+    await device.run(saveRecords, 'product', [
+      {id: 'wine', categoryId: 'food'},
+    ]);
+    await Promise.all([deleting, device.answer(true)]);
+    expect(names(device, 'product')).toContain('Wine');
+    expect(names(device, 'product')).not.toContain('Tea');
   });
 
   test('a tax leaves ordered lines alone, and comes off new ones', async () => {
