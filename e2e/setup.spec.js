@@ -1,10 +1,16 @@
 import {randomUUID} from 'node:crypto';
-import {expectRefused, field, fillIn, signUp} from './support/admin.js';
+import {
+  enterPin,
+  expectRefused,
+  field,
+  fillIn,
+  signUp,
+} from './support/admin.js';
 import {expect, test} from './support/fixtures.js';
 import {tableTile} from './support/floor.js';
 import {recordRow, recordRows, saveForm} from './support/manage.js';
 import {productTile} from './support/register.js';
-import {button, goTo, pick} from './support/shell.js';
+import {button, goTo, lockTill, pick} from './support/shell.js';
 
 const FIRST_STEP = {
   'Outlet name': 'Corner Kitchen',
@@ -59,6 +65,30 @@ test('a German owner on a phone gets euros and commas, and a first product with 
   );
   await goTo(page, 'Register');
   await expect(productTile(page, 'Brezel')).toContainText('2,40');
+});
+
+test('the wizard goes on after a restart, with the PIN that was chosen', async ({
+  openDevice,
+}) => {
+  const page = await openDevice();
+  await startWizard(page);
+  await pressAll(page, 'Next');
+  await fillIn(page, {'Receipt header': '12 Market Street'});
+  await pressAll(page, 'Next');
+  await fillIn(page, {'Tax rate (%)': '7', 'Number of tables': '3'});
+  await pressAll(page, 'Back');
+  await page.reload();
+
+  await expect(field(page, 'Receipt header')).toHaveValue('12 Market Street');
+  await pressAll(page, 'Back');
+  await expect(field(page, 'Outlet name')).toHaveValue('Corner Kitchen');
+  await expect(field(page, 'Your PIN')).toHaveValue('');
+  await pressAll(page, 'Next', 'Next');
+  await expect(field(page, 'Tax rate (%)')).toHaveValue('7');
+  await pressAll(page, 'Finish');
+  await lockTill(page);
+  await enterPin(page, {name: 'Mia', pin: '1234'});
+  await expect(tableTile(page, '.+')).toHaveCount(3);
 });
 
 test('the wizard keeps its answers through a mistake, Back and an outage', async ({
