@@ -109,7 +109,7 @@ test('the wizard keeps its answers through a mistake, Back and an outage', async
 
   await pressAll(page, 'Next', 'Skip');
   await fillIn(page, {'Number of tables': '3'});
-  await page.context().route('**/staff', route => route.abort(), {times: 1});
+  await page.context().route('**/staff', route => route.abort(), {times: 2});
   await pressAll(page, 'Finish');
   await expect(page.getByRole('alert')).toContainText(/server|offline/i);
   await pressAll(page, 'Finish');

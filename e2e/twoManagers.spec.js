@@ -11,7 +11,7 @@ const test = base.extend({
   async manage({createOutlet, openTill}, provide) {
     const outlet = await createOutlet({
       settings: {'stock.track': true},
-      records: {stock: [{id: 'pasta', count: 10}]},
+      stock: [{id: 'pasta', count: 10}],
     });
     const page = await openTill(outlet);
     await goTo(page, 'Manage');

@@ -19,6 +19,7 @@ const INTRODUCTION = `# Settings
 There are ${SETTINGS.length} settings, and the till works without changing any. Open **Settings** and
 search in your own words: "gratuity big table", "86" and "reciept copys" all work. A result is
 changed where it stands. **Changed** lists those that differ from their default, each with a reset.
+The default of the time zone and the formats is what set-up chose, on whichever device you look.
 
 | Kept for | Who may change it | Offline |
 | --- | --- | --- |
@@ -30,21 +31,29 @@ A bill keeps the service charge and rounding with which it was opened. Any combi
 may be saved: one that depends on another is ignored while the other is off.
 
 Over the [API](api.md), \`PUT /settings\` takes the keys and values below. Amounts are in the
-currency's minor unit, and \`null\` goes back to the default.
+currency's minor unit, and \`null\` goes back to the default; for a time zone or format, that is the built-in one, not set-up's.
 
 ## How well the search does
 
-Of 50 model-labelled queries that were written before the help text and never used for tuning, 50
-find the right setting in the first three results, and 48 find it first. The same model wrote
-the queries and the settings' other words, so expect less from real owners. The queries are in
-\`test/settingQueries\`, and \`npm test -- settings/search\` fails below 95%.
+It also finds the forms of Manage, such as the receipt's footer, and says when nothing matches.
+These model-labelled queries were never used for tuning:
+
+| Queries | Result |
+| --- | --- |
+| 50 for a setting | 50 find it in the first three results, 49 first |
+| 100 for a setting or a form | 96 find it in the first three results, 89 first |
+| 20 for what the till does not have | 16 are told so; the rest get unrelated results |
+
+The same model wrote the queries and the settings' other words, so expect less from real owners.
+The queries are in \`test/settingQueries\`, and \`npm test -- settings/search\` fails if fewer than 95% find their answer.
 
 ## Adding a setting
 
 1. Declare it in its group's file in \`src/domain/settings/groups\`. The screen, the search and the
    checks on device and server follow from that.
 2. Read it with \`tx.setting(key)\` in a rule, or \`useSetting(key)\` on a screen.
-3. Show its effect in a \`settingEffect\` test. A check fails for a key without one.
+3. Show its effect in a \`settingEffect\` test. A check fails for a key without one, and for a
+   choice with an option that is not tried or does the same as another.
 4. Run \`node scripts/writeSettingsManual.js\`.
 `;
 

@@ -24,6 +24,8 @@ export const settingsText = {
   nothingChangedHint: 'Those that you change will be listed here.',
   noMatch: 'No setting matches that',
   noMatchHint: 'Try another word, or look through a group.',
+  onlyOtherWords: word =>
+    `Nothing here is about “${word}”. These match your other words.`,
   inManage: 'In Manage',
   thisDevice: 'This device',
   on: 'On',

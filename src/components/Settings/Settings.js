@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
+import Banner from 'common/Banner';
 import Box from 'common/Box';
 import Screen from 'common/Screen';
 import ScreenHeader from 'common/ScreenHeader';
@@ -31,7 +32,9 @@ export default function Settings({route}) {
   const {isPhone, width} = useLayout();
   const scale = useTextScale();
   const changedKeys = useChangedKeys();
-  const {view, query, entries, show, search} = useSettingsView(route.params);
+  const {view, query, entries, unanswered, show, search} = useSettingsView(
+    route.params,
+  );
   const [lastChanged, setLastChanged] = useState();
 
   const preview = previewOf(entries, lastChanged);
@@ -76,6 +79,13 @@ export default function Settings({route}) {
           {preview && !hasPanel ? <PreviewButton kind={preview} /> : null}
         </SettingsSearch>
         <AccessNotice />
+        {unanswered && entries.length > 0 ? (
+          <Banner
+            icon="search"
+            tone="blue"
+            message={settingsText.onlyOtherWords(unanswered)}
+          />
+        ) : null}
         {entries.length > 0 ? (
           <EntryList
             entries={entries}

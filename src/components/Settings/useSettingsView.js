@@ -2,19 +2,18 @@ import {useCallback, useEffect, useMemo, useState} from 'react';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import {useLayout} from 'common/useLayout';
-import {SETTINGS, searchSettingsAndAdmin} from 'domain/settings';
+import {answerQuery, SETTINGS} from 'domain/settings';
 import {GROUPS, settingOf} from 'domain/settings/registry';
 
-const BEST_MATCHES = 6;
+const BEST_MATCHES = 3;
 
 const gathered = entries => Object.values(groupBy(entries, 'group')).flat();
 
 /** Results stand with their group, but weak ones never push the best off the screen. */
 function searchResults(query) {
-  const found = searchSettingsAndAdmin(query);
-  return [found.slice(0, BEST_MATCHES), found.slice(BEST_MATCHES)].flatMap(
-    gathered,
-  );
+  const {found, unanswered} = answerQuery(query);
+  const tiers = [found.slice(0, BEST_MATCHES), found.slice(BEST_MATCHES)];
+  return {entries: tiers.flatMap(gathered), unanswered};
 }
 
 function settingsIn({group, key, keys}) {
@@ -44,9 +43,9 @@ export function useSettingsView(params) {
     const group = settingOf(wanted?.key)?.group ?? wanted?.group ?? start;
     return {...wanted, group};
   }, [wanted, isPhone]);
-  const entries = useMemo(
-    () => (query ? searchResults(query) : settingsIn(view)),
+  const results = useMemo(
+    () => (query ? searchResults(query) : {entries: settingsIn(view)}),
     [query, view],
   );
-  return {view, query, entries, show, search};
+  return {view, query, ...results, show, search};
 }

@@ -10,8 +10,10 @@ export const prepareSearch = once(() =>
   createSearch([...SETTINGS, ...ADMIN_SECTIONS]),
 );
 
-/** Settings and sections of Manage, best first. */
-export const searchSettingsAndAdmin = query => prepareSearch()(query);
+/** `{found, unanswered}`, among the settings and the forms of Manage. */
+export const answerQuery = query => prepareSearch()(query);
+
+export const searchSettingsAndAdmin = query => answerQuery(query).found;
 
 export const searchSettings = query =>
   searchSettingsAndAdmin(query).filter(entry => !entry.section);

@@ -40,7 +40,8 @@ export const ordering = defineGroup('Taking orders', [
     label: 'Give takeaway orders a call number',
     help: 'Each takeaway order gets a short number for the day, on its ticket and receipt.',
     words: `order number, queue number, token, pickup number, collection
-      number, ticket number, buzzer, pager, daily sequence`,
+      number, ticket number, buzzer, pager, daily sequence, customer
+      number, customer's ticket number, number to call out`,
     ...toggle(true),
   },
   {

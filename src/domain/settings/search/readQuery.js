@@ -1,6 +1,8 @@
+import difference from 'lodash/difference.js';
 import uniq from 'lodash/uniq.js';
 import {
   isStopWord,
+  isSwitch,
   isWeak,
   pairsOf,
   termsNear,
@@ -11,6 +13,8 @@ import {
 const WEIGHTS = {guess: 0.8, near: 0.7, weak: 0.5, phrase: 0.5, longer: 0.3};
 
 const weighted = (terms, weight) => terms.map(term => ({term, weight}));
+
+const isFraming = term => isWeak(term) || isSwitch(term);
 
 const termsOfEach = words => words.flatMap(word => termsOf([word]));
 
@@ -28,12 +32,16 @@ function readWord(word, {isLast, isAlone}, speller) {
   const [best = word, ...rest] =
     completions.length > 0 ? completions : speller.corrections(word);
   return {
+    isUnknown: best === word && !isStopWord(word) && !/\d/.test(word),
     words: best.split(' '),
     others: weighted(termsOfEach(rest), WEIGHTS.guess),
   };
 }
 
-/** Typed words as ideas, each a list of weighted terms that may express it. */
+/**
+ * Typed words as `ideas`, each a list of weighted terms that may express it, with the
+ * `subject` terms that say what is asked about and the `unknown` words that nothing has.
+ */
 export function readQuery(typed, speller) {
   const isAlone = typed.length === 1;
   const readings = typed.map((word, at) =>
@@ -44,12 +52,25 @@ export function readQuery(typed, speller) {
   );
   const terms = termsOf(readings.flatMap(({words}) => words));
   const words = uniq(terms).map(term => [
-    {term, weight: isWeak(term) ? WEIGHTS.weak : 1},
-    ...weighted(termsNear(term), WEIGHTS.near),
+    {term, weight: isFraming(term) ? WEIGHTS.weak : 1},
+    ...weighted(
+      termsNear(term),
+      WEIGHTS.near * (isFraming(term) ? WEIGHTS.weak : 1),
+    ),
     ...(othersByTerm.get(term) ?? []),
   ]);
   const phrases = terms.some(term => !isWeak(term))
     ? uniq([...pairsOf(terms), wholeOf(terms)])
     : [];
-  return [...words, ...phrases.map(term => weighted([term], WEIGHTS.phrase))];
+  const unknown = readings
+    .filter(({isUnknown}) => isUnknown)
+    .flatMap(({words: [word]}) => word);
+  return {
+    ideas: [...words, ...phrases.map(term => weighted([term], WEIGHTS.phrase))],
+    subject: difference(uniq(terms), termsOfEach(unknown)).filter(
+      term => !isFraming(term),
+    ),
+    terms,
+    unknown,
+  };
 }

@@ -1,25 +1,67 @@
 import {readFileSync} from 'node:fs';
 import Papa from 'papaparse';
-import {SETTINGS, searchSettings} from '../index.js';
+import {
+  answerQuery,
+  SETTINGS,
+  searchSettings,
+  searchSettingsAndAdmin,
+} from '../index.js';
 
 const firstKeys = (query, count) =>
   searchSettings(query)
     .slice(0, count)
     .map(({key}) => key);
 
-// The queries are model-labelled. Add misses to laterTuning, never to heldOut,
-// and do not look at which of heldOut fail: it would no longer measure anything.
-test.each(['tuning', 'laterTuning', 'heldOut'])(
-  '95% of the %s queries find their setting in the first three',
+function shareOf(name, isRight) {
+  const table = readFileSync(`test/settingQueries/${name}.tsv`, 'utf8');
+  const {data} = Papa.parse(table.trim(), {header: true, delimiter: '\t'});
+  return data.filter(isRight).length / data.length;
+}
+
+const placeOf = ({key, section}) => (section ? `manage.${section}` : key);
+
+// The queries are model-labelled. Add misses to a tuning list, never to a held-out one,
+// and do not look at which held-out ones fail: they would no longer measure anything.
+test.each([
+  'tuning',
+  'laterTuning',
+  'heldOut',
+  'ownersTuning',
+  'ownersHeldOut',
+])(
+  '95% of the %s queries find their setting or form in the first three',
   name => {
-    const table = readFileSync(`test/settingQueries/${name}.tsv`, 'utf8');
-    const {data} = Papa.parse(table.trim(), {header: true, delimiter: '\t'});
-    const found = data.filter(({query, keys}) =>
-      firstKeys(query, 3).some(key => keys.split(' ').includes(key)),
-    );
-    expect(found.length / data.length).toBeGreaterThanOrEqual(0.95);
+    const isFound = ({query, keys}) =>
+      searchSettingsAndAdmin(query)
+        .slice(0, 3)
+        .some(entry => keys.split(' ').includes(placeOf(entry)));
+    expect(shareOf(name, isFound)).toBeGreaterThanOrEqual(0.95);
   },
 );
+
+test.each([
+  ['absentTuning', 0.85],
+  ['absentHeldOut', 0.75],
+])('the %s queries, for what the till lacks, are told so', (name, least) => {
+  const isToldSo = ({query}) => {
+    const {found, unanswered} = answerQuery(query);
+    return found.length === 0 || unanswered;
+  };
+  expect(shareOf(name, isToldSo)).toBeGreaterThanOrEqual(least);
+});
+
+test.each([
+  ['remove tables', 'floor.enabled'],
+  ['hide takeaway', 'order.takeaway'],
+  ['ticket number for customers', 'order.callNumbers'],
+  ['wifi password on receipt', 'manage.outlet.receiptFooter'],
+  ['add uber eats as a payment method', 'manage.methods'],
+  ['dark mode', undefined],
+  ['holiday mode', undefined],
+  ['logo on receipt', undefined],
+])('“%s” leads first to %s', (query, key) => {
+  expect(searchSettingsAndAdmin(query)[0]?.key).toBe(key);
+});
 
 test('every setting comes first for its own label', () => {
   expect(

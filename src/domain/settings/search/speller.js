@@ -4,7 +4,8 @@ import {isStopWord, termsOf} from './terms.js';
 
 const MOST_GUESSES = 6;
 const SHORTEST_FOR_ONE_EDIT = 3;
-const SHORTEST_FOR_TWO_EDITS = 6;
+const SHORTEST_FOR_NEW_START = 6;
+const SHORTEST_FOR_TWO_EDITS = 7;
 const SHORTEST_HALF = 2;
 
 const letters = word => [...word].sort().join('');
@@ -32,7 +33,7 @@ export function createSpeller(words) {
     commonest([
       ...find(word, {fuzzy: 2}).filter(to => letters(to) === letters(word)),
       ...find(word, {fuzzy: 1}),
-    ]).filter(to => to[0] === word[0] || word.length >= SHORTEST_FOR_TWO_EDITS);
+    ]).filter(to => to[0] === word[0] || word.length >= SHORTEST_FOR_NEW_START);
 
   const withSpace = word =>
     range(SHORTEST_HALF, word.length - SHORTEST_HALF + 1, 1)

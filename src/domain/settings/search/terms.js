@@ -4,8 +4,11 @@ import once from 'lodash/once.js';
 import {stemmer} from 'stemmer';
 import {
   NEAR_MEANING,
+  NOT_OFFERED,
   SAME_MEANING,
   STOP_WORDS,
+  SWITCH_WORDS,
+  VAGUE_WORDS,
   WEAK_WORDS,
 } from './thesaurus.js';
 
@@ -74,9 +77,26 @@ export const wholeOf = terms =>
     .sort()
     .join('+')}`;
 
-const weakTerms = once(() => new Set(WEAK_WORDS.map(stem)));
+function testFor(words) {
+  const terms = once(() => new Set(words.map(stem)));
+  return term => terms().has(term);
+}
 
-export const isWeak = term => weakTerms().has(term);
+export const isWeak = testFor(WEAK_WORDS);
+export const isSwitch = testFor(SWITCH_WORDS);
+export const isVague = testFor(VAGUE_WORDS);
+
+const absentPhrases = once(() =>
+  NOT_OFFERED.map(phrase => [phrase, ` ${stemPhrase(phrase)} `]),
+);
+
+/** What these words ask for that the till does not offer. */
+export function notOfferedIn(words) {
+  const asked = ` ${words.map(stem).join(' ')} `;
+  return absentPhrases()
+    .filter(([, stems]) => asked.includes(stems))
+    .map(([phrase]) => phrase);
+}
 
 const nearTerms = once(
   () =>

@@ -59,12 +59,16 @@ export const SAME_MEANING = rows(`
   send, sent;
   show, shown, display, visible;
   hide, hidden;
-  remove, get rid;
+  remove, get rid, do away;
   forget, forgot, forgotten;
   wrong, incorrect;
   keep, kept;
   give, given, gave;
   receipt, rcpt;
+  wifi, wi fi, wlan;
+  email, e mail;
+  raise, increase;
+  add, create;
   two, 2; three, 3; four, 4; five, 5; six, 6; eight, 8; ten, 10
 `);
 
@@ -81,6 +85,7 @@ export const NEAR_MEANING = rows(`
   gratuity, tip, service; grat, gratuity; tip, gratuity;
   fee, charge; surcharge, charge; cover, guest; group, party;
   cancel, void; delete, void, remove; remove, hide, void; void, cancel;
+  drop, remove, hide; skip, hide;
   return, refund; promo, discount; coupon, discount; reduction, discount;
   cashier, staff, waiter; waiter, staff, cashier; staff, waiter, cashier;
   password, pin; code, pin; login, pin; logout, lock; lockout, lock;
@@ -97,6 +102,7 @@ export const NEAR_MEANING = rows(`
   transfer, move; merge, combine; combine, merge; join, merge;
   divide, split; separate, split; share, split; even, equal;
   comment, note; instruction, note; why, reason; reason, why;
+  question, ask, prompt; page, screen; message, note; shout, call;
   same, identical; duplicate, identical, copy; notify, tell; old, past
 `);
 
@@ -110,7 +116,8 @@ export const STOP_WORDS = `
   should so some that the their them then there these they this those to turn
   us use used using very want wants was we were what whats when where whether
   which while will with wont would you your configure disable enable activate
-  deactivate toggle
+  deactivate toggle anything everything something thing things now still
+  shouldnt wouldnt hasnt havent didnt wasnt ever
 `
   .trim()
   .split(/\s+/);
@@ -118,7 +125,45 @@ export const STOP_WORDS = `
 /** Words that mostly frame a question, but now and then are its subject. */
 export const WEAK_WORDS = `
   add adjust all allow always change choose edit every keep much new no not one
-  only option see stop take too update way
+  only option see stop take too update way switch more away
 `
   .trim()
   .split(/\s+/);
+
+/** Verbs that ask for a thing to be there or not. The thing matters more than they do. */
+export const SWITCH_WORDS = [
+  'remove',
+  'delete',
+  'drop',
+  'hide',
+  'show',
+  'skip',
+];
+
+/** Words that name a place or a manner, and say nothing without the word beside them. */
+export const VAGUE_WORDS = `
+  mode screen app system feature function program button page menu type style
+  list data info number point plan time code account
+`
+  .trim()
+  .split(/\s+/);
+
+/**
+ * What owners expect of a till, and this one has no setting or form for. A
+ * question about one is not answered by its other words, as “dark mode” by “mode”.
+ */
+export const NOT_OFFERED = rows(`
+  dark, night mode, light mode, theme, skin, wallpaper, background, brightness;
+  language, translate, translation;
+  loyalty point, loyalty card, loyalty program, loyalty scheme, reward,
+    membership, stamp card, crm, database, marketing, newsletter, sms;
+  reservation, reserve, booking, waitlist, waiting list;
+  online order, online shop, webshop, self order, uber, doordash, grubhub,
+    integration, integrate, quickbooks, accounting software;
+  logo, photo, picture, image;
+  email receipt, digital receipt, e receipt, whatsapp;
+  payroll, wage, salary, rota, roster, clock in, clock out, time clock,
+    punch in, attendance;
+  scanner, weighing, camera, music, battery, biometric, face id;
+  supplier, purchase order, training, demo mode
+`).flat();
