@@ -5,6 +5,7 @@ import Box from './Box';
 import Icon from './Icon';
 import {inputStyles} from './inputStyles';
 import Labelled from './Labelled';
+import {useTypedText} from './sheetStack';
 import Text from './Text';
 import {useTypeStyle} from './textSize';
 
@@ -26,6 +27,7 @@ export default function Field({
 }) {
   const [isFocused, setFocused] = useState(false);
   const {fontFamily, fontSize} = useTypeStyle('label');
+  const typedText = useTypedText(input);
   return (
     <Labelled {...{label, hideLabel, error, hint, style}}>
       <Box
@@ -44,6 +46,7 @@ export default function Field({
           placeholderTextColor={colors.muted}
           disableFullscreenUI
           {...input}
+          {...typedText}
           onFocus={event => {
             setFocused(true);
             onFocus?.(event);

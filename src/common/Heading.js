@@ -1,9 +1,16 @@
 import {StyleSheet} from 'react-native';
 import Box from './Box';
 import Text from './Text';
+import ToastPlace from './ToastPlace';
 
-/** A title over a muted line, taking the free width of a row. */
-export default function Heading({title, subtitle, level = 1, lines = 1}) {
+/** A title over a muted line, taking the free width of a row. Toasts lie over a screen's own. */
+export default function Heading({
+  title,
+  subtitle,
+  level = 1,
+  lines = 1,
+  takesToasts = level === 1,
+}) {
   return (
     <Box style={styles.heading}>
       <Text
@@ -18,8 +25,16 @@ export default function Heading({title, subtitle, level = 1, lines = 1}) {
           {subtitle}
         </Text>
       ) : null}
+      {takesToasts && <ToastPlace kind="title" />}
     </Box>
   );
 }
 
-const styles = StyleSheet.create({heading: {flex: 1}});
+const styles = StyleSheet.create({
+  heading: {
+    position: 'relative',
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+  },
+});

@@ -1,8 +1,10 @@
+import {useContext} from 'react';
 import {KeyboardAvoidingView, Platform, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, sizes, spacing} from 'theme';
 import Box from './Box';
 import Scroller from './Scroller';
+import {BelowStatusBarContext} from './shellContexts';
 import {useLayout} from './useLayout';
 
 // A browser makes room for its keyboard by itself.
@@ -22,8 +24,9 @@ export default function Screen({
 }) {
   const {gutter, isPhone} = useLayout();
   const insets = useSafeAreaInsets();
+  const top = useContext(BelowStatusBarContext) ? 0 : insets.top;
   const margins = {
-    paddingTop: insets.top + gutter,
+    paddingTop: top + gutter,
     paddingBottom: insets.bottom + gutter,
     paddingHorizontal: gutter,
   };

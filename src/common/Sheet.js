@@ -1,6 +1,5 @@
 import {createContext, memo, useContext} from 'react';
-import {KeyboardAvoidingView, Platform, StyleSheet, View} from 'react-native';
-import Modal from 'react-native-modal';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 import {commonText} from 'localization/common';
@@ -8,24 +7,30 @@ import {colors, radii, spacing} from 'theme';
 import Box from './Box';
 import Heading from './Heading';
 import IconButton from './IconButton';
-import {LayerContext, useIsOnTop, useNewLayer} from './layers';
-import Overlays from './Overlays';
+import {
+  LayerContext,
+  PromptsContext,
+  useIsLayerOnTop,
+  useIsOnTop,
+  useNewLayer,
+} from './layers';
+import PromptPlace from './PromptPlace';
 import Row from './Row';
 import Scroller from './Scroller';
+import SheetWindow from './SheetWindow';
 import {InSightContext} from './shellContexts';
+import ToastPlace from './ToastPlace';
 import Touchable from './Touchable';
 import {useHardwareKeys} from './useHardwareKeys';
 import {useLayout} from './useLayout';
 import {useLeaveGuard} from './useLeaveGuard';
 
-const AT_ONCE = {from: {opacity: 1}, to: {opacity: 1}};
-
-// Carries a sheet's props past its modal, which need not be drawn again at each tap inside it.
+// Carries a sheet's props past its stage, which need not be drawn again at each tap inside it.
 const PanelContext = createContext(null);
 
 /**
  * A dialog that is open while it is mounted. One opened from another sheet
- * must be among that sheet's children, or iOS will not show it. While it
+ * must be among that sheet's children, to share its modal. While it
  * `hasWork` that is not saved, it asks before it closes.
  */
 export default function Sheet(props) {
@@ -36,65 +41,61 @@ function OpenSheet({hasWork, onClose, ...props}) {
   const layer = useNewLayer();
   const guard = useLeaveGuard(hasWork);
   const close = useLatestCallback(() => guard(onClose));
+  const prompts = useContext(PromptsContext);
+  const isCovered = !useIsLayerOnTop(layer);
+  // The contexts go inside the window, which may draw its children elsewhere.
   return (
-    <LayerContext value={layer}>
-      <PanelContext value={props}>
-        <Dialog title={props.title} onClose={close} />
-      </PanelContext>
-    </LayerContext>
+    <SheetWindow
+      level={layer.level}
+      title={props.title}
+      isCovered={isCovered}
+      onClose={close}>
+      <LayerContext value={layer}>
+        <PromptsContext value={prompts}>
+          <PanelContext value={props}>
+            <Stage tall={props.tall} onClose={close} />
+          </PanelContext>
+        </PromptsContext>
+      </LayerContext>
+    </SheetWindow>
   );
 }
 
-const Dialog = memo(({title, onClose}) => {
-  // A phone's screen reader keeps to the topmost modal by itself.
-  const isHidden = !useIsOnTop() && Platform.OS === 'web';
-  return (
-    <Modal
-      isVisible
-      aria-label={title}
-      aria-hidden={isHidden}
-      hasBackdrop={false}
-      animationIn={AT_ONCE}
-      animationInTiming={1}
-      statusBarTranslucent
-      onBackButtonPress={onClose}
-      style={styles.modal}>
-      <Stage onClose={onClose}>
-        <PanelContext.Consumer>
-          {props => <Panel {...props} onClose={onClose} />}
-        </PanelContext.Consumer>
-      </Stage>
-      <Overlays />
-    </Modal>
-  );
-});
-
-function Stage({onClose, children}) {
+const Stage = memo(({tall, onClose}) => {
   const {isPhone} = useLayout();
-  const {top} = useSafeAreaInsets();
+  const {top, bottom, left, right} = useSafeAreaInsets();
   const isOnTop = useIsOnTop();
+  const margin = [styles.margin, !tall && styles.tall];
+  const clearOfBars = {
+    paddingTop: top,
+    paddingBottom: isPhone ? 0 : bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.backdrop, isOnTop && styles.dimmed]}>
-      <View
-        tabIndex={-1}
-        style={[
-          styles.stage,
-          isPhone ? styles.atBottom : styles.centred,
-          {paddingTop: top + spacing.xl},
-        ]}>
+      <View tabIndex={-1} style={[styles.stage, clearOfBars]}>
         <Touchable
           aria-hidden
           tabIndex={-1}
-          onPress={() => onClose()}
+          onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        {children}
+        <View style={margin}>
+          <ToastPlace kind="overSheet" />
+        </View>
+        <ToastPlace kind="row" />
+        <PanelContext.Consumer>
+          {props => <Panel {...props} onClose={onClose} />}
+        </PanelContext.Consumer>
+        {!isPhone && <View style={margin} />}
       </View>
+      <PromptPlace />
     </KeyboardAvoidingView>
   );
-}
+});
 
 function Panel({
   title,
@@ -113,11 +114,11 @@ function Panel({
   useHardwareKeys({Enter: onSubmit});
   const shape = isPhone
     ? [styles.phonePanel, {paddingBottom: bottom}]
-    : widths[size];
+    : [styles.centred, widths[size]];
   return (
     <Box style={[styles.panel, shape, tall && styles.tall]}>
       <Row style={styles.header}>
-        <Heading title={title} subtitle={subtitle} level={2} lines={3} />
+        <Heading {...{title, subtitle}} level={2} lines={3} takesToasts />
         {headerRight}
         <IconButton icon="x" label={commonText.close} onPress={onClose} />
       </Row>
@@ -143,16 +144,11 @@ const widths = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  modal: {margin: 0},
   backdrop: {flex: 1},
   dimmed: {backgroundColor: colors.backdrop},
   stage: {flex: 1, outlineWidth: 0, outlineStyle: 'solid'},
-  atBottom: {justifyContent: 'flex-end'},
-  centred: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingBottom: spacing.xl,
-  },
+  margin: {minHeight: spacing.xl, pointerEvents: 'box-none'},
+  centred: {alignSelf: 'center'},
   panel: {
     position: 'relative',
     flexShrink: 1,

@@ -7,8 +7,7 @@ import {
 } from 'react';
 import maxBy from 'lodash/maxBy.js';
 
-// The page and the sheets open over it. iOS presents a modal only from inside
-// the topmost one, so prompts and toasts are drawn in whichever that is.
+// The page and the sheets open over it. Prompts and toasts are drawn in the topmost.
 const PAGE = {level: 0, hostsPrompts: true};
 const open = new Set([PAGE]);
 const watchers = new Set();
@@ -41,11 +40,13 @@ export function useNewLayer() {
   return layer;
 }
 
-/** Whether the caller's layer is the topmost of those that pass `counts`. */
-export function useIsOnTop(counts = Boolean) {
-  const layer = useContext(LayerContext);
-  return useSyncExternalStore(
+/** Whether a layer is the topmost of those that pass `counts`. */
+export const useIsLayerOnTop = (layer, counts = Boolean) =>
+  useSyncExternalStore(
     watch,
     () => maxBy([...open].filter(counts), 'level') === layer,
   );
-}
+
+/** The same of the caller's own layer. */
+export const useIsOnTop = counts =>
+  useIsLayerOnTop(useContext(LayerContext), counts);

@@ -8,3 +8,6 @@ export const PrinterBadgeContext = createContext(null);
 
 /** False inside a screen that is kept out of sight. */
 export const InSightContext = createContext(true);
+
+/** True under a frame that already keeps clear of the status bar. */
+export const BelowStatusBarContext = createContext(false);

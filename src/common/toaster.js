@@ -1,25 +1,52 @@
+import minBy from 'lodash/minBy.js';
+
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 7000;
 
-let current = null;
-let draw;
+// In the order of trying. The first two move nothing on the screen.
+const PLACE_KINDS = ['overSheet', 'title', 'row', 'top'];
 
-function drawCurrent() {
-  const visibilityTime = current ? current.until - Date.now() : 0;
-  if (visibilityTime > 0) {
-    draw?.({
-      type: 'message',
-      props: current.toast,
-      visibilityTime,
-      onHide: () => (current = null),
-    });
-  }
+const places = new Set();
+const watchers = new Set();
+let current = null;
+
+const announce = () => watchers.forEach(onChange => onChange());
+
+export function watchToasts(onChange) {
+  watchers.add(onChange);
+  return () => watchers.delete(onChange);
 }
 
-/** A new host, as when a sheet opens or closes, shows the current toast for the time it has left. */
-export function hostToasts(show) {
-  draw = show;
-  drawCurrent();
+/** Offers a `{kind}` of place for toasts, until what this returns is called. */
+export function offerPlace(place) {
+  places.add(place);
+  announce();
+  return () => {
+    places.delete(place);
+    announce();
+  };
+}
+
+/** The toast that `place` should show, if it is the best of those that have room for it. */
+export function toastFor(place) {
+  if (!current) {
+    return null;
+  }
+  const roomy = [...places].filter(each => !current.tooSmall.has(each));
+  const best = minBy(roomy, ({kind}) => PLACE_KINDS.indexOf(kind));
+  return best === place ? current : null;
+}
+
+export function passOn(toast, place) {
+  toast.tooSmall.add(place);
+  announce();
+}
+
+export function dismiss(toast) {
+  if (current === toast) {
+    current = null;
+    announce();
+  }
 }
 
 /** The service through which sagas show a toast. */
@@ -28,8 +55,8 @@ export function createToaster() {
   return {
     show(toast) {
       const duration = toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS;
-      current = {toast, until: Date.now() + duration};
-      drawCurrent();
+      current = {...toast, until: Date.now() + duration, tooSmall: new Set()};
+      announce();
     },
   };
 }

@@ -13,8 +13,8 @@ const importParts = once(async () => {
 const later = name =>
   lazyView(async () => ({default: (await importParts())[name]}), Nothing);
 
-export const Overlays = later('Overlays');
 export const Sheet = later('Sheet');
+export const ToastHost = later('ToastHost');
 export const PaperStage = later('PaperStage');
 export const PrintQueueSheet = later('PrintQueueSheet');
 export const Prompts = later('Prompts');

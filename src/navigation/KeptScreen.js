@@ -1,30 +1,7 @@
 import {useLayoutEffect, useMemo, useState} from 'react';
 import {Provider, useStore} from 'react-redux';
 import {InSightContext} from 'common/shellContexts';
-
-/** A view of the store that stands still, except from `follow()` until what that returns is called. */
-function pausable(store) {
-  const listeners = new Set();
-  let state = store.getState();
-  const catchUp = () => {
-    if (state !== store.getState()) {
-      state = store.getState();
-      listeners.forEach(listener => listener());
-    }
-  };
-  return {
-    ...store,
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    follow() {
-      catchUp();
-      return store.subscribe(catchUp);
-    },
-  };
-}
+import {createStoreView} from 'common/storeView';
 
 /**
  * Keeps a screen mounted. Out of sight it hears nothing from the store, and on its return it
@@ -32,13 +9,16 @@ function pausable(store) {
  */
 export default function KeptScreen({isInSight, children}) {
   const store = useStore();
-  const view = useMemo(() => pausable(store), [store]);
+  const view = useMemo(() => createStoreView(store), [store]);
   // Set with the catching up, so that no sheet opens from the state that the screen was left in.
   const [isFollowing, setFollowing] = useState(isInSight);
   useLayoutEffect(() => {
     setFollowing(isInSight);
-    return isInSight ? view.follow() : undefined;
-  }, [view, isInSight]);
+    if (isInSight) {
+      view.catchUp();
+      return store.subscribe(view.catchUp);
+    }
+  }, [store, view, isInSight]);
   return (
     <Provider store={view}>
       <InSightContext value={isFollowing}>{children}</InSightContext>

@@ -1,37 +1,40 @@
-import {useContext, useMemo} from 'react';
+import {useContext} from 'react';
 import {StyleSheet} from 'react-native';
-import {
-  SafeAreaInsetsContext,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Box from 'common/Box';
 import OfflineBanner from 'common/OfflineBanner';
-import {InSightContext} from 'common/shellContexts';
+import {BelowStatusBarContext, InSightContext} from 'common/shellContexts';
+import ToastPlace from 'common/ToastPlace';
+import {useLayout} from 'common/useLayout';
 import ChangeDue from 'components/Payment/ChangeDue';
 import FailedTickets from 'components/Printing/FailedTickets';
+import {spacing} from 'theme';
 
 /** Puts what staff must see on any screen above it, clear of the status bar. */
 export default function Notices({children}) {
   const isInSight = useContext(InSightContext);
   const insets = useSafeAreaInsets();
-  const insetsBelow = useMemo(() => ({...insets, top: 0}), [insets]);
+  const {isPhone} = useLayout();
+  const strip = {
+    borderRadius: 0,
+    paddingLeft: spacing.md + (isPhone ? insets.left : 0),
+    paddingRight: spacing.md + insets.right,
+  };
   return (
     <Box style={[styles.frame, {paddingTop: insets.top}]}>
       {isInSight && (
         <>
-          <OfflineBanner style={styles.strip} />
-          <FailedTickets style={styles.strip} />
-          <ChangeDue style={styles.strip} />
+          <OfflineBanner style={strip} />
+          <FailedTickets style={strip} />
+          <ChangeDue style={strip} />
+          <ToastPlace kind="row" />
         </>
       )}
-      <SafeAreaInsetsContext value={insetsBelow}>
-        {children}
-      </SafeAreaInsetsContext>
+      <BelowStatusBarContext value>{children}</BelowStatusBarContext>
     </Box>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {flex: 1},
-  strip: {borderRadius: 0},
 });

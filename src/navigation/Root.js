@@ -3,13 +3,15 @@ import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Box from 'common/Box';
 import {PromptsContext} from 'common/layers';
+import PromptPlace from 'common/PromptPlace';
 import {TextSizeContext} from 'common/textSize';
+import ToastPlace, {ToastHostContext} from 'common/ToastPlace';
 import TroublePage from 'common/TroublePage';
 import {
   Downloading,
-  Overlays,
   PaperStage,
   Prompts,
+  ToastHost,
 } from 'components/laterParts';
 import IdleLock from 'components/StaffPin/IdleLock';
 import StaffPin from 'components/StaffPin/StaffPin';
@@ -59,16 +61,17 @@ function Started({stage, onRestart}) {
   useEffect(prefetchViews, []);
   const screen = SCREEN_OF_STAGE[stage];
   return (
-    <>
+    <ToastHostContext value={ToastHost}>
+      <ToastPlace kind="top" />
       {screen ? (
         <Stage {...screen} />
       ) : (
         <TroublePage trouble={stage} onRetry={onRestart} />
       )}
       {stage === 'downloading' && <Downloading />}
-      <Overlays />
+      <PromptPlace />
       <PaperStage />
-    </>
+    </ToastHostContext>
   );
 }
 

@@ -74,14 +74,17 @@ test("a manager's PIN lets a cashier into one screen, until they leave it", asyn
   expect(screen.getByText(FOR_MANAGERS)).toBeOnTheScreen();
 });
 
-test('a prompt over a sheet is drawn inside it, where iOS can present it', async () => {
+test('a prompt over a sheet is drawn inside the same modal', async () => {
   await renderApp({
     prepare: device => orderSoup(device, 'o', 't1'),
   });
   await pressAll(/^T1, /, 'Order actions', 'Void bill');
   await findButton('Confirm');
-  const [outer] = screen.UNSAFE_getAllByType(Modal);
-  expect(within(outer).getByText('Change guests')).toBeOnTheScreen();
+  const [outer, ...further] = screen.UNSAFE_getAllByType(Modal);
+  expect(further).toHaveLength(0);
+  expect(
+    within(outer).getByText('Change guests', {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
   expect(within(outer).getByText('Confirm')).toBeOnTheScreen();
 });
 

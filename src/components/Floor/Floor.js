@@ -82,10 +82,12 @@ export default function Floor({navigation}) {
 }
 
 function RearrangeChip({kind, icon, rearranging}) {
+  // With no icons, a phone's header leaves room for a toast.
+  const {isPhone} = useLayout();
   const isOn = rearranging.kind === kind;
   return (
     <Chip
-      icon={icon}
+      icon={isPhone ? undefined : icon}
       title={rearrangeText[kind].action}
       selected={isOn}
       onPress={isOn ? rearranging.stop : () => rearranging.start(kind)}

@@ -26,31 +26,30 @@ export default function SectionLinks({ids, current, onShow}) {
     );
   }
   return (
-    <ScrollView
-      role="navigation"
-      aria-label={manageText.section}
-      style={styles.column}>
+    <View style={styles.column}>
       <View style={styles.title}>
         <ScreenHeader title={manageText.title} />
       </View>
-      {options.map(({value, label}) => (
-        <ListRow
-          key={value}
-          title={label}
-          tone={value === current ? 'accent' : 'default'}
-          selected={value === current}
-          onPress={() => onShow(value)}
-          style={[styles.link, value === current && styles.current]}
-        />
-      ))}
-    </ScrollView>
+      <ScrollView role="navigation" aria-label={manageText.section}>
+        {options.map(({value, label}) => (
+          <ListRow
+            key={value}
+            title={label}
+            tone={value === current ? 'accent' : 'default'}
+            selected={value === current}
+            onPress={() => onShow(value)}
+            style={[styles.link, value === current && styles.current]}
+          />
+        ))}
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   picker: {width: 180},
-  column: {width: 200, flexGrow: 0},
-  title: {paddingLeft: spacing.md},
+  column: {width: 200},
+  title: {paddingLeft: spacing.md, marginBottom: spacing.sm},
   link: {paddingLeft: spacing.xs, borderBottomWidth: 0, borderRadius: radii.md},
   current: {backgroundColor: colors.surface},
 });

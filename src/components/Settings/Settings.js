@@ -105,6 +105,6 @@ export default function Settings({route}) {
 
 const styles = StyleSheet.create({
   columns: {flexDirection: 'row'},
-  title: {paddingLeft: spacing.md},
+  title: {paddingLeft: spacing.md, marginBottom: spacing.sm},
   main: {flex: 1, gap: spacing.md},
 });
