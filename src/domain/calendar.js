@@ -34,19 +34,28 @@ const dayNumbered = memoize(daysSince1970 =>
   new Date(daysSince1970 * DAY_MS).toISOString().slice(0, 10),
 );
 
+function sinceFirstDayStart(clock, dayStart) {
+  const [hours, minutes] = dayStart.split(':').map(Number);
+  return clock - (hours * 60 + minutes) * MINUTE_MS;
+}
+
 /**
  * The business day of an instant, and the hour (0-23) on the outlet's clock.
  * Every change to a bill calls this, so it builds no moment object.
  */
 export function businessTime(ms, timeZone, dayStart) {
   const clock = wallClock(ms, timeZone);
-  const [hours, minutes] = dayStart.split(':').map(Number);
-  const sinceDayStart = clock - (hours * 60 + minutes) * MINUTE_MS;
   return {
-    day: dayNumbered(Math.floor(sinceDayStart / DAY_MS)),
+    day: dayNumbered(Math.floor(sinceFirstDayStart(clock, dayStart) / DAY_MS)),
     hour: new Date(clock).getUTCHours(),
   };
 }
+
+/** When the business day of an instant ends, unless the clocks change before then. */
+export const businessDayEnd = (ms, timeZone, dayStart) =>
+  ms +
+  DAY_MS -
+  (sinceFirstDayStart(wallClock(ms, timeZone), dayStart) % DAY_MS);
 
 export const addDays = (day, count) =>
   moment.utc(day).add(count, 'days').format(DAY_PATTERN);

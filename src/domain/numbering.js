@@ -1,3 +1,5 @@
+import {DAY_MS} from './calendar.js';
+
 const SHARED_SERIES = '0';
 const SHARED_NUMBER = new RegExp(`^${SHARED_SERIES}-(\\d{1,15})$`);
 
@@ -6,19 +8,38 @@ const receiptNumber = (letter, count) =>
 
 export const FIRST_COUNTERS = {receipts: 0, calls: 0, callDay: null};
 
-const callsOn = (counters, day) =>
-  counters.callDay === day ? counters.calls : 0;
+/**
+ * A new time zone or day start can turn the date either way in the middle of service. So call
+ * numbers start again only when the date is later and the day that gave them is over too. A day
+ * that ends too far ahead came from a wrong clock.
+ */
+const isNewCallDay = ({callDay, callsUntil = 0}, day, at = callsUntil) =>
+  !callDay ||
+  (day > callDay && at >= callsUntil) ||
+  callsUntil - at > 2 * DAY_MS;
 
 /** What a device would give to the next bill that closes, and to the next takeaway. */
-export const nextNumbers = (letter, counters, day) => ({
+export const nextNumbers = (letter, counters, day, at) => ({
   receiptNumber: receiptNumber(letter, counters.receipts + 1),
-  callNumber: `${letter}${callsOn(counters, day) + 1}`,
+  callNumber: `${letter}${isNewCallDay(counters, day, at) ? 1 : counters.calls + 1}`,
 });
 
-export const countersAfter = (change, counters, day) => ({
+function callsAfter(counters, {at}, day, dayEnd) {
+  const {calls, callDay, callsUntil = 0} = counters;
+  return isNewCallDay(counters, day, at)
+    ? {calls: 1, callDay: day, callsUntil: dayEnd}
+    : {
+        calls: calls + 1,
+        callDay: day > callDay ? day : callDay,
+        callsUntil: Math.max(callsUntil, dayEnd),
+      };
+}
+
+/** `day` is the business day of the change, and `dayEnd` is when that day ends. */
+export const countersAfter = (change, counters, day, dayEnd = 0) => ({
   ...counters,
   ...(change.receiptNumber && {receipts: counters.receipts + 1}),
-  ...(change.callNumber && {calls: callsOn(counters, day) + 1, callDay: day}),
+  ...(change.callNumber && callsAfter(counters, change, day, dayEnd)),
 });
 
 const sharedCount = tx => tx.get('series', 'receipts')?.count ?? 0;

@@ -1,5 +1,5 @@
 import {call, getContext, select} from 'redux-saga/effects';
-import {businessTime} from 'domain/calendar';
+import {businessDayEnd, businessTime} from 'domain/calendar';
 import {selectSettings} from 'store/records/selectors';
 import {selectClockOffset} from 'store/session/selectors';
 
@@ -13,14 +13,21 @@ export function* now() {
   return clock.now() + (yield select(selectClockOffset));
 }
 
+/** The instant, its business day, and when that day ends. */
+export function* present() {
+  const settings = yield select(selectSettings);
+  const at = yield call(now);
+  const clock = [at, settings['region.timeZone'], settings['region.dayStart']];
+  return {
+    at,
+    day: businessTime(...clock).day,
+    dayEnd: businessDayEnd(...clock),
+  };
+}
+
 /** The outlet's current business day. */
 export function* today() {
-  const settings = yield select(selectSettings);
-  return businessTime(
-    yield call(now),
-    settings['region.timeZone'],
-    settings['region.dayStart'],
-  ).day;
+  return (yield call(present)).day;
 }
 
 export function* reportFault(error, area) {

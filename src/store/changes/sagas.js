@@ -7,7 +7,7 @@ import {watchingBills} from 'domain/sync/missingBills';
 import {overlaid} from 'domain/sync/overlay';
 import {billsText} from 'localization/bills';
 import {syncText} from 'localization/sync';
-import {newId, now, reportFault, today} from 'store/context';
+import {newId, present, reportFault} from 'store/context';
 import {outletStore} from 'store/local/sagas';
 import {jobRows, jobsOfEvents} from 'store/printing/queue';
 import {jobsQueued} from 'store/printing/slice';
@@ -31,7 +31,7 @@ function* explained(refusal) {
  */
 function* makeAll(store, attempts, recalledIds) {
   const device = yield select(selectDevice);
-  const day = yield call(today);
+  const {at, day, dayEnd} = yield call(present);
   let {number, counters} = store.made;
   let source = store.replica;
   const made = [];
@@ -39,13 +39,13 @@ function* makeAll(store, attempts, recalledIds) {
     const draft = {
       id: yield call(newId),
       ...attempt,
-      at: yield call(now),
+      at,
       staffId: (yield select(selectStaff))?.id,
       deviceId: device.id,
       number: number + 1,
       cursor: store.synced.cursor,
     };
-    const numbers = nextNumbers(device.letter, counters, day);
+    const numbers = nextNumbers(device.letter, counters, day, at);
     const watched = watchingBills(source);
     const outcome = makeChange(watched.source, draft, {numbers, confirmed});
     const [missingId] = difference(
@@ -63,7 +63,7 @@ function* makeAll(store, attempts, recalledIds) {
     }
     if (outcome.writes.length > 0) {
       number += 1;
-      counters = countersAfter(outcome.change, counters, day);
+      counters = countersAfter(outcome.change, counters, day, dayEnd);
       source = overlaid(source, outcome);
     }
     made.push({
