@@ -5,6 +5,7 @@ import {Counter, Id, LIMITS, Qty} from '../../limits.js';
 import {isCourseHeld} from '../../orders/courses.js';
 import {canJoin, withLinesChanged} from '../../orders/lines.js';
 import {billToAmend} from './guards.js';
+import {seatOnHeir, withGuestOn} from './lateSeats.js';
 import {CHOICES, outletCourses, taxesFor} from './lineParts.js';
 import {LineCopy, OffMenuItem, orderedItem} from './newLine.js';
 import {takeStock} from './stock.js';
@@ -70,8 +71,10 @@ export const addLine = {
     joins: v.nullish(v.object({lineId: Id, originId: Id})),
   }),
   apply(tx, payload) {
-    const order = billToAmend(tx, payload.orderId);
-    const item = {qty: payload.qty, ...orderedItem(tx, order, payload)};
+    const named = billToAmend(tx, payload.orderId);
+    const item = {qty: payload.qty, ...orderedItem(tx, named, payload)};
+    item.seat = seatOnHeir(tx, payload.orderId, item.seat);
+    const order = withGuestOn(named, item.seat);
     const candidates = order.lines.filter(hasRoomFor(item));
     const joins = tx.pin('joins', () =>
       chooseJoin(tx, candidates, payload.moreOf),

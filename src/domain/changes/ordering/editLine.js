@@ -13,6 +13,7 @@ import {
 import {isAmendable} from '../../orders/status.js';
 import {checkOwnDish} from '../splitting/guards.js';
 import {billToAmend, checkUnsent} from './guards.js';
+import {seatOnHeir, withGuestOn} from './lateSeats.js';
 import {
   CHOICES,
   courseFor,
@@ -50,10 +51,14 @@ function editOnBill(tx, {order, lines}, {seat, ...choices}) {
     lines.forEach(line => checkUnsent(tx, line));
   }
   if (seat !== undefined) {
-    fields.seat = seatFor(tx, seat);
+    fields.seat = seatOnHeir(tx, tx.change.payload.orderId, seatFor(tx, seat));
   }
   if (isAmendable(order)) {
-    const changed = withLinesChanged(order, lines, fields);
+    const changed = withLinesChanged(
+      withGuestOn(order, fields.seat),
+      lines,
+      fields,
+    );
     tellOfSeats(tx, order, tx.save(checkDiscountLimit(tx, changed)));
   }
   const edited = line => ({...line, ...fields});

@@ -12,6 +12,7 @@ import {isOlderMove, passAllAsShown} from './olderMoves.js';
 import {confirmOtherCharges} from './otherCharges.js';
 import {
   billsOfParty,
+  linesToServe,
   moveSplit,
   PARTY_FIELDS,
   partyOf,
@@ -96,7 +97,7 @@ export const mergeOrder = {
     };
     const moved = splits.flatMap(order =>
       reseated(
-        moveSplit(tx, order, {...into, isFurther: true}).lines,
+        linesToServe(tx, moveSplit(tx, order, {...into, isFurther: true})),
         seatsAfter(seatOffset),
       ),
     );

@@ -77,7 +77,8 @@ export const moveLines = {
       return;
     }
     const leaving = found.flatMap(({lines}) => lines);
-    let {target, seatFor} = receiver(tx, named, tableId, leaving);
+    const {seatFor, ...received} = receiver(tx, named, tableId, leaving);
+    let {target} = received;
     for (const {order, lines} of found.filter(
       each => each.order.id !== target.id,
     )) {

@@ -8,6 +8,7 @@ import {orderToChange, withStaffAdmitted} from './guards.js';
 import {confirmOtherCharges} from './otherCharges.js';
 import {
   billsOfParty,
+  linesToServe,
   moveSplit,
   PARTY_FIELDS,
   partyOf,
@@ -53,7 +54,7 @@ export const moveOrder = {
       tx,
       first,
       moved[party.indexOf(counted)],
-      moved.flatMap(order => order.lines),
+      moved.flatMap(order => linesToServe(tx, order)),
     );
   },
 };

@@ -99,6 +99,34 @@ describe('seats', () => {
     expect(seatsOf(bill)).toEqual([1, 2, null]);
   });
 
+  test('a dish that was ordered before news of a merge goes to its own guest', () => {
+    const server = seatedTables([1, 2], [1, 2]);
+    const device = server.copy('B');
+    mergeOther(server);
+    add(device, 'tea', {...OTHER, seat: 1});
+    add(device, undefined, {...OTHER, moreOf: 'other2'});
+    device.changes.forEach(each => server.receive(each));
+    const {lines} = server.order('bill');
+    expect(
+      lines.slice(2).map(line => `${line.seat}: ${line.qty} ${line.name}`),
+    ).toEqual(['3: 1 Soup', '4: 2 Soup', '3: 1 Tea']);
+  });
+
+  test('a late dish for a seat that was taken away brings its guest back', () => {
+    const server = tillWith(
+      {},
+      {guestCount: 4, settings: {'order.seats': true}},
+    );
+    const device = server.copy('B');
+    change(server, 'order.setGuests', {guestCount: 2});
+    add(device, 'tea', {seat: 3});
+    server.receive(device.changes[0]);
+    expect(server.order('bill')).toMatchObject({
+      guestCount: 3,
+      lines: [{seat: 3}],
+    });
+  });
+
   const moveSeats = (till, tableId, seats) => {
     const lines = seats.map(seat => ({lineId: `bill${seat}`, qty: 1}));
     change(till, 'order.moveLines', {tableId, lines});
@@ -152,6 +180,14 @@ describe('a party with a split and a further bill', () => {
     ]);
   });
 
+  test('tells the kitchen nothing of a part that was voided', () => {
+    const till = tillWithSent({soup: 1, salad: 1});
+    const [first] = split(till, byItem({soup: [1, 0], salad: [0, 1]}));
+    till.make('bill.void', {orderId: first.id, reason: 'Left'});
+    change(till, 'order.move', {tableId: 't3'});
+    expect(ticketsOf(till).at(-1)).toBe('moved: 1 Salad');
+  });
+
   test('merges as one, and its split stays a split', () => {
     const {till, unpaidId} = party();
     till.make('order.open', {...OTHER, tableId: 't2', guestCount: 2});
@@ -173,6 +209,19 @@ describe('a party with a split and a further bill', () => {
     device.make('order.move', {...FURTHER, tableId: 't3'});
     device.changes.forEach(each => server.receive(each));
     expect(labels(server, 'other', 'further')).toEqual(['T2', 'T3']);
+  });
+
+  test('stays at its new table when a device that missed the move splits it', () => {
+    const server = tillWith({soup: 2});
+    const device = server.copy('B');
+    change(server, 'order.move', {tableId: 't3'});
+    const parts = split(device, {mode: 'equal', count: 2});
+    server.receive(device.changes[0]);
+    expect(labels(server, 'bill', ...parts.map(({id}) => id))).toEqual([
+      'T3',
+      'T3',
+      'T3',
+    ]);
   });
 
   test('a waiting change from release 1.0 moves its one order', () => {

@@ -1,10 +1,13 @@
+import pick from 'lodash/pick.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import * as v from 'valibot';
 import {Id} from '../../limits.js';
 import {listOf} from '../../orders/lineSchema.js';
+import {withPresentNames} from '../../orders/names.js';
 import {holdsTable, isUnsettled} from '../../orders/tables.js';
-import {descendantsOf, rootOf} from '../../splits/family.js';
+import {descendantsOf, payableBillsOf, rootOf} from '../../splits/family.js';
+import {billedLines} from '../../totals.js';
 import {withStaffAdmitted} from './guards.js';
 import {isOlderMove, MOVE_FIELDS} from './olderMoves.js';
 import {billsAt} from './place.js';
@@ -50,6 +53,18 @@ export function partyOf(tx, named) {
   return party.length > 0 ? party : [tx.editableOrder(named.id)];
 }
 
+/** An order's lines, but for those that were only on a voided part of its split. */
+export function linesToServe(tx, order) {
+  const parts = payableBillsOf(order, id => tx.get('order', id));
+  const standing = parts
+    .filter(({status}) => status !== 'voided')
+    .flatMap(billedLines)
+    .map(({originId}) => originId);
+  return order.lines.filter(
+    ({originId}) => parts.length === 0 || standing.includes(originId),
+  );
+}
+
 /** Takes a split to another table as it stands. A paid part stays as it was issued. */
 export function moveSplit(tx, order, {tableId, tableLabel, isFurther}) {
   // Saving a part rewrites its parents, so each is read when its turn comes.
@@ -58,4 +73,12 @@ export function moveSplit(tx, order, {tableId, tableLabel, isFurther}) {
     tx.save({...bill, tableId, tableLabel, isFurther});
   }
   return tx.order(order.id);
+}
+
+/** A split stays open, so it belongs where its guests are now, wherever its device saw them. */
+export function atPresentTable(tx, order) {
+  const stored = tx.source.get('order', order.id);
+  const isSeated = order.tableId && stored && holdsTable(stored);
+  const place = isSeated && pick(stored, ['tableId', 'isFurther']);
+  return withPresentNames(tx, {...order, ...place});
 }

@@ -60,6 +60,7 @@ function randomEdit(till, {int, pick, chance}, bill) {
     ['discount.set', {discount}],
     ['discount.set', {discount, lineId: line.id}],
     ['kitchen.send', {}],
+    ['split.undo', {orderId: bill.parentOrderId ?? bill.id}],
     ['line.void', {lineId: line.id, qty: 1, reason: 'Cold'}],
     ['order.setGuests', {guestCount: int(1, 6)}],
     chance(50)

@@ -12,6 +12,7 @@ import {splitObstacle} from '../../splits/family.js';
 import {SPLIT_MODES, splitBills} from '../../splits/index.js';
 import {billedLines} from '../../totals.js';
 import {SEND_FIELDS} from '../ordering/index.js';
+import {atPresentTable} from '../ordering/party.js';
 import {readyToPay} from '../paying/settling.js';
 
 const MOST_BILLS = 50;
@@ -116,7 +117,7 @@ export const makeSplit = {
     if (!tx.setting(SPLIT_MODES[plan.mode])) {
       tx.refuse('splitModeOff', splitText.modeOff);
     }
-    const parent = readyToPay(tx, tx.order(orderId));
+    const parent = atPresentTable(tx, readyToPay(tx, tx.order(orderId)));
     const children = childrenOf(tx, parent, plan).map(child => tx.save(child));
     const order = tx.save({
       ...parent,
