@@ -48,7 +48,7 @@ test('part of a line moves to another table @ordering', async ({openOrder}) => {
   await expect(cartLine(page, 'Soup')).toContainText('5.00');
 });
 
-test('a keyboard seats guests, and a table left empty is free again @ordering', async ({
+test('a keyboard seats guests, who keep their table until it is freed @ordering', async ({
   createOutlet,
   openTill,
 }) => {
@@ -64,6 +64,9 @@ test('a keyboard seats guests, and a table left empty is free again @ordering', 
   }
   await expect(page.getByText('14 guests · ')).toBeVisible();
   await goTo(page, 'Floor');
+  await expectTable(page, 'T1', /Occupied, \$0\.00, 14 guests/);
+  await openTable(page, 'T1');
+  await button(page, 'Free the table').click();
   await expectTable(page, 'T1', /Free/);
 });
 

@@ -75,7 +75,6 @@ export const orderActionsText = {
   exempt: 'Make tax exempt',
   endExemption: 'Charge tax again',
   voidBill: 'Void bill',
-  locked:
-    'This bill is split or settled, so it can no longer be moved or changed.',
+  locked: 'This bill can no longer be moved or changed.',
   chooseTable: 'Choose a table',
 };

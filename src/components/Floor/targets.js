@@ -1,8 +1,8 @@
-export const isMovable = summary => summary.isMovable;
+export const isSeated = summary => summary.status !== 'free';
 
 /** Which tables can take an order, for each way of rearranging. */
 export const TARGETS = {
-  move: summary => summary.status === 'free',
-  merge: isMovable,
+  move: summary => !isSeated(summary),
+  merge: summary => summary.takesItems,
   moveLines: () => true,
 };

@@ -3,9 +3,9 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useHardwareKeys} from 'common/useHardwareKeys';
 import {tableName} from 'domain/orders/names';
 import {rearrangeText} from 'localization/floor';
-import {chooseMovableOrder, rearrange} from 'store/floor/sagas';
+import {rearrange} from 'store/floor/sagas';
 import {useFlow} from 'store/hooks';
-import {isMovable, TARGETS} from './targets';
+import {isSeated, TARGETS} from './targets';
 
 const IDLE = {};
 
@@ -18,10 +18,9 @@ export function useRearranging() {
   useFocusEffect(useCallback(() => stop, [stop]));
   useHardwareKeys({Escape: kind && stop, GoBack: kind && stop});
 
-  async function pick(tapped) {
+  async function pick(tapped, summary) {
     if (!table) {
-      const id = await run(chooseMovableOrder, tapped);
-      setStep(id ? {kind, table: tapped, orderId: id} : {kind});
+      setStep({kind, table: tapped, orderId: summary.orderId});
     } else if (tapped.id === table.id) {
       start(kind);
     } else if (await run(rearrange, {kind, orderId}, tapped)) {
@@ -39,7 +38,7 @@ export function useRearranging() {
     start,
     stop,
     pick,
-    accepts: table ? TARGETS[kind] : isMovable,
+    accepts: table ? TARGETS[kind] : isSeated,
     instruction: table
       ? text.pickTarget(tableName(table.label))
       : text.pickSource,

@@ -33,7 +33,7 @@ test.each([
   [['Change guests', '5 guests'], /^T1, .*5 guests/],
   [['Hand over to another waiter', 'Carl'], /^T1, .*Carl/],
   [['Move to another table', /^T3, /], /^T3, Occupied, \$11\.60/],
-  [['Change to Takeaway'], 'Takeaway A1'],
+  [['Change to Takeaway', 'Go ahead'], 'Takeaway A1'],
   [['Remove service charge'], /^T1, Occupied, \$10\.60/],
 ])('%s shows on the Floor', async (taps, outcome) => {
   await openActions({settings: {'service.pct': 10}});

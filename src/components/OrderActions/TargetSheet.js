@@ -1,6 +1,7 @@
 import {useRef} from 'react';
 import {useSelector} from 'react-redux';
 import Banner from 'common/Banner';
+import Button from 'common/Button';
 import Sheet from 'common/Sheet';
 import {useLayout} from 'common/useLayout';
 import TableGrid from 'components/Floor/TableGrid';
@@ -8,8 +9,9 @@ import {TARGETS} from 'components/Floor/targets';
 import {rearrangeText} from 'localization/floor';
 import {rearrange} from 'store/floor/sagas';
 import {selectTableSummary} from 'store/floor/selectors';
-import {useFlow, useOrderTitle} from 'store/hooks';
+import {useFlow, useOrderTitle, useSetting} from 'store/hooks';
 import {selectList} from 'store/records/selectors';
+import {selectOffersTakeaway} from 'store/register/selectors';
 import {sizes, spacing} from 'theme';
 
 /** Picks the table that an order, or some `lines` of it, goes to. */
@@ -17,6 +19,8 @@ export default function TargetSheet({kind, order, lines, onDone, onClose}) {
   const run = useFlow();
   const {width} = useLayout();
   const titleOf = useOrderTitle();
+  const offersTakeaway = useSelector(selectOffersTakeaway);
+  const takeaway = useSetting('order.takeawayLabel');
   const isMoving = useRef(false);
   const accepts = TARGETS[kind];
   const hasTarget = useSelector(state =>
@@ -26,7 +30,7 @@ export default function TargetSheet({kind, order, lines, onDone, onClose}) {
   );
   const pick = async table => {
     // A double tap must not move the same quantities twice.
-    if (table.id === order.tableId || isMoving.current) {
+    if ((table && table.id === order.tableId) || isMoving.current) {
       return;
     }
     isMoving.current = true;
@@ -43,6 +47,17 @@ export default function TargetSheet({kind, order, lines, onDone, onClose}) {
       size="large"
       scroll={false}
       title={text.pickTarget(titleOf(order))}
+      footer={
+        lines &&
+        order.tableId &&
+        offersTakeaway && (
+          <Button
+            icon="shopping-bag"
+            title={takeaway}
+            onPress={() => pick(null)}
+          />
+        )
+      }
       onClose={onClose}>
       {!hasTarget && <Banner icon="info" message={text.noTarget} />}
       <TableGrid

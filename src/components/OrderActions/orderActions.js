@@ -1,10 +1,26 @@
 import {countedGuests} from 'domain/orders/guests';
 import {isEmptyOrder} from 'domain/orders/lines';
 import {isEditable, isOpen} from 'domain/orders/status';
-import {offersTakeaway} from 'domain/orders/tables';
+import {isUnsettled, offersTakeaway} from 'domain/orders/tables';
 import {billedLines} from 'domain/totals';
 import {orderActionsText as text} from 'localization/floor';
 import {orderText} from 'localization/ordering';
+
+const partyActions = ({tableId}, settings) =>
+  settings['floor.enabled']
+    ? [
+        {
+          icon: 'arrow-right',
+          title: tableId ? text.move : text.seat,
+          step: 'move',
+        },
+        {icon: 'merge', title: text.merge, step: 'merge'},
+      ]
+    : [];
+
+/** A split can still change tables. */
+export const hasOrderActions = order =>
+  isEditable(order) || (isUnsettled(order) && Boolean(order.tableId));
 
 function placeActions(order, settings) {
   const {tableId} = order;
@@ -17,12 +33,7 @@ function placeActions(order, settings) {
       subtitle: guests && orderText.guests(guests),
       step: 'guests',
     },
-    hasFloor && {
-      icon: 'arrow-right',
-      title: tableId ? text.move : text.seat,
-      step: 'move',
-    },
-    hasFloor && {icon: 'merge', title: text.merge, step: 'merge'},
+    ...partyActions(order, settings),
     hasFloor &&
       billedLines(order).length > 0 && {
         icon: 'arrow-left-right',
@@ -67,8 +78,9 @@ export function orderActions(order, settings, hasColleagues) {
     },
     ...chargeActions(order, settings),
   ];
+  const allowed = isEditable(order) ? edits : partyActions(order, settings);
   return [
-    ...(isEditable(order) ? edits : []),
+    ...(hasOrderActions(order) ? allowed : []),
     isOpen(order) &&
       !isEmptyOrder(order) && {
         icon: 'ban',

@@ -9,8 +9,8 @@ import Text from 'common/Text';
 import {itemLayout, withOffsets} from 'common/listLayout';
 import {useTextScale} from 'common/textSize';
 import {registerText} from 'localization/register';
+import {selectDueOn} from 'store/floor/selectors';
 import {useFlow, useFormat} from 'store/hooks';
-import {selectOrder} from 'store/records/selectors';
 import {goHome, showOrder, startTakeaway} from 'store/register/sagas';
 import {
   selectOffersTakeaway,
@@ -32,9 +32,7 @@ function layOut(tabs, scale) {
 
 const OrderChip = memo(({orderId, title, width}) => {
   const run = useFlow();
-  const cents = useSelector(
-    state => selectOrder(state, orderId)?.totals.totalCents ?? 0,
-  );
+  const cents = useSelector(state => selectDueOn(state, orderId));
   const total = useFormat().amount(cents);
   const isCurrent = useSelector(
     state => selectWholeOrder(state)?.id === orderId,

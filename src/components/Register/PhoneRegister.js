@@ -15,6 +15,7 @@ import {goHome} from 'store/register/sagas';
 import {selectItemCount} from 'store/register/selectors';
 import {spacing} from 'theme';
 import FireButton from './cart/FireButton';
+import FreeTableButton from './cart/FreeTableButton';
 import SendAndPay from './cart/SendAndPay';
 import Menu from './menu/Menu';
 import OrderStrip from './OrderStrip';
@@ -28,6 +29,7 @@ export default function PhoneRegister({onShowCart}) {
       <PlacementBar />
       <OrderStrip onlyWithOthers />
       <FireButton />
+      <FreeTableButton />
       <Row>
         <CartButton onPress={onShowCart} />
         <SendAndPay isCompact />

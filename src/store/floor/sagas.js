@@ -4,7 +4,7 @@ import {unitCount} from 'domain/orders/lines';
 import {orderTitle, tableName} from 'domain/orders/names';
 import {balanceCents, isEditable, isOpen} from 'domain/orders/status';
 import {billedLines} from 'domain/totals';
-import {floorText, rearrangeText} from 'localization/floor';
+import {floorText, rearrangeText, seatingText} from 'localization/floor';
 import {orderText} from 'localization/ordering';
 import {perform} from 'store/changes/sagas';
 import {startPayment} from 'store/payment/sagas';
@@ -14,7 +14,7 @@ import {
   selectOrder,
   selectSettings,
 } from 'store/records/selectors';
-import {openTable, showOrder} from 'store/register/sagas';
+import {goHome, openTable, showOrder} from 'store/register/sagas';
 import {toastSuccess} from 'store/toasts/sagas';
 import {selectOrdersAt} from './selectors';
 
@@ -47,8 +47,13 @@ function* chooseOrderAt(table, isWanted = Boolean) {
   });
 }
 
-export function* chooseMovableOrder(table) {
-  return yield call(chooseOrderAt, table, isEditable);
+export function* freeTable(order) {
+  const result = yield call(perform, 'order.drop', {orderId: order.id});
+  // A colleague's item may have just arrived, and then the order stays.
+  if (result.order?.status === 'dropped') {
+    yield call(goHome);
+    yield call(toastSuccess, seatingText.freed(tableName(order.tableLabel)));
+  }
 }
 
 /** Opens an order at the table, unless it has one: a colleague may have just seated it. */
@@ -68,23 +73,21 @@ export function* enterBill(order) {
   yield call(order.closed ? startPayment : showOrder, order.id);
 }
 
-/** `kind` is 'move', 'merge' or 'moveLines'. Returns whether it was done. */
+/** `kind` is 'move', 'merge' or 'moveLines'. With no table, to a takeaway. Returns whether it was done. */
 export function* rearrange({kind, orderId, lines}, table) {
-  const from = orderTitle(
-    yield select(selectOrder, orderId),
-    yield select(selectSettings),
-  );
+  const settings = yield select(selectSettings);
+  const from = orderTitle(yield select(selectOrder, orderId), settings);
   const target =
     kind === 'merge'
-      ? {intoOrderId: yield call(chooseMovableOrder, table)}
-      : {tableId: table.id, ...(lines && {lines})};
+      ? {intoOrderId: yield call(chooseOrderAt, table, isEditable)}
+      : {tableId: table?.id ?? null, ...(lines && {lines})};
   if (kind === 'merge' && !target.intoOrderId) {
     return false;
   }
   const {ok} = yield call(perform, `order.${kind}`, {orderId, ...target});
   if (ok) {
-    const message = rearrangeText[kind].done(from, tableName(table.label));
-    yield call(toastSuccess, message);
+    const to = table ? tableName(table.label) : settings['order.takeawayLabel'];
+    yield call(toastSuccess, rearrangeText[kind].done(from, to));
   }
   return ok;
 }

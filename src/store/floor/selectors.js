@@ -1,15 +1,17 @@
 import {createSelector} from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
+import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import {nextToFire} from 'domain/orders/courses';
-import {isEditable, isOpen} from 'domain/orders/status';
+import {balanceCents, isEditable, isOpen} from 'domain/orders/status';
 import {billsByTable, holdsTable, tableSummary} from 'domain/orders/tables';
 import {payableBillsOf, rootOf} from 'domain/splits/family';
 import {
   selectCourses,
   selectList,
   selectOpenOrders,
+  selectOrder,
   selectOrderFinder,
 } from 'store/records/selectors';
 
@@ -38,7 +40,9 @@ function seatingOf(bills, getOrder, courses) {
       ?.name,
     partCount: parts.length,
     partsLeft: parts.filter(isOpen).length,
-    isMovable: bills.some(isEditable),
+    takesItems: bills.some(isEditable),
+    // Any of its orders leads the whole party in a move.
+    orderId: orders[0]?.order.id,
   };
   return {orders, summary};
 }
@@ -61,6 +65,14 @@ export const selectTableSummary = (state, tableId) =>
 /** `[{order, parts}]`: a split counts as one order, with the bills that it became. */
 export const selectOrdersAt = (state, tableId) =>
   selectSeating(state, tableId).orders;
+
+/** What is still to pay on an order, or on the bills of its split. */
+export function selectDueOn(state, orderId) {
+  const getOrder = id => selectOrder(state, id);
+  const order = getOrder(orderId);
+  const bills = order ? [order, ...payableBillsOf(order, getOrder)] : [];
+  return sumBy(bills.filter(isOpen), balanceCents);
+}
 
 /** Takeaways, reopened bills, and bills whose table was deleted on another device. */
 export const selectBillsWithoutTable = createSelector(

@@ -1,9 +1,10 @@
 import {call, fork, put, select, takeEvery} from 'redux-saga/effects';
 import {minutesBetween} from 'domain/calendar';
 import {planSend} from 'domain/orders/courses';
-import {isEmptyOrder, unitCount} from 'domain/orders/lines';
+import {unitCount} from 'domain/orders/lines';
 import {orderTitle} from 'domain/orders/names';
 import {isAmendable} from 'domain/orders/status';
+import {isLeftOver} from 'domain/orders/tables';
 import {sendReport} from 'domain/printing/sendReport';
 import {registerText} from 'localization/register';
 import {perform} from 'store/changes/sagas';
@@ -13,6 +14,7 @@ import {selectPrintJobs} from 'store/printing/selectors';
 import {ask} from 'store/prompts/sagas';
 import {
   selectCourses,
+  selectOpenOrders,
   selectSetting,
   selectSettings,
 } from 'store/records/selectors';
@@ -74,7 +76,13 @@ function* switchTo(orderId, route) {
     yield call(goTo, route);
   }
   if (left && left.id !== orderId && isAmendable(left)) {
-    yield fork(isEmptyOrder(left) ? dropIfAbandoned : sendIfWanted, left);
+    yield fork(sendIfWanted, left);
+  }
+  // Not only the one that was left: a restart or a move may have emptied others.
+  for (const order of (yield select(selectOpenOrders)).filter(isLeftOver)) {
+    if (order.id !== orderId) {
+      yield fork(dropIfAbandoned, order);
+    }
   }
 }
 

@@ -15,6 +15,7 @@ import {
 import {lineSelected} from 'store/register/slice';
 import {spacing} from 'theme';
 import CartLine from './CartLine';
+import FreeTableButton from './FreeTableButton';
 import SameAgain from './SameAgain';
 import {useRowsDrawn} from './useRowsDrawn';
 
@@ -37,8 +38,9 @@ function NoLines() {
   );
   return (
     <EmptyState
-      message={canOrder ? registerText.emptyCart : registerText.pickTable}
-    />
+      message={canOrder ? registerText.emptyCart : registerText.pickTable}>
+      <FreeTableButton />
+    </EmptyState>
   );
 }
 

@@ -1,17 +1,23 @@
 import {useSelector} from 'react-redux';
 import IconButton from 'common/IconButton';
+import {hasOrderActions} from 'components/OrderActions/orderActions';
 import {registerText} from 'localization/register';
-import {selectIsEditable} from 'store/register/selectors';
+import {selectCurrentOrder} from 'store/register/selectors';
 import {useOpenSheet} from '../sheets/useOpenSheet';
+
+function selectHasActions(state) {
+  const order = selectCurrentOrder(state);
+  return Boolean(order) && hasOrderActions(order);
+}
 
 export default function OrderMenuButton() {
   const openSheet = useOpenSheet();
-  const isEditable = useSelector(selectIsEditable);
+  const hasActions = useSelector(selectHasActions);
   return (
     <IconButton
       icon="ellipsis"
       label={registerText.orderActions}
-      disabled={!isEditable}
+      disabled={!hasActions}
       onPress={() => openSheet('orderActions')}
     />
   );
