@@ -102,7 +102,7 @@ for (const size of ['tablet', 'phone']) {
       await addItems(page, 'Soup', 'Salad', 'Tea');
       await sendToKitchen(page);
     });
-    await expect(page.getByText('3 items sent to the kitchen')).toBeVisible();
+    await expect(page.getByText('3 items marked as sent')).toBeVisible();
     expect(taps).toBe(6);
   });
 
