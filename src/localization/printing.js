@@ -47,7 +47,7 @@ export const sendText = {
   waiting: (count, station) =>
     `${items(count)} waiting for the ${station}’s printer`,
   noPrinter: (count, station) =>
-    `${items(count)} marked as sent. Tell the ${station}: it has no printer`,
+    `${items(count)} marked as sent: no ${station} printer`,
   noTicket: count => `${items(count)} marked as sent, with no ticket`,
 };
 

@@ -4,6 +4,7 @@ import Button from 'common/Button';
 import ListRow from 'common/ListRow';
 import Sheet from 'common/Sheet';
 import Stepper from 'common/Stepper';
+import {dishName} from 'domain/menu/naming';
 import {itemText} from 'domain/orders/lineText';
 import {billedLines} from 'domain/totals';
 import {dotted} from 'localization/common';
@@ -34,7 +35,7 @@ export default function MoveLinesSheet({order, onDone, onClose}) {
       subtitle={detailsOf(line)}
       actions={
         <Stepper
-          label={line.name}
+          label={dishName(line)}
           value={countOf(line)}
           max={line.qty}
           onChange={count => setCounts({...counts, [line.id]: count})}

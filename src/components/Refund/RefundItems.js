@@ -3,6 +3,7 @@ import Badge from 'common/Badge';
 import Button from 'common/Button';
 import ListRow from 'common/ListRow';
 import Stepper from 'common/Stepper';
+import {dishName} from 'domain/menu/naming';
 import {itemText, modifierNames} from 'domain/orders/lineText';
 import {refundableQty} from 'domain/refunds/remaining';
 import {billedLines} from 'domain/totals';
@@ -25,7 +26,7 @@ export default function RefundItems({order, chosen, onChange}) {
             actions={
               most[line.id] > 0 ? (
                 <Stepper
-                  label={line.name}
+                  label={dishName(line)}
                   value={chosen[line.id] ?? 0}
                   max={most[line.id]}
                   onChange={qty => onChange({...chosen, [line.id]: qty})}

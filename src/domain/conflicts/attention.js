@@ -1,4 +1,5 @@
 import pick from 'lodash/pick.js';
+import {dishName} from '../menu/naming.js';
 
 const BILL_NAMING = [
   'type',
@@ -10,7 +11,8 @@ const BILL_NAMING = [
   'receiptNumber',
 ];
 
-export const itemsOf = lines => lines.map(line => pick(line, ['name', 'qty']));
+export const itemsOf = lines =>
+  lines.map(line => ({name: dishName(line), qty: line.qty}));
 
 /** Puts an entry on the manager's "Needs attention" list. */
 export const raiseAttention = (tx, type, order, details) =>

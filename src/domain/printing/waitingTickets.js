@@ -75,7 +75,11 @@ function followed(type, entries, {known, wanted}) {
     const qty = Math.min(line.qty, left);
     left -= qty;
     const now = {...first, ...line, qty, share: null, roundId: first.roundId};
-    const same = entries.find(entry => isSamePlace(entry.order, order));
+    const same = entries.find(
+      entry =>
+        isSamePlace(entry.order, order) &&
+        entry.order.tableLabel === order.tableLabel,
+    );
     return qty > 0 ? [{order: same?.order ?? order, line: now}] : [];
   });
 }
@@ -91,6 +95,7 @@ const gistOf = entries =>
     .map(({order, line}) =>
       JSON.stringify([
         placeKey(order),
+        order.tableLabel,
         line.originId,
         line.qty,
         line.seat,

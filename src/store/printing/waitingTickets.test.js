@@ -1,6 +1,7 @@
 import uniqueId from 'lodash/uniqueId';
 import {openDevice, openOutlet} from '../../../test/device.js';
 import {rowsMatching} from '../../../test/documents.js';
+import {saveRecords} from 'store/records/sagas';
 import {sendOrder} from 'store/register/sagas';
 import {retryJob} from './queue';
 import {selectFailedTicketCount, selectPrintJobs} from './selectors';
@@ -135,6 +136,45 @@ test('a failed ticket loses what a voided bill of a split had to itself', async 
   expect(await printAgain(a)).toEqual(['T1, 1× Tea']);
 });
 
+test('a failed ticket loses a dish that is voided on a bill of a split', async () => {
+  const {a} = await withFailedTicket();
+  const lines = [
+    {lineId: 'soup', parts: [1, 1]},
+    {lineId: 'tea', parts: [0, 1]},
+  ];
+  const {childOrderIds} = await a.make('split.make', {
+    ...ORDER,
+    plan: {mode: 'by item', lines},
+  });
+  await a.make('line.void', {
+    orderId: childOrderIds[0],
+    lineId: 'soup',
+    ...WHY,
+  });
+  expect(await printAgain(a)).toEqual(['T1, 1× Soup, Seat 1, 1× Tea']);
+});
+
+test('a failed ticket keeps what an equal split shares, while one bill stands', async () => {
+  const {a} = await withFailedTicket();
+  const {childOrderIds} = await a.make('split.make', {
+    ...ORDER,
+    plan: {mode: 'equal', count: 2},
+  });
+  await a.make('bill.void', {orderId: childOrderIds[0], ...WHY});
+  expect(await printAgain(a)).toEqual(['T1, 2× Soup, Seat 1, 1× Tea']);
+});
+
+test('a failed ticket follows a merge, and the new name of its table', async () => {
+  const {a} = await withFailedTicket();
+  await a.make('order.open', {orderId: 'next', tableId: 't2', guestCount: 2});
+  await a.make('order.merge', {...ORDER, intoOrderId: 'next'});
+  await a.until(state => selectPrintJobs(state).length === 1);
+  await a.synced();
+  await a.run(saveRecords, 'table', [{id: 't2', label: 'T20'}]);
+  await a.until(() => a.order('next').tableLabel === 'T20');
+  expect(await printAgain(a)).toEqual(['T20, 2× Soup, Seat 3, 1× Tea']);
+});
+
 test('a void while the ticket is coming out gets its own ticket', async () => {
   const {a} = await twoDevices();
   const {printer} = a.services;
@@ -227,10 +267,10 @@ describe('Send says what happened', () => {
   test.each([
     [{}, '3 items sent to the kitchen'],
     [BAR, '2 items sent to the kitchen. 1 item sent to the bar'],
-    [NO_KITCHEN, '3 items marked as sent. Tell the kitchen: it has no printer'],
+    [NO_KITCHEN, '3 items marked as sent: no kitchen printer'],
     [
       {...NO_KITCHEN, ...BAR, 'printer.bar': 'bar'},
-      '2 items marked as sent. Tell the kitchen: it has no printer. 1 item sent to the bar',
+      '2 items marked as sent: no kitchen printer. 1 item sent to the bar',
     ],
     [
       {'kitchen.skipCategories': ['drinks']},

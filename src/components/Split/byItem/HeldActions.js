@@ -4,6 +4,7 @@ import Button from 'common/Button';
 import Chip from 'common/Chip';
 import Row from 'common/Row';
 import Stepper from 'common/Stepper';
+import {dishName} from 'domain/menu/naming';
 import {itemText, quantityText} from 'domain/orders/lineText';
 import {splitText} from 'localization/split';
 import {spacing} from 'theme';
@@ -44,7 +45,7 @@ export default function HeldActions({line, arrangement}) {
       )}
       {isSharing && (
         <ShareSheet
-          name={itemText(units ? {qty: units, name: line.name} : line)}
+          name={itemText(units ? {qty: units, name: dishName(line)} : line)}
           arrangement={arrangement}
           onClose={() => setSharing(false)}
         />

@@ -4,6 +4,7 @@ import Box from 'common/Box';
 import Icon from 'common/Icon';
 import Touchable from 'common/Touchable';
 import {useLayout} from 'common/useLayout';
+import {dishName} from 'domain/menu/naming';
 import {itemText} from 'domain/orders/lineText';
 import {splitText} from 'localization/split';
 import {useFormat} from 'store/hooks';
@@ -18,7 +19,7 @@ function MovableItem({line, cents, from, units, isHeld, actions}) {
   const item = {lineId: line.id, from};
   const name = itemText(line);
   const dragging = {
-    name: units ? itemText({qty: units, name: line.name}) : name,
+    name: units ? itemText({qty: units, name: dishName(line)}) : name,
     onLift: () => actions.lift(item),
     onDrop: position =>
       position === undefined || position === from

@@ -4,6 +4,7 @@ import Box from 'common/Box';
 import Button from 'common/Button';
 import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
+import {dishName} from 'domain/menu/naming';
 import {splitText} from 'localization/split';
 import {useSetting} from 'store/hooks';
 import {spacing} from 'theme';
@@ -25,7 +26,7 @@ export default function MoveBar({arrangement: {draft, piece, actions}}) {
   return (
     <Box style={[styles.spaced, !isPhone && styles.wide]}>
       <Text variant="label" numberOfLines={1} style={!isPhone && styles.words}>
-        {splitText.moveItem(piece.line.name)}
+        {splitText.moveItem(dishName(piece.line))}
       </Text>
       <EdgeScrollView
         horizontal
