@@ -52,7 +52,7 @@ export const discrepancyText = {
     `${CAUSES[changeType]}: ${methodName}${isRecovered ? ', put right' : ''}`,
 };
 
-export const crossedItems = ({name, left, expected}) =>
+const crossedItems = ({name, left, expected}) =>
   `Two devices each took ${name} off the order. That leaves ${left || 'none'}, where one of them meant to leave ${expected}.`;
 
 const CROSSINGS = {
@@ -175,8 +175,7 @@ export const attentionText = {
     action: 'Remove the difference',
   },
   accept: 'Accept the difference',
-  findLater:
-    'If the guest returns, search Bills for the receipt number or the amount, and deal with it there.',
+  findLater: 'If the guest returns, find the bill in Bills.',
   resolve: 'Resolve',
   later: 'Leave it for a manager',
   besidesChange: amount => `besides the change of ${amount}`,

@@ -1,4 +1,4 @@
-import {crossedItems, itemList} from './attention.js';
+import {itemList} from './attention.js';
 
 export const syncText = {
   unreachable: "Can't reach server",
@@ -25,7 +25,7 @@ export const syncText = {
     crossed: (bill, entry) =>
       entry.what === 'items' && {
         title: 'Ask the guests',
-        body: `${bill}: ${crossedItems(entry)}`,
+        body: `${bill}: ${entry.name} was taken off twice. Ask the guests.`,
       },
     surplus: (bill, {items}) => ({
       title: 'Tell the kitchen',

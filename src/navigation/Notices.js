@@ -6,6 +6,7 @@ import OfflineBanner from 'common/OfflineBanner';
 import {BelowStatusBarContext, InSightContext} from 'common/shellContexts';
 import ToastPlace from 'common/ToastPlace';
 import {useLayout} from 'common/useLayout';
+import MoneyAlert from 'components/Attention/MoneyAlert';
 import ChangeDue from 'components/Payment/ChangeDue';
 import FailedTickets from 'components/Printing/FailedTickets';
 import {spacing} from 'theme';
@@ -25,6 +26,7 @@ export default function Notices({children}) {
       {isInSight && (
         <>
           <OfflineBanner style={strip} />
+          <MoneyAlert style={strip} />
           <FailedTickets style={strip} />
           <ChangeDue style={strip} />
           <ToastPlace kind="row" />

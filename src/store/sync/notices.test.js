@@ -40,7 +40,7 @@ test('staff hear when two devices each took one of two soups off', async () => {
 
   second.setOffline(false);
   await second.until(state => selectOpenAttention(state).length > 0);
-  expect(second.seen.toasts.at(-1).message).toMatch(
-    /^T1: Two devices each took Soup off the order\. That leaves none/,
+  expect(second.seen.toasts.at(-1).message).toBe(
+    'T1: Soup was taken off twice. Ask the guests.',
   );
 });
