@@ -35,6 +35,7 @@ export const splitText = {
     'The split was undone, and this was meant for one of its bills. Make the change again on the whole bill.',
   shareIsFixed: name =>
     `${name} is shared with another bill, so it takes only a discount or a void here.`,
+  shareOf: name => `this bill’s share of ${name}`,
   yourShare: 'Your share',
   yourShareOf: (num, den) => `Your share, ${num} of ${den}`,
 
@@ -77,8 +78,8 @@ export const splitText = {
   make: 'Save split',
   leftToPay: (open, all, due) => `${open} of ${all} bills to pay · ${due}`,
   allSettled: 'Every bill is settled',
-  change: 'Edit',
-  changeOne: 'Edit a bill',
+  edit: 'Edit',
+  editOne: 'Edit a bill',
   onlyThisBill: part => `Changes here are for bill ${part} only.`,
   allBills: 'All bills',
   onThisBill: quantity => `${quantity} on this bill`,

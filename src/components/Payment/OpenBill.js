@@ -10,7 +10,7 @@ import Text from 'common/Text';
 import {useHardwareKeys} from 'common/useHardwareKeys';
 import {useLayout} from 'common/useLayout';
 import EditPaymentsSheet from 'components/EditPayments/EditPaymentsSheet';
-import ChangeBillButton from 'components/Split/ChangeBillButton';
+import EditBillButton from 'components/Split/EditBillButton';
 import {balanceCents, hasPayments, isEditable} from 'domain/orders/status';
 import {paymentText} from 'localization/payment';
 import {useFlow, useOrderTitle} from 'store/hooks';
@@ -41,7 +41,7 @@ export default function OpenBill({order}) {
   const editor = sheet === 'edit' && (
     <EditPaymentsSheet {...sheetProps} saveFlow={correctTenders} />
   );
-  const editButton = <ChangeBillButton bill={order} icon="pencil" />;
+  const editButton = <EditBillButton bill={order} icon="pencil" />;
   const side = (
     <>
       <Row spread>

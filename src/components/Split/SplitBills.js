@@ -13,7 +13,7 @@ import {showReceipt, startPayment} from 'store/payment/sagas';
 import {printPreBill} from 'store/printing/sagas';
 import {goHome} from 'store/register/sagas';
 import {selectCanUndoSplit} from 'store/split/selectors';
-import ChangeBillButton from './ChangeBillButton';
+import EditBillButton from './EditBillButton';
 import PayButton from './PayButton';
 import PrintAllButton from './PrintAllButton';
 import SplitFrame from './SplitFrame';
@@ -116,7 +116,7 @@ function BillActions({bill, onSplitAgain, onRejoin}) {
     />
   );
   const actions = [
-    isAmendable(bill) && <ChangeBillButton key="change" grow bill={bill} />,
+    isAmendable(bill) && <EditBillButton key="change" grow bill={bill} />,
     onSplitAgain &&
       !splitObstacle(bill) &&
       action(splitText.splitAgain, () => onSplitAgain(id)),

@@ -28,7 +28,7 @@ function Notice({order}) {
     <Banner tone="blue" icon="info" message={message}>
       {(isPart || order.status === 'split') && (
         <Button
-          title={isPart ? splitText.allBills : splitText.changeOne}
+          title={isPart ? splitText.allBills : splitText.editOne}
           onPress={() => run(startSplit, order.id)}
         />
       )}

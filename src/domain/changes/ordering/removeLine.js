@@ -1,6 +1,7 @@
 import partition from 'lodash/partition.js';
 import * as v from 'valibot';
 import {orderingText} from '../../../localization/ordering.js';
+import {splitText} from '../../../localization/split.js';
 import {checkDiscountLimit} from '../../charges.js';
 import {reportSurplus} from '../../conflicts/kitchenTickets.js';
 import {relatedOrders} from '../../orders/related.js';
@@ -72,6 +73,9 @@ export const removeLine = {
   },
 };
 
+const nameToVoid = line =>
+  line.share && line.qty === 1 ? splitText.shareOf(line.name) : line.name;
+
 function approveVoid(tx, name, qty) {
   tx.allow('staff.voidSent', orderingText.voidTitle(name));
   if (!tx.setting('void.lineReason')) {
@@ -114,7 +118,7 @@ export const voidLine = {
     const line = named.lines.find(({id}) => id === lineId);
     const voidReason = approveVoid(
       tx,
-      line?.name ?? orderingText.anItem,
+      line ? nameToVoid(line) : orderingText.anItem,
       units.qty,
     );
     if (line?.voided) {

@@ -5,13 +5,13 @@ import {useFlow} from 'store/hooks';
 import {showPart} from 'store/register/sagas';
 
 /** Opens an unpaid bill of a split on the Register, for a discount, a void or more items. */
-export default function ChangeBillButton({bill, ...look}) {
+export default function EditBillButton({bill, ...look}) {
   const run = useFlow();
   return bill.parentOrderId && isAmendable(bill) ? (
     <Button
       {...look}
-      title={splitText.change}
-      label={splitText.onBill(splitText.change, bill.part)}
+      title={splitText.edit}
+      label={splitText.onBill(splitText.edit, bill.part)}
       onPress={() => run(showPart, bill.id)}
     />
   ) : null;
