@@ -2,8 +2,11 @@ import Fastify from 'fastify';
 import {LIMITS} from '../src/domain/limits.js';
 import {accountRoutes, signInRoutes} from './accounts/routes.js';
 import {createAuthenticator} from './accounts/sessions.js';
+import {createBackups} from './backups/automatic.js';
+import {backupRoutes, downloadRoute} from './backups/routes.js';
 import {billRoutes} from './bills/routes.js';
 import {catalogueRoutes} from './catalogue/routes.js';
+import {healthRoute} from './database/health.js';
 import {answerError, answerNotFound} from './http/errors.js';
 import {acceptJsonBodies} from './http/jsonBodies.js';
 import {validatorCompiler} from './http/validation.js';
@@ -18,6 +21,7 @@ const SIGNED_IN_ROUTES = [
   catalogueRoutes,
   billRoutes,
   reportRoutes,
+  backupRoutes,
 ];
 
 async function signedInRoutes(app, {context}) {
@@ -39,7 +43,8 @@ export async function buildApp({
   database,
   clock = Date,
   passwordCost,
-  isSignUpClosed = false,
+  backups = createBackups(database, {}),
+  signUp = 'open',
   prepare,
   ...fastifyOptions
 }) {
@@ -57,12 +62,18 @@ export async function buildApp({
   const {db} = database;
   const feed = await openFeed(database, app.log);
   app.addHook('preClose', feed.close);
-  const context = {db, clock, feed, log: app.log, passwordCost, isSignUpClosed};
+  const context = {
+    db,
+    clock,
+    feed,
+    log: app.log,
+    passwordCost,
+    backups,
+    signUp,
+  };
 
-  app.get('/health', async () => {
-    await db.selectFrom('outlets').select('seq').limit(1).execute();
-    return {status: 'ok'};
-  });
+  app.register(healthRoute, {database});
+  app.register(downloadRoute, {context});
   app.register(signInRoutes, {context});
   app.register(signedInRoutes, {context});
   await app.ready();

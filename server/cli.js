@@ -4,16 +4,26 @@ import {fileURLToPath} from 'node:url';
 import {program} from 'commander';
 import once from 'lodash/once.js';
 import {describeVariables, readConfig} from './config.js';
-import {sqliteFileIn, withDatabase} from './database/open.js';
+import {sqliteFileIn} from './database/open.js';
 import {addressesOf} from './http/addresses.js';
-import {backUp} from './operations/backup.js';
-import {resetPassword} from './operations/resetPassword.js';
-import {markRestored, restoreFile} from './operations/restore.js';
+import {backUp} from './backups/backup.js';
+import {resetPassword} from './accounts/resetPassword.js';
+import {openData, setAsideIfDamaged} from './backups/openData.js';
+import {markRestored, restoreOutlets, withBackup} from './backups/restore.js';
 import {serve} from './serve.js';
 
 const inPackage = path => fileURLToPath(new URL(`../${path}`, import.meta.url));
 const print = line => process.stdout.write(`${line}\n`);
 const outlets = count => (count === 1 ? '1 outlet' : `${count} outlets`);
+
+async function withData(config, work, options) {
+  const database = await openData(config, options);
+  try {
+    return await work(database);
+  } finally {
+    await database.db.destroy();
+  }
+}
 
 /** A mistyped DATA_DIR must not pass for an empty database. */
 function withExistingDatabase(work) {
@@ -21,7 +31,7 @@ function withExistingDatabase(work) {
   if (!config.databaseUrl && !existsSync(sqliteFileIn(config.dataDir))) {
     throw new Error(`${config.dataDir} holds no database. Check DATA_DIR.`);
   }
-  return withDatabase(config, work);
+  return withData(config, work);
 }
 
 async function serveUntilStopped() {
@@ -34,6 +44,11 @@ async function serveUntilStopped() {
   }
   print(
     `Data is kept in ${config.databaseUrl ? 'PostgreSQL' : config.dataDir}`,
+  );
+  print(
+    config.backupDir
+      ? `It is backed up daily to ${config.backupDir}`
+      : 'Nothing backs it up here: set BACKUP_DIR to a folder for that',
   );
 }
 
@@ -65,9 +80,15 @@ program
   .command('restore <file>')
   .description('put the outlets in a backup back as they were')
   .action(async file => {
-    const count = await withDatabase(readConfig(process.env), database =>
-      restoreFile(database, file, Date.now()),
-    );
+    const config = readConfig(process.env);
+    const count = await withBackup(file, async source => {
+      const aside = await setAsideIfDamaged(config);
+      if (aside) {
+        print(`The database was damaged, and is kept as ${aside}`);
+      }
+      const restore = ({db}) => restoreOutlets(source, db, Date.now());
+      return withData(config, restore, {mayBeNew: true});
+    });
     print(`Restored ${outlets(count)} from ${file}`);
   });
 

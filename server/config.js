@@ -1,4 +1,4 @@
-import {resolve} from 'node:path';
+import {join, resolve} from 'node:path';
 import envPaths from 'env-paths';
 import mapValues from 'lodash/mapValues.js';
 import * as v from 'valibot';
@@ -39,10 +39,15 @@ const VARIABLES = {
     undefined,
     'use this PostgreSQL database, not SQLite',
   ],
+  BACKUP_DIR: [
+    v.string(),
+    undefined,
+    'folder of the daily backups, or "off" (default on SQLite: backups in DATA_DIR)',
+  ],
   SIGN_UP: [
-    oneOf(['open', 'closed']),
-    'open',
-    '"closed" takes no new accounts',
+    oneOf(['open', 'first', 'closed']),
+    undefined,
+    '"open", "closed", or "first" for one outlet (default: first, but open on a loopback HOST)',
   ],
   AUTH_RATE_LIMIT: [
     wholeNumber(1, 1_000_000_000),
@@ -74,6 +79,15 @@ export const describeVariables = () =>
     })
     .join('\n');
 
+const isLoopback = host => /^(localhost|127(\.\d+){3}|::1)$/i.test(host);
+
+function backupDirOf({BACKUP_DIR, DATA_DIR, DATABASE_URL}) {
+  if (BACKUP_DIR) {
+    return /^off$/i.test(BACKUP_DIR) ? undefined : resolve(BACKUP_DIR);
+  }
+  return DATABASE_URL ? undefined : join(resolve(DATA_DIR), 'backups');
+}
+
 export function readConfig(environment) {
   const values = mapValues(VARIABLES, ([schema, fallback], name) => {
     const text = environment[name]?.trim() || fallback;
@@ -88,7 +102,8 @@ export function readConfig(environment) {
     host: values.HOST,
     dataDir: resolve(values.DATA_DIR),
     databaseUrl: values.DATABASE_URL,
-    isSignUpClosed: values.SIGN_UP === 'closed',
+    backupDir: backupDirOf(values),
+    signUp: values.SIGN_UP ?? (isLoopback(values.HOST) ? 'open' : 'first'),
     attemptsPerMinute: values.AUTH_RATE_LIMIT,
     trustProxy: values.TRUST_PROXY ?? false,
     crashReportOrigins: values.SENTRY_DSN

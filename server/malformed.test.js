@@ -4,7 +4,7 @@ import isObject from 'lodash/isObject.js';
 import set from 'lodash/set.js';
 import uniqBy from 'lodash/uniqBy.js';
 import {createTill} from '../test/till.js';
-import {markRestored} from './operations/restore.js';
+import {markRestored} from './backups/restore.js';
 import {
   cursorOf,
   dataOf,

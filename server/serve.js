@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import {buildApp} from './app.js';
-import {openDatabase} from './database/open.js';
+import {createBackups} from './backups/automatic.js';
+import {openData} from './backups/openData.js';
 import {loggerAt} from './http/logging.js';
 import {addSecurityHeaders, limitAttempts} from './http/security.js';
 import {serveWebApp} from './http/webApp.js';
@@ -23,10 +24,12 @@ async function closeGracefully(app) {
 
 /** Serves the API and the web app as `config` says. Returns `{port, stop}`. */
 export async function serve(config, webRoot) {
-  const database = await openDatabase(config);
+  const database = await openData(config);
+  const backups = createBackups(database, config);
   const app = await buildApp({
     database,
-    isSignUpClosed: config.isSignUpClosed,
+    backups,
+    signUp: config.signUp,
     logger: loggerAt(config.logLevel),
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustProxy,
@@ -44,6 +47,7 @@ export async function serve(config, webRoot) {
   const stopRollingUp = keepRolledUp(database.db, app.log);
 
   async function stop() {
+    await backups.stop();
     await stopRollingUp();
     await closeGracefully(app);
     await database.db.destroy();
@@ -55,5 +59,6 @@ export async function serve(config, webRoot) {
     await stop();
     throw error;
   }
+  backups.start(app.log);
   return {port: app.server.address().port, stop};
 }

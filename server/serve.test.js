@@ -112,6 +112,7 @@ test('every route that takes a password is limited', async () => {
     '/auth/verify',
     '/auth/password',
     '/devices/x/sign-out',
+    '/backups/link',
   ]) {
     await owner.post(path, {});
     expect([path, (await owner.post(path, {})).status]).toEqual([path, 429]);

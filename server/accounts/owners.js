@@ -1,5 +1,7 @@
+import {sql} from 'kysely';
 import {serverText} from '../../src/localization/server.js';
-import {fieldError} from '../http/errors.js';
+import {isSqlite} from '../database/dialect.js';
+import {ApiError, fieldError} from '../http/errors.js';
 import {newId} from '../ids.js';
 import {writeOutlet} from '../records/writeOutlet.js';
 import {admitDevice} from './devices.js';
@@ -27,22 +29,41 @@ const admit = (context, {outletId, passwordHash}, device) =>
     return admitDevice(ledger, device);
   });
 
+export const hasOutlets = async db =>
+  Boolean(
+    await db.selectFrom('outlets').select('seq').limit(1).executeTakeFirst(),
+  );
+
+async function requireSignUpOpen(db, rule) {
+  if (rule === 'closed' || (rule === 'first' && (await hasOutlets(db)))) {
+    throw new ApiError(403, 'signUpClosed', serverText.signUpClosed);
+  }
+}
+
 export async function signUp(context, {email, password, device}) {
+  await requireSignUpOpen(context.db, context.signUp);
   const outletId = newId();
   const passwordHash = await hashPassword(password, context.passwordCost);
-  const created = await context.db
-    .insertInto('outlets')
-    .values({
-      outlet_id: outletId,
-      email,
-      password_hash: passwordHash,
-      seq: 0,
-      epoch: 0,
-      created_at: context.clock.now(),
-    })
-    .onConflict(conflict => conflict.column('email').doNothing())
-    .returning('outlet_id')
-    .executeTakeFirst();
+  const created = await context.db.transaction().execute(async db => {
+    // Hashing is slow, and another may have been first meanwhile.
+    if (context.signUp === 'first' && !isSqlite(db)) {
+      await sql`lock table outlets in exclusive mode`.execute(db);
+    }
+    await requireSignUpOpen(db, context.signUp);
+    return db
+      .insertInto('outlets')
+      .values({
+        outlet_id: outletId,
+        email,
+        password_hash: passwordHash,
+        seq: 0,
+        epoch: 0,
+        created_at: context.clock.now(),
+      })
+      .onConflict(conflict => conflict.column('email').doNothing())
+      .returning('outlet_id')
+      .executeTakeFirst();
+  });
   if (!created) {
     throw fieldError(409, 'emailTaken', 'email', serverText.emailTaken);
   }

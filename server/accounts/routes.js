@@ -1,7 +1,5 @@
 import * as v from 'valibot';
 import {Id} from '../../src/domain/limits.js';
-import {serverText} from '../../src/localization/server.js';
-import {ApiError} from '../http/errors.js';
 import {listDevices, renameDevice, signDeviceOut} from './devices.js';
 import {requirePassword, setPassword, signIn, signUp} from './owners.js';
 import {Device, DeviceName, Email, NewPassword, Password} from './schemas.js';
@@ -9,7 +7,7 @@ import {Device, DeviceName, Email, NewPassword, Password} from './schemas.js';
 const FORM_BYTES = 16 * 1024;
 
 /** The options of a route that hashes a password, which is slow and invites guessing. */
-const takingPassword = (fields, otherSchemas) => ({
+export const takingPassword = (fields, otherSchemas) => ({
   bodyLimit: FORM_BYTES,
   config: {rateLimit: {}},
   schema: {body: v.object({password: Password, ...fields}), ...otherSchemas},
@@ -19,12 +17,7 @@ export async function signInRoutes(app, {context}) {
   app.post(
     '/auth/sign-up',
     takingPassword({email: Email, password: NewPassword, device: Device}),
-    async ({body}) => {
-      if (context.isSignUpClosed) {
-        throw new ApiError(403, 'signUpClosed', serverText.signUpClosed);
-      }
-      return signUp(context, body);
-    },
+    ({body}) => signUp(context, body),
   );
 
   app.post(

@@ -34,7 +34,7 @@ const atomically = (step, dialect) => db =>
     ? step(db, dialect)
     : db.transaction().execute(trx => step(trx, dialect));
 
-export async function migrate({db, dialect}) {
+export async function migrate({db, dialect}, wanted = FORMAT) {
   const format = await storedFormat(db);
   if (format && !(format in MIGRATIONS)) {
     throw new Error(
@@ -44,7 +44,7 @@ export async function migrate({db, dialect}) {
   const getMigrations = async () =>
     mapValues(MIGRATIONS, step => ({up: atomically(step, dialect)}));
   const migrator = new Migrator({db, provider: {getMigrations}});
-  const {error} = await migrator.migrateToLatest();
+  const {error} = await migrator.migrateTo(wanted);
   if (error) {
     throw error;
   }

@@ -6,7 +6,7 @@ import {openSqlite} from './sqlite.js';
 
 export const sqliteFileIn = dataDir => join(dataDir, 'pos.sqlite');
 
-function connect({databaseUrl, dataDir}) {
+export function connect({databaseUrl, dataDir}) {
   if (databaseUrl) {
     return openPostgres(databaseUrl);
   }

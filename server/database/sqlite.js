@@ -31,6 +31,10 @@ export function sqliteDatabase(connection) {
 export function openSqlite(file) {
   const connection = new Database(file);
   connection.pragma('journal_mode = WAL');
+  // A backup that was copied into place is a database from now on, and its seal no longer holds.
+  if (connection.pragma('application_id', {simple: true}) !== 0) {
+    connection.pragma('application_id = 0');
+  }
   // Every commit is flushed, so an answer means that the write is on disk.
   connection.pragma('synchronous = FULL');
   connection.pragma('fullfsync = ON');

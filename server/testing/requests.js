@@ -1,6 +1,6 @@
 import {ADMIN_ROUTES} from '../../src/domain/catalogue/routes.js';
 import {outletRecords} from '../../test/menu.js';
-import {outletTables} from '../operations/copyRows.js';
+import {outletTables} from '../backups/copyRows.js';
 import {OWNER} from './outlet.js';
 
 /** The app's own route table, as `{method, url, name, schema}`. */
@@ -31,6 +31,7 @@ export function bodyFor({name, url, schema}, {changes, deviceId}) {
   const bodies = {
     'POST /auth/sign-up': entering,
     'POST /auth/sign-in': entering,
+    'POST /backups/link': {password},
     'POST /auth/verify': {password},
     'POST /auth/password': {password, newPassword: password},
     'PUT /devices/current': {name: 'Till'},

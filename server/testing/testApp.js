@@ -1,5 +1,6 @@
 /* global afterEach, beforeEach, describe */
 import {buildApp} from '../app.js';
+import {createBackups} from '../backups/automatic.js';
 import {openDatabase} from '../database/open.js';
 import {CHEAP_PASSWORD_COST} from '../fake.js';
 import {createInjectAdapter} from '../http/injectAdapter.js';
@@ -29,6 +30,7 @@ async function start(dialect) {
   const db = recording(database.db, queries);
   const app = await buildApp({
     database: {...database, db},
+    backups: createBackups(database, place),
     passwordCost: CHEAP_PASSWORD_COST,
     prepare: bare => bare.addHook('onRoute', route => routes.push(route)),
   });

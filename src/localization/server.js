@@ -12,6 +12,10 @@ export const serverText = {
   tooMany: most => `Send at most ${most} at a time.`,
   tooOften: seconds => `Too many attempts. Try again in ${seconds} seconds.`,
 
+  cannotStore: 'The database cannot store a sale now. Check it and its disk.',
+  linkEnded: 'This link no longer works. Ask for a new one in Manage.',
+  copyUnderWay: 'Another download is being made. Try again in a minute.',
+
   signedOut: 'This device is signed out. Sign in again.',
   signUpClosed: 'This server takes no new accounts. Ask whoever runs it.',
   emailInvalid: 'Enter an e-mail address, like name@example.com.',

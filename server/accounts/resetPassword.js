@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {serverText} from '../../src/localization/server.js';
-import {findOwner, setPassword} from '../accounts/owners.js';
-import {Email} from '../accounts/schemas.js';
+import {findOwner, setPassword} from './owners.js';
+import {Email} from './schemas.js';
 import {newId} from '../ids.js';
 
 /** Gives an owner a random password, which it returns, and signs their devices out. */

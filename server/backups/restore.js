@@ -1,13 +1,11 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import Database from 'better-sqlite3';
 import without from 'lodash/without.js';
 import {findOwner} from '../accounts/owners.js';
-import {storedFormat} from '../database/migrate.js';
 import {sqliteFileIn, withDatabase} from '../database/open.js';
-import {sqliteDatabase} from '../database/sqlite.js';
 import {lockOutlet} from '../records/writeOutlet.js';
+import {copyIfWhole} from './check.js';
 import {copyRows, outletTables} from './copyRows.js';
 
 // Kept as they are, or a restore would bring back an old password and a lost tablet's session.
@@ -76,30 +74,22 @@ export async function markRestored(target, now) {
   return outlets.length;
 }
 
-async function copyBackup(file, copy) {
-  let connection;
-  try {
-    connection = new Database(file, {readonly: true});
-    if (!(await storedFormat(sqliteDatabase(connection).db))) {
-      throw new Error('it holds no till data');
-    }
-    await connection.backup(copy);
-  } catch (cause) {
-    throw new Error(`${file} is not a backup: ${cause.message}.`, {cause});
-  } finally {
-    connection?.close();
-  }
-}
-
-/** Works from a copy, so that an older backup is migrated without being changed. */
-export async function restoreFile({db}, file, now) {
+/**
+ * Runs `work(source)` on a copy of a backup that is whole, so that an older one is migrated
+ * without being changed.
+ */
+export async function withBackup(file, work) {
   const dataDir = await mkdtemp(join(tmpdir(), 'pos-restore-'));
   try {
-    await copyBackup(file, sqliteFileIn(dataDir));
-    return await withDatabase({dataDir}, copy =>
-      restoreOutlets(copy.db, db, now),
-    );
+    await copyIfWhole(file, sqliteFileIn(dataDir));
+    return await withDatabase({dataDir}, async ({db}) => {
+      await db.deleteFrom('report_rollups').execute();
+      return work(db);
+    });
   } finally {
     await rm(dataDir, {recursive: true});
   }
 }
+
+export const restoreFile = ({db}, file, now) =>
+  withBackup(file, source => restoreOutlets(source, db, now));
