@@ -68,6 +68,7 @@ export function createFakeServices({name, ...overrides} = {}) {
     crashReports: {capture: error => seen.faults.push(error)},
     printer: createLocalPrinter(),
     share: {
+      download: async url => seen.shared.push(url),
       file: async file => seen.shared.push(file),
       image: async image => seen.shared.push(image),
     },

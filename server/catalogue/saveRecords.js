@@ -1,6 +1,5 @@
 import {isActiveManager} from '../../src/domain/staff/roles.js';
 import {serverText} from '../../src/localization/server.js';
-import {writeTogether} from '../database/together.js';
 import {ApiError} from '../http/errors.js';
 import {auditTrailWrites} from '../records/auditTrail.js';
 import {checkRecords, writesAlongWithOutlet} from './checkRecords.js';
@@ -39,6 +38,6 @@ export async function saveRecords(ledger, {kind, staffId, deviceId, ...sent}) {
 
   // The records as cleaned, since those that were sent may hold a plain PIN.
   const json = JSON.stringify({kind, staffId, records});
-  await writeTogether(ledger.db, auditTrailWrites(ledger, [{deviceId, json}]));
+  ledger.alsoWrite(auditTrailWrites(ledger, [{deviceId, json}]));
   return entries.map(entry => ledger.row(entry));
 }

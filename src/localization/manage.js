@@ -1,3 +1,4 @@
+import {backupText} from './backups.js';
 import {catalogueText} from './catalogue.js';
 import {counted} from './common.js';
 
@@ -177,6 +178,7 @@ export const manageText = {
     signOutNamed: device => `Sign out ${deviceName(device)}`,
     failed: 'The devices could not be loaded',
   },
+  backups: backupText,
   password: {
     title: 'Password',
     intro: 'Changing the owner’s password signs every other device out.',

@@ -1,3 +1,4 @@
+import {Linking} from 'react-native';
 import {CachesDirectoryPath, writeFile} from 'react-native-fs';
 import Share from 'react-native-share';
 
@@ -11,6 +12,9 @@ async function shareFile(name, type, content, encoding) {
 }
 
 export const share = {
+  /** The system's browser saves it, as it may be larger than the app's memory. */
+  download: url => Linking.openURL(url),
+
   file: ({name, mimeType, text}) => shareFile(name, mimeType, text, 'utf8'),
 
   /** `uri` is a PNG's data URI. */

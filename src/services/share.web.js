@@ -1,14 +1,18 @@
 const DOWNLOAD_START_MS = 60_000;
 
+function save(href, name = '') {
+  Object.assign(document.createElement('a'), {href, download: name}).click();
+}
+
 function download(file) {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(file);
-  link.download = file.name;
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
+  const href = URL.createObjectURL(file);
+  save(href, file.name);
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
 }
 
 export const share = {
+  download: async url => save(url),
+
   async file({name, mimeType, text}) {
     download(new File([text], name, {type: mimeType}));
   },

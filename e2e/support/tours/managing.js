@@ -15,6 +15,7 @@ const FORM_OF_SECTION = {
   Staff: 'Add staff member',
   'Payment methods': 'Add payment method',
   Outlet: 'Edit outlet',
+  Backups: 'Download my data',
   Password: 'Change password',
 };
 

@@ -1,17 +1,11 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Badge from 'common/Badge';
 import Button from 'common/Button';
 import Card from 'common/Card';
-import EmptyState from 'common/EmptyState';
-import FormOwnerPassword from 'common/form/FormOwnerPassword';
-import FormSheet from 'common/form/FormSheet';
-import {useSavingForm} from 'common/form/useSavingForm';
 import ListRow from 'common/ListRow';
-import Loading from 'common/Loading';
 import Text from 'common/Text';
-import {commonText} from 'localization/common';
 import {backlogText} from 'localization/device';
 import {manageText} from 'localization/manage';
 import {loadDevices, signDeviceOut} from 'store/admin/account';
@@ -20,6 +14,8 @@ import {selectDevice} from 'store/session/selectors';
 import {selectWaitingCount} from 'store/sync/selectors';
 import {spacing} from 'theme';
 import BrowserAdvice from './BrowserAdvice';
+import FromServer from './FromServer';
+import OwnerPasswordSheet from './OwnerPasswordSheet';
 
 const text = manageText.devices;
 
@@ -27,39 +23,34 @@ const text = manageText.devices;
 const SILENT_MS = 3 * 60_000;
 
 export default function Devices({disabled}) {
+  return (
+    <FromServer flow={loadDevices} failedTitle={text.failed}>
+      {(list, reload) => (
+        <DeviceList {...list} disabled={disabled} onChanged={reload} />
+      )}
+    </FromServer>
+  );
+}
+
+function DeviceList({devices, now, disabled, onChanged}) {
   const run = useFlow();
-  const [answer, setAnswer] = useState();
   const [leaving, setLeaving] = useState();
-  const load = useCallback(() => run(loadDevices).then(setAnswer), [run]);
-  useEffect(() => {
-    load();
-  }, [load]);
 
   function closeSheet() {
     setLeaving();
-    load();
+    onChanged();
   }
 
-  if (!answer) {
-    return <Loading />;
-  }
-  if (!answer.ok) {
-    return (
-      <EmptyState icon="cloud-off" title={text.failed} message={answer.message}>
-        <Button title={commonText.retry} onPress={load} />
-      </EmptyState>
-    );
-  }
   return (
     <>
       <ScrollView contentContainerStyle={styles.cards}>
         <Card title={text.title}>
           <Text tone="muted">{text.intro}</Text>
-          {answer.data.devices.map(device => (
+          {devices.map(device => (
             <DeviceRow
               key={device.id}
               device={device}
-              listedAt={answer.data.now}
+              listedAt={now}
               disabled={disabled}
               onSignOut={() => setLeaving(device)}
             />
@@ -67,7 +58,14 @@ export default function Devices({disabled}) {
         </Card>
         <BrowserAdvice />
       </ScrollView>
-      {leaving && <SignOutSheet device={leaving} onClose={closeSheet} />}
+      {leaving && (
+        <OwnerPasswordSheet
+          title={text.signOutNamed(leaving)}
+          submitTitle={text.signOut}
+          onSubmit={password => run(signDeviceOut, leaving.id, password)}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }
@@ -109,25 +107,6 @@ function DeviceRow({device, listedAt, disabled, onSignOut}) {
       {isSilent && <Badge tone="amber" title={backlogText.notConnected} />}
       {device.signedIn ? null : <Badge title={text.signedOut} />}
     </ListRow>
-  );
-}
-
-function SignOutSheet({device, onClose}) {
-  const run = useFlow();
-  const form = useSavingForm(
-    {password: ''},
-    ({password}) => run(signDeviceOut, device.id, password),
-    onClose,
-  );
-  return (
-    <FormSheet
-      form={form}
-      size="small"
-      title={text.signOutNamed(device)}
-      submitTitle={text.signOut}
-      onClose={onClose}>
-      <FormOwnerPassword form={form} />
-    </FormSheet>
   );
 }
 

@@ -9,6 +9,7 @@ import {manageText} from 'localization/manage';
 import {selectDraft} from 'store/admin/slice';
 import {selectOnline} from 'store/sync/selectors';
 import {spacing} from 'theme';
+import Backups from './Backups';
 import {BrowserWarning} from './BrowserAdvice';
 import Devices from './Devices';
 import Outlet from './Outlet';
@@ -33,7 +34,12 @@ const LISTS = {
   staff,
   methods,
 };
-const PAGES = {outlet: Outlet, devices: Devices, password: Password};
+const PAGES = {
+  outlet: Outlet,
+  devices: Devices,
+  backups: Backups,
+  password: Password,
+};
 const SECTION_IDS = Object.keys({...LISTS, ...PAGES});
 
 export default function Manage({route, navigation}) {

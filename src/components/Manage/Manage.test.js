@@ -56,6 +56,7 @@ test('every section shows its records on the native code path', async () => {
     ['Payment methods', 'Gives change'],
     ['Outlet', '12 Market Street'],
     ['Devices', 'This device'],
+    ['Backups', 'Download my data'],
     ['Password', 'Change password'],
   ]) {
     await press(section);

@@ -5,7 +5,13 @@ import Card from 'common/Card';
 import Row from 'common/Row';
 
 /** A section with one thing to edit: what it is now, and a button that opens its `Editor`. */
-export default function SummaryCard({text, Editor, disabled, children}) {
+export default function SummaryCard({
+  text,
+  icon = 'pencil',
+  Editor,
+  disabled,
+  children,
+}) {
   const [isEditing, setEditing] = useState(false);
   return (
     <>
@@ -15,7 +21,7 @@ export default function SummaryCard({text, Editor, disabled, children}) {
           <Row>
             <Button
               variant="accent"
-              icon="pencil"
+              icon={icon}
               title={text.edit}
               disabled={disabled}
               onPress={() => setEditing(true)}

@@ -128,6 +128,13 @@ export const ADMIN_SECTIONS = [
     device, sign out a device, second till`,
   ),
   link(
+    'backups',
+    'Backups',
+    'See when the server last backed up, and download your data.',
+    `backup, back up, download my data, export everything, keep a copy, lose
+    my data, restore, move to another server`,
+  ),
+  link(
     'password',
     'Owner’s password',
     'Change the password with which devices sign in.',

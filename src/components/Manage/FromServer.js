@@ -1,0 +1,27 @@
+import {useCallback, useEffect, useState} from 'react';
+import Button from 'common/Button';
+import EmptyState from 'common/EmptyState';
+import Loading from 'common/Loading';
+import {commonText} from 'localization/common';
+import {useFlow} from 'store/hooks';
+
+/** Asks the server through `flow`, and draws `children(data, askAgain)` once it has answered. */
+export default function FromServer({flow, failedTitle, children}) {
+  const run = useFlow();
+  const [answer, setAnswer] = useState();
+  const ask = useCallback(() => run(flow).then(setAnswer), [run, flow]);
+  useEffect(() => {
+    ask();
+  }, [ask]);
+
+  if (!answer) {
+    return <Loading />;
+  }
+  return answer.ok ? (
+    children(answer.data, ask)
+  ) : (
+    <EmptyState icon="cloud-off" title={failedTitle} message={answer.message}>
+      <Button title={commonText.retry} onPress={ask} />
+    </EmptyState>
+  );
+}
