@@ -146,9 +146,9 @@ test.describe('Settings @settings', () => {
     await expect(preview).toContainText('Service charge 12.5%');
 
     await openSettingsGroup(page, 'Kitchen');
-    await expect(preview).not.toContainText('3.49');
+    await expect(preview).not.toContainText('3.47');
     await page.getByRole('switch', {name: 'Prices on kitchen tickets'}).click();
-    await expect(preview).toContainText('3.49');
+    await expect(preview).toContainText('3.47');
   });
 
   test('a change reaches a second device with no restart', async ({

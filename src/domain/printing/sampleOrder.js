@@ -65,7 +65,7 @@ function sampleLines(context, place) {
     ...more,
   });
   return [
-    line('first', sampleText.drink, 3.49),
+    line('first', sampleText.drink, 3.47),
     line('dish', sampleText.dish, 12, {
       qty: 2,
       categoryName: sampleText.food,
@@ -76,7 +76,7 @@ function sampleLines(context, place) {
       ],
       taxes: onFood,
     }),
-    line('second', sampleText.drink, 3.49),
+    line('second', sampleText.drink, 3.47),
     line('free', sampleText.free, 0),
   ];
 }

@@ -20,9 +20,9 @@ describe('the sample receipt', () => {
   test('charges the taxes that the menu does', () => {
     expect(previewIn()).toMatch(/Food tax 6% 1\.56/);
     expect(previewIn()).toMatch(/Alcohol tax 8% 0\.56/);
-    expect(previewIn({records: UNTAXED})).toMatch(/Total \$32\.98/);
+    expect(previewIn({records: UNTAXED})).toMatch(/Total \$32\.94/);
     expect(previewIn({records: every('tax', {inclusive: true})})).toMatch(
-      /Total \$32\.98/,
+      /Total \$32\.94/,
     );
   });
 
@@ -34,7 +34,7 @@ describe('the sample receipt', () => {
     (_, settings, records) => {
       const charges = {'service.pct': 10, 'tax.takeaway': 'none'};
       const preview = previewIn({settings: {...charges, ...settings}, records});
-      expect(preview).toMatch(/Takeaway A12[^]*Total \$32\.98/);
+      expect(preview).toMatch(/Takeaway A12[^]*Total \$32\.94/);
       expect(preview).not.toMatch(/guests|Service/);
       expect(previewIn({settings: charges})).toMatch(
         /T1 · 3 guests[^]*Service/,
@@ -51,12 +51,12 @@ describe('the sample receipt', () => {
   test('is rounded as cash is', () => {
     const settings = {'rounding.step': 5, 'rounding.cashOnly': true};
     expect(previewIn({settings, records: UNTAXED})).toMatch(
-      /Rounding 0\.02\nTotal \$33\.00\n+Cash 33\.00/,
+      /Rounding 0\.01\nTotal \$32\.95\n+Cash 32\.95/,
     );
   });
 
   test('has prices that suit the currency', () => {
     const outlet = [{id: 'outlet', currency: 'KRW'}];
-    expect(previewIn({records: {...UNTAXED, outlet}})).toMatch(/Total ₩32,980/);
+    expect(previewIn({records: {...UNTAXED, outlet}})).toMatch(/Total ₩32,940/);
   });
 });
