@@ -1,30 +1,17 @@
 import sumBy from 'lodash/sumBy.js';
 import {BILL, byItem, pay, split, tillWith} from '../../../../test/bills.js';
+import {ticketsOf, tillWithSent, totalOf} from '../../../../test/ordering.js';
 import {
-  cartOf,
-  ticketsOf,
-  tillWithSent,
-  totalOf,
-} from '../../../../test/ordering.js';
-import {itemText} from '../../orders/lineText.js';
-import {noFigures} from '../../reports/figures.js';
-import {logPostings} from '../../reports/postings/logs.js';
-import {billedLines} from '../../totals.js';
-
-const equally = count => ({mode: 'equal', count});
-const pct = value => ({type: 'pct', value});
-const amount = value => ({type: 'amount', value});
-const on = (till, {id}, type, payload) =>
-  till.make(type, {orderId: id, ...payload});
-const voidOn = (till, bill, lineId, qty) =>
-  on(till, bill, 'line.void', {lineId, qty, reason: 'Never came'});
-const itemsOf = bill => billedLines(bill).map(itemText);
-const parentOf = till => till.order(BILL.orderId);
-const soupsLeft = till => till.get('stock', 'soup').count;
-const COUNTED = {
-  settings: {'stock.track': true, 'stock.returnOnVoid': true},
-  records: {stock: [{id: 'soup', count: 10}]},
-};
+  amount,
+  COUNTED,
+  equally,
+  itemsOf,
+  on,
+  parentOf,
+  pct,
+  soupsLeft,
+  voidOn,
+} from '../../../../test/splitBills.js';
 
 function expectParentToFollow(till) {
   const parent = parentOf(till);
@@ -244,116 +231,5 @@ describe.each([
     voidOn(till, bills[2], 'pasta', 1);
     expectParentToFollow(till);
     expect(till.order(paid.id)).toEqual(paid);
-  });
-});
-
-describe('a shared dish', () => {
-  const voidsOf = till =>
-    till.list('order').flatMap(order => {
-      const figures = noFigures();
-      logPostings(order).forEach(({post}) => post(figures));
-      return (figures.logs.voids ?? []).map(
-        ({item, cents}) => `${item} ${cents}`,
-      );
-    });
-
-  test('reaches the kitchen and the stock when its last share is voided', () => {
-    const till = tillWithSent({soup: 1, tea: 1}, COUNTED);
-    const [first, second] = split(till, equally(2));
-    expect(totalOf(voidOn(till, first, 'soup'))).toBe(125);
-    expect([soupsLeft(till), ticketsOf(till).length]).toEqual([9, 1]);
-    voidOn(till, second, 'soup');
-    expect([soupsLeft(till), ticketsOf(till)[1]]).toEqual([
-      10,
-      'voided: 1 Soup',
-    ]);
-    expect(voidsOf(till)).toEqual(['1/2 Soup 250', '1/2 Soup 250']);
-  });
-
-  test('gives up its whole items first', () => {
-    const till = tillWithSent({soup: 3}, COUNTED);
-    const [first] = split(till, equally(2));
-    expect(itemsOf(voidOn(till, first, 'soup', 1))).toEqual(['1/2 Soup']);
-    expect(itemsOf(parentOf(till))).toEqual(['2× Soup']);
-    expect(soupsLeft(till)).toBe(8);
-  });
-
-  test('goes back to stock once when the bills are then voided', () => {
-    const till = tillWithSent({soup: 3}, COUNTED);
-    const bills = split(till, equally(2));
-    voidOn(till, bills[0], 'soup');
-    on(till, bills[1], 'line.add', {productId: 'soup'});
-    bills.forEach(bill => on(till, bill, 'bill.void', {reason: 'Left'}));
-    expect(soupsLeft(till)).toBe(10);
-  });
-
-  test('keeps one price and one recipe', () => {
-    const till = tillWithSent(
-      {soup: 1},
-      {settings: {'order.priceOverride': 'manager'}},
-    );
-    const [{id: orderId}] = split(till, equally(2));
-    expect(
-      till.attempt('line.setPrice', {
-        orderId,
-        lineId: 'soup',
-        unitPriceCents: 1,
-      }).refusal.message,
-    ).toMatch('Soup is shared');
-  });
-
-  test('Undo keeps every item, void and discount, and counts each void once', () => {
-    const till = tillWithSent({soup: 1, salad: 2}, COUNTED);
-    const [first, second] = split(till, equally(2));
-    voidOn(till, first, 'soup');
-    on(till, first, 'line.add', {productId: 'tea'});
-    on(till, second, 'discount.set', {discount: pct(10)});
-    const whole = till.make('split.undo', BILL);
-    expect(totalOf(whole)).toBe(950 + 855);
-    expect(itemsOf(whole)).toEqual(['1/2 Soup', '2× Salad', '1× Tea']);
-    expect(cartOf(whole)).toContain('1 Tea new');
-    expect(voidsOf(till)).toEqual(['1/2 Soup 250']);
-    expect(totalOf(on(till, whole, 'line.add', {productId: 'tea'}))).toBe(2055);
-    voidOn(till, whole, 'soup');
-    expect(soupsLeft(till)).toBe(10);
-  });
-});
-
-describe('a cancelled payment', () => {
-  const cancel = (till, {id, payments}) =>
-    till.make('payment.edit', {
-      orderId: id,
-      reason: 'Mistake',
-      edits: [{paymentId: payments[0].id, amountCents: 0}],
-    });
-
-  test('stops neither a second split nor Undo, and stays in the history once', () => {
-    const till = tillWithSent({steak: 1});
-    const whole = parentOf(till);
-    const [first] = split(till, equally(2));
-    const {payments} = cancel(till, pay(till, first.id, 'card', 500));
-    split(till, equally(2), first.id);
-    expect(till.make('split.undo', BILL)).toMatchObject({
-      status: 'sent',
-      lines: whole.lines,
-      totals: whole.totals,
-    });
-    expect(till.list('order').flatMap(bill => bill.payments)).toEqual(payments);
-    expect(parentOf(till).payments).toEqual(payments);
-    expect(split(till, equally(3))).toHaveLength(3);
-  });
-
-  test('that had closed its bill leaves that receipt on record as voided', () => {
-    const till = tillWithSent({soup: 2}, COUNTED);
-    const [first] = split(till, equally(2));
-    const {receiptNumber} = cancel(till, pay(till, first.id));
-    expect(totalOf(till.make('split.undo', BILL))).toBe(1000);
-    expect(till.order(first.id)).toMatchObject({
-      status: 'voided',
-      voidReason: 'Split undone',
-      receiptNumber,
-    });
-    expect(till.openOrdersAt('t1').map(({id}) => id)).toEqual(['bill']);
-    expect(soupsLeft(till)).toBe(8);
   });
 });
