@@ -15,19 +15,31 @@ import {storage} from './storage';
 export function createServices() {
   const crashReports = createCrashReports();
   return {
+    /** `now()`: the device's own time, uncorrected. */
     clock: {now: () => Date.now()},
+    /** `get(name)`, `set(name, text)`: the counters, where a power cut cannot undo them. */
     counterCopy,
+    /** `capture(error, {area})` */
     crashReports,
+    /** Its name, locale and time zone, `vibrate()`, and what a browser puts at risk. */
     device,
+    /** `next()`: an id that no other device makes. */
     ids,
+    /** `watch(serverUrl, onChange)`, which returns the function that stops it. */
     network,
+    /** `notify(topic, payload)` and `subscribe(topic, handler)` */
     notifier: createNotifier(notice =>
       showNotification(notice).catch(crashReports.capture),
     ),
+    /** `print(job)`, which rejects if the printer is not reachable. */
     printer,
+    /** `get()`, `set(text)`, `clear()`: the token. */
     secrets,
+    /** `file(…)`, `image(…)` and `download(url)` */
     share,
+    /** `acquire(onLost)`: whether this is the only tab with the store. */
     soleInstance,
+    /** `getMany`, `setMany`, `removeMany`, `getAllKeys`, each of them atomic. */
     storage,
   };
 }

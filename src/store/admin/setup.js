@@ -50,7 +50,7 @@ export function* keepSetupDraft(step, values) {
 }
 
 export function* hashSetupPin(pin) {
-  return hashPin(pin.trim(), (yield getContext('local')).outletId);
+  return hashPin(pin.trim(), (yield getContext('openOutlet')).id);
 }
 
 export function* finishSetup(answers) {

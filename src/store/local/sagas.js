@@ -9,7 +9,7 @@ import {OutletStore} from './OutletStore';
 
 /** The open outlet's store. It is mutable and large, so it lives beside Redux. */
 export function* outletStore() {
-  return (yield getContext('local')).store;
+  return (yield getContext('openOutlet')).store;
 }
 
 // The keychain outlives the app on iOS, so the copy is named for this install. Selling goes on without it.
@@ -28,23 +28,24 @@ function* counterCopyOf(outletId) {
 }
 
 export function* openOutletStore(outletId) {
-  const local = yield getContext('local');
-  if (local.outletId === outletId) {
-    return local.store;
+  const open = yield getContext('openOutlet');
+  if (open.id === outletId) {
+    return open.store;
   }
+  const {dispatch} = yield getContext('flows');
   const rows = outletRows(yield getContext('storage'), outletId);
   const copy = yield call(counterCopyOf, outletId);
   const store = new OutletStore(rows, copy, changed => {
-    const shown = changed === local.store ? shownRecords(changed.replica) : [];
+    const shown = changed === open.store ? shownRecords(changed.replica) : [];
     if (shown.length > 0) {
-      local.dispatch(recordsShown(shown));
+      dispatch(recordsShown(shown));
     }
   });
   const [[deviceSettings = {}]] = yield all([
     call(rows.read, ['deviceSettings']),
     call([store, store.load]),
   ]);
-  Object.assign(local, {outletId, store});
+  Object.assign(open, {id: outletId, store});
   const {clockOffset} = store.synced;
   yield put(outletOpened({deviceSettings, clockOffset}));
   store.publish();

@@ -26,7 +26,7 @@ function* send(config) {
  * no answer. A call to another `baseURL`, as in signing in, goes without the token.
  */
 export function* request(config) {
-  const token = !config.baseURL && (yield getContext('local')).token;
+  const token = !config.baseURL && (yield getContext('credentials')).token;
   const {status, data} = yield call(send, {
     baseURL: yield select(selectServerUrl),
     headers: token ? {Authorization: `Bearer ${token}`} : {},

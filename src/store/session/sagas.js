@@ -26,7 +26,6 @@ function* storedToken(outletId) {
 }
 
 function* resume() {
-  const local = yield getContext('local');
   const storage = yield getContext('storage');
   const device = yield call(openDevice, storage, yield getContext('ids'));
   yield put(deviceKnown(device));
@@ -38,21 +37,24 @@ function* resume() {
     call(openOutletStore, outletId),
     call(storedToken, outletId),
   ]);
-  local.token = token;
-  return local.token && store.synced.epoch !== null ? 'signedIn' : 'signIn';
+  (yield getContext('credentials')).token = token;
+  return token && store.synced.epoch !== null ? 'signedIn' : 'signIn';
 }
 
 function* start() {
-  const local = yield getContext('local');
+  const instance = yield getContext('instance');
+  const {dispatch} = yield getContext('flows');
   const soleInstance = yield getContext('soleInstance');
   const stepAside = () => {
-    local.isSuperseded = true;
-    local.dispatch(phaseReached('otherTab'));
+    instance.isSuperseded = true;
+    dispatch(phaseReached('otherTab'));
   };
   try {
     const isSole = yield call([soleInstance, soleInstance.acquire], stepAside);
     const phase = isSole && (yield call(resume));
-    yield put(phaseReached(phase && !local.isSuperseded ? phase : 'otherTab'));
+    yield put(
+      phaseReached(phase && !instance.isSuperseded ? phase : 'otherTab'),
+    );
   } catch (error) {
     yield call(reportFault, error, 'storage');
     yield put(phaseReached('storeFailed'));
@@ -66,7 +68,7 @@ function* enter({token, outletId, device: {id, letter}}, serverUrl) {
   yield call(saveDevice, yield getContext('storage'), {id, account});
   yield put(deviceKnown({id, account}));
   const store = yield call(openOutletStore, outletId);
-  (yield getContext('local')).token = token;
+  (yield getContext('credentials')).token = token;
   if (store.synced.epoch === null) {
     yield put(phaseReached('downloading'));
     return yield call(downloadSnapshot, store);
@@ -101,7 +103,7 @@ export function* signIn({email, password, serverUrl, isNew}) {
 // Waiting changes stay on the device, and go out at the next sign-in to their outlet.
 function* leave() {
   const secrets = yield getContext('secrets');
-  (yield getContext('local')).token = null;
+  (yield getContext('credentials')).token = null;
   try {
     yield call([secrets, secrets.clear]);
   } catch (error) {
@@ -116,7 +118,7 @@ export function* signOut() {
 }
 
 function* leaveRejected() {
-  if ((yield getContext('local')).token) {
+  if ((yield getContext('credentials')).token) {
     yield call(leave);
     yield call(toast, {tone: 'info', message: syncText.signedOut});
   }

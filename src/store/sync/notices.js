@@ -17,11 +17,11 @@ const changedElsewhere = (before, after, deviceId) =>
   );
 
 function* notifyOnce(recordId, notice) {
-  const local = yield getContext('local');
-  const at = (yield getContext('clock')).now();
-  local.notices = (local.notices ?? []).filter(told => at - told.at < QUIET_MS);
-  if (!local.notices.some(told => told.recordId === recordId)) {
-    local.notices.push({recordId, at});
+  const times = yield getContext('noticeTimes');
+  const now = (yield getContext('clock')).now();
+  times.forEach((at, id) => now - at < QUIET_MS || times.delete(id));
+  if (!times.has(recordId)) {
+    times.set(recordId, now);
     (yield getContext('notifier')).notify(TOPIC, notice);
   }
 }

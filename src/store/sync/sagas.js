@@ -23,7 +23,7 @@ import {networkChanged, restoreNoticed} from './slice';
 
 const AFTER_FIRST_PAINT_MS = 25;
 
-// The system's word only prompts a try: what counts as online is that the server answers.
+// A change of network makes the sync try again at once. Only an answer from the server means online.
 function* watchNetwork() {
   const network = yield getContext('network');
   const serverUrl = yield select(selectServerUrl);

@@ -9,7 +9,7 @@ export function* buzz() {
 
 /** `action` is `{label, flow: [saga, ...args]}`: a button on the toast. */
 export function* toast({tone, message, action}) {
-  const {run} = yield getContext('local');
+  const {run} = yield getContext('flows');
   (yield getContext('toaster')).show({
     tone,
     message,
