@@ -41,12 +41,12 @@ async function signInsFrom(client, addresses) {
   return statuses;
 }
 
-test('the page is always checked again, and its assets are compressed and kept', async () => {
+test('the page and its assets are kept, and those are compressed', async () => {
   const client = await start();
   const page = await client.get('/');
   expect([page.data, page.headers['cache-control']]).toEqual([
     '<p>Till</p>',
-    'no-cache',
+    'private, max-age=31536000',
   ]);
 
   const {headers} = await client.get('/assets/app-1a2b.js', {

@@ -55,6 +55,7 @@ export function createFakeServices({name, ...overrides} = {}) {
       timeZone: 'UTC',
       defaultServerUrl: 'http://localhost',
       storageRisks: async () => ({}),
+      askBeforeReload() {},
       vibrate: () => seen.vibrations.push(true),
     },
     network: {

@@ -27,10 +27,12 @@ export default defineConfig({
     target: ['safari15.4', 'chrome99', 'firefox104'],
     outDir: '../dist/web',
     emptyOutDir: true,
+    manifest: 'files.json',
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 2000,
     reportCompressedSize: false,
     rolldownOptions: {
+      output: {entryFileNames: 'assets/start-[hash].js'},
       moduleTypes: {'.js': 'jsx'},
       checks: {moduleLevelDirective: false, pluginTimings: false},
     },

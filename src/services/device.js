@@ -4,6 +4,7 @@ import {deviceBasics} from './deviceBasics';
 export const device = {
   ...deviceBasics,
   name: () => getDeviceName(),
+  askBeforeReload() {},
   storageRisks: async () => ({}),
   defaultServerUrl: null,
 };

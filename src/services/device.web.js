@@ -18,6 +18,16 @@ async function storageRisks() {
   };
 }
 
+const askFirst = event => event.preventDefault();
+
+/** With no service worker, a reload needs the server, and would leave an error page. */
+function askBeforeReload(isOffline) {
+  window.removeEventListener('beforeunload', askFirst);
+  if (isOffline && !window.isSecureContext) {
+    window.addEventListener('beforeunload', askFirst);
+  }
+}
+
 export const device = {
   ...deviceBasics,
   name: async () =>
@@ -25,5 +35,6 @@ export const device = {
       SYSTEMS.find(system => navigator.userAgent.includes(system)),
     ),
   storageRisks,
+  askBeforeReload,
   defaultServerUrl: window.location.origin,
 };

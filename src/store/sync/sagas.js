@@ -8,6 +8,7 @@ import {
   race,
   select,
   take,
+  takeEvery,
   takeLatest,
 } from 'redux-saga/effects';
 import {outletStore} from 'store/local/sagas';
@@ -19,7 +20,7 @@ import {pushChanges} from './push';
 import {keepRecentBills} from './recentBills';
 import {resendHeldRecords} from './restore';
 import {untilDone} from './retry';
-import {networkChanged, restoreNoticed} from './slice';
+import {networkChanged, restoreNoticed, wentOffline, wentOnline} from './slice';
 
 const AFTER_FIRST_PAINT_MS = 25;
 
@@ -64,7 +65,12 @@ function* syncWhileSignedIn({payload: phase}) {
   }
 }
 
+function* guardReload(action) {
+  (yield getContext('device')).askBeforeReload(wentOffline.match(action));
+}
+
 export function* watchSync() {
+  yield takeEvery([wentOnline, wentOffline], guardReload);
   yield takeLatest(phaseReached, syncWhileSignedIn);
   yield call(watchNotices);
 }
