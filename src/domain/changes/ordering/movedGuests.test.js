@@ -5,6 +5,7 @@ import {
   split,
   tillWith,
 } from '../../../../test/bills.js';
+import {printContextOf, rowsMatching} from '../../../../test/documents.js';
 import {
   add,
   change,
@@ -15,6 +16,7 @@ import {
 import {joinDoubledOrders} from '../../conflicts/doubledTable.js';
 import {countedGuests} from '../../orders/guests.js';
 import {billsByTable, tableSummary} from '../../orders/tables.js';
+import {preBillOf} from '../../printing/receipts.js';
 
 const OTHER = {orderId: 'other'};
 const FURTHER = {orderId: 'further'};
@@ -69,6 +71,9 @@ describe('guests', () => {
     const opened = till.make('order.open', {...OTHER, tableId: 't2'});
     expect(countedGuests(opened)).toBeNull();
     expect(table(till, 't2').guestCount).toBe(0);
+    add(till, 'tea', OTHER);
+    const bill = preBillOf(till.order('other'), printContextOf(till));
+    expect(rowsMatching(bill, /guest/)).toEqual([]);
     const counted = till.make('order.setGuests', {...OTHER, guestCount: 3});
     expect(countedGuests(counted)).toBe(3);
   });
