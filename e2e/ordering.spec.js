@@ -210,7 +210,7 @@ test('a product marked sold out shows so on another device @ordering', async ({
   await expect(productTile(page, 'Steak')).not.toContainText('Sold out');
 });
 
-test('a table that is left with nothing ordered is free again @ordering', async ({
+test('a table that is left with nothing ordered keeps its guests @ordering', async ({
   createOutlet,
   openTill,
 }) => {
@@ -218,5 +218,5 @@ test('a table that is left with nothing ordered is free again @ordering', async 
   await seatGuests(page, 'T1');
   await expect(orderChip(page, 'T1')).toBeVisible();
   await goTo(page, 'Floor');
-  await expect(tableTile(page, 'T1')).toContainText('Free');
+  await expect(tableTile(page, 'T1')).toContainText('Occupied');
 });
