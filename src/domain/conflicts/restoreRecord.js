@@ -20,13 +20,19 @@ import {followOnBill} from './followOn.js';
 import {withOverpayments} from './keptPayments.js';
 import {linesBeyond} from './units.js';
 
+const LateTicket = v.object({
+  id: v.string(),
+  at: Instant,
+  event: v.looseObject({type: v.string(), lines: v.array(v.unknown())}),
+});
+
 const SCHEMAS = {
   ...CATALOGUE_SCHEMAS,
   order: StoredOrderSchema,
   setting: v.object({id: Id, value: v.unknown(), courses: v.optional(Courses)}),
   wording: WordingSchema,
   wordingHistory: WordingHistorySchema,
-  lateTickets: v.object({id: Id, tickets: v.array(v.object({at: Instant}))}),
+  lateTickets: v.object({id: Id, tickets: v.array(LateTicket)}),
   series: v.object({id: Id, count: Counter}),
   device: v.object({
     id: Id,
