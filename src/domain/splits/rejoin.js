@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import omit from 'lodash/omit.js';
 import sumBy from 'lodash/sumBy.js';
+import {isSameData} from '../sameData.js';
 import {addUp, billedLines, roundedTo} from '../totals.js';
 import {allot, lineDiscountCents, withAllotment} from './allotment.js';
 import {figuresPlus} from './figures.js';
@@ -97,9 +98,17 @@ function joinLines(pieces) {
   const taken = new Set(pieces.map(({line}) => line.id));
   const freeId = (id, count = 2) =>
     taken.has(`${id}~${count}`) ? freeId(id, count + 1) : `${id}~${count}`;
-  const dishOf = ({line}) => JSON.stringify(DISH.map(key => line[key]));
+  // Not by their JSON: a bill that came over the wire has its fields in another order.
+  const firstLike =
+    ofId =>
+    ({line}) =>
+      ofId.findIndex(other =>
+        DISH.every(key =>
+          isSameData(other.line[key] ?? null, line[key] ?? null),
+        ),
+      );
   return Object.values(byId).flatMap(ofId =>
-    Object.values(groupBy(ofId, dishOf)).map((alike, index) => {
+    Object.values(groupBy(ofId, firstLike(ofId))).map((alike, index) => {
       const id = index === 0 ? ofId[0].line.id : freeId(ofId[0].line.id);
       taken.add(id);
       return joinPieces(alike, id);
