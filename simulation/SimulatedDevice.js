@@ -1,5 +1,8 @@
+import keyBy from 'lodash/keyBy.js';
+import {call} from 'redux-saga/effects';
 import {perform} from '../src/store/changes/sagas.js';
 import {createStore} from '../src/store/index.js';
+import {outletStore} from '../src/store/local/sagas.js';
 import {promptAnswered, selectPrompt} from '../src/store/prompts/slice.js';
 import {selectOrder} from '../src/store/records/selectors.js';
 import {signIn} from '../src/store/session/sagas.js';
@@ -11,11 +14,24 @@ import {answerTo} from './waiter.js';
 
 export class DiskFull extends Error {}
 
+/** The screen's records would not do: they lag while a payment is being stored. */
+function* noteRecords(note) {
+  const store = yield call(outletStore);
+  const records = {};
+  for (const [kind, slots] of store?.replica.slots ?? []) {
+    const held = [...slots.keys()].map(id => store.replica.get(kind, id));
+    records[kind] = keyBy(held.filter(Boolean), 'id');
+  }
+  note(records);
+}
+
 /** The app's real store and sagas, on a disk that can fail and a process that can die. */
 export class SimulatedDevice {
   constructor(world, name) {
     Object.assign(this, {world, name, clockError: 0, isOffline: false});
     this.writesUntilCrash = Infinity;
+    this.views = new Map();
+    this.confirmed = [];
     this.services = createFakeServices({
       name,
       clock: {now: () => Date.now() + this.clockError},
@@ -28,6 +44,7 @@ export class SimulatedDevice {
     const disk = this.services.storage;
     const store = createStore({
       ...this.services,
+      ids: {next: () => this.nextId()},
       httpAdapter: createLink(this.world, () => this.isOffline || life.isOver),
       storage: {
         ...disk,
@@ -49,6 +66,15 @@ export class SimulatedDevice {
     this.writesUntilCrash = Infinity;
     this.stop();
     this.start();
+  }
+
+  /** A change takes its id in the moment that it is made, so this is what it was made from. */
+  nextId() {
+    const id = this.services.ids.next();
+    this.store?.run(noteRecords, records =>
+      this.views.set(id, {records, confirmed: this.confirmed}),
+    );
+    return id;
   }
 
   /** A write takes time, so the screen can be ahead of the disk when the process dies. */
@@ -73,7 +99,7 @@ export class SimulatedDevice {
       each.includes('/change/'),
     )) {
       const change = JSON.parse(rows[key]);
-      this.world.witness.sawStored(change);
+      this.world.witness.sawStored(change, this.views.get(change.id));
       this.world.log(change.id, change.type, change.payload);
     }
     return this.services.storage.setMany(rows);
@@ -89,6 +115,9 @@ export class SimulatedDevice {
     const prompt = this.select(selectPrompt);
     if (prompt && prompt !== this.lastPrompt) {
       this.lastPrompt = prompt;
+      if (prompt.kind === 'confirm') {
+        this.confirmed = [...this.confirmed, prompt.name];
+      }
       queueMicrotask(() =>
         store.dispatch(promptAnswered(answerTo(prompt, this))),
       );
@@ -127,6 +156,7 @@ export class SimulatedDevice {
   async perform(type, payload) {
     const {world} = this;
     this.orderOnScreen = payload.orderId;
+    this.confirmed = [];
     const {ok, change} = await this.store.run(perform, type, payload);
     if (ok) {
       world.count(`made: ${type}`);

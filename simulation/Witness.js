@@ -1,4 +1,7 @@
-const WITHDRAWALS = ['line.remove', 'line.void'];
+import {Ledger} from '../test/ledger/Ledger.js';
+import {createTill} from '../test/till.js';
+import {Journal} from './Journal.js';
+
 // Another device's doings can never be the reason for one of these.
 const NEVER_REFUSED_LATER = [
   'failed',
@@ -15,32 +18,28 @@ const NEVER_REFUSED_LATER = [
   'splitModeOff',
 ];
 
-const originOf = ({payload}) => payload.joins?.originId ?? payload.lineId;
+/** What a payment came to before any edit. */
+export const takenCents = ({edits, amountCents}) =>
+  edits[0]?.oldAmountCents ?? amountCents;
 
 /** Notes what staff did and saw on their screens, to hold the server to it afterwards. */
 export class Witness {
   payments = new Map();
   billsByReceipt = new Map();
-  units = new Map();
+  journal = new Journal();
+  orderedBy = new Map();
   problems = [];
 
-  count(originId, field, qty) {
-    const units = this.units.get(originId) ?? {
-      confirmed: 0,
-      stored: 0,
-      withdrawn: 0,
-    };
-    this.units.set(originId, {...units, [field]: units[field] + qty});
-  }
-
-  /** A change that reached the disk may count, even if a crash came before its confirmation. */
-  sawStored(change) {
-    const {type, payload, receiptNumber} = change;
-    if (type === 'line.add') {
-      this.count(originOf(change), 'stored', payload.qty);
-    }
-    if (WITHDRAWALS.includes(type)) {
-      this.count(payload.units.originId, 'withdrawn', payload.units.qty);
+  /**
+   * A change that reached the disk counts, even if a crash came before its confirmation.
+   * `view` is `{records, confirmed}`: what its device held, and the questions agreed to.
+   */
+  sawStored(change, view) {
+    const {id, type, payload, receiptNumber} = change;
+    try {
+      this.book(change, view);
+    } catch (error) {
+      this.problems.push(`Change ${id} (${type}): ${error.message}`);
     }
     if (receiptNumber && this.billsByReceipt.has(receiptNumber)) {
       this.problems.push(`Receipt ${receiptNumber} was given twice`);
@@ -48,9 +47,18 @@ export class Witness {
     this.billsByReceipt.set(receiptNumber, payload.orderId);
   }
 
+  book(change, {records, confirmed}) {
+    const till = Object.assign(createTill(), {records});
+    const ledger = new Ledger(till);
+    const stock = {...ledger.stock};
+    const {events} = till.receive(change);
+    ledger.post(change.payload, {change, events, confirmed});
+    this.orderedBy.set(change.id, this.journal.note(ledger, change, stock));
+  }
+
   sawConfirmed(change) {
-    if (change.type === 'line.add') {
-      this.count(originOf(change), 'confirmed', change.payload.qty);
+    for (const [item, qty] of this.orderedBy.get(change.id) ?? []) {
+      item.confirmed += qty;
     }
   }
 
@@ -58,7 +66,7 @@ export class Witness {
     // The parts that a manager cuts from a kept payment are counted with that payment.
     order?.payments
       .filter(payment => !payment.partOf && !payment.usedCents)
-      .forEach(({id, amountCents}) => this.payments.set(id, amountCents));
+      .forEach(payment => this.payments.set(payment.id, takenCents(payment)));
   }
 
   sawResults(results, world) {

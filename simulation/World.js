@@ -1,5 +1,6 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import range from 'lodash/range.js';
+import {randomRules} from '../test/ledger/outlet.js';
 import {sendToFake, signUpOutlet} from '../test/outletOnServer.js';
 import {SimulatedDevice} from './SimulatedDevice.js';
 import {Witness} from './Witness.js';
@@ -7,6 +8,11 @@ import {Witness} from './Witness.js';
 // A poll that is going to be answered at once has been after this many turns of the event loop.
 const QUIET_TURNS = 4;
 const DEVICE_COUNTS = [2, 2, 2, 2, 2, 3, 3, 3, 3, 4, 4, 5, 6, 7, 8];
+
+export const OPENING_STOCK = [
+  {id: 'soup', count: 30},
+  {id: 'wine', count: 200},
+];
 
 const mayWait = ({url, method, params}) =>
   url === '/sync' && method === 'get' && params.wait !== 0;
@@ -29,15 +35,9 @@ export class World {
       {
         records: {
           staff: [{id: 'max', name: 'Max', role: 'manager', pin: '9999'}],
-          stock: [{id: 'soup', count: 30}],
+          stock: OPENING_STOCK,
         },
-        settings: {
-          'stock.track': true,
-          'tip.enabled': true,
-          'service.pct': random.pick([0, 10, 12.5]),
-          'rounding.step': random.pick(['off', 5, 10]),
-          'rounding.cashOnly': random.chance(50),
-        },
+        settings: randomRules(random),
       },
     );
     this.devices = range(random.pick(DEVICE_COUNTS)).map(
@@ -58,6 +58,9 @@ export class World {
         ...config,
         signal: undefined,
       });
+      if (config.url === '/sync' && config.data?.includes('"record.restore"')) {
+        this.count('made: record.restore');
+      }
       if (response.status === 409 && config.url === '/sync') {
         this.witness.sawResults(JSON.parse(response.data).results, this);
       }

@@ -2,7 +2,11 @@ import {program} from 'commander';
 import sortBy from 'lodash/sortBy.js';
 import {wholeNumber} from '../scripts/wholeNumber.js';
 import {createFakeServer} from '../server/fake.js';
+import {HANDLERS} from '../src/domain/changes/registry.js';
 import {runSeed} from './runSeed.js';
+
+// So many seeds reach even the rarest kind of change several times.
+const ENOUGH_FOR_EVERY_KIND = 200;
 
 const {seeds, from, verbose} = program
   .name('npm run simulate --')
@@ -32,5 +36,11 @@ await server.close();
 for (const [what, count] of sortBy(Object.entries(counts), 0)) {
   console.log(String(count).padStart(9), what);
 }
+
+const unplayed =
+  seeds < ENOUGH_FOR_EVERY_KIND
+    ? []
+    : [...HANDLERS.keys()].filter(type => !counts[`made: ${type}`]);
+unplayed.forEach(type => console.log(`never made: ${type}`));
 console.log(`seeds: ${seeds - failed} passed, ${failed} failed`);
-process.exitCode = Math.sign(failed);
+process.exitCode = Math.sign(failed + unplayed.length);

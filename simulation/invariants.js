@@ -2,12 +2,12 @@ import countBy from 'lodash/countBy.js';
 import isEqual from 'lodash/isEqual.js';
 import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
-import {unitsOf} from '../src/domain/conflicts/units.js';
-import {balanceCents} from '../src/domain/orders/status.js';
-import {isBilled} from '../src/domain/totals.js';
+import {balanceCents, isOpen} from '../src/domain/orders/status.js';
 import {readHeldBills} from '../src/store/records/sagas.js';
 import {selectRecord} from '../src/store/records/selectors.js';
+import {ledgerProblems} from './ledgerProblems.js';
 import {DiskFull} from './SimulatedDevice.js';
+import {takenCents} from './Witness.js';
 
 const repeated = values =>
   Object.entries(countBy(values.filter(Boolean)))
@@ -23,25 +23,13 @@ function* paymentProblems({payments}, orders, records) {
   }
   for (const [id, cents] of payments) {
     const parts = all.filter(payment => (payment.partOf ?? payment.id) === id);
-    if (parts.length === 0 || sumBy(parts, 'amountCents') !== cents) {
+    if (parts.length === 0 || sumBy(parts, takenCents) !== cents) {
       yield `Payment ${id} showed as taken and is not on the server in full`;
     }
   }
   for (const {id} of kept) {
     if (!records.some(({data}) => data.paymentId === id)) {
       yield `Overpayment ${id} is not on the manager's list`;
-    }
-  }
-}
-
-function* foodProblems({units}, orders) {
-  const billed = orders
-    .filter(order => !order.parentOrderId && order.status !== 'dropped')
-    .flatMap(order => order.lines.filter(isBilled));
-  for (const [originId, {confirmed, stored, withdrawn}] of units) {
-    const qty = unitsOf(billed, originId);
-    if (qty > stored || qty < confirmed - withdrawn) {
-      yield `Item ${originId}: ${confirmed} ordered, ${withdrawn} withdrawn, ${qty} billed`;
     }
   }
 }
@@ -60,16 +48,24 @@ function* billProblems(orders) {
   }
 }
 
+// `restoredSeen` is the server's own note of a bill that it was given back.
+const isSameRecord = (a, b) =>
+  isEqual(a && {...a, restoredSeen: null}, {...b, restoredSeen: null});
+
 /** Where a device differs from the server's records, and the faults that it reported. */
 export async function deviceProblems(device, records) {
   const bills = keyBy(await device.store.run(readHeldBills), 'id');
   const onDevice = ({kind, id}) =>
     kind === 'order' ? bills[id] : device.select(selectRecord, kind, id);
+  // After a restore a device starts again from the open bills, and asks for others when it needs them.
+  const mayLack = ({kind, data}) =>
+    data.resolvedAt ||
+    (device.world.wasRestored && kind === 'order' && !isOpen(data));
   const serverIds = new Set(records.map(({id}) => id));
   return [
     ...records
-      .filter(record => !(record.data.resolvedAt && !onDevice(record)))
-      .filter(record => !isEqual(onDevice(record), record.data))
+      .filter(record => onDevice(record) || !mayLack(record))
+      .filter(record => !isSameRecord(onDevice(record), record.data))
       .map(({kind, id}) => `differs from the server in ${kind} ${id}`),
     ...Object.keys(bills)
       .filter(id => !serverIds.has(id))
@@ -80,14 +76,14 @@ export async function deviceProblems(device, records) {
   ].map(problem => `Device ${device.name} ${problem}`);
 }
 
-export function serverProblems(witness, records) {
+export function serverProblems({witness, records, report}) {
   const orders = records
     .filter(({kind}) => kind === 'order')
     .map(({data}) => data);
   return [
     ...witness.problems,
     ...paymentProblems(witness, orders, records),
-    ...foodProblems(witness, orders),
     ...billProblems(orders),
+    ...ledgerProblems(witness.journal, records, report),
   ];
 }

@@ -44,6 +44,7 @@ export const MISHAPS = {
     },
   ],
   'server restart': [1, ({server}) => server.restart()],
+  backup: [1, async world => (world.backup = await world.server.backup())],
   'menu change': [
     2,
     ({outlet, random}) =>

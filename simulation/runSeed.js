@@ -1,5 +1,9 @@
 import {createHash} from 'node:crypto';
 import FakeTimers from '@sinonjs/fake-timers';
+import {createFormat} from '../src/domain/format/index.js';
+import {reportTables} from '../src/domain/reports/tables/index.js';
+import {resolveSettings} from '../src/domain/settings/values.js';
+import {DEFAULT_RECORDS} from '../test/menu.js';
 import {allRecords} from '../test/outletOnServer.js';
 import {createRandom} from '../test/random.js';
 import {deviceProblems, serverProblems} from './invariants.js';
@@ -60,8 +64,31 @@ async function heal(world) {
   }
 }
 
-/** Plays one seeded service. Returns the invariants that it broke. */
-export async function runSeed(seed, {server, counts = {}, log = () => {}}) {
+/** If a backup was made, the server then goes back to it, and the devices must give it the rest. */
+async function healAndRestore(world) {
+  const healed = await heal(world);
+  if (!world.backup || healed.problems.length > 0) {
+    return healed;
+  }
+  world.log('server', 'restore');
+  await world.server.restore(world.backup);
+  world.wasRestored = true;
+  return heal(world);
+}
+
+async function reportOf({outlet}) {
+  const [from, to] = ['2027-01-01', '2027-12-31'];
+  const figures = await outlet.call('GET', `/reports?from=${from}&to=${to}`);
+  const settings = resolveSettings({}, DEFAULT_RECORDS.outlet[0]);
+  const tables = reportTables(figures, settings, createFormat('USD', settings));
+  return {from, to, tables};
+}
+
+/**
+ * Plays one seeded service: what its `witness` saw, the server's `records` and `report` at its
+ * end, and the `problems` of its devices.
+ */
+export async function playSeed(seed, {server, counts = {}, log = () => {}}) {
   const clock = FakeTimers.install({
     now: OPENING,
     toFake: ['setTimeout', 'clearTimeout', 'Date'],
@@ -79,12 +106,19 @@ export async function runSeed(seed, {server, counts = {}, log = () => {}}) {
     await world.open();
     await signInAll(world);
     await serve(world);
-    const {records, problems} = await heal(world);
+    const {records, problems} = await healAndRestore(world);
     const bills = JSON.stringify(records.filter(({kind}) => kind === 'order'));
     log('fingerprint', createHash('sha256').update(bills).digest('hex'));
-    return [...serverProblems(world.witness, records), ...problems];
+    const report = await reportOf(world);
+    return {witness: world.witness, records, report, problems};
   } finally {
     world.close();
     clock.uninstall();
   }
+}
+
+/** The invariants that a seed broke. */
+export async function runSeed(seed, options) {
+  const service = await playSeed(seed, options);
+  return [...serverProblems(service), ...service.problems];
 }

@@ -58,7 +58,10 @@ export function linesByTheBook(order) {
   const left = grosses.map(
     (gross, at) => gross - off(gross, lines[at].discount),
   );
-  const nets = deal(off(total(left), order.discount), left).map(
+  const covered = left.map((cents, at) =>
+    lines[at].skipsBillDiscount ? 0n : cents,
+  );
+  const nets = deal(off(total(covered), order.discount), covered).map(
     (discount, at) => left[at] - discount,
   );
   const services = deal(percent(total(nets), order.serviceChargePct), nets);
@@ -118,6 +121,7 @@ const lineWith = taxes =>
     ),
     voided: fc.nat(7).map(roll => roll === 7),
     taxes: fc.shuffledSubarray(taxes),
+    skipsBillDiscount: fc.nat(7).map(roll => roll === 7),
     discount,
   });
 

@@ -11,7 +11,7 @@ import {hashPin} from '../../src/domain/staff/pin.js';
 import {encodeEscPos} from '../../src/services/printing/escPos.js';
 import {pay, split, tillWith} from '../bills.js';
 import {printContextOf} from '../documents.js';
-import {playSequence} from '../settling/sequence.js';
+import {playSequence} from '../ledger/sequence.js';
 
 const RANDOM_BILLS = 25;
 const CHEQUERED_PNG =

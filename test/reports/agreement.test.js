@@ -8,8 +8,8 @@ import {reportCsv} from '../../src/domain/reports/csv.js';
 import {reportTables} from '../../src/domain/reports/tables/index.js';
 import {openOutlet} from '../device.js';
 import {createRandom} from '../random.js';
-import {randomOutlet} from '../settling/outlet.js';
-import {playBill} from '../settling/sequence.js';
+import {randomOutlet} from '../ledger/outlet.js';
+import {playBill} from '../ledger/sequence.js';
 import {createTill} from '../till.js';
 import {daysOf, reportOn} from './reading.js';
 

@@ -13,17 +13,19 @@ const TOTALS = [
 ];
 const LINE_FIGURES = ['grossCents', 'discountCents', 'serviceCents'];
 
-/** Every figure of the totals and of their lines, summed by its name. */
-function summed(manyTotals) {
+/** Every figure of the totals and of their items, summed by its name. Refunds are of a bill's `lines`. */
+function summed(records, lines) {
   const sums = new Map();
   const add = (name, cents) => sums.set(name, (sums.get(name) ?? 0) + cents);
-  for (const totals of manyTotals) {
+  for (const record of records) {
+    const {totals} = record;
     TOTALS.forEach(name => add(name, totals[name]));
     totals.taxes.forEach(tax => add(tax.taxId, tax.amountCents));
     for (const line of totals.lines) {
-      LINE_FIGURES.forEach(name => add(`${line.id} ${name}`, line[name]));
+      const {originId} = (lines ?? record.lines).find(({id}) => id === line.id);
+      LINE_FIGURES.forEach(name => add(`${originId} ${name}`, line[name]));
       line.taxes.forEach(tax =>
-        add(`${line.id} ${tax.taxId}`, tax.amountCents),
+        add(`${originId} ${tax.taxId}`, tax.amountCents),
       );
     }
   }
@@ -32,7 +34,10 @@ function summed(manyTotals) {
 
 function checkShares(whole, parts, holds, message) {
   const expected = summed([whole]);
-  const actual = summed(parts.map(part => part.totals));
+  const actual = summed(
+    parts,
+    whole.refunds === parts ? whole.lines : undefined,
+  );
   for (const name of new Set([...expected.keys(), ...actual.keys()])) {
     assert(
       holds(actual.get(name) ?? 0, expected.get(name) ?? 0, name),
@@ -80,7 +85,8 @@ function checkReceipt(totals) {
   }
 }
 
-function checkRounding({rounding, totals, status, childOrderIds, ...bill}) {
+function checkRounding(order) {
+  const {rounding, totals, status, childOrderIds} = order;
   const step = rounding?.stepCents ?? 1;
   if (!rounding?.cashOnly) {
     assert.equal(totals.totalCents % step, 0, 'a total is off its step');
@@ -89,10 +95,10 @@ function checkRounding({rounding, totals, status, childOrderIds, ...bill}) {
   } else if (status !== 'paid' && status !== 'voided') {
     assert.equal(totals.roundingCents, 0, 'an open bill has cash rounding');
   }
-  const isSumOfParts =
-    childOrderIds.length > 0 || bill.keptFigures || bill.part;
+  // Bills that become one owe what they did apart, so their roundings add up.
+  const isSum = childOrderIds.length > 0 || order.keptFigures || order.part;
   assert(
-    isSumOfParts || Math.abs(totals.roundingCents) < step,
+    isSum || Math.abs(totals.roundingCents) < step,
     'rounded by a step or more',
   );
 }
@@ -102,18 +108,22 @@ const quantity = line =>
 
 function checkSplit(parent, children) {
   checkShares(
-    parent.totals,
+    parent,
     children,
     isSame,
     'the children differ from their parent',
   );
-  const pieces = children.flatMap(child => child.lines);
-  for (const line of parent.lines.filter(each => !each.voided)) {
-    const placed = sumBy(
-      pieces.filter(piece => piece.id === line.id),
-      quantity,
+  const unitsOf = (bills, originId) =>
+    sumBy(
+      bills.flatMap(bill => bill.lines),
+      line => (line.originId === originId && !line.voided ? quantity(line) : 0),
     );
-    assert(Math.abs(placed - quantity(line)) < 1e-9, 'a quantity changed');
+  for (const {originId} of [parent, ...children].flatMap(bill => bill.lines)) {
+    const placed = unitsOf(children, originId);
+    assert(
+      Math.abs(placed - unitsOf([parent], originId)) < 1e-9,
+      'a quantity changed',
+    );
   }
   const isSettled = ({status}) => status === 'paid' || status === 'voided';
   assert.equal(isSettled(parent), children.every(isSettled));
@@ -146,18 +156,20 @@ function checkMoney({payments, refunds, totals, status, receiptNumber}) {
   }
 }
 
-function checkRefunds({refunds, totals}) {
+function checkRefunds(order) {
+  const {refunds} = order;
   for (const refund of refunds) {
     assert(refund.amountCents > 0, 'a refund of nothing');
     assert.equal(refund.totals.totalCents, refund.amountCents);
     checkReceipt(refund.totals);
   }
-  checkShares(totals, refunds, isWithin, 'the refunds pass their bill');
+  checkShares(order, refunds, isWithin, 'the refunds pass their bill');
 }
 
-export function checkLastRefund({refunds, totals}) {
+export function checkLastRefund(order) {
+  const {refunds, totals} = order;
   if (sumBy(refunds, 'amountCents') === totals.totalCents) {
-    checkShares(totals, refunds, isSame, 'the refunds differ from their bill');
+    checkShares(order, refunds, isSame, 'the refunds differ from their bill');
   }
 }
 
