@@ -60,6 +60,9 @@ for (const size of Object.keys(SIZES)) {
 
     await button(page, 'Order actions').click();
     await expectClearToast(page, 'Undo');
+    await page.setViewportSize({...SIZES[size], height: 480});
+    await expectClearToast(page, 'Undo');
+    await page.setViewportSize(SIZES[size]);
     await button(page, 'Close').click();
     if (isPhone(page)) {
       await button(page, 'Close').click();
@@ -87,7 +90,9 @@ for (const size of Object.keys(SIZES)) {
     await goTo(page, 'Settings');
     await searchSettings(page, 'After a bill is paid');
     await pick(page, 'After a bill is paid', 'Go to the Floor');
-    await searchSettings(page, '');
+    if (isPhone(page)) {
+      await button(page, 'All groups').click();
+    }
     await goTo(page, 'Floor');
     await seatGuests(page, 'T1');
     await addItems(page, 'Soup');

@@ -2,6 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import useLatestCallback from 'use-latest-callback';
 import {spacing} from 'theme';
 import {dismiss, passOn} from './toaster';
 import ToastMessage from './ToastMessage';
@@ -28,32 +29,41 @@ export default function ToastHost({toast, place}) {
   const {top} = useSafeAreaInsets();
   const room = useRef(null);
   const [height, setHeight] = useState(0);
+  const measured = useRef(0);
+
+  // The room can shrink later too, as when a sheet grows or the keyboard opens.
+  const judge = useLatestCallback(() =>
+    room.current?.measureInWindow((x, y, width, roomHeight) => {
+      const grows = place.kind === 'row' || place.kind === 'top';
+      if (
+        grows ||
+        fits(toast, measured.current, {y, width, height: roomHeight})
+      ) {
+        setHeight(measured.current);
+      } else {
+        passOn(toast, place);
+      }
+    }),
+  );
 
   useEffect(() => {
     const onHide = () => dismiss(toast);
-    const onLayout = ({nativeEvent: {layout}}) =>
-      room.current?.measureInWindow((x, y, width, roomHeight) => {
-        const grows = place.kind === 'row' || place.kind === 'top';
-        if (
-          grows ||
-          fits(toast, layout.height, {y, width, height: roomHeight})
-        ) {
-          setHeight(layout.height);
-        } else {
-          passOn(toast, place);
-        }
-      });
+    const onLayout = ({nativeEvent}) => {
+      measured.current = nativeEvent.layout.height;
+      judge();
+    };
     Toast.show({
       type: 'message',
       props: {toast, isTight: place.kind === 'title', onHide, onLayout},
       visibilityTime: Math.max(1, toast.until - Date.now()),
       onHide,
     });
-  }, [toast, place]);
+  }, [toast, place, judge]);
 
   return (
     <View
       ref={room}
+      onLayout={judge}
       style={[
         styles.room,
         rooms[place.kind],
