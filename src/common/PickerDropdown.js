@@ -7,6 +7,7 @@ import {colors, radii, spacing} from 'theme';
 import DialogName from './DialogName';
 import PickerOption from './PickerOption';
 import SearchField from './SearchField';
+import TapFence from './TapFence';
 import Text from './Text';
 import {useOptionSearch} from './useOptionSearch';
 
@@ -27,41 +28,45 @@ export default function PickerDropdown({
   }, []);
   const {found, field} = useOptionSearch(options);
   return (
-    <Dropdown
-      ref={list}
-      mode="auto"
-      data={found}
-      labelField="label"
-      valueField="value"
-      placeholder=""
-      search={searchable}
-      autoScroll={false}
-      inverted={false}
-      dropdownPosition={isUpward ? 'top' : 'auto'}
-      onChange={onPick}
-      onBlur={onClose}
-      renderRightIcon={() => null}
-      renderItem={item => (
-        // The dropdown's own row takes the keys. Ours takes the taps, and guards against a second.
-        <PickerOption
-          title={item.label}
-          tabIndex={-1}
-          isChosen={isChosen(item)}
-          onPress={() => onPick(item)}
-        />
-      )}
-      renderInputSearch={() => <SearchField {...field} style={styles.search} />}
-      flatListProps={{
-        ListHeaderComponent: <DialogName label={title} />,
-        ListEmptyComponent: NoMatches,
-        initialNumToRender: 20,
-      }}
-      style={styles.anchor}
-      containerStyle={[
-        styles.list,
-        isUpward ? {marginTop: top} : {marginBottom: bottom},
-      ]}
-    />
+    <TapFence>
+      <Dropdown
+        ref={list}
+        mode="auto"
+        data={found}
+        labelField="label"
+        valueField="value"
+        placeholder=""
+        search={searchable}
+        autoScroll={false}
+        inverted={false}
+        dropdownPosition={isUpward ? 'top' : 'auto'}
+        onChange={onPick}
+        onBlur={onClose}
+        renderRightIcon={() => null}
+        renderItem={item => (
+          // The dropdown's own row takes the keys. Ours takes the taps, and guards against a second.
+          <PickerOption
+            title={item.label}
+            tabIndex={-1}
+            isChosen={isChosen(item)}
+            onPress={() => onPick(item)}
+          />
+        )}
+        renderInputSearch={() => (
+          <SearchField {...field} style={styles.search} />
+        )}
+        flatListProps={{
+          ListHeaderComponent: <DialogName label={title} />,
+          ListEmptyComponent: NoMatches,
+          initialNumToRender: 20,
+        }}
+        style={styles.anchor}
+        containerStyle={[
+          styles.list,
+          isUpward ? {marginTop: top} : {marginBottom: bottom},
+        ]}
+      />
+    </TapFence>
   );
 }
 
@@ -76,8 +81,6 @@ function NoMatches() {
 const styles = StyleSheet.create({
   // The dropdown's own button has no role, so it only anchors the list behind ours.
   anchor: {
-    position: 'absolute',
-    width: '100%',
     height: '100%',
     ...Platform.select({web: {visibility: 'hidden'}, default: {opacity: 0}}),
   },

@@ -11,8 +11,9 @@ function frameOf(control) {
   return [x, y, width, height].join();
 }
 
-const isSecondHalf = tap =>
-  last &&
+/** Whether a tap comes too soon after the last, and too near it. */
+export const isSecondHalf = tap =>
+  last !== undefined &&
   tap.downAt - last.upAt < REST_MS &&
   Math.hypot(tap.x - last.x, tap.y - last.y) < REACH;
 
