@@ -23,7 +23,41 @@ const OUT_OF_REACH = {
   server: [...SCREENS, 'store', 'services', 'http'],
 };
 
+/**
+ * The folders of src/domain, lowest first. Each may import the rows above its own in this list,
+ * and the loose files of src/domain, which import only each other.
+ */
+const DOMAIN_LAYERS = [
+  ['format', 'splits', 'staff'],
+  ['settings'],
+  ['catalogue'],
+  ['menu'],
+  ['orders'],
+  ['payments'],
+  ['history', 'printing', 'refunds'],
+  ['conflicts', 'reports'],
+  ['records'],
+  ['changes/ordering', 'changes/printing', 'changes/staff'],
+  ['changes/paying', 'changes/restoring'],
+  ['changes/adjusting', 'changes/attention', 'changes/splitting'],
+  ['engine'],
+  ['sync'],
+];
+
+const domainZone = (target, allowed) => ({
+  target: `src/domain/${target}`,
+  from: 'src/domain/*/**/*.js',
+  except: allowed.map(folder => `**/src/domain/${folder}/**`),
+  message: 'See DOMAIN_LAYERS in eslint.config.js.',
+});
+
 const importZones = [
+  domainZone('*.js', []),
+  ...DOMAIN_LAYERS.flatMap((row, index) =>
+    row.map(folder =>
+      domainZone(folder, [folder, ...DOMAIN_LAYERS.slice(0, index).flat()]),
+    ),
+  ),
   ...Object.entries(OUT_OF_REACH).map(([target, parts]) => ({
     target,
     from: parts.map(part => `src/${part}`),

@@ -1,5 +1,5 @@
 import {readFileSync} from 'node:fs';
-import {HANDLERS} from '../src/domain/changes/registry.js';
+import {HANDLERS} from '../src/domain/engine/registry.js';
 import {describeVariables} from './config.js';
 import {listRoutes} from './testing/requests.js';
 import {describeServer} from './testing/testApp.js';

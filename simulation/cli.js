@@ -2,7 +2,7 @@ import {program} from 'commander';
 import sortBy from 'lodash/sortBy.js';
 import {wholeNumber} from '../scripts/wholeNumber.js';
 import {createFakeServer} from '../server/fake.js';
-import {HANDLERS} from '../src/domain/changes/registry.js';
+import {HANDLERS} from '../src/domain/engine/registry.js';
 import {runSeed} from './runSeed.js';
 
 // So many seeds reach even the rarest kind of change several times.

@@ -1,5 +1,5 @@
+import {isActiveManager} from '../src/domain/catalogue/roles.js';
 import {isEditable} from '../src/domain/orders/status.js';
-import {isActiveManager} from '../src/domain/staff/roles.js';
 import {
   selectAll,
   selectList,

@@ -1,10 +1,10 @@
-import {applyChange, makeChange} from '../src/domain/changes/apply.js';
+import {applyChange, makeChange} from '../src/domain/engine/apply.js';
 import {createFormat} from '../src/domain/format/index.js';
 import {
   countersAfter,
   FIRST_COUNTERS,
   nextNumbers,
-} from '../src/domain/numbering.js';
+} from '../src/domain/orders/numbering.js';
 import {isOpen} from '../src/domain/orders/status.js';
 import {resolveSettings} from '../src/domain/settings/values.js';
 import {movedStock} from '../src/domain/sync/stock.js';

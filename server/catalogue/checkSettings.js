@@ -2,6 +2,7 @@ import keyBy from 'lodash/keyBy.js';
 import memoize from 'lodash/memoize.js';
 import * as v from 'valibot';
 import {mergeList} from '../../src/domain/catalogue/edits.js';
+import {isActiveManager} from '../../src/domain/catalogue/roles.js';
 import {COURSE_NAMES, coursesAfter} from '../../src/domain/menu/courseList.js';
 import {SETTINGS} from '../../src/domain/settings/registry.js';
 import {keepingSetupValue} from '../../src/domain/settings/setupValues.js';
@@ -10,7 +11,6 @@ import {
   kindNamedBy,
   settingValue,
 } from '../../src/domain/settings/values.js';
-import {isActiveManager} from '../../src/domain/staff/roles.js';
 import {serverText} from '../../src/localization/server.js';
 import {fieldError} from '../http/errors.js';
 import {liveData} from '../records/queries.js';

@@ -1,4 +1,4 @@
-import {isActiveManager} from '../../src/domain/staff/roles.js';
+import {isActiveManager} from '../../src/domain/catalogue/roles.js';
 import {serverText} from '../../src/localization/server.js';
 import {ApiError} from '../http/errors.js';
 import {auditTrailWrites} from '../records/auditTrail.js';

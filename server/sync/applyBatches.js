@@ -1,5 +1,5 @@
-import {applyChange} from '../../src/domain/changes/apply.js';
-import {joinDoubledOrders} from '../../src/domain/conflicts/doubledTable.js';
+import {applyChange} from '../../src/domain/engine/apply.js';
+import {joinDoubledOrders} from '../../src/domain/engine/doubledTable.js';
 import {isId} from '../../src/domain/limits.js';
 import {movedStock} from '../../src/domain/sync/stock.js';
 import {serverText} from '../../src/localization/server.js';

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {totalRows} from 'domain/totalRows';
+import {totalRows} from 'domain/orders/totalRows';
 import {totalsText} from 'localization/totals';
 import {useFormat} from 'store/hooks';
 import Box from './Box';

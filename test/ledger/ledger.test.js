@@ -1,5 +1,5 @@
 import omit from 'lodash/omit.js';
-import {HANDLERS} from '../../src/domain/changes/registry.js';
+import {HANDLERS} from '../../src/domain/engine/registry.js';
 import {checkSequences} from './checkSequences.js';
 import {playSequence} from './sequence.js';
 

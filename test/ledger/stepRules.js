@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
-import {descendantsOf} from '../../src/domain/splits/family.js';
+import {descendantsOf} from '../../src/domain/orders/family.js';
 import {checkBill, checkLastRefund} from './billRules.js';
 
 function checkHistoryKept(before, after) {

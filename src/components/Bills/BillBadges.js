@@ -2,7 +2,7 @@ import {useSelector} from 'react-redux';
 import Badge from 'common/Badge';
 import OrderStatusBadge from 'common/OrderStatusBadge';
 import Row from 'common/Row';
-import {isStillKept} from 'domain/conflicts/resolveAttention';
+import {isStillKept} from 'domain/conflicts/keptPayments';
 import {billsText} from 'localization/bills';
 import {selectIsWaiting} from 'store/sync/selectors';
 

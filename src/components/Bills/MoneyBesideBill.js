@@ -4,10 +4,9 @@ import {
   DiscrepancyActions,
   KeptPaymentActions,
 } from 'components/Attention/MoneyActions';
-import {discrepancyEntryId} from 'domain/conflicts/discrepancies';
-import {paymentEntryId} from 'domain/conflicts/keptPayments';
-import {discrepanciesOf} from 'domain/conflicts/moneyMoved';
-import {isStillKept, isUnsettled} from 'domain/conflicts/resolveAttention';
+import {discrepancyEntryId, isUnsettled} from 'domain/conflicts/discrepancies';
+import {isStillKept, paymentEntryId} from 'domain/conflicts/keptPayments';
+import {discrepanciesOf} from 'domain/payments/amounts';
 import {attentionText, discrepancyText} from 'localization/attention';
 import {billsText} from 'localization/bills';
 import {useFormat, useRecord} from 'store/hooks';

@@ -6,11 +6,11 @@ import ChipRow from 'common/ChipRow';
 import Labelled from 'common/Labelled';
 import Sheet from 'common/Sheet';
 import {
-  ON_THE_HOUSE,
-  discountTarget,
   discountableCents,
+  discountTarget,
   offersDiscount,
-} from 'domain/discounts';
+  ON_THE_HOUSE,
+} from 'domain/orders/discounts';
 import {discountText} from 'localization/discount';
 import {QUIET} from 'store/changes/sagas';
 import {useFormat, usePerform, useRecord, useSetting} from 'store/hooks';

@@ -3,7 +3,7 @@ import Button from 'common/Button';
 import ChipRow from 'common/ChipRow';
 import Field from 'common/Field';
 import {useHardwareKeys} from 'common/useHardwareKeys';
-import {sizeError, withDiscount} from 'domain/discounts';
+import {sizeError, withDiscount} from 'domain/orders/discounts';
 import {priceOrder} from 'domain/pricing';
 import {discountText} from 'localization/discount';
 import {useFormat} from 'store/hooks';

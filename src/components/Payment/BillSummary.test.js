@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {ON_THE_HOUSE} from 'domain/discounts';
+import {ON_THE_HOUSE} from 'domain/orders/discounts';
 import {openDevice, openOutlet} from '../../../test/device.js';
 import {renderScreen} from '../../../test/renderScreen.js';
 import {orderSoup} from '../../../test/sales.js';

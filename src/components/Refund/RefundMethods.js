@@ -1,7 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 import ChipRow from 'common/ChipRow';
 import Labelled from 'common/Labelled';
-import {paidMethods} from 'domain/refunds/methods';
+import {paidMethods} from 'domain/payments/methods';
 import {refundText} from 'localization/refund';
 import {useList, useSetting} from 'store/hooks';
 

@@ -1,5 +1,5 @@
 import Text from 'common/Text';
-import {isActiveManager} from 'domain/staff/roles';
+import {isActiveManager} from 'domain/catalogue/roles';
 import {staffText} from 'localization/staff';
 import PinPad from './PinPad';
 import StaffTiles from './StaffTiles';

@@ -10,7 +10,7 @@ import Text from 'common/Text';
 import {useLayout} from 'common/useLayout';
 import {Sheet} from 'components/laterParts';
 import {isInUse} from 'domain/catalogue/records';
-import {isActiveManager} from 'domain/staff/roles';
+import {isActiveManager} from 'domain/catalogue/roles';
 import {staffText} from 'localization/staff';
 import {useFlow} from 'store/hooks';
 import {selectOutlet} from 'store/records/selectors';

@@ -1,12 +1,12 @@
 import cloneDeepWith from 'lodash/cloneDeepWith.js';
 import isEqual from 'lodash/isEqual.js';
-import mapValues from 'lodash/mapValues.js';
 import keyBy from 'lodash/keyBy.js';
+import mapValues from 'lodash/mapValues.js';
 import {catalogueText as text} from '../../localization/catalogue.js';
-import {chargesAtOpening} from '../charges.js';
 import {createFormat} from '../format/index.js';
 import {LIMITS} from '../limits.js';
 import {settingOf} from '../settings/registry.js';
+import {roundingRule} from '../settings/rounding.js';
 import {checkSetting, resolveSettings} from '../settings/values.js';
 import {problem} from './rules.js';
 
@@ -79,7 +79,7 @@ function settingMoved(record, outlet, {move, refuse}) {
 const orderMoved = (order, settings) => ({
   ...order,
   discount: order.discount?.type === 'amount' ? null : order.discount,
-  rounding: chargesAtOpening({setting: key => settings[key]}).rounding,
+  rounding: roundingRule(key => settings[key]),
 });
 
 /**

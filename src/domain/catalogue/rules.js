@@ -1,7 +1,7 @@
 import countBy from 'lodash/countBy.js';
 import {catalogueText as text} from '../../localization/catalogue.js';
-import {isActiveManager} from '../staff/roles.js';
 import {MAX_RECORDS} from './limits.js';
+import {isActiveManager} from './roles.js';
 
 // Each rule looks at a whole write and returns a problem, or nothing.
 // A write is {kind, world, kept, removed, before, after}: the records that it

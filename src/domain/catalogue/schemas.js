@@ -5,9 +5,9 @@ import {catalogueText as text} from '../../localization/catalogue.js';
 import {CURRENCIES} from '../format/currencies.js';
 import {checkValue, Counter, Id, Instant, wholeNumber} from '../limits.js';
 import {MAX_PIN_LENGTH, MIN_PIN_LENGTH} from '../staff/pin.js';
-import {ROLES} from '../staff/roles.js';
-import {Name, Price, PriceDelta, Rate, ReceiptText, flag} from './fields.js';
+import {flag, Name, Price, PriceDelta, Rate, ReceiptText} from './fields.js';
 import {CATALOGUE_LIMITS as LIMITS} from './limits.js';
+import {ROLES} from './roles.js';
 
 export const DEFAULT_SEATS = 4;
 

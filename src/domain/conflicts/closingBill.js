@@ -5,9 +5,9 @@ import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
-import {takeStock} from '../changes/ordering/stock.js';
-import {parseOrRefuse} from '../changes/refusal.js';
+import {wholeDishes} from '../orders/dishes.js';
 import {withLinesAdded} from '../orders/lines.js';
+import {linesBeyond} from '../orders/origins.js';
 import {ClosingBillSchema} from '../orders/schema.js';
 import {
   balanceCents,
@@ -15,8 +15,8 @@ import {
   isAmendable,
   isOpen,
 } from '../orders/status.js';
+import {takeStock} from '../orders/stock.js';
 import {isSameData} from '../sameData.js';
-import {wholeDishes} from '../splits/dishes.js';
 import {billedLines, isBilled} from '../totals.js';
 import {itemsOf, raiseAttention} from './attention.js';
 import {followOnBill, reportFollowOn} from './followOn.js';
@@ -27,7 +27,6 @@ import {
 } from './keptPayments.js';
 import {checkClosingBill} from './kitchenTickets.js';
 import {reclaim} from './reclaim.js';
-import {linesBeyond} from './units.js';
 import {unknownOrder} from './unknownOrder.js';
 
 const CHARGES = [
@@ -125,7 +124,7 @@ function linesAsShown(tx, current, bill, reclaimedLines) {
 
 /** The order with the contents that the guest saw, and the saved follow-on bill if it needs one. */
 function adoptContents(tx, current, isSeenPayment) {
-  const bill = parseOrRefuse(ClosingBillSchema, tx.change.bill);
+  const bill = tx.parse(ClosingBillSchema, tx.change.bill);
   const reclaimed = reclaim(tx, current, bill, isSeenPayment);
   const unseen = linesBeyond(current.lines, billedLines(bill));
   reportUnseenEdits(tx, current, bill, reclaimed.lines);

@@ -1,5 +1,5 @@
 import {createTill} from '../../../test/till.js';
-import {joinDoubledOrders} from './doubledTable.js';
+import {joinDoubledOrders} from '../engine/doubledTable.js';
 
 const orderId = 'o';
 const add = (till, productId, more) =>

@@ -1,12 +1,12 @@
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
+import {unitsOf} from '../orders/origins.js';
 import {relatedOrders} from '../orders/related.js';
 import {paidCents} from '../orders/status.js';
 import {refundedCents} from '../payments/records.js';
 import {billedLines} from '../totals.js';
 import {raiseAttention} from './attention.js';
 import {holderOf} from './holder.js';
-import {unitsOf} from './units.js';
 
 // Two changes can each be right, and add up to what neither device meant. So a change carries a
 // tally of how it left the bill, and the manager hears if it comes out otherwise.

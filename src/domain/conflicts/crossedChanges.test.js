@@ -1,5 +1,5 @@
 import {BILL, pay, tillWith} from '../../../test/bills.js';
-import {joinDoubledOrders} from './doubledTable.js';
+import {joinDoubledOrders} from '../engine/doubledTable.js';
 
 const send = till => till.make('kitchen.send', BILL);
 const payCash = till => pay(till, BILL.orderId, 'cash');

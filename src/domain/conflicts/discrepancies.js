@@ -1,16 +1,16 @@
 import sumBy from 'lodash/sumBy.js';
 import {holdsMoney} from '../orders/status.js';
-import {refundMethod} from '../refunds/index.js';
-import {raiseAttention} from './attention.js';
-import {entryNamed, holderOf, wasMadeOnDevice} from './holder.js';
 import {
   amountBy,
   discrepanciesOf,
-  moneyMoved,
   netted,
   reversed,
   wholeCents,
-} from './moneyMoved.js';
+} from '../payments/amounts.js';
+import {refundMethod} from '../refunds/index.js';
+import {raiseAttention} from './attention.js';
+import {entryNamed, holderOf, wasMadeOnDevice} from './holder.js';
+import {moneyMoved} from './moneyMoved.js';
 
 export const discrepancyEntryId = ({id}) => `discrepancy:${id}`;
 
@@ -63,7 +63,7 @@ function inferredPayout(tx, booked) {
   }
   const named =
     methodId &&
-    refundMethod(order, methodId, tx.held('paymentMethod', methodId));
+    refundMethod(order, methodId, tx.deviceCopy('paymentMethod', methodId));
   const payments = entry
     ? order.overpayments.filter(({id}) => id === entry.paymentId)
     : [...order.payments, ...order.overpayments].filter(holdsMoney);
@@ -83,3 +83,5 @@ export function keepUnbookedMoney(tx, refusal) {
     : inferredPayout(tx, booked);
   return keepDiscrepancy(tx, unbooked);
 }
+
+export const isUnsettled = ({recovered, withdrawn}) => !recovered && !withdrawn;

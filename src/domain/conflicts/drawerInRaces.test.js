@@ -2,11 +2,11 @@ import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 import {tillWith} from '../../../test/bills.js';
 import {createRandom} from '../../../test/random.js';
+import {discrepanciesOf} from '../payments/amounts.js';
 import {figuresOfDay} from '../reports/days.js';
 import {rowsOf} from '../reports/figures.js';
 import {discrepancyEntryId} from './discrepancies.js';
 import {paymentEntryId} from './keptPayments.js';
-import {discrepanciesOf} from './moneyMoved.js';
 
 const METHODS = ['cash', 'card'];
 const AGREED = {confirmed: ['handBack', 'largeChange', 'otherCharges']};

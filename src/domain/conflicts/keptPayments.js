@@ -1,4 +1,5 @@
 import pick from 'lodash/pick.js';
+import {holdsMoney} from '../orders/status.js';
 import {closeAttention, raiseAttention} from './attention.js';
 
 export const paymentEntryId = payment => `payment:${payment.id}`;
@@ -36,3 +37,5 @@ export function withdrawOverpayment(tx, payment, resolution = 'applied') {
     closeAttention(tx, entry, resolution);
   }
 }
+
+export const isStillKept = payment => !payment.returned && holdsMoney(payment);

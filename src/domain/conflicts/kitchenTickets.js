@@ -7,11 +7,11 @@ import {
   isUnsent,
   unitCount,
 } from '../orders/lines.js';
+import {linesBeyond} from '../orders/origins.js';
 import {relatedOrders} from '../orders/related.js';
 import {isAmendable} from '../orders/status.js';
 import {billedLines} from '../totals.js';
 import {itemsOf, raiseAttention} from './attention.js';
-import {linesBeyond} from './units.js';
 
 // A ticket is printed before the server hears of it, and cannot be called back. Where it turns
 // out to differ from the order, only a person can put the kitchen right.

@@ -1,10 +1,10 @@
 import partition from 'lodash/partition.js';
 import union from 'lodash/union.js';
 import {conflictText} from '../../localization/conflicts.js';
-import {isEditable} from '../orders/status.js';
+import {takeUnits, unitsBeyond} from '../orders/origins.js';
 import {relatedOrders} from '../orders/related.js';
+import {isEditable} from '../orders/status.js';
 import {isBilled} from '../totals.js';
-import {takeUnits, unitsBeyond} from './units.js';
 
 function missingUnits(current, bill) {
   const [billed, voided] = partition(current.lines, isBilled);

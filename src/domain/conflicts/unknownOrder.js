@@ -1,4 +1,4 @@
-import {chargesAtOpening, withServiceRate} from '../charges.js';
+import {chargesAtOpening, withServiceRate} from '../orders/charges.js';
 import {blankOrder} from '../orders/status.js';
 
 /**

@@ -1,5 +1,5 @@
 import uniq from 'lodash/uniq.js';
-import {discrepanciesOf} from '../conflicts/moneyMoved.js';
+import {discrepanciesOf} from '../payments/amounts.js';
 
 // A bill is found by exact keys, so that the server can answer from an index.
 const RECEIPT_NUMBER = /^([a-z]*)0*(\d+)$/;

@@ -1,9 +1,9 @@
 import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
 import {discountText} from '../../localization/discount.js';
-import {isOnTheHouse} from '../discounts.js';
 import {dishName, namedOptions} from '../menu/naming.js';
 import {quantityOf} from '../splits/quantity.js';
+import {isOnTheHouse} from './discounts.js';
 
 const FINEST_SHOWN = 50;
 

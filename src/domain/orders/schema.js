@@ -1,7 +1,13 @@
 import * as v from 'valibot';
-import {LEFT_BY_RACES} from '../conflicts/schema.js';
-import {Cents, Counter, Id, Instant, LIMITS, wholeNumber} from '../limits.js';
-import {canBeReported} from '../reports/days.js';
+import {
+  Cents,
+  Counter,
+  Id,
+  Instant,
+  LIMITS,
+  listUpTo,
+  wholeNumber,
+} from '../limits.js';
 import {
   Day,
   Discount,
@@ -58,6 +64,16 @@ const CONTENTS = {
 /** An open bill as its device held it when it settled it. Its totals are never read. */
 export const ClosingBillSchema = v.looseObject(CONTENTS);
 
+export const Amounts = listUpTo(
+  2 * LIMITS.paymentsPerOrder,
+  v.object({
+    methodId: Id,
+    methodName: Text,
+    isCash: v.boolean(),
+    amountCents: wholeNumber(-LIMITS.amountCents, LIMITS.amountCents),
+  }),
+);
+
 const Payment = v.looseObject({
   id: Id,
   methodId: Id,
@@ -80,7 +96,8 @@ const Totals = v.looseObject({
   lines: v.array(v.looseObject({id: Id, grossCents: Cents, taxes: TaxAmounts})),
 });
 
-const StoredOrder = v.looseObject({
+/** An order that the server once confirmed, given back to it after a restore. */
+export const StoredOrderSchema = v.looseObject({
   ...CONTENTS,
   status: v.picklist([
     'open',
@@ -101,13 +118,21 @@ const StoredOrder = v.looseObject({
   refunds: listOf(
     v.looseObject({id: Id, amountCents: Cents, by: Stamp, totals: Totals}),
   ),
-  ...LEFT_BY_RACES,
+  discrepancies: v.optional(
+    listOf(
+      v.looseObject({
+        id: Id,
+        amounts: Amounts,
+        by: Stamp,
+        recovered: v.nullable(Stamp),
+        withdrawn: v.nullable(Stamp),
+      }),
+    ),
+  ),
+  otherReceiptNumbers: v.optional(listOf(Text)),
   receiptNumber: v.nullable(Text),
   closed: v.nullable(Stamp),
   voidedBy: v.nullable(Stamp),
   closedAt: v.nullable(Instant),
   seen: v.record(Id, Counter),
 });
-
-/** An order that the server once confirmed, given back to it after a restore. */
-export const StoredOrderSchema = v.pipe(StoredOrder, v.check(canBeReported));

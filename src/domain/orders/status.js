@@ -1,5 +1,4 @@
 import sumBy from 'lodash/sumBy.js';
-import {issuingStamp} from '../changes/issuing.js';
 
 const OPEN_STATUSES = ['open', 'sent', 'billing'];
 
@@ -87,19 +86,5 @@ export function blankOrder(tx, fields) {
     updatedAt: at,
     seen: {},
     ...fields,
-  };
-}
-
-/** A bill that closes again keeps its number and the day of its first closing. */
-export function closedOrder(tx, order) {
-  const closed = order.closed ?? issuingStamp(tx);
-  return {
-    ...order,
-    status: 'paid',
-    isSettling: false,
-    closed,
-    closedAt: closed.at,
-    day: closed.day,
-    receiptNumber: order.receiptNumber ?? tx.takeReceiptNumber(),
   };
 }

@@ -1,5 +1,5 @@
+import {payableBillsOf, rootOf} from '../orders/family.js';
 import {isOpen} from '../orders/status.js';
-import {payableBillsOf, rootOf} from '../splits/family.js';
 
 /** All the parts of the split that a bill belongs to; none if it was never split. */
 export const partsAround = (order, getOrder) =>

@@ -4,7 +4,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import {payingText} from '../../localization/paying.js';
 import {daysBetween} from '../calendar.js';
 import {paidCents} from '../orders/status.js';
-import {payoutsAsPaid} from '../refunds/methods.js';
+import {payoutsAsPaid} from './methods.js';
 
 /** A payment is cancelled by editing its amount to 0. */
 export const isCancelled = payment =>

@@ -5,9 +5,9 @@ import {totalsText} from '../../localization/totals.js';
 import {guestsOnBill} from '../orders/guests.js';
 import {orderTitle} from '../orders/names.js';
 import {balanceCents, hasPayments, isOpen} from '../orders/status.js';
+import {totalRows} from '../orders/totalRows.js';
 import {handBack, standingPayments} from '../payments/records.js';
 import {tipSuggestions} from '../payments/suggestions.js';
-import {totalRows} from '../totalRows.js';
 import {centred, detail, heading, textRow} from './document.js';
 
 export function outletRows({outlet, settings}) {

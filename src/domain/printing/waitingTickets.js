@@ -1,13 +1,13 @@
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
-import {ownLines} from '../changes/paying/voidedFood.js';
-import {linesBeyond} from '../conflicts/units.js';
+import {ownLines} from '../orders/dishes.js';
+import {descendantsOf, payableBillsOf, rootOf} from '../orders/family.js';
 import {instructionsOf, unitCount} from '../orders/lines.js';
 import {isSamePlace} from '../orders/names.js';
+import {linesBeyond} from '../orders/origins.js';
 import {relatedOrders} from '../orders/related.js';
 import {isAmendable} from '../orders/status.js';
-import {descendantsOf, payableBillsOf, rootOf} from '../splits/family.js';
 import {billedLines} from '../totals.js';
 import {ticketPart, withTicket} from './jobs.js';
 

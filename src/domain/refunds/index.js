@@ -2,10 +2,10 @@ import {refundText} from '../../localization/refund.js';
 import {daysBetween} from '../calendar.js';
 import {isInUse} from '../catalogue/records.js';
 import {wasSplit} from '../orders/status.js';
+import {paidMethods, payoutsAsPaid} from '../payments/methods.js';
 import {shareByAmounts} from '../splits/figures.js';
 import {addUp, billedLines, roundedTo} from '../totals.js';
 import {figuresOfAmount, figuresOfLines} from './figures.js';
-import {paidMethods, payoutsAsPaid} from './methods.js';
 import {refundableCents} from './remaining.js';
 
 /** Why this bill cannot be refunded on that business day, if it cannot. */

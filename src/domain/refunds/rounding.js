@@ -1,8 +1,8 @@
 import last from 'lodash/last.js';
 import sumBy from 'lodash/sumBy.js';
 import {roundToStep} from '../money.js';
+import {paidMethods, payoutsAsPaid} from '../payments/methods.js';
 import {billRounding} from '../totals.js';
-import {paidMethods, payoutsAsPaid} from './methods.js';
 import {refundableCents} from './remaining.js';
 
 /** Rounds the part of a refund that goes back in cash, but not past what cash brought in. */

@@ -1,4 +1,4 @@
-import {replayOwnChange} from '../changes/apply.js';
+import {replayOwnChange} from '../engine/apply.js';
 import {isOpen} from '../orders/status.js';
 import {movedStock} from './stock.js';
 

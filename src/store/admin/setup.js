@@ -1,10 +1,10 @@
 import currencyByCountry from 'country-to-currency';
 import {call, getContext, put} from 'redux-saga/effects';
+import {isActiveManager} from 'domain/catalogue/roles';
 import {setupWrites} from 'domain/catalogue/setupPlan';
 import {CURRENCIES} from 'domain/format/currencies';
 import {regionFromDevice} from 'domain/settings/values';
 import {hashPin} from 'domain/staff/pin';
-import {isActiveManager} from 'domain/staff/roles';
 import {setupText} from 'localization/setup';
 import {reportFault} from 'store/context';
 import {outletStore} from 'store/local/sagas';

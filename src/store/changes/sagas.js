@@ -1,8 +1,8 @@
 import difference from 'lodash/difference';
 import {all, call, fork, join, put, select} from 'redux-saga/effects';
-import {makeChange} from 'domain/changes/apply';
-import {HANDLERS} from 'domain/changes/registry';
-import {countersAfter, nextNumbers} from 'domain/numbering';
+import {makeChange} from 'domain/engine/apply';
+import {HANDLERS} from 'domain/engine/registry';
+import {countersAfter, nextNumbers} from 'domain/orders/numbering';
 import {watchingBills} from 'domain/sync/missingBills';
 import {overlaid} from 'domain/sync/overlay';
 import {billsText} from 'localization/bills';

@@ -4,9 +4,9 @@ import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import {nextToFire} from 'domain/orders/courses';
+import {payableBillsOf, rootOf} from 'domain/orders/family';
 import {balanceCents, isEditable, isOpen} from 'domain/orders/status';
 import {billsByTable, holdsTable, tableSummary} from 'domain/orders/tables';
-import {payableBillsOf, rootOf} from 'domain/splits/family';
 import {
   selectCourses,
   selectList,

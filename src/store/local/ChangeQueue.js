@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import {FIRST_COUNTERS} from 'domain/numbering';
+import {FIRST_COUNTERS} from 'domain/orders/numbering';
 
 const NOTHING_MADE = {number: 0, counters: FIRST_COUNTERS};
 

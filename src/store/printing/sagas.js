@@ -1,9 +1,9 @@
 import {call, getContext, select, takeEvery} from 'redux-saga/effects';
+import {descendantsOf} from 'domain/orders/family';
 import {isOpen} from 'domain/orders/status';
 import {addressOf, jobOf, PAPERS, receiptJob} from 'domain/printing/jobs';
 import {preBillOf, receiptOf, refundSlipOf} from 'domain/printing/receipts';
 import {testPageOf} from 'domain/printing/samples';
-import {descendantsOf} from 'domain/splits/family';
 import {printingText} from 'localization/printing';
 import {perform} from 'store/changes/sagas';
 import {reportFault} from 'store/context';

@@ -1,6 +1,6 @@
 import {call, put, select} from 'redux-saga/effects';
 import {DAY_MS} from 'domain/calendar';
-import {bestSellerIds, POPULAR_DAYS} from 'domain/menu/listing';
+import {bestSellerIds, POPULAR_DAYS} from 'domain/history/bestSellers';
 import {opensSheet} from 'domain/menu/modifiers';
 import {orderingText} from 'localization/ordering';
 import {registerText} from 'localization/register';

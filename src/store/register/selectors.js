@@ -6,11 +6,11 @@ import uniq from 'lodash/uniq';
 import {offeredCourses} from 'domain/menu/courseList';
 import {cartRows} from 'domain/orders/cart';
 import {courseOf, isNew, nextToFire, planSend} from 'domain/orders/courses';
+import {descendantsOf, rootOf} from 'domain/orders/family';
 import {lastRound, orderedCounts, unitCount} from 'domain/orders/lines';
 import {orderTitle} from 'domain/orders/names';
 import {isAmendable, isEditable, isOpen, paidCents} from 'domain/orders/status';
 import {offersTakeaway} from 'domain/orders/tables';
-import {descendantsOf, rootOf} from 'domain/splits/family';
 import {byShare, sharedQtyOf} from 'domain/splits/shares';
 import {isBilled} from 'domain/totals';
 import {

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {isInUse} from 'domain/catalogue/records';
-import {isActiveManager} from 'domain/staff/roles';
+import {isActiveManager} from 'domain/catalogue/roles';
 import {selectList, selectRecord} from 'store/records/selectors';
 
 const selectSession = state => state.session;

@@ -1,6 +1,6 @@
 import {call, select} from 'redux-saga/effects';
+import {splitObstacle} from 'domain/orders/family';
 import {wasSplit} from 'domain/orders/status';
-import {splitObstacle} from 'domain/splits/family';
 import {perform, performUntilShown} from 'store/changes/sagas';
 import {goTo} from 'store/navigation/sagas';
 import {startPayment} from 'store/payment/sagas';

@@ -1,5 +1,5 @@
+import {rootOf, undoObstacle} from 'domain/orders/family';
 import {nextOpenPart, partsAround} from 'domain/payments/parts';
-import {rootOf, undoObstacle} from 'domain/splits/family';
 import {selectOrder} from 'store/records/selectors';
 
 export function selectSplitRoot(state, orderId) {

@@ -1,5 +1,5 @@
 import {call} from 'redux-saga/effects';
-import {madeAtSeq} from 'domain/conflicts/restoreRecord';
+import {madeAtSeq} from 'domain/changes/restoring/restoreRecord';
 import {keyOf} from 'domain/sync/replica';
 import {newId, now} from 'store/context';
 import {request} from 'store/session/request';

@@ -1,5 +1,5 @@
-import {ON_THE_HOUSE} from '../../../src/domain/discounts.js';
 import {isHeld, isNew} from '../../../src/domain/orders/courses.js';
+import {ON_THE_HOUSE} from '../../../src/domain/orders/discounts.js';
 import {isSent, isUnsent} from '../../../src/domain/orders/lines.js';
 import {isOpen} from '../../../src/domain/orders/status.js';
 import {isBilled} from '../../../src/domain/totals.js';

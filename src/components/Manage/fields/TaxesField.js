@@ -1,7 +1,7 @@
 import {useController} from 'react-hook-form';
 import Button from 'common/Button';
 import Picker from 'common/Picker';
-import {withRate} from 'domain/totalRows';
+import {withRate} from 'domain/orders/totalRows';
 import {manageText} from 'localization/manage';
 import {useFormat, useList} from 'store/hooks';
 

@@ -4,7 +4,7 @@ import FormField from 'common/form/FormField';
 import FormToggle from 'common/form/FormToggle';
 import {startingTaxIds} from 'domain/catalogue/records';
 import {orBlank, readTypedRecord} from 'domain/catalogue/typedRecord';
-import {withRate} from 'domain/totalRows';
+import {withRate} from 'domain/orders/totalRows';
 import {dotted} from 'localization/common';
 import {manageText} from 'localization/manage';
 import {useFormat, useSetting} from 'store/hooks';

@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 import Button from 'common/Button';
 import Row from 'common/Row';
 import Text from 'common/Text';
-import {offersDiscount} from 'domain/discounts';
+import {offersDiscount} from 'domain/orders/discounts';
 import {quantityText} from 'domain/orders/lineText';
 import {registerText} from 'localization/register';
 import {splitText} from 'localization/split';

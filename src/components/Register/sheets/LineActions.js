@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from 'common/Button';
 import Row from 'common/Row';
-import {offersDiscount} from 'domain/discounts';
+import {offersDiscount} from 'domain/orders/discounts';
 import {registerText} from 'localization/register';
 import {useFlow, useRecord} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {chargesText} from '../../../localization/charges.js';
-import {withServiceRate} from '../../charges.js';
 import {Id, Note} from '../../limits.js';
+import {withServiceRate} from '../../orders/charges.js';
 import {orderToChange} from '../ordering/guards.js';
 
 export const waiveService = {

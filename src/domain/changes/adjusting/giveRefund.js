@@ -5,7 +5,7 @@ import {Cents, Id, Qty, Reason} from '../../limits.js';
 import {listOfLines} from '../../orders/lineSchema.js';
 import {planRefund, refundMethod, refundObstacle} from '../../refunds/index.js';
 import {wholeUnits} from '../../splits/quantity.js';
-import {issuingStamp} from '../issuing.js';
+import {issuingStamp} from '../paying/issuing.js';
 
 const Lines = v.pipe(
   listOfLines(v.object({lineId: Id, qty: Qty})),
@@ -45,7 +45,7 @@ function refundableOrder(tx, {orderId, refundId}) {
 function plannedRefunds(tx, order, {methodId, ...request}) {
   const method =
     methodId &&
-    refundMethod(order, methodId, tx.held('paymentMethod', methodId));
+    refundMethod(order, methodId, tx.deviceCopy('paymentMethod', methodId));
   if (methodId && !method) {
     tx.refuse('methodUnknown', refundText.methodUnknown);
   }
@@ -59,7 +59,7 @@ function plannedRefunds(tx, order, {methodId, ...request}) {
   }
   // A refund on another device can change what the same items come to. The money
   // has left the drawer by then, so the amount is what stands.
-  tx.pin('givenCents', () => sumBy(refunds, 'amountCents'));
+  tx.decide('givenCents', () => sumBy(refunds, 'amountCents'));
   return refunds;
 }
 

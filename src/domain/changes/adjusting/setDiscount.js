@@ -1,13 +1,16 @@
 import * as v from 'valibot';
 import {discountText} from '../../../localization/discount.js';
-import {checkDiscountLimit, requireDiscountApproval} from '../../charges.js';
-import {isOnTheHouse, sizeError, withDiscount} from '../../discounts.js';
 import {Id, LIMITS, Reason, wholeNumber} from '../../limits.js';
 import {basisPoints} from '../../money.js';
+import {
+  checkDiscountLimit,
+  requireDiscountApproval,
+} from '../../orders/charges.js';
+import {isOnTheHouse, sizeError, withDiscount} from '../../orders/discounts.js';
 import {discountParts} from '../../orders/lines.js';
 import {billToAmend} from '../ordering/guards.js';
 import {findPieces, linesIn, SeenLine, toReprice} from '../ordering/pieces.js';
-import {checkSplitStands} from '../splitting/guards.js';
+import {checkSplitStands} from '../ordering/splitGuards.js';
 
 const Percent = v.pipe(
   v.number(discountText.badPercent),

@@ -1,6 +1,6 @@
 import {BILL, outcomeOf, pay, tillWith} from '../../../../test/bills.js';
 import {settingEffect} from '../../../../test/settingEffect.js';
-import {ON_THE_HOUSE} from '../../discounts.js';
+import {ON_THE_HOUSE} from '../../orders/discounts.js';
 
 const pct = value => ({discount: {type: 'pct', value}});
 const amount = value => ({discount: {type: 'amount', value}});

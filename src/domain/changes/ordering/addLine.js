@@ -1,14 +1,14 @@
 import * as v from 'valibot';
 import {orderingText} from '../../../localization/ordering.js';
-import {checkDiscountLimit} from '../../charges.js';
 import {Counter, Id, LIMITS, Qty} from '../../limits.js';
+import {checkDiscountLimit} from '../../orders/charges.js';
 import {isCourseHeld} from '../../orders/courses.js';
 import {canJoin, withLinesChanged} from '../../orders/lines.js';
+import {takeStock} from '../../orders/stock.js';
 import {billToAmend} from './guards.js';
 import {seatOnHeir, withGuestOn} from './lateSeats.js';
 import {CHOICES, outletCourses, taxesFor} from './lineParts.js';
 import {LineCopy, OffMenuItem, orderedItem} from './newLine.js';
-import {takeStock} from './stock.js';
 
 const hasRoomFor = item => line =>
   canJoin(line, item) && line.qty + item.qty <= LIMITS.qty;
@@ -76,7 +76,7 @@ export const addLine = {
     item.seat = seatOnHeir(tx, payload.orderId, item.seat);
     const order = withGuestOn(named, item.seat);
     const candidates = order.lines.filter(hasRoomFor(item));
-    const joins = tx.pin('joins', () =>
+    const joins = tx.decide('joins', () =>
       chooseJoin(tx, candidates, payload.moreOf),
     );
     const joined =

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import {orderingText} from '../../../localization/ordering.js';
 import {Price} from '../../catalogue/fields.js';
-import {checkDiscountLimit} from '../../charges.js';
 import {reportChangedDishes} from '../../conflicts/kitchenTickets.js';
 import {Id} from '../../limits.js';
+import {checkDiscountLimit} from '../../orders/charges.js';
 import {isCourseHeld} from '../../orders/courses.js';
 import {
   instructionsOf,
@@ -11,20 +11,20 @@ import {
   withoutLines,
 } from '../../orders/lines.js';
 import {isAmendable} from '../../orders/status.js';
-import {checkOwnDish} from '../splitting/guards.js';
 import {billToAmend, checkUnsent} from './guards.js';
 import {seatOnHeir, withGuestOn} from './lateSeats.js';
 import {
   CHOICES,
   courseFor,
-  heldProduct,
   modifiersFor,
   noteFor,
   outletCourses,
+  productCopy,
   seatFor,
 } from './lineParts.js';
 import {findPieces, linesIn, SeenLine, toReprice} from './pieces.js';
 import {tellOfSeats} from './redirect.js';
+import {checkOwnDish} from './splitGuards.js';
 
 const TARGET = {orderId: Id, lineId: Id, seen: v.optional(SeenLine)};
 
@@ -36,7 +36,7 @@ function courseFields(tx, others, course) {
 function dishFields(tx, {order, lines}, {optionIds, note, course}) {
   const [{productId}] = lines;
   return {
-    ...(optionIds && modifiersFor(tx, heldProduct(tx, productId), optionIds)),
+    ...(optionIds && modifiersFor(tx, productCopy(tx, productId), optionIds)),
     ...(note !== undefined && {note: noteFor(tx, note)}),
     ...(course !== undefined &&
       courseFields(tx, withoutLines(order, lines), course)),

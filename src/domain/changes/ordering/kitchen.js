@@ -11,7 +11,7 @@ import {listOfLines} from '../../orders/lineSchema.js';
 import {isAmendable, isEditable} from '../../orders/status.js';
 import {billToAmend} from './guards.js';
 import {outletCourses} from './lineParts.js';
-import {markSent, pinTicket, Ticket} from './ticket.js';
+import {decideTicket, markSent, Ticket} from './ticket.js';
 
 /** What sending keeps in a payload. A change that can settle a bill declares these too. */
 export const SEND_FIELDS = {
@@ -46,7 +46,7 @@ function send(tx, order, chooseLines, type) {
   if (!tx.setting('kitchen.enabled')) {
     tx.refuse('notAllowed', orderingText.kitchenOff);
   }
-  const ticket = pinTicket(tx, chooseLines);
+  const ticket = decideTicket(tx, chooseLines);
   if (ticket.length === 0) {
     tx.refuse('nothingToSend', orderingText.nothingToSend);
   }
@@ -62,7 +62,7 @@ export const sendToKitchen = {
   apply(tx, {orderId}) {
     const order = orderToSend(tx, orderId);
     const {toSend, toHold} = planSend(order, outletCourses(tx));
-    const holds = tx.pin('holds', () => toHold.map(({id}) => id));
+    const holds = tx.decide('holds', () => toHold.map(({id}) => id));
     send(tx, order, () => toSend, 'kitchen.sent');
 
     const sent = tx.order(order.id);
@@ -107,7 +107,7 @@ export function prepareToSettle(tx, order) {
 export function sendOnPayment(tx, order) {
   const ticket =
     ruleBeforePay(tx) === 'send on payment'
-      ? pinTicket(tx, () => order.lines.filter(awaitsKitchen))
+      ? decideTicket(tx, () => order.lines.filter(awaitsKitchen))
       : [];
   if (ticket.length === 0) {
     return order;

@@ -1,4 +1,4 @@
-import {withServiceRate} from '../../charges.js';
+import {withServiceRate} from '../../orders/charges.js';
 import {seatsAfter} from '../../orders/seats.js';
 import {isEditable} from '../../orders/status.js';
 

@@ -27,13 +27,13 @@ export const CHOICES = {
   courseId: v.nullish(Note),
 };
 
-export const heldProduct = (tx, productId) =>
-  (productId && tx.held('product', productId)) ||
+export const productCopy = (tx, productId) =>
+  (productId && tx.deviceCopy('product', productId)) ||
   tx.refuse('productMissing', orderingText.productMissing);
 
 /** A line's `modifiers`, and its `groupNames` if it needs any. */
 export function modifiersFor(tx, product, optionIds = []) {
-  const groups = groupsOf(product, id => tx.held('modifierGroup', id));
+  const groups = groupsOf(product, id => tx.deviceCopy('modifierGroup', id));
   const problem = selectionProblem(groups, optionIds);
   return problem
     ? tx.refuse('modifiers', problem)
@@ -61,7 +61,7 @@ export function courseFor(tx, course) {
   if (!courseName) {
     return {course: null, courseName: null, courseId: null};
   }
-  const courseId = tx.pin(
+  const courseId = tx.decide(
     'courseId',
     () => courseNamed(outletCourses(tx), courseName)?.id ?? courseName,
   );
@@ -71,7 +71,9 @@ export function courseFor(tx, course) {
 export function taxesFor(tx, order, line) {
   const instead =
     order.type === 'takeaway'
-      ? takeawayTaxes(tx.setting('tax.takeaway'), id => tx.held('tax', id))
+      ? takeawayTaxes(tx.setting('tax.takeaway'), id =>
+          tx.deviceCopy('tax', id),
+        )
       : undefined;
   return instead ?? line.ownTaxes;
 }

@@ -1,8 +1,8 @@
 import partition from 'lodash/partition.js';
 import * as v from 'valibot';
 import {orderingText} from '../../../localization/ordering.js';
-import {checkDiscountLimit, withServiceRate} from '../../charges.js';
 import {Id, LIMITS} from '../../limits.js';
+import {checkDiscountLimit, withServiceRate} from '../../orders/charges.js';
 import {reseated, seatsAfter, seatsUsed} from '../../orders/seats.js';
 import {hasPayments, wasSplit} from '../../orders/status.js';
 import {guestsAt} from '../../orders/tables.js';

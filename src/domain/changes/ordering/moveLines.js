@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {orderingText} from '../../../localization/ordering.js';
-import {checkDiscountLimit} from '../../charges.js';
 import {Id, Qty} from '../../limits.js';
+import {checkDiscountLimit} from '../../orders/charges.js';
 import {listOfLines} from '../../orders/lineSchema.js';
 import {seatsFreeAt, seatsFromOne, seatsUsed} from '../../orders/seats.js';
 import {isEditable} from '../../orders/status.js';
@@ -38,7 +38,7 @@ function newReceiver(tx, source, id, tableId, lines) {
 /** The table's open order, or a new one if it has none that can still take lines. */
 function receiver(tx, source, tableId, lines) {
   const newId = tx.derivedId('order');
-  const id = tx.pin('intoOrderId', () => {
+  const id = tx.decide('intoOrderId', () => {
     const isOther = order => isEditable(order) && order.id !== source.id;
     return (tableId && billsAt(tx, tableId).find(isOther)?.id) ?? newId;
   });
@@ -63,7 +63,7 @@ export const moveLines = {
   }),
   apply(tx, {orderId, tableId, lines: chosen}) {
     const named = orderToChange(tx, orderId);
-    const units = tx.pin('units', () =>
+    const units = tx.decide('units', () =>
       chosen.map(({lineId, qty}) =>
         unitsOfLine(tx, lineOn(tx, named, lineId), qty),
       ),

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import {withServiceRate} from '../../charges.js';
 import {Id} from '../../limits.js';
+import {withServiceRate} from '../../orders/charges.js';
 import {wasSplit} from '../../orders/status.js';
 import {guestsAt} from '../../orders/tables.js';
 import {allowMove, linesFor} from './arrivals.js';

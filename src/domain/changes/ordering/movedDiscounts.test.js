@@ -1,6 +1,6 @@
 import {BILL, tillWith} from '../../../../test/bills.js';
 import {add, change, totalOf} from '../../../../test/ordering.js';
-import {joinDoubledOrders} from '../../conflicts/doubledTable.js';
+import {joinDoubledOrders} from '../../engine/doubledTable.js';
 
 const OTHER = {orderId: 'other'};
 const TEN_OFF = {discount: {type: 'pct', value: 10}};

@@ -13,7 +13,7 @@ import {
   ticketsOf,
   tillWithSent,
 } from '../../../../test/ordering.js';
-import {joinDoubledOrders} from '../../conflicts/doubledTable.js';
+import {joinDoubledOrders} from '../../engine/doubledTable.js';
 import {countedGuests} from '../../orders/guests.js';
 import {billsByTable, tableSummary} from '../../orders/tables.js';
 import {preBillOf} from '../../printing/receipts.js';

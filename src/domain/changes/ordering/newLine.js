@@ -11,9 +11,9 @@ import {lineOn} from './guards.js';
 import {
   CHOICES,
   courseFor,
-  heldProduct,
   modifiersFor,
   noteFor,
+  productCopy,
   seatFor,
 } from './lineParts.js';
 
@@ -49,15 +49,15 @@ const priced = (tx, {name, priceCents, taxIds}) => ({
   name,
   unitPriceCents: priceCents,
   menuPriceCents: priceCents,
-  ownTaxes: copyTaxes(uniq(taxIds), id => tx.held('tax', id)),
+  ownTaxes: copyTaxes(uniq(taxIds), id => tx.deviceCopy('tax', id)),
 });
 
 function fromMenu(tx, {productId, optionIds}) {
-  const product = heldProduct(tx, productId);
+  const product = productCopy(tx, productId);
   return {
     productId,
     categoryId: product.categoryId,
-    categoryName: tx.held('category', product.categoryId)?.name ?? '',
+    categoryName: tx.deviceCopy('category', product.categoryId)?.name ?? '',
     ...modifiersFor(tx, product, optionIds),
     ...priced(tx, product),
   };
@@ -92,7 +92,7 @@ function sameAgain(tx, line) {
 /** What `line.add` orders, as a `LineCopy`. */
 export function orderedItem(tx, order, payload) {
   if (payload.copy || payload.moreOf) {
-    return tx.pin('copy', () =>
+    return tx.decide('copy', () =>
       sameAgain(tx, lineOn(tx, order, payload.moreOf)),
     );
   }

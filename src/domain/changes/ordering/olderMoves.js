@@ -1,7 +1,7 @@
 import keyBy from 'lodash/keyBy.js';
 import * as v from 'valibot';
-import {withServiceRate} from '../../charges.js';
 import {LIMITS} from '../../limits.js';
+import {withServiceRate} from '../../orders/charges.js';
 import {withoutLines} from '../../orders/lines.js';
 import {discountOn, priceOrder} from '../../pricing.js';
 import {linesFor, withArrivals, withDepartures} from './arrivals.js';
@@ -13,7 +13,7 @@ export const MOVE_FIELDS = {keepsSum: v.optional(v.boolean())};
 
 /** A change that says where its bill stood is a device's, and a newer device says `keepsSum`. */
 export const isOlderMove = tx =>
-  !tx.pin('keepsSum', () => tx.isFresh || !tx.change.place);
+  !tx.decide('keepsSum', () => tx.isFresh || !tx.change.place);
 
 /** As `passLines`, but seats and bill discounts stay as they are. */
 export function passLinesAsShown(tx, {source, target, lines}) {

@@ -3,10 +3,10 @@ import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import * as v from 'valibot';
 import {Id} from '../../limits.js';
+import {descendantsOf, payableBillsOf, rootOf} from '../../orders/family.js';
 import {listOf} from '../../orders/lineSchema.js';
 import {withPresentNames} from '../../orders/names.js';
 import {holdsTable, isUnsettled} from '../../orders/tables.js';
-import {descendantsOf, payableBillsOf, rootOf} from '../../splits/family.js';
 import {billedLines} from '../../totals.js';
 import {withStaffAdmitted} from './guards.js';
 import {isOlderMove, MOVE_FIELDS} from './olderMoves.js';
@@ -42,7 +42,7 @@ export function partyOf(tx, named) {
   const others =
     !isOlderMove(tx) && named.tableId
       ? tx
-          .pin('partyIds', () => idsAtTable(tx, named))
+          .decide('partyIds', () => idsAtTable(tx, named))
           .filter(id => tx.get('order', id))
           .map(id => wholeOrder(tx, id))
           .filter(order => order.tableId === named.tableId)

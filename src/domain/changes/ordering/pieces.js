@@ -40,7 +40,7 @@ function seenLine(tx, order, lineId) {
 
 /** What has become of a line, as `[{order, lines}]`. */
 export function findPieces(tx, order, lineId) {
-  const seen = tx.pin('seen', () => seenLine(tx, order, lineId));
+  const seen = tx.decide('seen', () => seenLine(tx, order, lineId));
   const line = billedLines(order).find(({id}) => id === lineId);
   return line?.qty >= seen.qty
     ? [{order, lines: [line]}]

@@ -1,5 +1,5 @@
 import {orderingText} from '../../../localization/ordering.js';
-import {chargesAtOpening, withServiceRate} from '../../charges.js';
+import {chargesAtOpening, withServiceRate} from '../../orders/charges.js';
 import {orderName} from '../../orders/names.js';
 import {blankOrder} from '../../orders/status.js';
 import {holdsTable, offersTakeaway} from '../../orders/tables.js';
@@ -11,12 +11,15 @@ export const nameOf = (tx, order) =>
   orderName(order, tx.setting('order.takeawayLabel'));
 
 function atTable(tx, tableId, guestCount) {
-  const table = tx.held('table', tableId);
+  const table = tx.deviceCopy('table', tableId);
   if (!table || table.deleted) {
     tx.refuse('tableMissing', orderingText.tableMissing);
   }
   const {label, seats} = table;
-  const isFurther = tx.pin('isFurther', () => billsAt(tx, tableId).length > 0);
+  const isFurther = tx.decide(
+    'isFurther',
+    () => billsAt(tx, tableId).length > 0,
+  );
   if (!isFurther && guestCount > seats && tx.setting('floor.warnOverSeats')) {
     tx.confirm('overSeats', orderingText.overSeats(label, seats, guestCount));
   }

@@ -2,10 +2,10 @@ import partition from 'lodash/partition.js';
 import * as v from 'valibot';
 import {orderingText} from '../../../localization/ordering.js';
 import {splitText} from '../../../localization/split.js';
-import {checkDiscountLimit} from '../../charges.js';
 import {reportSurplus} from '../../conflicts/kitchenTickets.js';
-import {relatedOrders} from '../../orders/related.js';
 import {Counter, Id, Qty, Reason} from '../../limits.js';
+import {checkDiscountLimit} from '../../orders/charges.js';
+import {wholeDishes} from '../../orders/dishes.js';
 import {
   isSent,
   isUnsent,
@@ -13,10 +13,10 @@ import {
   withLinesChanged,
   withoutLines,
 } from '../../orders/lines.js';
-import {wholeDishes} from '../../splits/dishes.js';
-import {checkSplitStands} from '../splitting/guards.js';
+import {relatedOrders} from '../../orders/related.js';
+import {returnStock} from '../../orders/stock.js';
 import {billToAmend, checkUnsent, lineOn} from './guards.js';
-import {returnStock} from './stock.js';
+import {checkSplitStands} from './splitGuards.js';
 import {findUnits, isPieceOf, Units, unitsOfLine} from './units.js';
 
 const TARGET = {
@@ -61,7 +61,7 @@ export const removeLine = {
   apply(tx, {orderId, lineId, qty}) {
     const named = billToAmend(tx, orderId);
     checkSplitStands(tx, {orderId, lineId}, line => line.share);
-    const units = tx.pin('units', () => {
+    const units = tx.decide('units', () => {
       const line = lineOn(tx, named, lineId);
       checkUnsent(tx, line);
       return unitsOfLine(tx, line, qty);
@@ -92,7 +92,7 @@ function approveVoid(tx, name, qty) {
 function voidedDishes(tx, bill, lines) {
   const dishes = wholeDishes(tx, bill, lines);
   if (lines.some(line => line.share)) {
-    const printed = tx.pin('dishCount', () => unitCount(dishes));
+    const printed = tx.decide('dishCount', () => unitCount(dishes));
     const qty = unitCount(dishes) - printed;
     reportSurplus(tx, bill, qty > 0 ? [{...dishes[0], qty}] : []);
   }
@@ -109,7 +109,7 @@ export const voidLine = {
   apply(tx, {orderId, lineId, qty}) {
     const named = billToAmend(tx, orderId);
     checkSplitStands(tx, {orderId, lineId}, line => line.share);
-    const units = tx.pin('units', () => {
+    const units = tx.decide('units', () => {
       const line = lineOn(tx, named, lineId);
       return line.sentToKitchen
         ? unitsOfLine(tx, line, qty)

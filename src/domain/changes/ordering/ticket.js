@@ -20,8 +20,8 @@ export const Ticket = listOfLines(
   }),
 );
 
-export const pinTicket = (tx, chooseLines) =>
-  tx.pin('ticket', () =>
+export const decideTicket = (tx, chooseLines) =>
+  tx.decide('ticket', () =>
     chooseLines().map(line => ({
       ...unitsOfLine(tx, line),
       name: line.name,

@@ -7,7 +7,7 @@ import {withoutCashRounding} from '../../payments/cashRounding.js';
 import {altersPayment, editedPayment, methodOf} from '../../payments/edits.js';
 import {refundedCents} from '../../payments/records.js';
 import {standingOf} from '../../payments/standing.js';
-import {SEND_FIELDS} from '../ordering/index.js';
+import {SEND_FIELDS} from '../ordering/kitchen.js';
 import {activeMethod, checkCorrectable, checkTipsTaken} from './guards.js';
 import {closeSettled, readyToPay} from './settling.js';
 import {confirmLargeTip} from './tenderChecks.js';

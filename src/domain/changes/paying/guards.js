@@ -24,7 +24,7 @@ export function checkCorrectable(tx, order) {
 }
 
 export function activeMethod(tx, methodId) {
-  const method = tx.held('paymentMethod', methodId);
+  const method = tx.deviceCopy('paymentMethod', methodId);
   return isInUse(method)
     ? method
     : tx.refuse('methodMissing', payingText.methodMissing);

@@ -3,7 +3,6 @@ import {payingText} from '../../../localization/paying.js';
 import {Id} from '../../limits.js';
 import {
   balanceCents,
-  closedOrder,
   isAmendable,
   isEditable,
   paidCents,
@@ -14,8 +13,9 @@ import {
   prepareToSettle,
   SEND_FIELDS,
   sendOnPayment,
-} from '../ordering/index.js';
+} from '../ordering/kitchen.js';
 import {payableOrder} from './guards.js';
+import {issuingStamp} from './issuing.js';
 
 const schema = v.object({orderId: Id, ...SEND_FIELDS});
 
@@ -34,10 +34,22 @@ function checkedForSettling(tx, order) {
 export const readyToPay = (tx, order) =>
   isAmendable(order) ? sendOnPayment(tx, checkedForSettling(tx, order)) : order;
 
-/** Closes a settled bill. What its payments differ from its total by is the cash rounding. */
+/**
+ * Closes a settled bill. What its payments differ from its total by is the cash rounding.
+ * A bill that closes again keeps its number and the day of its first closing.
+ */
 export function closeSettled(tx, order) {
-  const totals = roundedTo(order.totals, paidCents(order));
-  return tx.save(closedOrder(tx, {...order, totals}));
+  const closed = order.closed ?? issuingStamp(tx);
+  return tx.save({
+    ...order,
+    totals: roundedTo(order.totals, paidCents(order)),
+    status: 'paid',
+    isSettling: false,
+    closed,
+    closedAt: closed.at,
+    day: closed.day,
+    receiptNumber: order.receiptNumber ?? tx.takeReceiptNumber(),
+  });
 }
 
 export const beginSettling = {

@@ -5,7 +5,7 @@ import {Cents, Id, LIMITS, textUpTo} from '../../limits.js';
 import {paidBy} from '../../payments/edits.js';
 import {standingOf} from '../../payments/standing.js';
 import {divideTender} from '../../payments/tender.js';
-import {SEND_FIELDS} from '../ordering/index.js';
+import {SEND_FIELDS} from '../ordering/kitchen.js';
 import {activeMethod, payableOrder} from './guards.js';
 import {closeSettled, readyToPay} from './settling.js';
 import {askAboutTender, checkFits, checkTender} from './tenderChecks.js';
@@ -66,7 +66,7 @@ export const takePayment = {
     }
     const before = readyToPay(tx, payableOrder(tx, tender.orderId));
     const method = activeMethod(tx, tender.methodId);
-    tx.pin('payment', () => divideTender(before, method, tender));
+    tx.decide('payment', () => divideTender(before, method, tender));
     const payment = takenPayment(tx);
     checkFits(tx, before, payment);
     checkTender(tx, payment, tender);

@@ -7,14 +7,14 @@ import {
   handBackText,
   standingPayments,
 } from '../../payments/records.js';
-import {issuingStamp} from '../issuing.js';
 import {checkCorrectable} from './guards.js';
+import {issuingStamp} from './issuing.js';
 import {withdrawFood} from './voidedFood.js';
 
 /** Money taken on another device, which the manager never saw, was not handed back. */
 function checkMoneySeen(tx, order) {
   const cents = sumBy(handBack(order), row => row.amountCents + row.tipCents);
-  if (tx.pin('handBackCents', () => cents) < cents) {
+  if (tx.decide('handBackCents', () => cents) < cents) {
     tx.refuse('paymentsChanged', payingText.paymentsChanged);
   }
   if (cents > 0) {

@@ -1,16 +1,13 @@
 import sumBy from 'lodash/sumBy.js';
 import {reportSurplus} from '../../conflicts/kitchenTickets.js';
-import {linesBeyond} from '../../conflicts/units.js';
+import {ownLines} from '../../orders/dishes.js';
+import {payableBillsOf, rootOf} from '../../orders/family.js';
 import {isSent} from '../../orders/lines.js';
-import {payableBillsOf, rootOf} from '../../splits/family.js';
+import {linesBeyond} from '../../orders/origins.js';
 import {wholeUnits} from '../../splits/quantity.js';
 import {sharedQtyOf} from '../../splits/shares.js';
 import {billedLines} from '../../totals.js';
-import {withdrawLines} from '../ordering/index.js';
-
-/** The lines that no other bill of a split has a share in. */
-export const ownLines = bill =>
-  billedLines(bill).filter(line => !sharedQtyOf(bill, line));
+import {withdrawLines} from '../ordering/removeLine.js';
 
 const refundedUnits = (bill, {id}) =>
   sumBy(
@@ -46,7 +43,7 @@ export function withdrawFood(tx, bill) {
   const getOrder = id => tx.get('order', id);
   const root = rootOf(bill, getOrder);
   const isLast = root !== bill && root.status === 'voided';
-  const seemedLast = tx.pin('isLastPart', () => isLast);
+  const seemedLast = tx.decide('isLastPart', () => isLast);
   if (isLast) {
     const parts = payableBillsOf(root, getOrder);
     const shared = linesBeyond(

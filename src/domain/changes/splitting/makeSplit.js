@@ -5,13 +5,13 @@ import * as v from 'valibot';
 import {splitText} from '../../../localization/split.js';
 import {Cents, Id, listUpTo, wholeNumber} from '../../limits.js';
 import {share} from '../../money.js';
+import {splitObstacle} from '../../orders/family.js';
 import {listOfLines} from '../../orders/lineSchema.js';
 import {blankOrder} from '../../orders/status.js';
 import {allot, lineDiscountCents} from '../../splits/allotment.js';
-import {splitObstacle} from '../../splits/family.js';
 import {SPLIT_MODES, splitBills} from '../../splits/index.js';
 import {billedLines} from '../../totals.js';
-import {SEND_FIELDS} from '../ordering/index.js';
+import {SEND_FIELDS} from '../ordering/kitchen.js';
 import {atPresentTable} from '../ordering/party.js';
 import {readyToPay} from '../paying/settling.js';
 

@@ -2,9 +2,9 @@ import * as v from 'valibot';
 import {splitText} from '../../../localization/split.js';
 import {figuresToKeep} from '../../keptFigures.js';
 import {Id} from '../../limits.js';
+import {descendantsOf, undoObstacle} from '../../orders/family.js';
 import {priceOrder} from '../../pricing.js';
 import {withDiscountsApproved} from '../../splits/allotment.js';
-import {descendantsOf, undoObstacle} from '../../splits/family.js';
 import {billedLines, isBilled} from '../../totals.js';
 
 /** Priced as one, the bill could differ by cents from the sum of its amended parts. */

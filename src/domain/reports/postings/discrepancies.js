@@ -1,4 +1,4 @@
-import {discrepanciesOf} from '../../conflicts/moneyMoved.js';
+import {discrepanciesOf} from '../../payments/amounts.js';
 import {addNamedRow} from '../figures.js';
 
 const standing = order =>

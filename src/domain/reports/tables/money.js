@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy.js';
 import {dotted} from '../../../localization/common.js';
 import {reportText} from '../../../localization/reports.js';
 import {totalsText} from '../../../localization/totals.js';
-import {withRate} from '../../totalRows.js';
+import {withRate} from '../../orders/totalRows.js';
 import {rowsOf, totalOf} from '../figures.js';
 import {columnsOf, largestFirst, money, number} from './cells.js';
 

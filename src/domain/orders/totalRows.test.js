@@ -1,4 +1,4 @@
-import {BILL, tillWith} from '../../test/bills.js';
+import {BILL, tillWith} from '../../../test/bills.js';
 import {totalRows} from './totalRows.js';
 
 test('the rows name each figure above the total', () => {

@@ -1,8 +1,8 @@
+import {tallyAfter} from '../conflicts/crossedChanges.js';
+import {moneyMoved} from '../conflicts/moneyMoved.js';
+import {rootOf} from '../orders/family.js';
 import {isAmendable, isOpen} from '../orders/status.js';
 import {withAllotment} from '../splits/allotment.js';
-import {rootOf} from '../splits/family.js';
-import {tallyAfter} from './crossedChanges.js';
-import {moneyMoved} from './moneyMoved.js';
 
 /**
  * What a change that was just made must carry, in case its bill has moved on by the time that

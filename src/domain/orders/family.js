@@ -1,6 +1,6 @@
 import {splitText} from '../../localization/split.js';
-import {hasPayments, isAmendable, isOpen, wasSplit} from '../orders/status.js';
 import {billedLines} from '../totals.js';
+import {hasPayments, isAmendable, isOpen, wasSplit} from './status.js';
 
 /** Every bill that came from splitting this one, each before its own children. */
 export const descendantsOf = (order, getOrder) =>

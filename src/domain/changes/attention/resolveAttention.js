@@ -1,21 +1,22 @@
 import * as v from 'valibot';
-import {conflictText} from '../../localization/conflicts.js';
-import {SEND_FIELDS} from '../changes/ordering/index.js';
-import {payableOrder} from '../changes/paying/guards.js';
-import {closeSettled, readyToPay} from '../changes/paying/settling.js';
-import {Cents, Id} from '../limits.js';
-import {balanceCents, holdsMoney} from '../orders/status.js';
-import {dueBy} from '../payments/cashRounding.js';
-import {standingOf} from '../payments/standing.js';
-import {closeAttention, raiseAttention} from './attention.js';
-import {discrepancyEntryId} from './discrepancies.js';
-import {entryNamed, wasMadeOnDevice} from './holder.js';
+import {conflictText} from '../../../localization/conflicts.js';
+import {closeAttention, raiseAttention} from '../../conflicts/attention.js';
+import {discrepancyEntryId} from '../../conflicts/discrepancies.js';
+import {entryNamed, wasMadeOnDevice} from '../../conflicts/holder.js';
 import {
+  isStillKept,
   paymentEntryId,
   reportOverpayment,
   withKeptReplaced,
-} from './keptPayments.js';
-import {discrepanciesOf} from './moneyMoved.js';
+} from '../../conflicts/keptPayments.js';
+import {Cents, Id} from '../../limits.js';
+import {balanceCents} from '../../orders/status.js';
+import {discrepanciesOf} from '../../payments/amounts.js';
+import {dueBy} from '../../payments/cashRounding.js';
+import {standingOf} from '../../payments/standing.js';
+import {SEND_FIELDS} from '../ordering/kitchen.js';
+import {payableOrder} from '../paying/guards.js';
+import {closeSettled, readyToPay} from '../paying/settling.js';
 
 // Money that was kept can be dealt with at any time after. By then a device no longer holds its
 // entry, so the money is found on its bill.
@@ -27,10 +28,6 @@ function holdingOrder(tx) {
   const orderId = entryNamed(tx)?.orderId ?? tx.change.payload.orderId;
   return orderId ? tx.order(orderId) : refuseAsResolved(tx);
 }
-
-export const isStillKept = payment => !payment.returned && holdsMoney(payment);
-
-export const isUnsettled = ({recovered, withdrawn}) => !recovered && !withdrawn;
 
 const keptPayment = (tx, attentionId) =>
   holdingOrder(tx).overpayments.find(
@@ -89,7 +86,7 @@ function putTowards(tx, {attentionId, billId}) {
   const bill = readyToPay(tx, payableOrder(tx, billId));
   const dueCents = dueBy(kept, bill, balanceCents(bill));
   const amountCents = Math.min(kept.amountCents, dueCents);
-  tx.pin('usedCents', () => amountCents);
+  tx.decide('usedCents', () => amountCents);
   const leftCents = kept.amountCents - amountCents;
   const exactly = (cents, tipCents) => ({
     ...kept,

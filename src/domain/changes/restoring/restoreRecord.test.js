@@ -1,4 +1,4 @@
-import {createTill} from '../../../test/till.js';
+import {createTill} from '../../../../test/till.js';
 
 test('a ticket that a device still owes comes back whole after a restore', () => {
   const till = createTill();

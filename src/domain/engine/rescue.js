@@ -1,17 +1,17 @@
+import {reportUnapplied} from '../changes/attention/resolveAttention.js';
 import {editPieces} from '../changes/ordering/editLine.js';
 import {markSent} from '../changes/ordering/ticket.js';
+import {keepPaymentEdit} from '../changes/paying/latePaymentEdits.js';
 import {takenPayment} from '../changes/paying/takePayment.js';
+import {raiseAttention} from '../conflicts/attention.js';
+import {keepUnbookedMoney} from '../conflicts/discrepancies.js';
+import {followOnBill, reportFollowOn} from '../conflicts/followOn.js';
+import {entryNamed, holderOf} from '../conflicts/holder.js';
+import {withOverpayments} from '../conflicts/keptPayments.js';
+import {keepReceiptNumber} from '../conflicts/otherReceipts.js';
+import {unknownOrder} from '../conflicts/unknownOrder.js';
 import {relatedOrders} from '../orders/related.js';
 import {isAmendable} from '../orders/status.js';
-import {raiseAttention} from './attention.js';
-import {keepUnbookedMoney} from './discrepancies.js';
-import {followOnBill, reportFollowOn} from './followOn.js';
-import {entryNamed, holderOf} from './holder.js';
-import {withOverpayments} from './keptPayments.js';
-import {keepPaymentEdit} from './latePaymentEdits.js';
-import {keepReceiptNumber} from './otherReceipts.js';
-import {reportUnapplied} from './resolveAttention.js';
-import {unknownOrder} from './unknownOrder.js';
 
 function keepItem(tx, apply) {
   const {payload} = tx.change;

@@ -2,23 +2,23 @@ import differenceBy from 'lodash/differenceBy.js';
 import mergeWith from 'lodash/mergeWith.js';
 import unionBy from 'lodash/unionBy.js';
 import * as v from 'valibot';
-import {conflictText} from '../../localization/conflicts.js';
-import {CATALOGUE_SCHEMAS} from '../catalogue/schemas.js';
-import {parseOrRefuse} from '../changes/refusal.js';
-import {Counter, Id, Instant, LIMITS, textUpTo} from '../limits.js';
-import {Courses} from '../menu/courseList.js';
-import {raiseSharedCount, sharedCountOf} from '../numbering.js';
-import {withLinesAdded} from '../orders/lines.js';
-import {relatedOrders} from '../orders/related.js';
-import {StoredOrderSchema} from '../orders/schema.js';
-import {holdsMoney, isAmendable, wasSplit} from '../orders/status.js';
-import {WordingHistorySchema, WordingSchema} from '../printing/wording.js';
-import {isSameData} from '../sameData.js';
-import {checkSetting} from '../settings/values.js';
-import {raiseAttention} from './attention.js';
-import {followOnBill} from './followOn.js';
-import {withOverpayments} from './keptPayments.js';
-import {linesBeyond} from './units.js';
+import {conflictText} from '../../../localization/conflicts.js';
+import {CATALOGUE_SCHEMAS} from '../../catalogue/schemas.js';
+import {raiseAttention} from '../../conflicts/attention.js';
+import {followOnBill} from '../../conflicts/followOn.js';
+import {withOverpayments} from '../../conflicts/keptPayments.js';
+import {Counter, Id, Instant, LIMITS, textUpTo} from '../../limits.js';
+import {Courses} from '../../menu/courseList.js';
+import {withLinesAdded} from '../../orders/lines.js';
+import {raiseSharedCount, sharedCountOf} from '../../orders/numbering.js';
+import {linesBeyond} from '../../orders/origins.js';
+import {relatedOrders} from '../../orders/related.js';
+import {StoredOrderSchema} from '../../orders/schema.js';
+import {holdsMoney, isAmendable, wasSplit} from '../../orders/status.js';
+import {WordingHistorySchema, WordingSchema} from '../../printing/wording.js';
+import {canBeReported} from '../../reports/days.js';
+import {isSameData} from '../../sameData.js';
+import {checkSetting} from '../../settings/values.js';
 
 const LateTicket = v.object({
   id: v.string(),
@@ -28,7 +28,7 @@ const LateTicket = v.object({
 
 const SCHEMAS = {
   ...CATALOGUE_SCHEMAS,
-  order: StoredOrderSchema,
+  order: v.pipe(StoredOrderSchema, v.check(canBeReported)),
   setting: v.object({id: Id, value: v.unknown(), courses: v.optional(Courses)}),
   wording: WordingSchema,
   wordingHistory: WordingHistorySchema,
@@ -138,7 +138,7 @@ export const restoreRecord = {
     if (!tx.source.epoch) {
       tx.refuse('notRestored', conflictText.notRestored);
     }
-    const data = {...sent, ...parseOrRefuse(SCHEMAS[kind], sent)};
+    const data = {...sent, ...tx.parse(SCHEMAS[kind], sent)};
     const {error} =
       kind === 'setting' &&
       checkSetting(data.id, data.value, tx.get('outlet', 'outlet'));

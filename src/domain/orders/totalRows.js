@@ -1,5 +1,5 @@
-import {totalsText} from '../localization/totals.js';
-import {billedLines, taxKey} from './totals.js';
+import {totalsText} from '../../localization/totals.js';
+import {billedLines, taxKey} from '../totals.js';
 
 // People often name a tax with its rate ("VAT 20%"); it is not said twice.
 export function withRate(name, pct, format) {

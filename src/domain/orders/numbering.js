@@ -1,4 +1,4 @@
-import {DAY_MS} from './calendar.js';
+import {DAY_MS} from '../calendar.js';
 
 const SHARED_SERIES = '0';
 const SHARED_NUMBER = new RegExp(`^${SHARED_SERIES}-(\\d{1,15})$`);

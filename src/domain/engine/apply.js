@@ -1,14 +1,14 @@
 import {changeText} from '../../localization/changes.js';
+import {keepCarriedWording} from '../changes/paying/issuing.js';
+import {isInRestoredBill} from '../changes/restoring/restoreRecord.js';
 import {adoptClosingBill} from '../conflicts/closingBill.js';
 import {reportCrossing} from '../conflicts/crossedChanges.js';
 import {keepUnbookedMoney} from '../conflicts/discrepancies.js';
-import {keepRefusedChange} from '../conflicts/lateChanges.js';
 import {keepReceiptNumber} from '../conflicts/otherReceipts.js';
-import {isInRestoredBill} from '../conflicts/restoreRecord.js';
-import {witness} from '../conflicts/witness.js';
-import {keepCarriedWording} from './issuing.js';
+import {witness} from './evidence.js';
 import {parseOrRefuse, Refusal} from './refusal.js';
 import {HANDLERS} from './registry.js';
+import {keepRefusedChange} from './rescue.js';
 import {ChangeSchema} from './schema.js';
 import {Transaction} from './transaction.js';
 

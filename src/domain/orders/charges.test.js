@@ -1,5 +1,5 @@
-import {BILL, outcomeOf, pay, tillWith} from '../../test/bills.js';
-import {settingEffect} from '../../test/settingEffect.js';
+import {BILL, outcomeOf, pay, tillWith} from '../../../test/bills.js';
+import {settingEffect} from '../../../test/settingEffect.js';
 import {totalRows} from './totalRows.js';
 
 const pastaWith = (settings, guestCount) =>

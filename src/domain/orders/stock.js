@@ -1,7 +1,5 @@
-import * as v from 'valibot';
-import {orderingText} from '../../../localization/ordering.js';
-import {Id} from '../../limits.js';
-import {unitsOnSale} from '../../menu/stock.js';
+import {orderingText} from '../../localization/ordering.js';
+import {unitsOnSale} from '../menu/stock.js';
 
 function checkOnSale(tx, {productId, name, qty}) {
   const product = tx.get('product', productId);
@@ -34,14 +32,3 @@ export function takeStock(tx, line) {
 
 export const returnStock = (tx, lines) =>
   lines.forEach(line => moveStock(tx, line.productId, line.qty));
-
-export const setAvailable = {
-  schema: v.object({productId: Id, available: v.boolean()}),
-  apply(tx, {productId, available}) {
-    tx.allow('staff.markSoldOut', orderingText.soldOutTitle);
-    const product =
-      tx.get('product', productId) ??
-      tx.refuse('productMissing', orderingText.productMissing);
-    tx.put('product', {...product, available});
-  },
-};

@@ -1,6 +1,7 @@
+import {quantityOf, sumOfQuantities} from '../splits/quantity.js';
+import {sharedQtyOf} from '../splits/shares.js';
 import {billedLines} from '../totals.js';
 import {rootOf} from './family.js';
-import {quantityOf, sumOfQuantities} from './quantity.js';
 
 const dishesIn = lines => {
   const {num, den} = sumOfQuantities(lines.map(quantityOf));
@@ -24,3 +25,7 @@ export function wholeDishes(tx, bill, lines) {
     return qty > 0 ? {...line, qty, share: null} : [];
   });
 }
+
+/** The lines that no other bill of a split has a share in. */
+export const ownLines = bill =>
+  billedLines(bill).filter(line => !sharedQtyOf(bill, line));

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import {Amounts} from '../conflicts/schema.js';
 import {Counter, Id, Instant, LIMITS, listUpTo, textUpTo} from '../limits.js';
+import {Amounts} from '../orders/schema.js';
 
 const AnyObject = v.custom(
   value => typeof value === 'object' && value !== null,

@@ -1,5 +1,9 @@
 import * as v from 'valibot';
-import {pastWordingId, wordingOf, WordingSchema} from '../printing/wording.js';
+import {
+  pastWordingId,
+  wordingOf,
+  WordingSchema,
+} from '../../printing/wording.js';
 
 // The settings are not read through `tx.setting`, which would copy them all into every change.
 function presentWordingId(tx) {

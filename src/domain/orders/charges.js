@@ -1,23 +1,13 @@
 import sumBy from 'lodash/sumBy.js';
-import {discountText} from '../localization/discount.js';
+import {discountText} from '../../localization/discount.js';
 import {
-  WHOLE_IN_BASIS_POINTS,
   basisPoints,
   fractionRoundedUp,
-} from './money.js';
-import {hasPayments} from './orders/status.js';
-import {priceOrder} from './pricing.js';
-
-function roundingAtOpening(tx) {
-  const stepCents = tx.setting('rounding.step');
-  return stepCents === 'off'
-    ? null
-    : {
-        stepCents,
-        mode: tx.setting('rounding.mode'),
-        cashOnly: tx.setting('rounding.cashOnly'),
-      };
-}
+  WHOLE_IN_BASIS_POINTS,
+} from '../money.js';
+import {priceOrder} from '../pricing.js';
+import {roundingRule} from '../settings/rounding.js';
+import {hasPayments} from './status.js';
 
 /**
  * The fields that a new order copies from the settings, so that later changes
@@ -33,7 +23,7 @@ export const chargesAtOpening = tx => ({
   serviceLabel: tx.setting('service.label'),
   serviceTaxed: tx.setting('service.taxed'),
   serviceWaived: null,
-  rounding: roundingAtOpening(tx),
+  rounding: roundingRule(key => tx.setting(key)),
 });
 
 function serviceRate({serviceRule, type, guestCount}) {

@@ -1,13 +1,17 @@
 import {changeText} from '../../localization/changes.js';
 import {businessTime} from '../calendar.js';
+import {isActiveManager} from '../catalogue/roles.js';
 import {createFormat} from '../format/index.js';
-import {nextSharedReceiptNumber} from '../numbering.js';
+import {nextSharedReceiptNumber} from '../orders/numbering.js';
 import {saveOrder} from '../orders/save.js';
 import {isEditable, isOpen, lockReason} from '../orders/status.js';
 import {withAllotment} from '../splits/allotment.js';
-import {isActiveManager} from '../staff/roles.js';
-import {carriedReader, currentSetting, recordingReader} from './heldRecords.js';
-import {Refusal} from './refusal.js';
+import {
+  carriedReader,
+  currentSetting,
+  recordingReader,
+} from './deviceCopies.js';
+import {parseOrRefuse, Refusal} from './refusal.js';
 
 // A device that had not yet heard of a demotion still counts that manager as one.
 const wasManager = (staff, cursor) =>
@@ -73,7 +77,7 @@ export class Transaction {
   }
 
   /** A catalogue record as the change's device held it; `get` gives the current one. */
-  held(kind, id) {
+  deviceCopy(kind, id) {
     return this.reader.record(kind, id);
   }
 
@@ -118,10 +122,10 @@ export class Transaction {
   }
 
   /** Decides once, on the device; wherever the change is applied later, the decision stands. */
-  pin(field, decide) {
+  decide(field, choose) {
     const {payload} = this.change;
     if (payload[field] === undefined) {
-      payload[field] = decide() ?? null;
+      payload[field] = choose() ?? null;
     }
     return payload[field];
   }
@@ -132,6 +136,10 @@ export class Transaction {
 
   refuse(code, message, question) {
     throw new Refusal(code, message, question);
+  }
+
+  parse(schema, input) {
+    return parseOrRefuse(schema, input);
   }
 
   /** A manager made the change, or approved it. */

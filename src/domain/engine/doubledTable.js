@@ -1,10 +1,10 @@
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
-import {mergeOrders} from '../changes/ordering/index.js';
-import {Transaction} from '../changes/transaction.js';
+import {mergeOrders} from '../changes/ordering/mergeOrder.js';
+import {itemsOf, raiseAttention} from '../conflicts/attention.js';
 import {hasPayments, isEditable} from '../orders/status.js';
 import {billedLines} from '../totals.js';
-import {itemsOf, raiseAttention} from './attention.js';
+import {Transaction} from './transaction.js';
 
 const tookFreeTable = order =>
   isEditable(order) && !hasPayments(order) && !order.isFurther;

@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy.js';
-import {discountText} from '../localization/discount.js';
-import {lineCents, ownDiscountCents} from './pricing.js';
-import {billedLines} from './totals.js';
+import {discountText} from '../../localization/discount.js';
+import {lineCents, ownDiscountCents} from '../pricing.js';
+import {billedLines} from '../totals.js';
 
 export const ON_THE_HOUSE = {type: 'pct', value: 100};
 

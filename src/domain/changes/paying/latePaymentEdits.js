@@ -1,15 +1,15 @@
-import {withEdit} from '../changes/paying/editPayments.js';
-import {relatedOrders} from '../orders/related.js';
-import {holdsMoney} from '../orders/status.js';
-import {keepDiscrepancy} from './discrepancies.js';
-import {holderOf, wasMadeOnDevice} from './holder.js';
+import {keepDiscrepancy} from '../../conflicts/discrepancies.js';
+import {holderOf, wasMadeOnDevice} from '../../conflicts/holder.js';
 import {
   isUntouched,
   reportOverpayment,
   withdrawOverpayment,
   withKeptReplaced,
-} from './keptPayments.js';
-import {broughtBy, reversed} from './moneyMoved.js';
+} from '../../conflicts/keptPayments.js';
+import {relatedOrders} from '../../orders/related.js';
+import {holdsMoney} from '../../orders/status.js';
+import {broughtBy, reversed} from '../../payments/amounts.js';
+import {withEdit} from './editPayments.js';
 
 function findPayment(orders, paymentId) {
   const isIt = ({id, usedCents}) => id === paymentId && !usedCents;

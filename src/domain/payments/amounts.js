@@ -1,0 +1,28 @@
+import groupBy from 'lodash/groupBy.js';
+import pick from 'lodash/pick.js';
+import sumBy from 'lodash/sumBy.js';
+
+// Money is told as amounts by method, `{methodId, methodName, isCash, amountCents}`.
+// What came in is positive and what went out negative, tips included.
+
+export const amountBy = (method, amountCents) => ({
+  ...pick(method, ['methodId', 'methodName']),
+  isCash: Boolean(method.isCash),
+  amountCents,
+});
+
+export const wholeCents = ({amountCents, tipCents = 0}) =>
+  amountCents + tipCents;
+
+export const broughtBy = payment => amountBy(payment, wholeCents(payment));
+
+export const reversed = amounts =>
+  amounts.map(each => amountBy(each, -each.amountCents));
+
+/** One amount for each method, and none of 0. */
+export const netted = amounts =>
+  Object.values(groupBy(amounts, 'methodId'))
+    .map(same => amountBy(same[0], sumBy(same, 'amountCents')))
+    .filter(({amountCents}) => amountCents !== 0);
+
+export const discrepanciesOf = order => order.discrepancies ?? [];
