@@ -33,7 +33,8 @@ export function toastFor(place) {
     return null;
   }
   const roomy = [...places].filter(each => !current.tooSmall.has(each));
-  const best = minBy(roomy, ({kind}) => PLACE_KINDS.indexOf(kind));
+  // Of two alike, the one that was offered last.
+  const best = minBy(roomy.reverse(), ({kind}) => PLACE_KINDS.indexOf(kind));
   return best === place ? current : null;
 }
 
