@@ -3,7 +3,7 @@ const path = require('node:path');
 const SOURCE_DIR = path.join(__dirname, 'src');
 
 const FOLDERS =
-  'assets|common|components|localization|navigation|services|store|theme';
+  'assets|common|components|localization|navigation|services|store|theme|widgets';
 
 // Node has built-ins of these names, so they are aliases only before a slash.
 const BUILT_IN_NAMESAKES = 'domain|http';

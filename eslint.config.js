@@ -11,6 +11,7 @@ const SCREENS = [
   'components',
   'navigation',
   'theme',
+  'widgets',
 ];
 
 /** For each folder, the parts of src/ that it may not import. */

@@ -1,7 +1,7 @@
 const {ALIAS_PATTERN} = require('./aliases.cjs');
 
 const NATIVE_TESTS = [
-  '/src/(common|components|navigation|theme)/.*\\.test\\.js$',
+  '/src/(common|components|navigation|theme|widgets)/.*\\.test\\.js$',
   '/src/[^/]*\\.test\\.js$',
   '\\.native\\.test\\.js$',
 ];

@@ -5,7 +5,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
-import {createToaster} from 'common/toaster';
+import {createToaster} from 'common/overlays/toaster';
 import ErrorBoundary from 'navigation/ErrorBoundary';
 import {createNavigator, NavigatorContext} from 'navigation/navigator';
 import Root from 'navigation/Root';

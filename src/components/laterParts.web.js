@@ -1,5 +1,5 @@
 import once from 'lodash/once.js';
-import {lazyView} from 'common/lazyView.web';
+import {lazyView} from 'widgets/page/lazyView.web';
 
 const AFTER_FIRST_PAINT_MS = 50;
 

@@ -5,9 +5,9 @@ import {
   DrawerRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import Box from 'common/Box';
-import Touchable from 'common/Touchable';
-import {useHardwareKeys} from 'common/useHardwareKeys';
+import {useHardwareKeys} from 'common/hooks/useHardwareKeys';
+import Box from 'common/primitives/Box';
+import Touchable from 'common/primitives/Touchable';
 import {isDrawerOpen} from './drawerState';
 import {ROUTES} from './routes';
 

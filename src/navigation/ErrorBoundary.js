@@ -1,7 +1,7 @@
 import {Component} from 'react';
 import {ReactReduxContext} from 'react-redux';
-import TroublePage from 'common/TroublePage';
 import {reportFault} from 'store/context';
+import TroublePage from 'widgets/page/TroublePage';
 
 export default class ErrorBoundary extends Component {
   static contextType = ReactReduxContext;

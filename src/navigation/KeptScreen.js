@@ -1,7 +1,7 @@
 import {useLayoutEffect, useMemo, useState} from 'react';
 import {Provider, useStore} from 'react-redux';
-import {InSightContext} from 'common/shellContexts';
-import {createStoreView} from 'common/storeView';
+import {InSightContext} from 'common/layout/shellContexts';
+import {createStoreView} from 'common/overlays/storeView';
 
 /**
  * Keeps a screen mounted. Out of sight it hears nothing from the store, and on its return it

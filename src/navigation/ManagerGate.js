@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
-import ManagersOnly from 'common/ManagersOnly';
-import {useManagerAdmission} from 'common/useManagerAdmission';
 import {navigationText} from 'localization/navigation';
+import ManagersOnly from 'widgets/page/ManagersOnly';
+import {useManagerAdmission} from 'widgets/page/useManagerAdmission';
 
 /** Lets in a manager, or a cashier on a manager's PIN until they leave the screen. */
 export default function ManagerGate({name, children}) {

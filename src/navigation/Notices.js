@@ -1,15 +1,18 @@
 import {useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import Box from 'common/Box';
-import OfflineBanner from 'common/OfflineBanner';
-import {BelowStatusBarContext, InSightContext} from 'common/shellContexts';
-import ToastPlace from 'common/ToastPlace';
-import {useLayout} from 'common/useLayout';
+import {useLayout} from 'common/hooks/useLayout';
+import {
+  BelowStatusBarContext,
+  InSightContext,
+} from 'common/layout/shellContexts';
+import ToastPlace from 'common/overlays/ToastPlace';
+import Box from 'common/primitives/Box';
 import MoneyAlert from 'components/Attention/MoneyAlert';
 import ChangeDue from 'components/Payment/ChangeDue';
-import FailedTickets from 'components/Printing/FailedTickets';
 import {spacing} from 'theme';
+import FailedTickets from 'widgets/printing/FailedTickets';
+import OfflineBanner from './OfflineBanner';
 
 /** Puts what staff must see on any screen above it, clear of the status bar. */
 export default function Notices({children}) {

@@ -1,10 +1,10 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
-import Badge from 'common/Badge';
-import Icon from 'common/Icon';
-import Text from 'common/Text';
-import Touchable from 'common/Touchable';
-import {useLayout} from 'common/useLayout';
+import Badge from 'common/display/Badge';
+import {useLayout} from 'common/hooks/useLayout';
+import Icon from 'common/primitives/Icon';
+import Text from 'common/primitives/Text';
+import Touchable from 'common/primitives/Touchable';
 import {navigationText} from 'localization/navigation';
 import {colors, radii, sizes, spacing} from 'theme';
 

@@ -1,12 +1,11 @@
 import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import Box from 'common/Box';
-import {PromptsContext} from 'common/layers';
-import PromptPlace from 'common/PromptPlace';
-import {TextSizeContext} from 'common/textSize';
-import ToastPlace, {ToastHostContext} from 'common/ToastPlace';
-import TroublePage from 'common/TroublePage';
+import {PromptsContext} from 'common/overlays/layers';
+import PromptPlace from 'common/overlays/PromptPlace';
+import ToastPlace, {ToastHostContext} from 'common/overlays/ToastPlace';
+import Box from 'common/primitives/Box';
+import {TextSizeContext} from 'common/primitives/textSize';
 import {
   Downloading,
   PaperStage,
@@ -18,6 +17,7 @@ import StaffPin from 'components/StaffPin/StaffPin';
 import {useSetting} from 'store/hooks';
 import {selectStage} from 'store/session/selectors';
 import {colors} from 'theme';
+import TroublePage from 'widgets/page/TroublePage';
 import {prefetchViews, Setup, SignIn, Till} from './laterStages';
 import Notices from './Notices';
 import Stage from './Stage';

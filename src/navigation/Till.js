@@ -1,12 +1,12 @@
 import {useContext, useLayoutEffect, useMemo, useState} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {PrinterBadgeContext} from 'common/shellContexts';
-import {useTextScale} from 'common/textSize';
-import {useLayout} from 'common/useLayout';
-import PrinterBadge from 'components/Printing/PrinterBadge';
+import {useLayout} from 'common/hooks/useLayout';
+import {PrinterBadgeContext} from 'common/layout/shellContexts';
+import {useTextScale} from 'common/primitives/textSize';
 import {navigationText} from 'localization/navigation';
 import {useSetting} from 'store/hooks';
 import {colors, sizes} from 'theme';
+import PrinterBadge from 'widgets/printing/PrinterBadge';
 import {Drawer} from './Drawer';
 import {NavigatorContext} from './navigator';
 import Rail from './Rail';

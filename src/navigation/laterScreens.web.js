@@ -1,4 +1,4 @@
-import {lazyView} from 'common/lazyView.web';
+import {lazyView} from 'widgets/page/lazyView.web';
 
 export const Attention = lazyView(
   () => import('components/Attention/Attention'),

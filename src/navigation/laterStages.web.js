@@ -1,6 +1,6 @@
-import {lazyView} from 'common/lazyView.web';
+import {lazyView} from 'widgets/page/lazyView.web';
 
-export {prefetchViews} from 'common/lazyView.web';
+export {prefetchViews} from 'widgets/page/lazyView.web';
 
 export const Till = lazyView(() => import('./ContainedTill.web'));
 export const SignIn = lazyView(() => import('components/SignIn/SignIn'));

@@ -1,5 +1,5 @@
 import {useFormState} from 'react-hook-form';
-import Banner from 'common/Banner';
+import Banner from 'common/display/Banner';
 
 /** Why the last save failed, when no single field is to blame. */
 export default function FormFailure({form}) {

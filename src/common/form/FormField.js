@@ -1,5 +1,5 @@
 import {useController} from 'react-hook-form';
-import Field from 'common/Field';
+import Field from 'common/controls/Field';
 
 /** A text field of a form from `useSavingForm`. Enter goes to the field `next`, or else submits. */
 export default function FormField({

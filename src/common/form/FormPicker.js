@@ -1,5 +1,5 @@
 import {useController} from 'react-hook-form';
-import Picker from 'common/Picker';
+import Picker from 'common/picker/Picker';
 
 export default function FormPicker({form, name, ...props}) {
   const {field, fieldState} = useController({control: form.control, name});

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import IconButton from 'common/IconButton';
+import IconButton from 'common/controls/IconButton';
 import {formText} from 'localization/form';
 import FormField from './FormField';
 

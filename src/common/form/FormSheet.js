@@ -1,7 +1,7 @@
 import {useFormState} from 'react-hook-form';
-import Button from 'common/Button';
-import Row from 'common/Row';
-import Sheet from 'common/Sheet';
+import Button from 'common/controls/Button';
+import Sheet from 'common/overlays/Sheet';
+import Row from 'common/primitives/Row';
 import {commonText} from 'localization/common';
 import FormFailure from './FormFailure';
 

@@ -1,6 +1,6 @@
 import {useController} from 'react-hook-form';
-import Labelled from 'common/Labelled';
-import Toggle from 'common/Toggle';
+import Labelled from 'common/controls/Labelled';
+import Toggle from 'common/controls/Toggle';
 
 export default function FormToggle({form, name, ...props}) {
   const {field, fieldState} = useController({control: form.control, name});

@@ -1,16 +1,16 @@
 import {useEffect} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import Button from 'common/Button';
-import EmptyState from 'common/EmptyState';
-import Screen from 'common/Screen';
-import ScreenHeader from 'common/ScreenHeader';
+import Button from 'common/controls/Button';
+import EmptyState from 'common/display/EmptyState';
+import Screen from 'common/layout/Screen';
 import {attentionText} from 'localization/attention';
 import {alertsNoted} from 'store/attention/slice';
 import {useFlow} from 'store/hooks';
 import {goHome} from 'store/register/sagas';
 import {selectOpenAttention} from 'store/sync/selectors';
 import {spacing} from 'theme';
+import ScreenHeader from 'widgets/page/ScreenHeader';
 import AttentionEntry from './AttentionEntry';
 
 export default function Attention() {

@@ -1,12 +1,15 @@
-import Button from 'common/Button';
-import Card from 'common/Card';
-import Row from 'common/Row';
-import Text from 'common/Text';
+import Button from 'common/controls/Button';
+import Card from 'common/display/Card';
+import Row from 'common/primitives/Row';
+import Text from 'common/primitives/Text';
 import {attentionEntryText, attentionText} from 'localization/attention';
 import {dotted} from 'localization/common';
 import {leaveMoney, resolveEntry, showEntryBill} from 'store/attention/sagas';
 import {useFlow, useFormat, useOrderTitle} from 'store/hooks';
-import {DiscrepancyActions, KeptPaymentActions} from './MoneyActions';
+import {
+  DiscrepancyActions,
+  KeptPaymentActions,
+} from 'widgets/payments/MoneyActions';
 
 const MONEY = {
   payment: {Actions: KeptPaymentActions, leave: attentionText.keep},

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import Banner from 'common/Banner';
-import Button from 'common/Button';
-import IconButton from 'common/IconButton';
-import Sheet from 'common/Sheet';
-import {useLayout} from 'common/useLayout';
+import Button from 'common/controls/Button';
+import IconButton from 'common/controls/IconButton';
+import Banner from 'common/display/Banner';
+import {useLayout} from 'common/hooks/useLayout';
+import Sheet from 'common/overlays/Sheet';
 import {attentionText, moneyAlertText} from 'localization/attention';
 import {selectMoneyAlert} from 'store/attention/selectors';
 import {alertsNoted} from 'store/attention/slice';

@@ -1,8 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import Button from 'common/Button';
-import Row from 'common/Row';
-import {useToday} from 'common/useToday';
+import Button from 'common/controls/Button';
+import Row from 'common/primitives/Row';
 import {balanceCents, isEditable, isOpen} from 'domain/orders/status';
 import {isPastCorrecting} from 'domain/payments/records';
 import {offersRefund} from 'domain/refunds';
@@ -12,6 +11,7 @@ import {useFlow, useFormat} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
 import {showOrder} from 'store/register/sagas';
 import {voidBill} from 'store/register/voidSagas';
+import {useToday} from 'widgets/time/useToday';
 
 function useActions(order, openSheet) {
   const run = useFlow();

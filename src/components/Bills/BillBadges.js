@@ -1,10 +1,10 @@
 import {useSelector} from 'react-redux';
-import Badge from 'common/Badge';
-import OrderStatusBadge from 'common/OrderStatusBadge';
-import Row from 'common/Row';
+import Badge from 'common/display/Badge';
+import Row from 'common/primitives/Row';
 import {isStillKept} from 'domain/conflicts/keptPayments';
 import {billsText} from 'localization/bills';
 import {selectIsWaiting} from 'store/sync/selectors';
+import OrderStatusBadge from 'widgets/bill/OrderStatusBadge';
 
 export default function BillBadges({order}) {
   const isWaiting = useSelector(state => selectIsWaiting(state, order.id));

@@ -1,17 +1,17 @@
 import {memo, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
-import Button from 'common/Button';
-import DayRangePicker from 'common/DayRangePicker';
-import Picker from 'common/Picker';
-import Row from 'common/Row';
-import SearchField from 'common/SearchField';
-import Text from 'common/Text';
+import Button from 'common/controls/Button';
+import SearchField from 'common/controls/SearchField';
+import Picker from 'common/picker/Picker';
+import Row from 'common/primitives/Row';
+import Text from 'common/primitives/Text';
 import {BILL_STATUSES, NO_TABLE} from 'domain/history';
 import {tableName} from 'domain/orders/names';
 import {billsText} from 'localization/bills';
 import {orderStatusText} from 'localization/common';
 import {useList, useSetting} from 'store/hooks';
 import {sizes} from 'theme';
+import DayRangePicker from 'widgets/time/DayRangePicker';
 
 const STATUS_OPTIONS = [
   {value: '', label: billsText.allStatuses},

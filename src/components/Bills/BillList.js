@@ -1,8 +1,8 @@
 import {FlatList, StyleSheet} from 'react-native';
-import Banner from 'common/Banner';
-import Button from 'common/Button';
-import EmptyState from 'common/EmptyState';
-import Loading from 'common/Loading';
+import Button from 'common/controls/Button';
+import Banner from 'common/display/Banner';
+import EmptyState from 'common/display/EmptyState';
+import Loading from 'common/display/Loading';
 import {billsText} from 'localization/bills';
 import {commonText} from 'localization/common';
 import {radii, spacing} from 'theme';

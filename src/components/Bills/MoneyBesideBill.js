@@ -1,15 +1,15 @@
-import Row from 'common/Row';
-import Text from 'common/Text';
-import {
-  DiscrepancyActions,
-  KeptPaymentActions,
-} from 'components/Attention/MoneyActions';
+import Row from 'common/primitives/Row';
+import Text from 'common/primitives/Text';
 import {discrepancyEntryId, isUnsettled} from 'domain/conflicts/discrepancies';
 import {isStillKept, paymentEntryId} from 'domain/conflicts/keptPayments';
 import {discrepanciesOf} from 'domain/payments/amounts';
 import {attentionText, discrepancyText} from 'localization/attention';
 import {billsText} from 'localization/bills';
 import {useFormat, useRecord} from 'store/hooks';
+import {
+  DiscrepancyActions,
+  KeptPaymentActions,
+} from 'widgets/payments/MoneyActions';
 import PaymentHistory from './PaymentHistory';
 import Section from './Section';
 import Stamped from './Stamped';

@@ -1,6 +1,6 @@
-import IconButton from 'common/IconButton';
-import Row from 'common/Row';
-import Text from 'common/Text';
+import IconButton from 'common/controls/IconButton';
+import Row from 'common/primitives/Row';
+import Text from 'common/primitives/Text';
 import {itemText} from 'domain/orders/lineText';
 import {balanceCents, isOpen} from 'domain/orders/status';
 import {billsText} from 'localization/bills';

@@ -1,7 +1,7 @@
-import Text from 'common/Text';
-import PaymentRow from 'components/Payment/PaymentRow';
+import Text from 'common/primitives/Text';
 import {billsText} from 'localization/bills';
 import {useFormat} from 'store/hooks';
+import PaymentRow from 'widgets/payments/PaymentRow';
 import Stamped from './Stamped';
 import {editText, stampText} from './wording';
 

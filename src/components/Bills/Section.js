@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import Box from 'common/Box';
-import Text from 'common/Text';
+import Box from 'common/primitives/Box';
+import Text from 'common/primitives/Text';
 import {spacing} from 'theme';
 
 /** A titled list of a bill's `items`. With none, there is no title either. */

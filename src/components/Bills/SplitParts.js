@@ -1,10 +1,10 @@
 import {useSelector} from 'react-redux';
-import ListRow from 'common/ListRow';
-import OrderStatusBadge from 'common/OrderStatusBadge';
+import ListRow from 'common/controls/ListRow';
 import {billsText} from 'localization/bills';
 import {orderStatusText} from 'localization/common';
 import {useFormat, useParts} from 'store/hooks';
 import {selectSplitRoot} from 'store/split/selectors';
+import OrderStatusBadge from 'widgets/bill/OrderStatusBadge';
 import Section from './Section';
 
 export default function SplitParts({order, onSelect}) {

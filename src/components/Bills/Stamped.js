@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import Box from 'common/Box';
-import Text from 'common/Text';
+import Box from 'common/primitives/Box';
+import Text from 'common/primitives/Text';
 import {useFormat} from 'store/hooks';
 import {stampText} from './wording';
 

@@ -1,6 +1,5 @@
 import {useEffect, useMemo, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {useToday} from 'common/useToday';
 import {historyLimits} from 'domain/history';
 import {billsText} from 'localization/bills';
 import {selectKeptView, viewKept} from 'store/history/slice';
@@ -8,6 +7,7 @@ import {useFlow, useFormat, useRecord, useSetting} from 'store/hooks';
 import {selectIsFromHistory} from 'store/payment/selectors';
 import {requireManager} from 'store/prompts/sagas';
 import {selectStaff} from 'store/session/selectors';
+import {useToday} from 'widgets/time/useToday';
 
 const NOTHING_CHOSEN = {query: '', days: null, status: '', tableId: ''};
 

@@ -1,13 +1,13 @@
 import {FlatList} from 'react-native';
-import ListRow from 'common/ListRow';
-import OrderStatusBadge from 'common/OrderStatusBadge';
-import Text from 'common/Text';
-import {useNow} from 'common/useNow';
+import ListRow from 'common/controls/ListRow';
+import Text from 'common/primitives/Text';
 import {minutesBetween} from 'domain/calendar';
 import {balanceCents} from 'domain/orders/status';
 import {commonText} from 'localization/common';
 import {floorText} from 'localization/floor';
 import {useFormat, useOrderTitle} from 'store/hooks';
+import OrderStatusBadge from 'widgets/bill/OrderStatusBadge';
+import {useNow} from 'widgets/time/useNow';
 
 export default function OpenBills({bills, onPress}) {
   const titleOf = useOrderTitle();

@@ -1,11 +1,11 @@
 import {useCallback, useState} from 'react';
 import {useFocusEffect} from '@react-navigation/native';
-import {useHardwareKeys} from 'common/useHardwareKeys';
+import {useHardwareKeys} from 'common/hooks/useHardwareKeys';
 import {tableName} from 'domain/orders/names';
 import {rearrangeText} from 'localization/floor';
 import {rearrange} from 'store/floor/sagas';
 import {useFlow} from 'store/hooks';
-import {isSeated, TARGETS} from './targets';
+import {isSeated, TARGETS} from 'widgets/tables/targets';
 
 const IDLE = {};
 

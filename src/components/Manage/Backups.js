@@ -1,6 +1,6 @@
 import moment from 'moment';
-import Banner from 'common/Banner';
-import Text from 'common/Text';
+import Banner from 'common/display/Banner';
+import Text from 'common/primitives/Text';
 import {backupText} from 'localization/backups';
 import {downloadOwnData, loadBackups} from 'store/admin/backups';
 import {useFlow, useFormat} from 'store/hooks';

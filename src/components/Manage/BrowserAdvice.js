@@ -1,11 +1,11 @@
 import {useEffect, useState} from 'react';
-import Banner from 'common/Banner';
-import Button from 'common/Button';
-import Card from 'common/Card';
-import Text from 'common/Text';
+import Button from 'common/controls/Button';
+import Banner from 'common/display/Banner';
+import Card from 'common/display/Card';
+import Text from 'common/primitives/Text';
 import {storageText} from 'localization/device';
-import {findStorageRisks, noteStorageAdvised} from 'store/local/sagas';
 import {useFlow} from 'store/hooks';
+import {findStorageRisks, noteStorageAdvised} from 'store/local/sagas';
 
 function useStorageRisks() {
   const run = useFlow();

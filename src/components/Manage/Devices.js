@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import Badge from 'common/Badge';
-import Button from 'common/Button';
-import Card from 'common/Card';
-import ListRow from 'common/ListRow';
-import Text from 'common/Text';
+import Button from 'common/controls/Button';
+import ListRow from 'common/controls/ListRow';
+import Badge from 'common/display/Badge';
+import Card from 'common/display/Card';
+import Text from 'common/primitives/Text';
 import {backlogText} from 'localization/device';
 import {manageText} from 'localization/manage';
 import {loadDevices, signDeviceOut} from 'store/admin/account';

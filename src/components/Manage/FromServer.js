@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useState} from 'react';
-import Button from 'common/Button';
-import EmptyState from 'common/EmptyState';
-import Loading from 'common/Loading';
+import Button from 'common/controls/Button';
+import EmptyState from 'common/display/EmptyState';
+import Loading from 'common/display/Loading';
 import {commonText} from 'localization/common';
 import {useFlow} from 'store/hooks';
 

@@ -1,6 +1,6 @@
 import pickBy from 'lodash/pickBy.js';
 import {useState} from 'react';
-import Button from 'common/Button';
+import Button from 'common/controls/Button';
 import FormSheet from 'common/form/FormSheet';
 import {useSavingForm} from 'common/form/useSavingForm';
 import {checkRun, suggestedRun} from 'domain/catalogue/numberedTables';

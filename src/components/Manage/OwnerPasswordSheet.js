@@ -1,6 +1,6 @@
-import FormOwnerPassword from 'common/form/FormOwnerPassword';
 import FormSheet from 'common/form/FormSheet';
 import {useSavingForm} from 'common/form/useSavingForm';
+import FormOwnerPassword from 'widgets/fields/FormOwnerPassword';
 
 /** Asks for the owner's password. `onSubmit(password)` returns the server's answer. */
 export default function OwnerPasswordSheet({onSubmit, onClose, ...titles}) {

@@ -1,6 +1,6 @@
 import {memo, useMemo} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
-import EmptyState from 'common/EmptyState';
+import EmptyState from 'common/display/EmptyState';
 import {areSiblings, arrangedRecords} from 'domain/catalogue/arrange';
 import {indexMenu, searchMenu} from 'domain/menu/search';
 import {commonText} from 'localization/common';

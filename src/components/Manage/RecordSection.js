@@ -1,11 +1,11 @@
 import {useDeferredValue, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import Button from 'common/Button';
-import Chip from 'common/Chip';
-import Heading from 'common/Heading';
-import Row from 'common/Row';
-import SearchField from 'common/SearchField';
-import {useLayout} from 'common/useLayout';
+import Button from 'common/controls/Button';
+import Chip from 'common/controls/Chip';
+import SearchField from 'common/controls/SearchField';
+import Heading from 'common/display/Heading';
+import {useLayout} from 'common/hooks/useLayout';
+import Row from 'common/primitives/Row';
 import {manageText} from 'localization/manage';
 import {useList} from 'store/hooks';
 import RecordList from './RecordList';

@@ -1,5 +1,5 @@
 import pick from 'lodash/pick.js';
-import Button from 'common/Button';
+import Button from 'common/controls/Button';
 import FormSheet from 'common/form/FormSheet';
 import {showFailure, useSavingForm} from 'common/form/useSavingForm';
 import {nameOf} from 'domain/catalogue/records';

@@ -1,5 +1,5 @@
 import {useSelector} from 'react-redux';
-import Button from 'common/Button';
+import Button from 'common/controls/Button';
 import {manageText} from 'localization/manage';
 import {addSampleMenu, removeSampleMenu} from 'store/admin/sagas';
 import {selectHasSamples} from 'store/admin/selectors';

@@ -1,10 +1,10 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
-import ListRow from 'common/ListRow';
-import Picker from 'common/Picker';
-import ScreenHeader from 'common/ScreenHeader';
-import {useLayout} from 'common/useLayout';
+import ListRow from 'common/controls/ListRow';
+import {useLayout} from 'common/hooks/useLayout';
+import Picker from 'common/picker/Picker';
 import {manageText} from 'localization/manage';
 import {colors, radii, spacing} from 'theme';
+import ScreenHeader from 'widgets/page/ScreenHeader';
 
 /** The screen's title and its sections: a column on a tablet, a picker on a phone. */
 export default function SectionLinks({ids, current, onShow}) {

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {ScrollView} from 'react-native';
-import Button from 'common/Button';
-import Card from 'common/Card';
-import Row from 'common/Row';
+import Button from 'common/controls/Button';
+import Card from 'common/display/Card';
+import Row from 'common/primitives/Row';
 
 /** A section with one thing to edit: what it is now, and a button that opens its `Editor`. */
 export default function SummaryCard({

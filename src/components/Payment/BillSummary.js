@@ -1,11 +1,9 @@
 import {memo, useRef} from 'react';
 import {FlatList, ScrollView, StyleSheet} from 'react-native';
-import Box from 'common/Box';
-import IconButton from 'common/IconButton';
-import Row from 'common/Row';
-import ShareRow from 'common/ShareRow';
-import Text from 'common/Text';
-import Totals from 'common/Totals';
+import IconButton from 'common/controls/IconButton';
+import Box from 'common/primitives/Box';
+import Row from 'common/primitives/Row';
+import Text from 'common/primitives/Text';
 import {lineDiscountText} from 'domain/orders/lineText';
 import {balanceCents, paidCents} from 'domain/orders/status';
 import {standingPayments} from 'domain/payments/records';
@@ -14,8 +12,10 @@ import {billedLines} from 'domain/totals';
 import {paymentEditText, paymentText} from 'localization/payment';
 import {useFormat} from 'store/hooks';
 import {colors, radii, spacing} from 'theme';
-import BillLine from './BillLine';
-import PaymentRow from './PaymentRow';
+import BillLine from 'widgets/bill/BillLine';
+import ShareRow from 'widgets/bill/ShareRow';
+import Totals from 'widgets/bill/Totals';
+import PaymentRow from 'widgets/payments/PaymentRow';
 
 /** What is being paid for, and what has been paid so far. */
 function BillSummary({order, onEdit}) {

@@ -1,10 +1,10 @@
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import Box from 'common/Box';
-import Icon from 'common/Icon';
-import IconButton from 'common/IconButton';
-import Row from 'common/Row';
-import Text from 'common/Text';
+import IconButton from 'common/controls/IconButton';
+import Box from 'common/primitives/Box';
+import Icon from 'common/primitives/Icon';
+import Row from 'common/primitives/Row';
+import Text from 'common/primitives/Text';
 import {paymentText} from 'localization/payment';
 import {useFormat, useOrderTitle, useRecord} from 'store/hooks';
 import {selectChangeDue} from 'store/payment/selectors';

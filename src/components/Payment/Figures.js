@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
-import Box from 'common/Box';
-import Text from 'common/Text';
-import {useTypeStyle} from 'common/textSize';
-import {useLayout} from 'common/useLayout';
+import {useLayout} from 'common/hooks/useLayout';
+import Box from 'common/primitives/Box';
+import Text from 'common/primitives/Text';
+import {useTypeStyle} from 'common/primitives/textSize';
 import {balanceCents} from 'domain/orders/status';
 import {paymentText} from 'localization/payment';
 import {useFormat} from 'store/hooks';

@@ -1,11 +1,11 @@
 import times from 'lodash/times';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import Banner from 'common/Banner';
-import Box from 'common/Box';
-import Button from 'common/Button';
-import Scroller from 'common/Scroller';
-import Text from 'common/Text';
+import Button from 'common/controls/Button';
+import Banner from 'common/display/Banner';
+import Box from 'common/primitives/Box';
+import Scroller from 'common/primitives/Scroller';
+import Text from 'common/primitives/Text';
 import {paymentText} from 'localization/payment';
 import {useFormat} from 'store/hooks';
 import {
@@ -13,7 +13,7 @@ import {
   selectTenderMethods,
 } from 'store/payment/selectors';
 import {spacing} from 'theme';
-import {methodIcon} from './methodIcon';
+import {methodIcon} from 'widgets/payments/methodIcon';
 
 const BUTTON_HEIGHT = 64;
 const COLUMNS = 3;

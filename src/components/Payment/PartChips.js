@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import ChipRow from 'common/ChipRow';
+import ChipRow from 'common/controls/ChipRow';
 import {balanceCents, isOpen} from 'domain/orders/status';
 import {orderStatusText} from 'localization/common';
 import {paymentText} from 'localization/payment';

@@ -1,5 +1,5 @@
 import {useSelector} from 'react-redux';
-import ChipRow from 'common/ChipRow';
+import ChipRow from 'common/controls/ChipRow';
 import {cashSuggestions} from 'domain/payments/suggestions';
 import {paymentText} from 'localization/payment';
 import {useFormat} from 'store/hooks';

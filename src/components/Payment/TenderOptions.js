@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import Chip from 'common/Chip';
-import Row from 'common/Row';
+import Chip from 'common/controls/Chip';
+import Row from 'common/primitives/Row';
 import {paymentText} from 'localization/payment';
 import {useFormat, useSetting} from 'store/hooks';
 import {spacing} from 'theme';

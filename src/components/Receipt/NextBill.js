@@ -1,8 +1,8 @@
 import sumBy from 'lodash/sumBy';
 import {StyleSheet} from 'react-native';
-import Box from 'common/Box';
-import Button from 'common/Button';
-import Text from 'common/Text';
+import Button from 'common/controls/Button';
+import Box from 'common/primitives/Box';
+import Text from 'common/primitives/Text';
 import {balanceCents, isOpen} from 'domain/orders/status';
 import {splitText} from 'localization/split';
 import {useFormat, useParts} from 'store/hooks';

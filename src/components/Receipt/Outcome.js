@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import Box from 'common/Box';
-import Icon from 'common/Icon';
-import Text from 'common/Text';
-import {useLayout} from 'common/useLayout';
+import {useLayout} from 'common/hooks/useLayout';
+import Box from 'common/primitives/Box';
+import Icon from 'common/primitives/Icon';
+import Text from 'common/primitives/Text';
 import {isStillKept} from 'domain/conflicts/keptPayments';
 import {balanceCents, isOpen} from 'domain/orders/status';
 import {wholeCents} from 'domain/payments/amounts';

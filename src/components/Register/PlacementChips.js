@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import {useSelector} from 'react-redux';
-import ChipRow from 'common/ChipRow';
+import ChipRow from 'common/controls/ChipRow';
 import {seatName} from 'domain/orders/cart';
 import {orderText} from 'localization/ordering';
 import {registerText} from 'localization/register';

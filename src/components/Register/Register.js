@@ -1,8 +1,8 @@
 import {useCallback, useState} from 'react';
 import {useFocusEffect} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
-import Sheet from 'common/Sheet';
-import {useLayout} from 'common/useLayout';
+import {useLayout} from 'common/hooks/useLayout';
+import Sheet from 'common/overlays/Sheet';
 import {selectCurrentOrder} from 'store/register/selectors';
 import CartFooter from './cart/CartFooter';
 import CartLines from './cart/CartLines';

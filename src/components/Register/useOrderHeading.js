@@ -1,5 +1,4 @@
 import {shallowEqual, useSelector} from 'react-redux';
-import {useNow} from 'common/useNow';
 import {minutesBetween} from 'domain/calendar';
 import {guestsOnBill} from 'domain/orders/guests';
 import {orderTitle} from 'domain/orders/names';
@@ -12,6 +11,7 @@ import {
   selectCurrentOrder,
   selectOffersTakeaway,
 } from 'store/register/selectors';
+import {useNow} from 'widgets/time/useNow';
 
 function selectHeading(state, now) {
   const order = selectCurrentOrder(state);

@@ -1,9 +1,9 @@
 import times from 'lodash/times';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Banner from 'common/Banner';
-import EmptyState from 'common/EmptyState';
-import {useLayout} from 'common/useLayout';
+import Banner from 'common/display/Banner';
+import EmptyState from 'common/display/EmptyState';
+import {useLayout} from 'common/hooks/useLayout';
 import {reportText} from 'localization/reports';
 import {spacing} from 'theme';
 import SummaryTiles from './SummaryTiles';

@@ -1,19 +1,19 @@
 import {useState} from 'react';
-import Button from 'common/Button';
-import DayRangePicker from 'common/DayRangePicker';
-import EmptyState from 'common/EmptyState';
-import IconButton from 'common/IconButton';
-import Loading from 'common/Loading';
-import Screen from 'common/Screen';
-import ScreenHeader from 'common/ScreenHeader';
-import {useLayout} from 'common/useLayout';
-import {useToday} from 'common/useToday';
+import Button from 'common/controls/Button';
+import IconButton from 'common/controls/IconButton';
+import EmptyState from 'common/display/EmptyState';
+import Loading from 'common/display/Loading';
+import {useLayout} from 'common/hooks/useLayout';
+import Screen from 'common/layout/Screen';
 import {dayRange} from 'domain/calendar';
 import {periodText} from 'domain/reports/tables';
 import {commonText} from 'localization/common';
 import {reportText} from 'localization/reports';
 import {useFlow, useFormat, useSetting} from 'store/hooks';
 import {exportReport, printSummary} from 'store/reports/sagas';
+import ScreenHeader from 'widgets/page/ScreenHeader';
+import DayRangePicker from 'widgets/time/DayRangePicker';
+import {useToday} from 'widgets/time/useToday';
 import ReportBody from './ReportBody';
 import {useReport} from './useReport';
 

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import Card from 'common/Card';
-import Text from 'common/Text';
-import {useLayout} from 'common/useLayout';
+import Card from 'common/display/Card';
+import {useLayout} from 'common/hooks/useLayout';
+import Text from 'common/primitives/Text';
 import {cellText} from 'domain/reports/tables/cells';
 import {useFormat} from 'store/hooks';
 import {spacing} from 'theme';

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import {StyleSheet, View} from 'react-native';
 import {Cell} from 'react-native-table-component';
-import Text from 'common/Text';
+import Text from 'common/primitives/Text';
 import {dotted} from 'localization/common';
 import {colors, spacing} from 'theme';
 

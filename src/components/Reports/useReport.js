@@ -1,11 +1,11 @@
 import {useContext, useEffect, useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
-import {InSightContext} from 'common/shellContexts';
-import {useNow} from 'common/useNow';
+import {InSightContext} from 'common/layout/shellContexts';
 import {useFlow} from 'store/hooks';
 import {selectSettledById} from 'store/records/selectors';
 import {loadReport} from 'store/reports/sagas';
 import {selectOnline, selectWaitingCount} from 'store/sync/selectors';
+import {useNow} from 'widgets/time/useNow';
 
 // In a rush bills close faster than a report is worth loading.
 const REST_MS = 1000;

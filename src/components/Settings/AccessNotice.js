@@ -1,9 +1,9 @@
 import {useSelector} from 'react-redux';
-import Banner from 'common/Banner';
-import Button from 'common/Button';
-import {useManagerAdmission} from 'common/useManagerAdmission';
+import Button from 'common/controls/Button';
+import Banner from 'common/display/Banner';
 import {settingsText} from 'localization/settings';
 import {selectOnline} from 'store/sync/selectors';
+import {useManagerAdmission} from 'widgets/page/useManagerAdmission';
 
 /** Says what stands in the way of a change. A manager can unlock the screen for one visit. */
 export default function AccessNotice() {

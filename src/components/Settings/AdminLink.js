@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
-import ListRow from 'common/ListRow';
+import ListRow from 'common/controls/ListRow';
 import {spacing} from 'theme';
 
 export default function AdminLink({entry: {label, help, section}}) {

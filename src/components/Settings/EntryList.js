@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
-import Box from 'common/Box';
-import Text from 'common/Text';
+import Box from 'common/primitives/Box';
+import Text from 'common/primitives/Text';
 import {useListFromTop} from 'common/useListFromTop';
 import {colors, radii, spacing} from 'theme';
 import AdminLink from './AdminLink';

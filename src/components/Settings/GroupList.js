@@ -1,10 +1,10 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
-import Icon from 'common/Icon';
-import Scroller from 'common/Scroller';
-import Text from 'common/Text';
-import Touchable from 'common/Touchable';
-import {useLayout} from 'common/useLayout';
+import {useLayout} from 'common/hooks/useLayout';
+import Icon from 'common/primitives/Icon';
+import Scroller from 'common/primitives/Scroller';
+import Text from 'common/primitives/Text';
+import Touchable from 'common/primitives/Touchable';
 import {GROUPS} from 'domain/settings/registry';
 import {settingsText} from 'localization/settings';
 import {colors, radii, sizes, spacing} from 'theme';

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import ChipRow from 'common/ChipRow';
-import EmptyState from 'common/EmptyState';
-import Scroller from 'common/Scroller';
+import ChipRow from 'common/controls/ChipRow';
+import EmptyState from 'common/display/EmptyState';
+import Scroller from 'common/primitives/Scroller';
 import {GROUPS} from 'domain/settings/registry';
 import {settingsText} from 'localization/settings';
 

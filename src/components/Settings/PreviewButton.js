@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import IconButton from 'common/IconButton';
-import Sheet from 'common/Sheet';
-import SamplePreview from 'components/Printing/SamplePreview';
+import IconButton from 'common/controls/IconButton';
+import Sheet from 'common/overlays/Sheet';
 import {settingsText} from 'localization/settings';
+import SamplePreview from 'widgets/printing/SamplePreview';
 
 /** Opens the preview where the window has no room for it at the side. */
 export default function PreviewButton({kind}) {

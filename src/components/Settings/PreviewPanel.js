@@ -1,8 +1,8 @@
 import {memo, useDeferredValue} from 'react';
-import Scroller from 'common/Scroller';
-import Text from 'common/Text';
-import SamplePreview from 'components/Printing/SamplePreview';
+import Scroller from 'common/primitives/Scroller';
+import Text from 'common/primitives/Text';
 import {settingsText} from 'localization/settings';
+import SamplePreview from 'widgets/printing/SamplePreview';
 
 const SteadyPreview = memo(SamplePreview);
 

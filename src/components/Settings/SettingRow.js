@@ -1,11 +1,11 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import Box from 'common/Box';
-import IconButton from 'common/IconButton';
-import Row from 'common/Row';
-import Text from 'common/Text';
-import {useTextScale} from 'common/textSize';
+import IconButton from 'common/controls/IconButton';
+import Box from 'common/primitives/Box';
+import Row from 'common/primitives/Row';
+import Text from 'common/primitives/Text';
+import {useTextScale} from 'common/primitives/textSize';
 import {settingsText} from 'localization/settings';
 import {selectOnline} from 'store/sync/selectors';
 import {colors, spacing} from 'theme';

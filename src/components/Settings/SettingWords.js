@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
-import Badge from 'common/Badge';
-import Box from 'common/Box';
-import Row from 'common/Row';
-import Text from 'common/Text';
+import Badge from 'common/display/Badge';
+import Box from 'common/primitives/Box';
+import Row from 'common/primitives/Row';
+import Text from 'common/primitives/Text';
 import {settingsText} from 'localization/settings';
 
 export default function SettingWords({setting, isChanged}) {

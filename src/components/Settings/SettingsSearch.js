@@ -1,8 +1,8 @@
 import {useEffect, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import debounce from 'lodash/debounce.js';
-import Row from 'common/Row';
-import SearchField from 'common/SearchField';
+import SearchField from 'common/controls/SearchField';
+import Row from 'common/primitives/Row';
 import {prepareSearch} from 'domain/settings';
 import {settingsText} from 'localization/settings';
 

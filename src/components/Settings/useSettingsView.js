@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
-import {useLayout} from 'common/useLayout';
+import {useLayout} from 'common/hooks/useLayout';
 import {answerQuery, SETTINGS} from 'domain/settings';
 import {GROUPS, settingOf} from 'domain/settings/registry';
 

@@ -3,13 +3,13 @@ import isEmpty from 'lodash/isEmpty.js';
 import pickBy from 'lodash/pickBy.js';
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Button from 'common/Button';
+import Button from 'common/controls/Button';
 import FormFailure from 'common/form/FormFailure';
 import {useSavingForm} from 'common/form/useSavingForm';
-import Row from 'common/Row';
-import Text from 'common/Text';
-import {useHardwareKeys} from 'common/useHardwareKeys';
-import WelcomePage from 'common/WelcomePage';
+import {useHardwareKeys} from 'common/hooks/useHardwareKeys';
+import WelcomePage from 'common/layout/WelcomePage';
+import Row from 'common/primitives/Row';
+import Text from 'common/primitives/Text';
 import {commonText} from 'localization/common';
 import {setupText} from 'localization/setup';
 import {

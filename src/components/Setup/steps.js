@@ -1,10 +1,10 @@
 import FormField from 'common/form/FormField';
-import FormPin from 'common/form/FormPin';
 import FormToggle from 'common/form/FormToggle';
-import OutletFields from 'common/form/OutletFields';
-import ReceiptTextFields from 'common/form/ReceiptTextFields';
 import {manageText} from 'localization/manage';
 import {setupText as text} from 'localization/setup';
+import FormPin from 'widgets/fields/FormPin';
+import OutletFields from 'widgets/fields/OutletFields';
+import ReceiptTextFields from 'widgets/fields/ReceiptTextFields';
 
 function OutletStep({form}) {
   const hasKeptPin = Boolean(form.formState.defaultValues.manager.pinHash);

@@ -1,4 +1,4 @@
-import Field from 'common/Field';
+import Field from 'common/controls/Field';
 import {splitText} from 'localization/split';
 import {useFormat, useSetting} from 'store/hooks';
 import AddBill from './board/AddBill';

@@ -1,5 +1,5 @@
-import Button from 'common/Button';
-import {useLayout} from 'common/useLayout';
+import Button from 'common/controls/Button';
+import {useLayout} from 'common/hooks/useLayout';
 import {splitText} from 'localization/split';
 import {useFormat} from 'store/hooks';
 

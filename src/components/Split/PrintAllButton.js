@@ -1,4 +1,4 @@
-import Button from 'common/Button';
+import Button from 'common/controls/Button';
 import {splitText} from 'localization/split';
 import {useSetting} from 'store/hooks';
 

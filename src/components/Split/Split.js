@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
 import {useSelector} from 'react-redux';
-import Button from 'common/Button';
-import EmptyState from 'common/EmptyState';
-import Screen from 'common/Screen';
+import Button from 'common/controls/Button';
+import EmptyState from 'common/display/EmptyState';
+import Screen from 'common/layout/Screen';
 import {splitObstacle} from 'domain/orders/family';
 import {splitModes} from 'domain/splits';
 import {draftOfBills} from 'domain/splits/draft';

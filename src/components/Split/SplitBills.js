@@ -1,9 +1,8 @@
 import sumBy from 'lodash/sumBy';
 import {useSelector} from 'react-redux';
-import Button from 'common/Button';
-import OrderStatusBadge from 'common/OrderStatusBadge';
-import Row from 'common/Row';
-import {useLayout} from 'common/useLayout';
+import Button from 'common/controls/Button';
+import {useLayout} from 'common/hooks/useLayout';
+import Row from 'common/primitives/Row';
 import {splitObstacle} from 'domain/orders/family';
 import {balanceCents, isAmendable, isOpen} from 'domain/orders/status';
 import {commonText} from 'localization/common';
@@ -13,11 +12,12 @@ import {showReceipt, startPayment} from 'store/payment/sagas';
 import {printPreBill} from 'store/printing/sagas';
 import {goHome} from 'store/register/sagas';
 import {selectCanUndoSplit} from 'store/split/selectors';
-import EditBillButton from './EditBillButton';
+import EditBillButton from 'widgets/bill/EditBillButton';
+import OrderStatusBadge from 'widgets/bill/OrderStatusBadge';
+import BillBoard from './board/BillBoard';
 import PayButton from './PayButton';
 import PrintAllButton from './PrintAllButton';
 import SplitFrame from './SplitFrame';
-import BillBoard from './board/BillBoard';
 
 function statusOf(bills, format) {
   const open = bills.filter(isOpen);

@@ -1,13 +1,13 @@
 import {StyleSheet} from 'react-native';
-import Banner from 'common/Banner';
-import Box from 'common/Box';
-import Row from 'common/Row';
-import Screen from 'common/Screen';
-import ScreenHeader from 'common/ScreenHeader';
-import {useLayout} from 'common/useLayout';
+import Banner from 'common/display/Banner';
+import {useLayout} from 'common/hooks/useLayout';
+import Screen from 'common/layout/Screen';
+import Box from 'common/primitives/Box';
+import Row from 'common/primitives/Row';
 import {splitText} from 'localization/split';
 import {useOrderTitle} from 'store/hooks';
 import {spacing} from 'theme';
+import ScreenHeader from 'widgets/page/ScreenHeader';
 
 /** The page around the bills. A `bar` takes the place of the status and the actions. */
 export default function SplitFrame({

@@ -1,19 +1,19 @@
-import Button from 'common/Button';
-import ChipRow from 'common/ChipRow';
-import {useRailGuard} from 'common/railGuard';
-import {useLayout} from 'common/useLayout';
-import {useLeaveGuard} from 'common/useLeaveGuard';
+import Button from 'common/controls/Button';
+import ChipRow from 'common/controls/ChipRow';
+import {useLayout} from 'common/hooks/useLayout';
+import {useLeaveGuard} from 'common/overlays/useLeaveGuard';
 import {splitText} from 'localization/split';
 import {useFlow, useFormat} from 'store/hooks';
 import {makeSplit, splitAndPay, splitAndPrint} from 'store/split/sagas';
+import {useRailGuard} from 'widgets/page/railGuard';
 import AmountBills from './AmountBills';
+import ItemBills from './byItem/ItemBills';
+import MoveBar from './byItem/MoveBar';
+import DragArea from './drag/DragArea';
 import EqualBills from './EqualBills';
 import PayButton from './PayButton';
 import PrintAllButton from './PrintAllButton';
 import SplitFrame from './SplitFrame';
-import ItemBills from './byItem/ItemBills';
-import MoveBar from './byItem/MoveBar';
-import DragArea from './drag/DragArea';
 import {usePlan} from './usePlan';
 
 const BILLS_BY_MODE = {

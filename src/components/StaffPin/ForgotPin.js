@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import Button from 'common/Button';
+import Button from 'common/controls/Button';
 import {NewPinSheet} from 'components/laterParts';
 import {staffText} from 'localization/staff';
 

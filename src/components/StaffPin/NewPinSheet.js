@@ -1,10 +1,10 @@
-import FormOwnerPassword from 'common/form/FormOwnerPassword';
-import FormPin from 'common/form/FormPin';
 import FormSheet from 'common/form/FormSheet';
 import {useSavingForm} from 'common/form/useSavingForm';
 import {staffText} from 'localization/staff';
 import {useFlow} from 'store/hooks';
 import {replaceForgottenPin} from 'store/staff/sagas';
+import FormOwnerPassword from 'widgets/fields/FormOwnerPassword';
+import FormPin from 'widgets/fields/FormPin';
 
 export default function NewPinSheet({manager, onClose}) {
   const run = useFlow();

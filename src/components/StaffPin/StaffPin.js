@@ -1,13 +1,13 @@
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import Button from 'common/Button';
-import EmptyState from 'common/EmptyState';
-import Heading from 'common/Heading';
-import Row from 'common/Row';
-import Screen from 'common/Screen';
-import Scroller from 'common/Scroller';
-import Text from 'common/Text';
-import {useLayout} from 'common/useLayout';
+import Button from 'common/controls/Button';
+import EmptyState from 'common/display/EmptyState';
+import Heading from 'common/display/Heading';
+import {useLayout} from 'common/hooks/useLayout';
+import Screen from 'common/layout/Screen';
+import Row from 'common/primitives/Row';
+import Scroller from 'common/primitives/Scroller';
+import Text from 'common/primitives/Text';
 import {Sheet} from 'components/laterParts';
 import {isInUse} from 'domain/catalogue/records';
 import {isActiveManager} from 'domain/catalogue/roles';
@@ -17,10 +17,10 @@ import {selectOutlet} from 'store/records/selectors';
 import {staffEntered} from 'store/session/slice';
 import {signOutWithApproval} from 'store/staff/sagas';
 import {sizes, spacing} from 'theme';
+import PinPad from 'widgets/staff/PinPad';
+import StaffTiles from 'widgets/staff/StaffTiles';
+import {useStaffChoice} from 'widgets/staff/useStaffChoice';
 import ForgotPin from './ForgotPin';
-import PinPad from './PinPad';
-import StaffTiles from './StaffTiles';
-import {useStaffChoice} from './useStaffChoice';
 
 const TILE_WIDTH = 190;
 

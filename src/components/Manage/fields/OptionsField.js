@@ -1,10 +1,10 @@
 import {useFieldArray, useFormState} from 'react-hook-form';
 import {Platform, StyleSheet} from 'react-native';
-import Button from 'common/Button';
+import Button from 'common/controls/Button';
+import IconButton from 'common/controls/IconButton';
+import Labelled from 'common/controls/Labelled';
 import FormField from 'common/form/FormField';
-import IconButton from 'common/IconButton';
-import Labelled from 'common/Labelled';
-import Row from 'common/Row';
+import Row from 'common/primitives/Row';
 import {CATALOGUE_LIMITS} from 'domain/catalogue/limits';
 import {manageText} from 'localization/manage';
 import {newId} from 'store/context';

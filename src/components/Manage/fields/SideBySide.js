@@ -1,6 +1,6 @@
 import {Children} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Row from 'common/Row';
+import Row from 'common/primitives/Row';
 
 /** Fields of equal width, which stay level when one shows an error. */
 export default function SideBySide({children}) {

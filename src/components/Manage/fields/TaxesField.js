@@ -1,6 +1,6 @@
 import {useController} from 'react-hook-form';
-import Button from 'common/Button';
-import Picker from 'common/Picker';
+import Button from 'common/controls/Button';
+import Picker from 'common/picker/Picker';
 import {withRate} from 'domain/orders/totalRows';
 import {manageText} from 'localization/manage';
 import {useFormat, useList} from 'store/hooks';

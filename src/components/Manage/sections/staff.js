@@ -1,10 +1,8 @@
-import Badge from 'common/Badge';
-import Banner from 'common/Banner';
-import Button from 'common/Button';
+import Button from 'common/controls/Button';
+import Badge from 'common/display/Badge';
+import Banner from 'common/display/Banner';
 import FormPicker from 'common/form/FormPicker';
-import FormPin from 'common/form/FormPin';
 import FormToggle from 'common/form/FormToggle';
-import {useLockCountdown} from 'components/StaffPin/useLockCountdown';
 import {ROLES} from 'domain/catalogue/roles';
 import {readPin} from 'domain/catalogue/schemas';
 import {readTypedRecord} from 'domain/catalogue/typedRecord';
@@ -13,6 +11,8 @@ import {manageText} from 'localization/manage';
 import {staffText} from 'localization/staff';
 import {unlockStaff} from 'store/admin/sagas';
 import {useFlow, useRecord} from 'store/hooks';
+import FormPin from 'widgets/fields/FormPin';
+import {useLockCountdown} from 'widgets/staff/useLockCountdown';
 import NameField from '../fields/NameField';
 
 const text = manageText.staff;

@@ -1,10 +1,10 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
-import Badge from 'common/Badge';
-import Box from 'common/Box';
-import Text from 'common/Text';
-import Touchable from 'common/Touchable';
+import Badge from 'common/display/Badge';
+import Box from 'common/primitives/Box';
+import Text from 'common/primitives/Text';
+import Touchable from 'common/primitives/Touchable';
 import {quantityText} from 'domain/orders/lineText';
 import {lineCents} from 'domain/pricing';
 import {wholeLine} from 'domain/splits/shares';
@@ -12,9 +12,9 @@ import {useFlow, useFormat, useSetting} from 'store/hooks';
 import {pickLine} from 'store/register/lineSagas';
 import {selectCartLine} from 'store/register/selectors';
 import {colors, radii, sizes, spacing} from 'theme';
+import {useDishName} from '../useDishName';
 import LineControls from './LineControls';
 import {lineBadge, lineDetails} from './lineWords';
-import {useDishName} from '../useDishName';
 import {useRevealed} from './useRevealed';
 
 const LineSummary = memo(({line, grossCents, courseName}) => {

@@ -1,10 +1,9 @@
 import {useMemo, useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import Button from 'common/Button';
-import EmptyState from 'common/EmptyState';
-import ShareRow from 'common/ShareRow';
-import Text from 'common/Text';
+import Button from 'common/controls/Button';
+import EmptyState from 'common/display/EmptyState';
+import Text from 'common/primitives/Text';
 import {registerText} from 'localization/register';
 import {
   selectCartRows,
@@ -14,6 +13,7 @@ import {
 } from 'store/register/selectors';
 import {lineSelected} from 'store/register/slice';
 import {spacing} from 'theme';
+import ShareRow from 'widgets/bill/ShareRow';
 import CartLine from './CartLine';
 import FreeTableButton from './FreeTableButton';
 import SameAgain from './SameAgain';

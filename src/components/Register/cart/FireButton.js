@@ -1,5 +1,5 @@
 import {useSelector} from 'react-redux';
-import Button from 'common/Button';
+import Button from 'common/controls/Button';
 import {registerText} from 'localization/register';
 import {useFlow, useSetting} from 'store/hooks';
 import {fireCourse} from 'store/register/sagas';

@@ -1,5 +1,5 @@
 import {useSelector} from 'react-redux';
-import Button from 'common/Button';
+import Button from 'common/controls/Button';
 import {canFreeTable} from 'domain/orders/tables';
 import {seatingText} from 'localization/floor';
 import {freeTable} from 'store/floor/sagas';

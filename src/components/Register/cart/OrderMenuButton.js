@@ -1,8 +1,8 @@
 import {useSelector} from 'react-redux';
-import IconButton from 'common/IconButton';
-import {hasOrderActions} from 'components/OrderActions/orderActions';
+import IconButton from 'common/controls/IconButton';
 import {registerText} from 'localization/register';
 import {selectCurrentOrder} from 'store/register/selectors';
+import {hasOrderActions} from '../actions/orderActions';
 import {useOpenSheet} from '../sheets/useOpenSheet';
 
 function selectHasActions(state) {

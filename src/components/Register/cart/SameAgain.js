@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import Button from 'common/Button';
+import Button from 'common/controls/Button';
 import {registerText} from 'localization/register';
 import {useFlow} from 'store/hooks';
 import {repeatRound} from 'store/register/lineSagas';

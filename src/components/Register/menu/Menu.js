@@ -1,7 +1,7 @@
 import {useCallback, useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {useFocusEffect} from '@react-navigation/native';
-import ChipRow from 'common/ChipRow';
+import ChipRow from 'common/controls/ChipRow';
 import {ALL, productsIn} from 'domain/menu/listing';
 import {searchMenu} from 'domain/menu/search';
 import {registerText} from 'localization/register';

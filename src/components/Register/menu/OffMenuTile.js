@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import Button from 'common/Button';
+import Button from 'common/controls/Button';
 import {registerText} from 'localization/register';
 import {colors} from 'theme';
 import {useOpenSheet} from '../sheets/useOpenSheet';

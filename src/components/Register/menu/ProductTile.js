@@ -1,10 +1,10 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
-import Badge from 'common/Badge';
-import Box from 'common/Box';
-import Text from 'common/Text';
-import Touchable from 'common/Touchable';
+import Badge from 'common/display/Badge';
+import Box from 'common/primitives/Box';
+import Text from 'common/primitives/Text';
+import Touchable from 'common/primitives/Touchable';
 import {registerText} from 'localization/register';
 import {useFlow} from 'store/hooks';
 import {pickProduct, toggleSoldOut} from 'store/register/menuSagas';

@@ -1,6 +1,6 @@
-import Box from 'common/Box';
-import Text from 'common/Text';
-import {useTextScale} from 'common/textSize';
+import Box from 'common/primitives/Box';
+import Text from 'common/primitives/Text';
+import {useTextScale} from 'common/primitives/textSize';
 
 // What else stands on a line of the name: padding and a count, and in a list the price and stock.
 const BESIDE = {tile: 57, row: 200};

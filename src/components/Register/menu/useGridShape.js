@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import {useMemo, useState} from 'react';
-import {useTextScale} from 'common/textSize';
-import {useLayout} from 'common/useLayout';
+import {useLayout} from 'common/hooks/useLayout';
+import {useTextScale} from 'common/primitives/textSize';
 import {useSetting} from 'store/hooks';
 import {sizes, spacing} from 'theme';
 

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
-import Sheet from 'common/Sheet';
+import Sheet from 'common/overlays/Sheet';
 import {
   chosenModifiers,
   confirmsItself,
@@ -14,10 +14,10 @@ import {useRecord} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
 import {addItem} from 'store/register/lineSagas';
 import {selectModifierGroups} from 'store/register/menuSelectors';
+import {useDishName} from '../useDishName';
 import ItemFooter from './ItemFooter';
 import ModifierGroup from './ModifierGroup';
 import NoteField from './NoteField';
-import {useDishName} from '../useDishName';
 import {useSubmit} from './useSubmit';
 
 /** The Modifier sheet. */

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import Sheet from 'common/Sheet';
+import Sheet from 'common/overlays/Sheet';
 import {
   chosenModifiers,
   selectionProblem,
@@ -12,11 +12,11 @@ import {registerText} from 'localization/register';
 import {editLine, removeLine} from 'store/register/lineSagas';
 import {selectModifierGroups} from 'store/register/menuSelectors';
 import PlacementChips from '../PlacementChips';
+import {useDishName} from '../useDishName';
 import ItemFooter from './ItemFooter';
 import LineActions from './LineActions';
 import ModifierGroup from './ModifierGroup';
 import NoteField from './NoteField';
-import {useDishName} from '../useDishName';
 import {useSubmit} from './useSubmit';
 
 /** It saves only the fields that were touched, so that another device's edits to the rest stand. */

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import Keypad from 'common/Keypad';
-import Labelled from 'common/Labelled';
-import Text from 'common/Text';
+import Keypad from 'common/controls/Keypad';
+import Labelled from 'common/controls/Labelled';
+import Text from 'common/primitives/Text';
 import SmallSheet from './SmallSheet';
 
 const MOST_KEYS = 12;

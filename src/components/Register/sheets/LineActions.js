@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import Button from 'common/Button';
-import Row from 'common/Row';
+import Button from 'common/controls/Button';
+import Row from 'common/primitives/Row';
 import {offersDiscount} from 'domain/orders/discounts';
 import {registerText} from 'localization/register';
 import {useFlow, useRecord} from 'store/hooks';

@@ -1,11 +1,11 @@
 import without from 'lodash/without';
 import {StyleSheet} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import Badge from 'common/Badge';
-import Box from 'common/Box';
-import Row from 'common/Row';
-import Text from 'common/Text';
-import {useLayout} from 'common/useLayout';
+import Badge from 'common/display/Badge';
+import {useLayout} from 'common/hooks/useLayout';
+import Box from 'common/primitives/Box';
+import Row from 'common/primitives/Row';
+import Text from 'common/primitives/Text';
 import {
   isFull,
   isMet,

@@ -1,10 +1,10 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
-import Box from 'common/Box';
-import Icon from 'common/Icon';
-import Stepper from 'common/Stepper';
-import Text from 'common/Text';
-import Touchable from 'common/Touchable';
+import Stepper from 'common/controls/Stepper';
+import Box from 'common/primitives/Box';
+import Icon from 'common/primitives/Icon';
+import Text from 'common/primitives/Text';
+import Touchable from 'common/primitives/Touchable';
 import {useFormat, useSetting} from 'store/hooks';
 import {colors, radii, sizes, spacing} from 'theme';
 import {priceDeltaText} from '../cart/lineWords';

@@ -1,7 +1,7 @@
 import {memo} from 'react';
-import Chip from 'common/Chip';
-import Field from 'common/Field';
-import Row from 'common/Row';
+import Chip from 'common/controls/Chip';
+import Field from 'common/controls/Field';
+import Row from 'common/primitives/Row';
 import {LIMITS} from 'domain/limits';
 import {hasQuickNote, toggleQuickNote} from 'domain/orders/notes';
 import {registerText} from 'localization/register';

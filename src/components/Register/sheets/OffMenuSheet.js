@@ -1,10 +1,10 @@
 import xor from 'lodash/xor';
 import {useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
-import Chip from 'common/Chip';
-import Field from 'common/Field';
-import Labelled from 'common/Labelled';
-import Row from 'common/Row';
+import Chip from 'common/controls/Chip';
+import Field from 'common/controls/Field';
+import Labelled from 'common/controls/Labelled';
+import Row from 'common/primitives/Row';
 import {startingTaxIds} from 'domain/catalogue/records';
 import {withRate} from 'domain/orders/totalRows';
 import {readOffMenuItem} from 'domain/orders/typed';

@@ -1,5 +1,5 @@
-import Stepper from 'common/Stepper';
-import {useTypedCount} from 'common/useTypedCount';
+import Stepper from 'common/controls/Stepper';
+import {useTypedCount} from 'common/hooks/useTypedCount';
 import {registerText} from 'localization/register';
 
 /** A quantity of 1 to `max`, stepped by touch or typed on a keyboard. */

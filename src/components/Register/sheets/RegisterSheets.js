@@ -1,12 +1,12 @@
 import {useDispatch, useSelector} from 'react-redux';
-import DiscountSheet from 'components/Discount/DiscountSheet';
-import OrderActionsSheet from 'components/OrderActions/OrderActionsSheet';
 import {
   selectCurrentOrderId,
   selectLine,
   selectSheet,
 } from 'store/register/selectors';
 import {sheetClosed} from 'store/register/slice';
+import OrderActionsSheet from '../actions/OrderActionsSheet';
+import DiscountSheet from '../discount/DiscountSheet';
 import AddItemSheet from './AddItemSheet';
 import EditLineSheet from './EditLineSheet';
 import NoteSheet from './NoteSheet';

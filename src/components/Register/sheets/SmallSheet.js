@@ -1,5 +1,5 @@
-import Button from 'common/Button';
-import Sheet from 'common/Sheet';
+import Button from 'common/controls/Button';
+import Sheet from 'common/overlays/Sheet';
 import {commonText} from 'localization/common';
 
 /** A small sheet with one main button. */

@@ -1,16 +1,16 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import Chip from 'common/Chip';
-import Row from 'common/Row';
-import Text from 'common/Text';
-import Toggle from 'common/Toggle';
+import Chip from 'common/controls/Chip';
+import Toggle from 'common/controls/Toggle';
+import Row from 'common/primitives/Row';
+import Text from 'common/primitives/Text';
 import {registerText} from 'localization/register';
 import {useSetting} from 'store/hooks';
 import {changeLine} from 'store/register/lineSagas';
 import {selectIsCounted} from 'store/register/menuSelectors';
+import {useDishName} from '../useDishName';
 import QuantityStepper from './QuantityStepper';
 import SmallSheet from './SmallSheet';
-import {useDishName} from '../useDishName';
 import {useSubmit} from './useSubmit';
 
 /** Asks how many of a line to void. It starts at one, as a void cannot be undone. */

@@ -1,4 +1,4 @@
-import Picker from 'common/Picker';
+import Picker from 'common/picker/Picker';
 import {useOptions} from './useOptions';
 
 export default function ChoiceEditor({setting, edit, disabled}) {

@@ -1,4 +1,4 @@
-import Picker from 'common/Picker';
+import Picker from 'common/picker/Picker';
 import {settingsText} from 'localization/settings';
 import {useOptions} from './useOptions';
 

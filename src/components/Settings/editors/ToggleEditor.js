@@ -1,4 +1,4 @@
-import Toggle from 'common/Toggle';
+import Toggle from 'common/controls/Toggle';
 
 export default function ToggleEditor({setting, edit, disabled}) {
   return (

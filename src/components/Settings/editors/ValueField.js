@@ -1,5 +1,5 @@
-import Field from 'common/Field';
-import {inputStyles} from 'common/inputStyles';
+import Field from 'common/controls/Field';
+import {inputStyles} from 'common/controls/inputStyles';
 import {useFormat} from 'store/hooks';
 
 const INPUT_MODES = {

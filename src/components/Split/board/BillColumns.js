@@ -1,9 +1,9 @@
 import {useEffect, useRef, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
-import Box from 'common/Box';
-import Card from 'common/Card';
-import {useTextScale} from 'common/textSize';
-import {useLayout} from 'common/useLayout';
+import Card from 'common/display/Card';
+import {useLayout} from 'common/hooks/useLayout';
+import Box from 'common/primitives/Box';
+import {useTextScale} from 'common/primitives/textSize';
 import {sizes, spacing} from 'theme';
 import DropTarget from '../drag/DropTarget';
 import EdgeScrollView from '../drag/EdgeScrollView';

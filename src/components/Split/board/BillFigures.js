@@ -1,5 +1,5 @@
-import Totals from 'common/Totals';
 import {hasPayments, isOpen} from 'domain/orders/status';
+import Totals from 'widgets/bill/Totals';
 
 /** Until something is paid, the Pay button says the total. */
 export default function BillFigures({bill}) {

@@ -1,5 +1,5 @@
 import {SectionList, StyleSheet} from 'react-native';
-import Text from 'common/Text';
+import Text from 'common/primitives/Text';
 import {unroundedCents} from 'domain/totals';
 import {useFormat} from 'store/hooks';
 import {colors, radii, spacing} from 'theme';

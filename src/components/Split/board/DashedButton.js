@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import Touchable from 'common/Touchable';
+import Touchable from 'common/primitives/Touchable';
 import {colors, radii, sizes, spacing} from 'theme';
 
 /** An empty place that something can go into. */

@@ -1,8 +1,8 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
-import Box from 'common/Box';
-import Row from 'common/Row';
-import Text from 'common/Text';
+import Box from 'common/primitives/Box';
+import Row from 'common/primitives/Row';
+import Text from 'common/primitives/Text';
 import {dishName} from 'domain/menu/naming';
 import {modifierNames, quantityText} from 'domain/orders/lineText';
 import {useFormat} from 'store/hooks';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import Button from 'common/Button';
-import Chip from 'common/Chip';
-import Row from 'common/Row';
-import Stepper from 'common/Stepper';
+import Button from 'common/controls/Button';
+import Chip from 'common/controls/Chip';
+import Stepper from 'common/controls/Stepper';
+import Row from 'common/primitives/Row';
 import {dishName} from 'domain/menu/naming';
 import {itemText, quantityText} from 'domain/orders/lineText';
 import {splitText} from 'localization/split';

@@ -6,8 +6,8 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
-import Icon from 'common/Icon';
-import Text from 'common/Text';
+import Icon from 'common/primitives/Icon';
+import Text from 'common/primitives/Text';
 import {colors, radii, sizes, spacing} from 'theme';
 import {contains, frameOf} from './frames';
 

@@ -1,0 +1,38 @@
+import {memo, useContext, useDeferredValue} from 'react';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import Badge from 'common/display/Badge';
+import {PrinterBadgeContext} from 'common/layout/shellContexts';
+import Row from 'common/primitives/Row';
+import {commonText} from 'localization/common';
+import {selectOnline, selectWaitingCount} from 'store/sync/selectors';
+
+const SYNCED = {title: commonText.synced, tone: 'green', icon: 'cloud'};
+const SYNCING = {
+  title: commonText.syncing,
+  tone: 'green',
+  icon: 'cloud-upload',
+};
+const OFFLINE = {title: commonText.offline, tone: 'amber', icon: 'cloud-off'};
+
+function selectSyncBadge(state) {
+  if (!selectOnline(state)) {
+    return OFFLINE;
+  }
+  return selectWaitingCount(state) > 0 ? SYNCING : SYNCED;
+}
+
+const Badges = memo(({syncBadge}) => (
+  <Row>
+    <Badge {...syncBadge} style={styles.sync} />
+    {useContext(PrinterBadgeContext)}
+  </Row>
+));
+
+// Every tap on an order turns it to "Syncing", which can wait until that tap is painted.
+export default function StatusBadges() {
+  return <Badges syncBadge={useDeferredValue(useSelector(selectSyncBadge))} />;
+}
+
+// Wide enough for each word, so that its neighbours do not move with every tap.
+const styles = StyleSheet.create({sync: {minWidth: 86}});
