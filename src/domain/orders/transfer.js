@@ -6,6 +6,7 @@ import {roundToStep} from '../money.js';
 import {discountOn, priceOrder} from '../pricing.js';
 import {isSameData} from '../sameData.js';
 import {shareLine} from '../splits/figures.js';
+import {quantityOf} from '../splits/quantity.js';
 import {
   addUp,
   billedLines,
@@ -28,7 +29,11 @@ function figuresByLine(saved, cut) {
     pieces.push(line);
     const whole = savedFigures.get(line.id);
     if (whole) {
-      const quantities = pieces.map(({qty}) => qty);
+      // A line can hold a share of a dish, left by a void on a split that was then undone.
+      const {den} = quantityOf(line);
+      const quantities = pieces.map(
+        piece => piece.share?.num ?? piece.qty * den,
+      );
       const parts =
         pieces.length > 1 ? shareLine(line, whole, quantities) : [whole];
       pieces.forEach((piece, index) => figures.set(piece, parts[index]));

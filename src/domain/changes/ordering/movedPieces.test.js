@@ -1,4 +1,4 @@
-import {tillWith} from '../../../../test/bills.js';
+import {BILL, split, tillWith} from '../../../../test/bills.js';
 import {cartOf, change, send} from '../../../../test/ordering.js';
 
 /** One of three soups is moved to T2, where two devices then do the same to it. */
@@ -37,4 +37,20 @@ test('a double removal takes nothing from the first table', () => {
 test('a double void takes nothing from the first table', () => {
   const till = twiceAtSecondTable('line.void', {isSent: true});
   expect(cartOf(till.order('bill'))).toEqual(['2 Soup sent']);
+});
+
+test('a whole dish moved off a line that also holds half of one takes its full price', () => {
+  const till = tillWith({soup: 3});
+  const [first] = split(till, {mode: 'equal', count: 2});
+  till.make('line.void', {orderId: first.id, lineId: 'soup', reason: 'Cold'});
+  till.make('split.undo', BILL);
+  const {change} = till.attempt('order.moveLines', {
+    ...BILL,
+    tableId: 't2',
+    lines: [{lineId: 'soup', qty: 1}],
+  });
+  const totalOf = id => till.order(id).totals.totalCents;
+  expect([BILL.orderId, change.payload.intoOrderId].map(totalOf)).toEqual([
+    250, 500,
+  ]);
 });
