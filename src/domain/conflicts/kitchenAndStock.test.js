@@ -246,3 +246,13 @@ describe('a late note on a line that was cut by a send', () => {
     expect(entriesOn(server)).toEqual([]);
   });
 });
+
+test('more of a dish that another device sent is listed, once its bill is settled', () => {
+  const settings = {'kitchen.beforePay': 'not needed'};
+  const server = tillWith({soup: 2}, {settings});
+  const offline = server.copy('B');
+  change(server, ...SEND);
+  [ONE_MORE, payBy('card')].forEach(step => change(offline, ...step));
+  offline.changes.forEach(each => server.receive(each));
+  expect(entriesOn(server)).toEqual(['dishChanged: 1× Soup.']);
+});

@@ -67,6 +67,20 @@ export function checkLateTicket(tx, order, ticket, lines) {
   }
 }
 
+/** A settled line is not cut, so more of one that was sent unseen is marked as sent with it. */
+function raisedAfterSending(tx, bill, knownLines) {
+  const {type, payload} = tx.change;
+  if (type === 'bill.void' || payload.ticket?.length > 0) {
+    return [];
+  }
+  const sent = knownLines.filter(line => line.sentToKitchen);
+  const [shownById, sentById] = [bill.lines, sent].map(all => keyBy(all, 'id'));
+  return linesBeyond(
+    bill.lines.filter(line => isUnsent(line) && sentById[line.id]),
+    sent.filter(({id}) => !shownById[id]?.sentToKitchen),
+  );
+}
+
 /**
  * Compares a bill, as the device that settles it held it, with its lines as others left them.
  * Those that are `unseen` go to another bill.
@@ -77,7 +91,10 @@ export function checkClosingBill(tx, bill, knownLines, unseen) {
     isUnsent(line) &&
     shown[line.id] &&
     instructionsOf(line) !== instructionsOf(shown[line.id]);
-  reportChangedDishes(tx, bill, knownLines.filter(hasUnseenNote));
+  reportChangedDishes(tx, bill, [
+    ...knownLines.filter(hasUnseenNote),
+    ...raisedAfterSending(tx, bill, knownLines),
+  ]);
 
   // What was sent unseen is on this change's ticket again, or missing from its void ticket.
   const {type, payload} = tx.change;
