@@ -32,7 +32,7 @@ function checkPriced(order) {
   }
 }
 
-function checkItem(originId, item, lines) {
+function checkItem(originId, item, lines, untold) {
   const {stored, confirmed, withdrawn, cooked, prices} = item;
   const qty = unitsOf(lines, originId);
   assert(
@@ -41,8 +41,11 @@ function checkItem(originId, item, lines) {
   );
   const own = lines.filter(line => line.originId === originId);
   const sent = sumBy(own, line => (line.isSent ? line.qty : 0));
+  const isListed = own.some(line =>
+    untold.some(({name}) => name === line.name),
+  );
   assert(
-    sent < cooked + HAIR,
+    sent < cooked + HAIR || isListed,
     `Item ${originId}: ${sent} marked as sent, ${cooked} on tickets`,
   );
   for (const price of own.flatMap(pricesOf)) {
@@ -110,6 +113,10 @@ export function ledgerProblems(journal, records, report) {
   const bills = orders.map(readBill);
   const parts = bills.filter(holdsFood);
   const lines = parts.flatMap(liveLines);
+  // Where no ticket could carry a dish, staff are asked to tell the kitchen.
+  const untold = ofKind('attention').flatMap(entry =>
+    entry.type === 'dishChanged' ? entry.items : [],
+  );
   const isWhole = order => !order.parentOrderId && !order.childOrderIds.length;
   const origins = new Set([
     ...journal.items.keys(),
@@ -123,7 +130,7 @@ export function ledgerProblems(journal, records, report) {
     ...standing.filter(isWhole).map(order => ['', () => checkPriced(order)]),
     ...[...origins].map(id => [
       '',
-      () => checkItem(id, journal.item(id), lines),
+      () => checkItem(id, journal.item(id), lines, untold),
     ]),
     ...OPENING_STOCK.map(({id, count}) => [
       '',

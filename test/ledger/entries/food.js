@@ -45,7 +45,7 @@ export function takeOff(bill, lineId, qty) {
 export function send(ledger, lines) {
   for (const line of lines.filter(each => isLive(each) && !each.isSent)) {
     line.isSent = true;
-    ledger.cook(line, line.qty);
+    ledger.cook(line, Math.ceil(line.qty));
   }
 }
 
@@ -137,7 +137,9 @@ export const foodEntries = {
       const item = asked.moreOf
         ? moreOf(ledger, lineOn(bill, asked.moreOf))
         : fromMenu(ledger, asked);
-      const taxes = taxesAt(ledger, bill, item);
+      // One more on a line is taxed as that line, which a payment may have fixed at another place.
+      const joined = lineOn(bill, ledger.pinned.joins?.lineId);
+      const taxes = joined?.taxes ?? taxesAt(ledger, bill, item);
       bill.lines.push({...item, taxes, qty: asked.qty, isSent: false});
       ledger.moveStock(item, -asked.qty);
       ledger.reprice(bill);

@@ -47,7 +47,11 @@ function checkAmount(ledger, bill, asked, given) {
   }
   const last = given.at(-1);
   const isRounded = ledger.till.get('paymentMethod', last.methodId).isCash;
-  assertNear(cents, asked.amountCents, isRounded ? step - 1 : 0, 'A refund');
+  // Once the card has given back all that it paid, the cash for the rest may round to nothing.
+  const endsInCash =
+    isRounded ||
+    (!asked.methodId && last.amountCents === heldBy(bill, last.methodId));
+  assertNear(cents, asked.amountCents, endsInCash ? step - 1 : 0, 'A refund');
   if (isRounded && !isRest && last.amountCents < heldBy(bill, last.methodId)) {
     assert.equal(last.amountCents % step, 0, 'A cash refund is not rounded');
   }

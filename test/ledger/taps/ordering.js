@@ -44,7 +44,7 @@ function newLine({random, id, order, products}) {
     lineId: id,
     qty,
     seat: random.chance(50) ? upTo(random, order.guestCount) : null,
-    course: random.chance(35) ? random.int(1, 3) : null,
+    course: random.chance(65) ? random.int(1, 3) : null,
     ...(random.chance(5)
       ? {item: {...offMenu, taxIds: product.taxIds}}
       : {productId: product.id, optionIds: someOptions(random, product)}),
@@ -130,8 +130,8 @@ export const orderingTaps = {
     reason: REASON,
     restock: anyRestock(random),
   })),
-  'kitchen.send': {weight: 5, suits: has(isNew)},
-  'kitchen.fire': {weight: 5, suits: has(isHeld)},
+  'kitchen.send': {weight: 9, suits: has(isNew)},
+  'kitchen.fire': {weight: 25, suits: has(isHeld)},
   'product.setAvailable': {
     weight: 1,
     ask: ({random, products}) => ({
