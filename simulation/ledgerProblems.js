@@ -57,7 +57,13 @@ function checkItem(originId, item, lines, untold) {
  * What is billed is out of stock, and a voided item is where its void put it. For a voided bill,
  * a voided share or a refunded item that depends on who was first, so it may be in either place.
  */
-function checkStock({id, count}, opening, parts, journal) {
+function checkStock({id, count}, opening, allBills, journal) {
+  // A bill that was split keeps the lines that were voided on it.
+  const parts = allBills
+    .filter(bill => bill.state !== 'dropped')
+    .map(bill =>
+      holdsFood(bill) ? bill : {lines: bill.lines.filter(line => line.voided)},
+    );
   const dishes = (bills, isOut) => {
     const lines = bills
       .flatMap(bill => bill.lines)
@@ -134,7 +140,7 @@ export function ledgerProblems(journal, records, report) {
     ]),
     ...OPENING_STOCK.map(({id, count}) => [
       '',
-      () => checkStock(stock[id], count, parts, journal),
+      () => checkStock(stock[id], count, bills, journal),
     ]),
     ['', () => checkMoney(journal, orders)],
     ['Report: ', () => checkReport(bills, report)],

@@ -66,13 +66,13 @@ export class Ledger {
   }
 
   rootOf(bill) {
-    return bill.parentId ? this.rootOf(this.bill(bill.parentId)) : bill;
+    return bill.parentId ? this.rootOf(this.page(bill.parentId)) : bill;
   }
 
   /** The bills that guests pay in place of this one: itself, unless it was split. */
   partsOf(bill) {
     return isSplit(bill)
-      ? bill.childIds.flatMap(id => this.partsOf(this.bill(id)))
+      ? bill.childIds.flatMap(id => this.partsOf(this.page(id)))
       : [bill];
   }
 
@@ -134,8 +134,12 @@ export class Ledger {
   followChildren(id) {
     const {parentId, state, isUndone} = this.bills.get(id);
     if (parentId && state !== 'dropped' && !isUndone) {
-      const parent = this.bill(parentId);
+      const parent = this.page(parentId);
       const states = this.partsOf(parent).map(part => part.state);
+      // A device may have heard of an undo for some bills of the split, and not yet for others.
+      if (!parent.childIds.includes(id) || states.includes('dropped')) {
+        return;
+      }
       const settled = states.includes('paid') ? 'paid' : 'voided';
       parent.state = states.includes('open') ? 'split' : settled;
       this.followChildren(parentId);
