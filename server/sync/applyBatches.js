@@ -1,12 +1,12 @@
 import {applyChange} from '../../src/domain/engine/apply.js';
 import {joinDoubledOrders} from '../../src/domain/engine/doubledTable.js';
+import {likelyReads, namedOrderIds} from '../../src/domain/engine/reads.js';
 import {isId} from '../../src/domain/limits.js';
 import {movedStock} from '../../src/domain/sync/stock.js';
 import {serverText} from '../../src/localization/server.js';
 import {noteBacklog} from '../accounts/devices.js';
 import {auditTrailWrites} from '../records/auditTrail.js';
 import {occupiedTable} from '../records/ledger.js';
-import {likelyReads, namedOrderIds} from './likelyReads.js';
 import {selectOutcomes, trackOutcomes} from './outcomes.js';
 import {takeTablesToJoin, trackTablesToJoin} from './tablesToJoin.js';
 

@@ -2,8 +2,6 @@ import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import {unitsOf} from '../orders/origins.js';
 import {relatedOrders} from '../orders/related.js';
-import {paidCents} from '../orders/status.js';
-import {refundedCents} from '../payments/records.js';
 import {billedLines} from '../totals.js';
 import {raiseAttention} from './attention.js';
 import {holderOf} from './holder.js';
@@ -14,9 +12,10 @@ import {holderOf} from './holder.js';
 const timesDone = records =>
   uniqBy(records, ({by}) => `${by?.deviceId} ${by?.at}`).length;
 
-const ITEMS = {
+/** The tally of a change that takes units away: how many of them it left. */
+export const UNITS_LEFT = {
   what: 'items',
-  tally: (tx, order) =>
+  count: (tx, order) =>
     sumBy([order, ...relatedOrders(tx, order)], each =>
       unitsOf(billedLines(each), tx.change.payload.units?.originId),
     ),
@@ -31,42 +30,21 @@ const ITEMS = {
   },
 };
 
-const pilingUp = (what, recordsOf, centsOf) => ({
+/** The tally of a change that adds a record to the bill: how many times that has been done. */
+export const pilingUp = (what, recordsOf, centsOf) => ({
   what,
-  tally: (_, order) => timesDone(recordsOf(order)),
+  count: (_, order) => timesDone(recordsOf(order)),
   isCrossed: (tally, expected) => expected > 0 && tally > expected,
   details: (_, order) => ({amountCents: centsOf(order)}),
 });
 
-const discountsOn = order =>
-  [order, ...billedLines(order)].map(each => each.discount).filter(Boolean);
-
-const WATCHED = new Map([
-  ['line.remove', ITEMS],
-  ['line.void', ITEMS],
-  [
-    'discount.set',
-    pilingUp('discounts', discountsOn, ({totals}) => totals.discountCents),
-  ],
-  ['refund.give', pilingUp('refunds', ({refunds}) => refunds, refundedCents)],
-  [
-    'payment.edit',
-    pilingUp(
-      'edits',
-      ({payments}) => payments.flatMap(({edits}) => edits),
-      paidCents,
-    ),
-  ],
-]);
-
 /** Undefined for a kind of change that cannot add up with another. */
-export const tallyAfter = tx =>
-  WATCHED.get(tx.change.type)?.tally(tx, holderOf(tx));
+export const tallyAfter = tx => tx.handler.tally?.count(tx, holderOf(tx));
 
 /** Call it once a change has been replayed. */
 export function reportCrossing(tx) {
-  const {type, tally: expected} = tx.change;
-  const watch = WATCHED.get(type);
+  const expected = tx.change.tally;
+  const watch = tx.handler.tally;
   if (!watch || expected === undefined || tx.writes.length === 0) {
     return;
   }

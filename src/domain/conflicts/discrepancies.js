@@ -7,9 +7,8 @@ import {
   reversed,
   wholeCents,
 } from '../payments/amounts.js';
-import {refundMethod} from '../refunds/index.js';
 import {raiseAttention} from './attention.js';
-import {entryNamed, holderOf, wasMadeOnDevice} from './holder.js';
+import {holderOf} from './holder.js';
 import {moneyMoved} from './moneyMoved.js';
 
 export const discrepancyEntryId = ({id}) => `discrepancy:${id}`;
@@ -50,31 +49,21 @@ function outOf(payments, cents) {
 
 /** A change from release 1.0.0 says only how much went out. The bill tells by which method. */
 function inferredPayout(tx, booked) {
-  const {methodId, givenCents, handBackCents, resolution} = tx.change.payload;
-  const entry = resolution === 'handed back' && entryNamed(tx);
-  const cents =
-    entry && wasMadeOnDevice(tx) && booked.length === 0
-      ? wholeCents(entry)
-      : (givenCents ?? handBackCents ?? 0);
+  const {cents = 0, sources} =
+    tx.handler.money.payout?.(tx, tx.change.payload) || {};
   const beyondCents = cents + sumBy(booked, 'amountCents');
-  const order = beyondCents > 0 && holderOf(tx);
+  const order = cents > 0 && beyondCents > 0 && holderOf(tx);
   if (!order) {
     return [];
   }
-  const named =
-    methodId &&
-    refundMethod(order, methodId, tx.deviceCopy('paymentMethod', methodId));
-  const payments = entry
-    ? order.overpayments.filter(({id}) => id === entry.paymentId)
-    : [...order.payments, ...order.overpayments].filter(holdsMoney);
-  return outOf(named ? [named] : payments, beyondCents);
+  const paid = [...order.payments, ...order.overpayments].filter(holdsMoney);
+  return outOf(sources?.(order) || paid, beyondCents);
 }
 
 /** Whether a change was applied or refused, what its device handed over has left the drawer. */
-export function keepUnbookedMoney(tx, refusal) {
-  const {moved, type} = tx.change;
-  // An edit that is applied says what a payment was, whatever stood there before.
-  const booked = (refusal || type !== 'payment.edit') && moneyMoved(tx);
+export function keepUnbookedMoney(tx) {
+  const {moved} = tx.change;
+  const booked = moneyMoved(tx);
   if (!booked) {
     return false;
   }

@@ -97,9 +97,9 @@ export function checkClosingBill(tx, bill, knownLines, unseen) {
   ]);
 
   // What was sent unseen is on this change's ticket again, or missing from its void ticket.
-  const {type, payload} = tx.change;
+  const {payload} = tx.change;
   if (
-    type === 'bill.void' ||
+    tx.handler.printsVoidTicket ||
     (payload.ticket?.length > 0 && printsTickets(tx))
   ) {
     const expected = [...bill.lines, ...unseen].filter(isSent);

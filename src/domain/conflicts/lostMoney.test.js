@@ -294,6 +294,20 @@ describe('money that left twice', () => {
     expect(drawer(server, '2027-03-11').cash).toBe(1000);
   });
 
+  test('is gone once another program says that it came back', () => {
+    const {server} = refundedTwice();
+    const [{id: attentionId}] = server.list('attention');
+    server.receive({
+      id: 'api',
+      type: 'attention.resolve',
+      payload: {attentionId, resolution: 'recovered'},
+      at: server.now,
+      staffId: 'mia',
+    });
+    expect(drawer(server).cash).toBe(0);
+    expect(entries(server)).toEqual([]);
+  });
+
   test('leaves the report if it was only tapped twice', () => {
     const {server, settle} = refundedTwice();
     settle('withdrawn');

@@ -12,7 +12,8 @@ const voidHandBack = order =>
     ...row,
   }));
 
-const goneBack = order => [
+/** What a bill shows as having gone back to its guests. */
+export const goneBack = order => [
   ...reversed(
     [
       ...order.refunds,
@@ -25,19 +26,9 @@ const goneBack = order => [
     .flatMap(({amounts}) => reversed(amounts)),
 ];
 
-const paidIn = order => order.payments.map(broughtBy);
-
-// A payment needs no place here: one that comes too late is kept whole, as an overpayment.
-const MONEY_OF = new Map([
-  ['refund.give', goneBack],
-  ['bill.void', goneBack],
-  ['attention.resolve', goneBack],
-  ['payment.edit', paidIn],
-]);
-
-/** What this change has booked so far; undefined for a kind that moves no such money. */
+/** What this change has booked so far; undefined for a kind that declares no `money`. */
 export function moneyMoved(tx) {
-  const moneyOf = MONEY_OF.get(tx.change.type);
+  const moneyOf = tx.handler.money?.bookedOn;
   if (!moneyOf) {
     return undefined;
   }

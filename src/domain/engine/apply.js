@@ -5,7 +5,7 @@ import {adoptClosingBill} from '../conflicts/closingBill.js';
 import {reportCrossing} from '../conflicts/crossedChanges.js';
 import {keepUnbookedMoney} from '../conflicts/discrepancies.js';
 import {keepReceiptNumber} from '../conflicts/otherReceipts.js';
-import {witness} from './evidence.js';
+import {evidenceOf} from './evidence.js';
 import {parseOrRefuse, Refusal} from './refusal.js';
 import {HANDLERS} from './registry.js';
 import {keepRefusedChange} from './rescue.js';
@@ -20,15 +20,7 @@ function begin(source, change, {check = parseOrRefuse, making}) {
     throw new Refusal('unknownType', changeText.unknownType);
   }
   const payload = check(handler.schema, change.payload);
-  return new Transaction(source, {...change, payload}, making);
-}
-
-function run(tx) {
-  const handler = HANDLERS.get(tx.change.type);
-  if (!tx.staff && !handler.needsNoStaff) {
-    tx.refuse('unknownStaff', changeText.unknownStaff);
-  }
-  handler.apply(tx, tx.change.payload);
+  return new Transaction(source, {...change, payload}, {handler, making});
 }
 
 /**
@@ -38,8 +30,8 @@ function run(tx) {
 export function makeChange(source, draft, making) {
   try {
     const tx = begin(source, draft, {making});
-    run(tx);
-    return {change: {...tx.change, ...witness(tx)}, ...tx.outcome()};
+    tx.apply();
+    return {change: {...tx.change, ...evidenceOf(tx)}, ...tx.outcome()};
   } catch (error) {
     if (error instanceof Refusal) {
       return {refusal: {...error}};
@@ -73,20 +65,22 @@ function replay(source, sent, check) {
       attempt(() => {
         const tx = begin(source, change, {check});
         keepCarriedWording(tx);
-        work(tx, () => run(tx));
+        work(tx);
         return tx.outcome();
       });
-    const outcome = transact((tx, apply) => {
+    const outcome = transact(tx => {
       if (!isInRestoredBill(tx)) {
         adoptClosingBill(tx);
-        apply();
+        tx.apply();
         reportCrossing(tx);
-        keepUnbookedMoney(tx);
+        if (!tx.handler.money?.overwrites) {
+          keepUnbookedMoney(tx);
+        }
         keepReceiptNumber(tx);
       }
     });
     return outcome.refusal
-      ? keepRefusedChange(change, outcome, transact)
+      ? keepRefusedChange(outcome, transact, HANDLERS.get(change.type)?.rescue)
       : outcome;
   });
 }
@@ -98,7 +92,7 @@ function replay(source, sent, check) {
 export const applyChange = (source, sent) =>
   replay(source, sent, parseOrRefuse);
 
-// Copied, because a replay may pin more into the payload.
+// Copied, because a replay may decide more into the payload.
 const unchecked = (_schema, input) => ({...input});
 
 /** As `applyChange`, on the device that made the change and checked its form then. */

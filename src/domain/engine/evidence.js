@@ -9,7 +9,7 @@ import {withAllotment} from '../splits/allotment.js';
  * it arrives: where the bill stood, the money that went back, a tally of what it left and, if it
  * settles it, the bill as this device held it.
  */
-export function witness(tx) {
+export function evidenceOf(tx) {
   const {orderId} = tx.change.payload;
   const before = orderId && tx.source.get('order', orderId);
   const moved = moneyMoved(tx);

@@ -20,9 +20,10 @@ const wasManager = (staff, cursor) =>
 /** All that one change can read, ask and write. Nothing leaves it unless the change succeeds. */
 export class Transaction {
   /** `making` is given only on the device that makes the change: `{numbers, confirmed}`. */
-  constructor(source, change, making) {
+  constructor(source, change, {handler, making} = {}) {
     this.source = source;
     this.change = change;
+    this.handler = handler;
     this.making = making;
     // False when it is replayed, here or on the server, with nobody there to ask.
     this.isFresh = Boolean(making);
@@ -31,6 +32,14 @@ export class Transaction {
     this.writes = [];
     this.stockMoves = [];
     this.events = [];
+  }
+
+  /** Runs the change's handler. A rescue may do so again, once it has mended the payload. */
+  apply() {
+    if (!this.staff && !this.handler.needsNoStaff) {
+      this.refuse('unknownStaff', changeText.unknownStaff);
+    }
+    this.handler.apply(this, this.change.payload);
   }
 
   get(kind, id) {
@@ -136,6 +145,11 @@ export class Transaction {
 
   refuse(code, message, question) {
     throw new Refusal(code, message, question);
+  }
+
+  /** Ends a rescue that can keep nothing. The change is then reported to the manager. */
+  giveUp() {
+    this.refuse('notRescued');
   }
 
   parse(schema, input) {

@@ -1,8 +1,11 @@
 import sumBy from 'lodash/sumBy.js';
 import * as v from 'valibot';
 import {refundText} from '../../../localization/refund.js';
+import {pilingUp} from '../../conflicts/crossedChanges.js';
+import {goneBack} from '../../conflicts/moneyMoved.js';
 import {Cents, Id, Qty, Reason} from '../../limits.js';
 import {listOfLines} from '../../orders/lineSchema.js';
+import {refundedCents} from '../../payments/records.js';
 import {planRefund, refundMethod, refundObstacle} from '../../refunds/index.js';
 import {wholeUnits} from '../../splits/quantity.js';
 import {issuingStamp} from '../paying/issuing.js';
@@ -42,10 +45,12 @@ function refundableOrder(tx, {orderId, refundId}) {
   return obstacle ? tx.refuse('cannotRefund', obstacle) : order;
 }
 
+const methodNamed = (tx, order, methodId) =>
+  methodId &&
+  refundMethod(order, methodId, tx.deviceCopy('paymentMethod', methodId));
+
 function plannedRefunds(tx, order, {methodId, ...request}) {
-  const method =
-    methodId &&
-    refundMethod(order, methodId, tx.deviceCopy('paymentMethod', methodId));
+  const method = methodNamed(tx, order, methodId);
   if (methodId && !method) {
     tx.refuse('methodUnknown', refundText.methodUnknown);
   }
@@ -75,6 +80,14 @@ function returnToStock(tx, order, items) {
   }
 }
 
+const payout = (tx, {givenCents, methodId}) => ({
+  cents: givenCents,
+  sources(order) {
+    const method = methodNamed(tx, order, methodId);
+    return method && [method];
+  },
+});
+
 export const giveRefund = {
   schema,
   storeFirst: true,
@@ -98,4 +111,6 @@ export const giveRefund = {
       tx.emit({type: 'refund.given', order, refund});
     }
   },
+  money: {bookedOn: goneBack, payout},
+  tally: pilingUp('refunds', ({refunds}) => refunds, refundedCents),
 };

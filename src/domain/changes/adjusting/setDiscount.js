@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {discountText} from '../../../localization/discount.js';
+import {pilingUp} from '../../conflicts/crossedChanges.js';
 import {Id, LIMITS, Reason, wholeNumber} from '../../limits.js';
 import {basisPoints} from '../../money.js';
 import {
@@ -8,8 +9,15 @@ import {
 } from '../../orders/charges.js';
 import {isOnTheHouse, sizeError, withDiscount} from '../../orders/discounts.js';
 import {discountParts} from '../../orders/lines.js';
+import {billedLines} from '../../totals.js';
 import {billToAmend} from '../ordering/guards.js';
-import {findPieces, linesIn, SeenLine, toReprice} from '../ordering/pieces.js';
+import {
+  findPieces,
+  followLine,
+  linesIn,
+  SeenLine,
+  toReprice,
+} from '../ordering/pieces.js';
 import {checkSplitStands} from '../ordering/splitGuards.js';
 
 const Percent = v.pipe(
@@ -92,6 +100,9 @@ function asGiven(tx, order, {lineId, discount, reason}) {
   return {...discount, reason: reasonFor(tx, reason), by: tx.stamp()};
 }
 
+const discountsOn = order =>
+  [order, ...billedLines(order)].map(each => each.discount).filter(Boolean);
+
 export const setDiscount = {
   schema: v.object({
     orderId: Id,
@@ -117,4 +128,6 @@ export const setDiscount = {
       );
     }
   },
+  rescue: followLine,
+  tally: pilingUp('discounts', discountsOn, ({totals}) => totals.discountCents),
 };

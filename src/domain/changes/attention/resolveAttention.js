@@ -9,9 +9,10 @@ import {
   reportOverpayment,
   withKeptReplaced,
 } from '../../conflicts/keptPayments.js';
+import {goneBack, moneyMoved} from '../../conflicts/moneyMoved.js';
 import {Cents, Id} from '../../limits.js';
 import {balanceCents} from '../../orders/status.js';
-import {discrepanciesOf} from '../../payments/amounts.js';
+import {discrepanciesOf, wholeCents} from '../../payments/amounts.js';
 import {dueBy} from '../../payments/cashRounding.js';
 import {standingOf} from '../../payments/standing.js';
 import {SEND_FIELDS} from '../ordering/kitchen.js';
@@ -45,7 +46,7 @@ function close(tx) {
 }
 
 /** Its device took the bill for paid by this much more than it is. */
-export const reportUnapplied = (tx, bill, amountCents, message) =>
+const reportUnapplied = (tx, bill, amountCents, message) =>
   raiseAttention(tx, 'unapplied', bill, {
     deviceId: tx.change.deviceId ?? null,
     amountCents,
@@ -145,6 +146,26 @@ const RESOLUTIONS = {
 
 const TARGET = {attentionId: Id, orderId: v.optional(Id)};
 
+function keepResolution(tx, payload, refusal) {
+  const {billId, usedCents = entryNamed(tx)?.amountCents} = payload;
+  if (!billId || !usedCents) {
+    tx.giveUp();
+  }
+  reportUnapplied(tx, tx.heirOf(billId), usedCents, refusal.message);
+}
+
+function payout(tx, {resolution}) {
+  const isUnbooked = wasMadeOnDevice(tx) && moneyMoved(tx).length === 0;
+  const entry = resolution === 'handed back' && isUnbooked && entryNamed(tx);
+  return (
+    entry && {
+      cents: wholeCents(entry),
+      sources: order =>
+        order.overpayments.filter(({id}) => id === entry.paymentId),
+    }
+  );
+}
+
 export const resolveAttention = {
   schema: v.variant('resolution', [
     v.object({
@@ -160,6 +181,7 @@ export const resolveAttention = {
     }),
   ]),
   storeFirst: true,
+  reads: {attentionId: 'attention'},
   apply(tx, payload) {
     tx.requireManager(conflictText.resolveTitle);
     const isRepeat =
@@ -169,4 +191,6 @@ export const resolveAttention = {
       RESOLUTIONS[payload.resolution](tx, payload);
     }
   },
+  rescue: keepResolution,
+  money: {bookedOn: goneBack, payout},
 };

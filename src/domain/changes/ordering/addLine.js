@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 import {orderingText} from '../../../localization/ordering.js';
+import {followOnBill, reportFollowOn} from '../../conflicts/followOn.js';
+import {unknownOrder} from '../../conflicts/unknownOrder.js';
 import {Counter, Id, LIMITS, Qty} from '../../limits.js';
 import {checkDiscountLimit} from '../../orders/charges.js';
 import {isCourseHeld} from '../../orders/courses.js';
@@ -52,6 +54,21 @@ function withNewLine(tx, order, item, {lineId, joins, position}) {
   return {...order, lines};
 }
 
+/** The food was ordered, so it goes on the bill or, if that is settled, on a follow-on bill. */
+function keepItem(tx, payload) {
+  const named = tx.get('order', payload.orderId) && tx.heirOf(payload.orderId);
+  // Another device saw nothing on the order and freed its table. Nothing was settled.
+  if (named?.status === 'dropped') {
+    tx.save({...named, status: 'open'});
+    tx.apply();
+    return;
+  }
+  const bill = named ? followOnBill(tx, named) : unknownOrder(tx);
+  payload.orderId = tx.save(bill).id;
+  tx.apply();
+  reportFollowOn(tx, tx.order(bill.id));
+}
+
 /**
  * The only change that adds food, and always an addition. If the line that it joined on its
  * device has since been sent, changed or taken away, it spills to a new line of that origin.
@@ -70,6 +87,7 @@ export const addLine = {
     position: v.optional(Counter),
     joins: v.nullish(v.object({lineId: Id, originId: Id})),
   }),
+  reads: {productId: 'stock'},
   apply(tx, payload) {
     const named = billToAmend(tx, payload.orderId);
     const item = {qty: payload.qty, ...orderedItem(tx, named, payload)};
@@ -91,4 +109,5 @@ export const addLine = {
       : withNewLine(tx, order, item, payload);
     tx.save(item.discount ? checkDiscountLimit(tx, added) : added);
   },
+  rescue: keepItem,
 };

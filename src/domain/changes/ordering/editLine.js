@@ -22,7 +22,13 @@ import {
   productCopy,
   seatFor,
 } from './lineParts.js';
-import {findPieces, linesIn, SeenLine, toReprice} from './pieces.js';
+import {
+  findPieces,
+  followLine,
+  linesIn,
+  SeenLine,
+  toReprice,
+} from './pieces.js';
 import {tellOfSeats} from './redirect.js';
 import {checkOwnDish} from './splitGuards.js';
 
@@ -69,7 +75,7 @@ function editOnBill(tx, {order, lines}, {seat, ...choices}) {
 }
 
 /** `named` may be settled, since the kitchen has to hear of a note all the same. */
-export function editPieces(tx, named, payload) {
+function editPieces(tx, named, payload) {
   const pieces = findPieces(tx, named, payload.lineId);
   const unheard = pieces
     .map(each => editOnBill(tx, each, payload))
@@ -81,6 +87,13 @@ export function editPieces(tx, named, payload) {
   }
 }
 
+function keepEdit(tx, payload, refusal) {
+  if (refusal.code !== 'billLocked') {
+    tx.giveUp();
+  }
+  editPieces(tx, tx.heirOf(payload.orderId), payload);
+}
+
 export const editLine = {
   schema: v.object({...TARGET, ...CHOICES}),
   apply(tx, payload) {
@@ -88,6 +101,7 @@ export const editLine = {
     checkOwnDish(tx, payload);
     editPieces(tx, bill, payload);
   },
+  rescue: keepEdit,
 };
 
 export const setPrice = {
@@ -101,4 +115,5 @@ export const setPrice = {
       tx.save(checkDiscountLimit(tx, changed));
     }
   },
+  rescue: followLine,
 };

@@ -75,6 +75,7 @@ function seating(tx, party, target) {
 /** The whole party joins another table. A split of theirs stays a split, at that table. */
 export const mergeOrder = {
   schema: v.object({orderId: Id, intoOrderId: Id, ...PARTY_FIELDS}),
+  reads: {intoOrderId: 'order'},
   apply(tx, {orderId, intoOrderId}) {
     const named = wholeOrder(tx, orderId);
     const into = orderToChange(tx, intoOrderId);

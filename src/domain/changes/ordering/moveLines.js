@@ -61,6 +61,7 @@ export const moveLines = {
     isFurther: v.optional(v.boolean()),
     ...MOVE_FIELDS,
   }),
+  reads: {tableId: 'table', intoOrderId: 'order'},
   apply(tx, {orderId, tableId, lines: chosen}) {
     const named = orderToChange(tx, orderId);
     const units = tx.decide('units', () =>

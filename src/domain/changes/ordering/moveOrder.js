@@ -31,6 +31,7 @@ export const moveOrder = {
     isFurther: v.optional(v.boolean()),
     ...PARTY_FIELDS,
   }),
+  reads: {tableId: 'table'},
   apply(tx, {orderId, tableId}) {
     const party = tableId
       ? partyOf(tx, wholeOrder(tx, orderId))

@@ -20,6 +20,7 @@ export const openOrder = {
     guestCount: v.nullish(Guests),
     isFurther: v.optional(v.boolean()),
   }),
+  reads: {tableId: 'table'},
   apply(tx, {orderId, tableId, guestCount}) {
     if (tx.get('order', orderId)) {
       tx.refuse('alreadyOpen', orderingText.alreadyOpen);

@@ -61,3 +61,20 @@ export function toReprice(tx, pieces) {
   }
   return open;
 }
+
+export const isNamedBy =
+  ({lineId, units, seen = units}) =>
+  line =>
+    line.id === lineId || line.originId === seen?.originId;
+
+/** Rescues a change to a line that has been moved, or gone to a follow-on bill, meanwhile. */
+export function followLine(tx, payload, refusal) {
+  if (refusal.code === 'splitUndone') {
+    tx.giveUp();
+  }
+  const holder = relatedOrders(tx, tx.order(payload.orderId)).find(
+    order => isAmendable(order) && order.lines.some(isNamedBy(payload)),
+  );
+  payload.orderId = holder?.id ?? tx.giveUp();
+  tx.apply();
+}

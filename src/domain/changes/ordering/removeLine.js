@@ -2,6 +2,7 @@ import partition from 'lodash/partition.js';
 import * as v from 'valibot';
 import {orderingText} from '../../../localization/ordering.js';
 import {splitText} from '../../../localization/split.js';
+import {UNITS_LEFT} from '../../conflicts/crossedChanges.js';
 import {reportSurplus} from '../../conflicts/kitchenTickets.js';
 import {Counter, Id, Qty, Reason} from '../../limits.js';
 import {checkDiscountLimit} from '../../orders/charges.js';
@@ -16,6 +17,7 @@ import {
 import {relatedOrders} from '../../orders/related.js';
 import {returnStock} from '../../orders/stock.js';
 import {billToAmend, checkUnsent, lineOn} from './guards.js';
+import {followLine} from './pieces.js';
 import {checkSplitStands} from './splitGuards.js';
 import {findUnits, isPieceOf, Units, unitsOfLine} from './units.js';
 
@@ -71,6 +73,8 @@ export const removeLine = {
       returnStock(tx, wholeDishes(tx, saved, lines));
     }
   },
+  rescue: followLine,
+  tally: UNITS_LEFT,
 };
 
 const nameToVoid = line =>
@@ -138,4 +142,6 @@ export const voidLine = {
       withdrawLines(tx, saved, voidedDishes(tx, saved, voided));
     }
   },
+  rescue: followLine,
+  tally: UNITS_LEFT,
 };

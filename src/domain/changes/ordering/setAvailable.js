@@ -4,6 +4,7 @@ import {Id} from '../../limits.js';
 
 export const setAvailable = {
   schema: v.object({productId: Id, available: v.boolean()}),
+  reads: {productId: 'product'},
   apply(tx, {productId, available}) {
     tx.allow('staff.markSoldOut', orderingText.soldOutTitle);
     const product =

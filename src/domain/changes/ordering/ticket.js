@@ -55,3 +55,11 @@ export function markSent(tx, named, ticket, type = 'kitchen.sent') {
     }
   }
 }
+
+/** A payment or a split that was refused has still printed its ticket, which must not go again. */
+export function keepSentMarks(tx) {
+  const {orderId, billId = orderId, ticket = []} = tx.change.payload;
+  if (ticket.length > 0 && tx.get('order', billId)) {
+    markSent(tx, tx.heirOf(billId), ticket);
+  }
+}

@@ -1,8 +1,19 @@
 import uniqBy from 'lodash/uniqBy.js';
 import * as v from 'valibot';
 import {payingText} from '../../../localization/paying.js';
+import {pilingUp} from '../../conflicts/crossedChanges.js';
+import {keepDiscrepancy} from '../../conflicts/discrepancies.js';
+import {holderOf, wasMadeOnDevice} from '../../conflicts/holder.js';
+import {
+  isUntouched,
+  reportOverpayment,
+  withdrawOverpayment,
+  withKeptReplaced,
+} from '../../conflicts/keptPayments.js';
 import {Cents, Id, LIMITS, Reason} from '../../limits.js';
-import {isOpen, paidCents} from '../../orders/status.js';
+import {relatedOrders} from '../../orders/related.js';
+import {holdsMoney, isOpen, paidCents} from '../../orders/status.js';
+import {broughtBy, reversed} from '../../payments/amounts.js';
 import {withoutCashRounding} from '../../payments/cashRounding.js';
 import {altersPayment, editedPayment, methodOf} from '../../payments/edits.js';
 import {refundedCents} from '../../payments/records.js';
@@ -29,7 +40,7 @@ const Edits = v.pipe(
   ),
 );
 
-export function withEdit(tx, payment, edit, reason) {
+function withEdit(tx, payment, edit, reason) {
   const {
     methodId = payment.methodId,
     amountCents = payment.amountCents,
@@ -77,6 +88,54 @@ function checkSums(tx, order, {state, cents}) {
   }
 }
 
+function findPayment(orders, paymentId) {
+  const isIt = ({id, usedCents}) => id === paymentId && !usedCents;
+  const order = orders.find(each =>
+    [...each.payments, ...each.overpayments].some(isIt),
+  );
+  const kept = order?.overpayments.find(isIt);
+  return (
+    order && {
+      orderId: order.id,
+      kept,
+      payment: kept ?? order.payments.find(isIt),
+    }
+  );
+}
+
+function editKeptPayment(tx, orderId, edited) {
+  const order = tx.save(
+    withKeptReplaced(tx.order(orderId), edited.id, [edited]),
+  );
+  if (holdsMoney(edited)) {
+    reportOverpayment(tx, order, edited);
+  } else {
+    withdrawOverpayment(tx, edited, 'withdrawn');
+  }
+}
+
+/**
+ * An edit says what was really taken. Where its bill can no longer take it, the difference from
+ * what stands is kept. A payment that became an overpayment meanwhile is edited there.
+ */
+function keepEdits(tx, {edits, reason}) {
+  const holder = wasMadeOnDevice(tx) && holderOf(tx);
+  const orders = holder ? [holder, ...relatedOrders(tx, holder)] : [];
+  const found = edits.map(({paymentId}) => findPayment(orders, paymentId));
+  if (!holder || !tx.hasManager || !found.every(Boolean)) {
+    tx.giveUp();
+  }
+  const unbooked = found.flatMap(({orderId, kept, payment}, index) => {
+    const edited = withEdit(tx, payment, edits[index], reason);
+    if (kept && isUntouched(tx, kept)) {
+      editKeptPayment(tx, orderId, edited);
+      return [];
+    }
+    return [broughtBy(edited), ...reversed([broughtBy(payment)])];
+  });
+  keepDiscrepancy(tx, unbooked);
+}
+
 export const editPayments = {
   schema: v.object({
     orderId: Id,
@@ -114,4 +173,11 @@ export const editPayments = {
       tx.emit({type: 'bill.closed', order});
     }
   },
+  rescue: keepEdits,
+  money: {bookedOn: order => order.payments.map(broughtBy), overwrites: true},
+  tally: pilingUp(
+    'edits',
+    ({payments}) => payments.flatMap(({edits}) => edits),
+    paidCents,
+  ),
 };

@@ -1,6 +1,9 @@
 import pick from 'lodash/pick.js';
 import * as v from 'valibot';
 import {payingText} from '../../../localization/paying.js';
+import {holderOf} from '../../conflicts/holder.js';
+import {withOverpayments} from '../../conflicts/keptPayments.js';
+import {unknownOrder} from '../../conflicts/unknownOrder.js';
 import {Cents, Id, LIMITS, textUpTo} from '../../limits.js';
 import {paidBy} from '../../payments/edits.js';
 import {standingOf} from '../../payments/standing.js';
@@ -25,7 +28,7 @@ const Figures = v.pipe(
  * The payment that a `payment.take` records. It does not read the bill, so a
  * payment can be kept as it was taken when its bill has moved on.
  */
-export function takenPayment(tx) {
+function takenPayment(tx) {
   const {paymentId, methodId, payment, reference} = tx.change.payload;
   const taken = tx.stamp();
   return {
@@ -43,6 +46,24 @@ export function takenPayment(tx) {
 
 const holdsPayment = ({payments, overpayments}, paymentId) =>
   [...payments, ...overpayments].some(({id}) => id === paymentId);
+
+/** The money was taken, so it is kept whole beside its bill, as an overpayment. */
+function keepPayment(tx, payload, refusal) {
+  const {tenderedCents, tipCents = 0} = payload;
+  // Another program gives no `payment`, only what was tendered.
+  if (!payload.payment) {
+    if (refusal.code !== 'billClosed' || !(tenderedCents > tipCents)) {
+      tx.giveUp();
+    }
+    const amountCents = tenderedCents - tipCents;
+    payload.payment = {amountCents, tipCents, tenderedCents, changeCents: 0};
+  }
+  const holder = holderOf(tx) ?? {
+    ...tx.save(unknownOrder(tx)),
+    status: 'dropped',
+  };
+  tx.save(withOverpayments(tx, holder, [takenPayment(tx)]));
+}
 
 export const takePayment = {
   schema: v.object({
@@ -80,4 +101,5 @@ export const takePayment = {
       tx.emit({type: 'bill.closed', order});
     }
   },
+  rescue: keepPayment,
 };

@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy.js';
 import * as v from 'valibot';
 import {payingText} from '../../../localization/paying.js';
+import {goneBack} from '../../conflicts/moneyMoved.js';
 import {Cents, Id, Reason} from '../../limits.js';
 import {
   handBack,
@@ -61,4 +62,9 @@ export const voidBill = {
       withdrawFood(tx, voided);
     }
   },
+  money: {
+    bookedOn: goneBack,
+    payout: (_, {handBackCents}) => ({cents: handBackCents}),
+  },
+  printsVoidTicket: true,
 };
