@@ -10,6 +10,8 @@ import {healthRoute} from './database/health.js';
 import {answerError, answerNotFound} from './http/errors.js';
 import {acceptJsonBodies} from './http/jsonBodies.js';
 import {validatorCompiler} from './http/validation.js';
+import {requireAccess} from './pairing/access.js';
+import {codeRoutes, joinRoute} from './pairing/routes.js';
 import {reportRoutes} from './reports/routes.js';
 import {openFeed} from './sync/feed.js';
 import {syncRoutes} from './sync/routes.js';
@@ -17,6 +19,7 @@ import {syncRoutes} from './sync/routes.js';
 /** These see `request.session`, and reach only its outlet. */
 const SIGNED_IN_ROUTES = [
   accountRoutes,
+  codeRoutes,
   syncRoutes,
   catalogueRoutes,
   billRoutes,
@@ -31,6 +34,7 @@ async function signedInRoutes(app, {context}) {
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
     request.session = await authenticate(request.headers.authorization);
+    requireAccess(request);
   });
   SIGNED_IN_ROUTES.forEach(routes => app.register(routes, {context}));
 }
@@ -75,6 +79,7 @@ export async function buildApp({
   app.register(healthRoute, {database});
   app.register(downloadRoute, {context});
   app.register(signInRoutes, {context});
+  app.register(joinRoute, {context});
   app.register(signedInRoutes, {context});
   await app.ready();
   return app;

@@ -31,7 +31,7 @@ function freeLetter({epoch}, devices, wanted) {
 }
 
 /** Signs a device in to the ledger's outlet. A device that is known keeps its letter. */
-export async function admitDevice(ledger, asked) {
+export async function admitDevice(ledger, asked, {isPaired = false} = {}) {
   const {db, outletId, now} = ledger;
   const devices = await liveData(db, outletId, 'device');
   const id = asked.id ?? newId();
@@ -43,8 +43,14 @@ export async function admitDevice(ledger, asked) {
     letter: known?.letter ?? freeLetter(ledger, devices, asked.letter),
   };
   ledger.put('device', id, device);
-  const token = await startSession(db, {outletId, deviceId: id, now});
-  return {token, outletId, device};
+  const token = await startSession(db, {
+    outletId,
+    deviceId: id,
+    deviceKey: asked.key,
+    isPaired,
+    now,
+  });
+  return {token, outletId, device, isPaired};
 }
 
 export const renameDevice = (context, {outletId, deviceId}, name) =>
@@ -75,6 +81,7 @@ export async function listDevices(db, outletId) {
       'device_id',
       fn.max('last_seen_at').as('lastSeenAt'),
       fn.countAll().filterWhere('ended_at', 'is', null).as('openSessions'),
+      fn.min('is_paired').filterWhere('ended_at', 'is', null).as('isPaired'),
     ])
     .where('outlet_id', '=', outletId)
     .groupBy('device_id')
@@ -85,6 +92,7 @@ export async function listDevices(db, outletId) {
     ...device,
     lastSeenAt: activityOf[device.id]?.lastSeenAt ?? null,
     signedIn: activityOf[device.id]?.openSessions > 0,
+    isPaired: Boolean(activityOf[device.id]?.isPaired),
   }));
 }
 

@@ -34,8 +34,11 @@ export const hasOutlets = async db =>
     await db.selectFrom('outlets').select('seq').limit(1).executeTakeFirst(),
   );
 
+export const isSignUpOpen = async (db, rule) =>
+  rule === 'open' || (rule === 'first' && !(await hasOutlets(db)));
+
 async function requireSignUpOpen(db, rule) {
-  if (rule === 'closed' || (rule === 'first' && (await hasOutlets(db)))) {
+  if (!(await isSignUpOpen(db, rule))) {
     throw new ApiError(403, 'signUpClosed', serverText.signUpClosed);
   }
 }
@@ -70,9 +73,10 @@ export async function signUp(context, {email, password, device}) {
   return admit(context, {outletId, passwordHash}, device);
 }
 
-export async function signIn(context, {email, password, device}) {
+/** With an `outletId`, another outlet's e-mail counts as a wrong one. */
+export async function signIn(context, {email, password, device, outletId}) {
   const owner = await findOwner(context.db, 'email', email);
-  if (!owner) {
+  if (!owner || (outletId && outletId !== owner.outletId)) {
     // An unknown e-mail takes as long to refuse as a wrong password.
     await hashPassword(password, context.passwordCost);
     throw wrongSignIn();

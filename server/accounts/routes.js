@@ -1,10 +1,17 @@
 import * as v from 'valibot';
 import {Id} from '../../src/domain/limits.js';
+import {FOR_PAIRED} from '../pairing/access.js';
 import {listDevices, renameDevice, signDeviceOut} from './devices.js';
-import {requirePassword, setPassword, signIn, signUp} from './owners.js';
+import {
+  isSignUpOpen,
+  requirePassword,
+  setPassword,
+  signIn,
+  signUp,
+} from './owners.js';
 import {Device, DeviceName, Email, NewPassword, Password} from './schemas.js';
 
-const FORM_BYTES = 16 * 1024;
+export const FORM_BYTES = 16 * 1024;
 
 /** The options of a route that hashes a password, which is slow and invites guessing. */
 export const takingPassword = (fields, otherSchemas) => ({
@@ -14,6 +21,11 @@ export const takingPassword = (fields, otherSchemas) => ({
 });
 
 export async function signInRoutes(app, {context}) {
+  app.get('/auth/sign-up', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+    return {isOpen: await isSignUpOpen(context.db, context.signUp)};
+  });
+
   app.post(
     '/auth/sign-up',
     takingPassword({email: Email, password: NewPassword, device: Device}),
@@ -22,7 +34,7 @@ export async function signInRoutes(app, {context}) {
 
   app.post(
     '/auth/sign-in',
-    takingPassword({email: Email, device: Device}),
+    takingPassword({email: Email, device: Device, outletId: v.nullish(Id)}),
     ({body}) => signIn(context, body),
   );
 }
@@ -30,10 +42,14 @@ export async function signInRoutes(app, {context}) {
 export async function accountRoutes(app, {context}) {
   const {db, feed} = context;
 
-  app.post('/auth/sign-out', {bodyLimit: FORM_BYTES}, async ({session}) => {
-    await signDeviceOut(context, session.outletId, session.deviceId);
-    return {};
-  });
+  app.post(
+    '/auth/sign-out',
+    {...FOR_PAIRED, bodyLimit: FORM_BYTES},
+    async ({session}) => {
+      await signDeviceOut(context, session.outletId, session.deviceId);
+      return {};
+    },
+  );
 
   app.post('/auth/verify', takingPassword(), async ({session, body}, reply) => {
     await requirePassword(db, session.outletId, body.password);
@@ -58,7 +74,11 @@ export async function accountRoutes(app, {context}) {
 
   app.put(
     '/devices/current',
-    {bodyLimit: FORM_BYTES, schema: {body: v.object({name: DeviceName})}},
+    {
+      ...FOR_PAIRED,
+      bodyLimit: FORM_BYTES,
+      schema: {body: v.object({name: DeviceName})},
+    },
     async ({session, body}) => ({
       device: await renameDevice(context, session, body.name),
     }),

@@ -39,6 +39,7 @@ export const DeviceName = v.pipe(
 export const Device = v.nullish(
   v.object({
     id: v.nullish(Id),
+    key: v.nullish(Id),
     name: v.nullish(DeviceName),
     letter: v.nullish(v.pipe(v.string(), v.regex(/^[A-Z]{1,3}$/))),
   }),

@@ -9,10 +9,13 @@ const SECRET_BYTES = 32;
 const TOKENS_PER_QUERY = 500;
 const LAST_SEEN_STEP_MS = 60_000;
 
-const hashOf = token => hash('sha256', token);
+export const hashOf = secret => hash('sha256', secret);
 
 /** Returns the new token. Only its hash is stored. */
-export async function startSession(db, {outletId, deviceId, now}) {
+export async function startSession(
+  db,
+  {outletId, deviceId, deviceKey, isPaired, now},
+) {
   const token = `${outletId}.${randomBytes(SECRET_BYTES).toString('base64url')}`;
   await db
     .insertInto('sessions')
@@ -20,6 +23,8 @@ export async function startSession(db, {outletId, deviceId, now}) {
       outlet_id: outletId,
       token_hash: hashOf(token),
       device_id: deviceId,
+      device_key_hash: deviceKey ? hashOf(deviceKey) : null,
+      is_paired: Number(isPaired),
       last_seen_at: now,
     })
     .execute();
@@ -34,6 +39,7 @@ async function findSessions(db, outletId, tokenHashes) {
       'sessions.outlet_id as outletId',
       'token_hash as tokenHash',
       'device_id as deviceId',
+      'is_paired as isPaired',
       'last_seen_at as lastSeenAt',
       'seq',
       'epoch',

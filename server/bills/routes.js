@@ -5,6 +5,8 @@ import {Id} from '../../src/domain/limits.js';
 import {serverText} from '../../src/localization/server.js';
 import {ApiError} from '../http/errors.js';
 import {Digits} from '../http/validation.js';
+import {FOR_PAIRED} from '../pairing/access.js';
+import {requireBillAccess, withinHistory} from '../pairing/history.js';
 import {orderRows, readConsistently, withFamilies} from '../records/queries.js';
 import {answerWithRecords} from '../records/wire.js';
 import {findBills} from './findBills.js';
@@ -42,24 +44,30 @@ const BillQuery = v.pipe(
 export async function billRoutes(app, {context}) {
   app.get(
     '/bills',
-    {schema: {querystring: BillQuery}},
+    {...FOR_PAIRED, schema: {querystring: BillQuery}},
     async ({session, query}, reply) =>
       answerWithRecords(
         reply,
-        await findBills(context.db, session.outletId, query),
+        await findBills(
+          context.db,
+          session.outletId,
+          await withinHistory(context, session, query),
+        ),
       ),
   );
 
   app.get(
     '/bills/:id',
-    {schema: {params: v.object({id: Id})}},
-    async ({session: {outletId}, params}, reply) => {
+    {...FOR_PAIRED, schema: {params: v.object({id: Id})}},
+    async ({session, params}, reply) => {
+      const {outletId} = session;
       const rows = await readConsistently(context.db, async db =>
         withFamilies(db, outletId, await orderRows(db, outletId, [params.id])),
       );
       if (rows.length === 0) {
         throw new ApiError(404, 'notFound', serverText.billUnknown);
       }
+      await requireBillAccess(context, session, rows);
       return answerWithRecords(reply, {rows});
     },
   );

@@ -3,12 +3,14 @@ import mapValues from 'lodash/mapValues.js';
 import {createCore} from './migrations/001-core.js';
 import {createReports} from './migrations/002-reports.js';
 import {recoverWordings} from './migrations/003-wordings.js';
+import {addPairing} from './migrations/004-pairing.js';
 
 /** The newest name here is the format's version. Add to the list; never edit a released step. */
 const MIGRATIONS = {
   '001-core': createCore,
   '002-reports': createReports,
   '003-wordings': recoverWordings,
+  '004-pairing': addPairing,
 };
 
 export const FORMAT = Object.keys(MIGRATIONS).at(-1);

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import {isDay} from '../../src/domain/calendar.js';
 import {reportText} from '../../src/localization/reports.js';
+import {FOR_PAIRED} from '../pairing/access.js';
+import {requireReportAccess} from '../pairing/history.js';
 import {figuresBetween} from './rollups.js';
 
 const Day = v.pipe(v.string(), v.check(isDay, reportText.notADay));
@@ -14,7 +16,12 @@ const Range = v.pipe(
 );
 
 export async function reportRoutes(app, {context}) {
-  app.get('/reports', {schema: {querystring: Range}}, ({session, query}) =>
-    figuresBetween(context.db, session.outletId, query),
+  app.get(
+    '/reports',
+    {...FOR_PAIRED, schema: {querystring: Range}},
+    async ({session, query}) => {
+      await requireReportAccess(context, session, query);
+      return figuresBetween(context.db, session.outletId, query);
+    },
   );
 }

@@ -5,6 +5,7 @@ import {isId} from '../../src/domain/limits.js';
 import {movedStock} from '../../src/domain/sync/stock.js';
 import {serverText} from '../../src/localization/server.js';
 import {noteBacklog} from '../accounts/devices.js';
+import {OWNER_ONLY, pairedMayWrite} from '../pairing/access.js';
 import {auditTrailWrites} from '../records/auditTrail.js';
 import {occupiedTable} from '../records/ledger.js';
 import {selectOutcomes, trackOutcomes} from './outcomes.js';
@@ -42,9 +43,16 @@ async function enact(ledger, step) {
   };
 }
 
+function applyPaired(ledger, change) {
+  const outcome = applyChange(ledger, change);
+  return outcome.writes.every(write => pairedMayWrite(change, write))
+    ? outcome
+    : {refusal: OWNER_ONLY, writes: [], stockMoves: []};
+}
+
 /** The outcome leaves out the orders that the change names, which its answer has anyway. */
-async function outcomeOf(ledger, change) {
-  const apply = () => applyChange(ledger, change);
+async function outcomeOf(ledger, change, {isPaired}) {
+  const apply = () => (isPaired ? applyPaired : applyChange)(ledger, change);
   const {refusal, touched} = await enact(ledger, apply);
   const named = namedOrderIds(change);
   const isUnnamed = ([kind, id]) => kind !== 'order' || !named.includes(id);
@@ -80,7 +88,7 @@ async function applyBatch(ledger, {outcomes, tablesToJoin}, batch) {
     }
     if (!outcomes.of(change.id)) {
       change.deviceId = batch.deviceId;
-      outcomes.add(change.id, await outcomeOf(ledger, change));
+      outcomes.add(change.id, await outcomeOf(ledger, change, batch));
     }
     const outcome = outcomes.of(change.id);
     const status = outcome.refusal ? 'refused' : 'applied';

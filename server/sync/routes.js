@@ -4,6 +4,8 @@ import {serverText} from '../../src/localization/server.js';
 import {createBatcher} from '../database/batcher.js';
 import {ApiError} from '../http/errors.js';
 import {Digits, listOfAtMost} from '../http/validation.js';
+import {FOR_PAIRED} from '../pairing/access.js';
+import {recentPartOf} from '../pairing/history.js';
 import {answerWithRecords, asJson, recordsBody} from '../records/wire.js';
 import {writeOutlet} from '../records/writeOutlet.js';
 import {applyBatches} from './applyBatches.js';
@@ -48,28 +50,40 @@ export async function syncRoutes(app, {context}) {
     capacity: CHANGES_PER_COMMIT,
   });
 
-  app.get('/snapshot', async ({session}, reply) =>
+  app.get('/snapshot', FOR_PAIRED, async ({session}, reply) =>
     answer(reply, await readSnapshot(db, session.outletId)),
   );
 
   app.get(
     '/sync',
-    {schema: {querystring: Poll}},
+    {...FOR_PAIRED, schema: {querystring: Poll}},
     async ({session, query: {since, wait}}, reply) => {
       const page = await feed.next(session, {since, mayWait: wait !== 0});
-      return asJson(reply, bodyOfPage(page, session.epoch));
+      const shown = session.isPaired ? recentPartOf(page, clock.now()) : page;
+      return asJson(reply, bodyOfPage(shown, session.epoch));
     },
   );
 
-  app.post('/sync', {schema: {body: Batch}}, async (request, reply) => {
-    const {outletId, deviceId} = request.session;
-    const batch = {deviceId, json: request.bodyText, ...request.body};
-    const {isStale, ...applied} = await commit(outletId, batch);
-    if (isStale) {
-      const details = {epoch: applied.epoch, now: clock.now()};
-      throw new ApiError(412, 'restored', serverText.restored, details);
-    }
-    const hasRefusal = applied.results.some(({status}) => status === 'refused');
-    return answer(reply.code(hasRefusal ? 409 : 200), applied);
-  });
+  app.post(
+    '/sync',
+    {...FOR_PAIRED, schema: {body: Batch}},
+    async (request, reply) => {
+      const {outletId, deviceId, isPaired} = request.session;
+      const batch = {
+        deviceId,
+        isPaired,
+        json: request.bodyText,
+        ...request.body,
+      };
+      const {isStale, ...applied} = await commit(outletId, batch);
+      if (isStale) {
+        const details = {epoch: applied.epoch, now: clock.now()};
+        throw new ApiError(412, 'restored', serverText.restored, details);
+      }
+      const hasRefusal = applied.results.some(
+        ({status}) => status === 'refused',
+      );
+      return answer(reply.code(hasRefusal ? 409 : 200), applied);
+    },
+  );
 }

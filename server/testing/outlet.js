@@ -31,6 +31,16 @@ export const signUp = (client, fields) =>
 export const signIn = (client, fields) =>
   enter(client, '/auth/sign-in', fields);
 
+export const makeCode = async owner =>
+  dataOf(await owner.post('/devices/code', {})).code;
+
+/** As `signIn`, with a code that the `owner` makes for it. */
+export async function pair(client, owner, device) {
+  const code = await makeCode(owner);
+  const joined = await client.post('/auth/join', {code, device});
+  return withSession(client, dataOf(joined));
+}
+
 /** Signs up, and saves the menu, tables and staff that every test knows. */
 export async function openOutlet(
   client,

@@ -31,6 +31,7 @@ export function bodyFor({name, url, schema}, {changes, deviceId}) {
   const bodies = {
     'POST /auth/sign-up': entering,
     'POST /auth/sign-in': entering,
+    'POST /auth/join': {code: 'ABCDE 12345', device: entering.device},
     'POST /backups/link': {password},
     'POST /auth/verify': {password},
     'POST /auth/password': {password, newPassword: password},

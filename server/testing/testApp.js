@@ -28,7 +28,9 @@ async function start(dialect) {
   const routes = [];
   const queries = [];
   const db = recording(database.db, queries);
+  const clock = {now: () => Date.now()};
   const app = await buildApp({
+    clock,
     database: {...database, db},
     backups: createBackups(database, place),
     passwordCost: CHEAP_PASSWORD_COST,
@@ -36,12 +38,21 @@ async function start(dialect) {
   });
   const {httpAdapter} = createInjectAdapter(async () => app);
   const client = createClient({adapter: httpAdapter});
-  return {place, database, db: database.db, app, client, routes, queries};
+  return {
+    place,
+    database,
+    db: database.db,
+    app,
+    client,
+    clock,
+    routes,
+    queries,
+  };
 }
 
 /**
  * A suite that runs on each database. Every test finds a new server in
- * `server`: `{client, db, database, place, app, routes, queries}`.
+ * `server`: `{client, db, database, place, app, clock, routes, queries}`.
  */
 export function describeServer(title, suite) {
   describe.each(DIALECTS)(`${title}, on %s`, dialect => {

@@ -9,7 +9,7 @@ const LONGEST_INPUT = 60;
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0e50-\u0e59]/g;
 
 /** Brings what keyboards and clipboards produce down to plain characters. */
-const tidy = text =>
+export const tidy = text =>
   text
     .normalize('NFKC')
     .replace(OTHER_DIGITS, digit => digit.charCodeAt(0) % 16)

@@ -41,9 +41,18 @@ export function* downloadSnapshot(store) {
   return answer;
 }
 
-function* takePage(store, {records, cursor, epoch, now}) {
+function* takeSnapshot(store) {
+  return (yield call(downloadSnapshot, store)).ok;
+}
+
+function* takePage(store, {records, cursor, epoch, now, withheld}) {
   if (epoch !== store.synced.epoch) {
     yield put(restoreNoticed());
+    return;
+  }
+  // A paired device is not told of bills that were settled long ago, and may hold one as open.
+  if (withheld) {
+    yield call(untilDone, takeSnapshot, store);
     return;
   }
   const clockOffset = yield call(compareClocks, now);
