@@ -1,6 +1,9 @@
 import Row from 'common/primitives/Row';
 import Text from 'common/primitives/Text';
-import {discrepancyEntryId, isUnsettled} from 'domain/conflicts/discrepancies';
+import {
+  discrepancyEntryId,
+  isOutstanding,
+} from 'domain/conflicts/discrepancies';
 import {isStillKept, paymentEntryId} from 'domain/conflicts/keptPayments';
 import {discrepanciesOf} from 'domain/payments/amounts';
 import {attentionText, discrepancyText} from 'localization/attention';
@@ -67,7 +70,7 @@ function Discrepancy({discrepancy, children}) {
       />
       {recovered && <Stamped text={attentionText.recovered} by={recovered} />}
       {withdrawn && <Stamped text={attentionText.withdrawn} by={withdrawn} />}
-      {isUnsettled(discrepancy) && <Row wrap>{children}</Row>}
+      {isOutstanding(discrepancy) && <Row wrap>{children}</Row>}
     </>
   );
 }

@@ -30,18 +30,18 @@ function loadAfter(pauseMs, load, keep) {
 }
 
 /** The server has every bill that is on the disk, so days of them are read only if it is slow or away. */
-function useHeldBills(filter, serverState) {
+function useBillsOnDisk(filter, serverState) {
   const run = useFlow();
-  const [held, setHeld] = useState([]);
+  const [onDisk, setOnDisk] = useState([]);
   useEffect(() => {
     if (serverState === 'ready') {
       return undefined;
     }
     const patience = serverState === 'loading' ? SERVER_PATIENCE_MS : 0;
     const read = () => run(findHeldBills, filter);
-    return loadAfter(typingPause(filter) + patience, read, setHeld);
+    return loadAfter(typingPause(filter) + patience, read, setOnDisk);
   }, [run, filter, serverState]);
-  return held;
+  return onDisk;
 }
 
 /** Closed bills leave memory after a while; the list keeps them as it last saw them. */
@@ -96,14 +96,14 @@ function useServerPages(filter) {
 /** The bills that match: those in memory at once, and the server's page by page. */
 export function useBillList(filter) {
   const {bills: fetched, next, state, loadMore, retry} = useServerPages(filter);
-  const held = useHeldBills(filter, state);
+  const onDisk = useBillsOnDisk(filter, state);
   const inMemory = useLiveBills();
   const bills = useMemo(() => {
     const live = Object.values(inMemory);
     return listBills(
-      {held, fetched, live, hasMore: Boolean(next) && state !== 'offline'},
+      {onDisk, fetched, live, hasMore: Boolean(next) && state !== 'offline'},
       filter,
     );
-  }, [held, fetched, inMemory, next, state, filter]);
+  }, [onDisk, fetched, inMemory, next, state, filter]);
   return {bills, state, loadMore, retry};
 }

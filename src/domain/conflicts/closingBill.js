@@ -19,7 +19,7 @@ import {takeStock} from '../orders/stock.js';
 import {isSameData} from '../sameData.js';
 import {billedLines, isBilled} from '../totals.js';
 import {itemsOf, raiseAttention} from './attention.js';
-import {followOnBill, reportFollowOn} from './followOn.js';
+import {followOnBill, reportFollowOn, unknownOrder} from './followOn.js';
 import {
   isUntouched,
   withdrawOverpayment,
@@ -27,7 +27,6 @@ import {
 } from './keptPayments.js';
 import {checkClosingBill} from './kitchenTickets.js';
 import {reclaim} from './reclaim.js';
-import {unknownOrder} from './unknownOrder.js';
 
 const CHARGES = [
   'discount',

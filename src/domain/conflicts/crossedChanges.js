@@ -22,9 +22,9 @@ export const UNITS_LEFT = {
   isCrossed: (tally, expected) => tally < expected,
   details(tx, order, left) {
     const {units} = tx.change.payload;
-    const {name} = tx.writes
-      .filter(({kind}) => kind === 'order')
-      .flatMap(({id}) => tx.source.get('order', id)?.lines ?? [])
+    const {name} = tx
+      .writtenOrders()
+      .flatMap(({before}) => before?.lines ?? [])
       .find(({originId}) => originId === units.originId);
     return {name, left, expected: tx.change.tally};
   },

@@ -2,16 +2,47 @@ import sumBy from 'lodash/sumBy.js';
 import {holdsMoney} from '../orders/status.js';
 import {
   amountBy,
+  broughtBy,
   discrepanciesOf,
   netted,
   reversed,
   wholeCents,
 } from '../payments/amounts.js';
+import {handBack} from '../payments/records.js';
 import {raiseAttention} from './attention.js';
 import {holderOf} from './holder.js';
-import {moneyMoved} from './moneyMoved.js';
 
 export const discrepancyEntryId = ({id}) => `discrepancy:${id}`;
+
+const voidHandBack = order =>
+  handBack(order).map(row => ({
+    ...order.payments.find(({methodId}) => methodId === row.methodId),
+    ...row,
+  }));
+
+/** What a bill shows as having gone back to its guests. */
+export const goneBack = order => [
+  ...reversed(
+    [
+      ...order.refunds,
+      ...(order.voidedBy ? voidHandBack(order) : []),
+      ...order.overpayments.filter(payment => payment.returned),
+    ].map(broughtBy),
+  ),
+  ...discrepanciesOf(order)
+    .filter(({recovered}) => recovered)
+    .flatMap(({amounts}) => reversed(amounts)),
+];
+
+/** What this change has booked so far; undefined for a kind that declares no `money`. */
+export function moneyMoved(tx) {
+  const {bookedOn} = tx.handler.money ?? {};
+  const change = ({before, after}) => [
+    ...bookedOn(after),
+    ...reversed(before ? bookedOn(before) : []),
+  ];
+  return bookedOn && netted(tx.writtenOrders().flatMap(change));
+}
 
 /**
  * Keeps beside the bill the money that changed hands and that nothing on it accounts for, and
@@ -73,4 +104,5 @@ export function keepUnbookedMoney(tx) {
   return keepDiscrepancy(tx, unbooked);
 }
 
-export const isUnsettled = ({recovered, withdrawn}) => !recovered && !withdrawn;
+export const isOutstanding = ({recovered, withdrawn}) =>
+  !recovered && !withdrawn;

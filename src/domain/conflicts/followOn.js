@@ -1,8 +1,10 @@
 import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
+import {blankOrder} from '../orders/blankOrder.js';
+import {chargesAtOpening, withServiceRate} from '../orders/charges.js';
 import {withPresentNames} from '../orders/names.js';
 import {followOnId} from '../orders/related.js';
-import {blankOrder, isEditable} from '../orders/status.js';
+import {isEditable} from '../orders/status.js';
 import {billedLines} from '../totals.js';
 import {itemsOf, raiseAttention} from './attention.js';
 
@@ -48,3 +50,24 @@ export const reportFollowOn = (tx, bill) =>
     id: `followOn:${bill.id}`,
     items: itemsOf(billedLines(bill)),
   });
+
+/**
+ * A device can hold a bill that the server never made, since the change that opened it was
+ * refused. This is a blank one in its place, not saved yet, if the change says where it stood.
+ */
+export function unknownOrder(tx) {
+  const {payload, place} = tx.change;
+  if (!place) {
+    return tx.order(payload.orderId);
+  }
+  const {tableId, tableLabel} = place;
+  return withServiceRate(
+    blankOrder(tx, {
+      id: payload.orderId,
+      tableId,
+      tableLabel,
+      isFurther: true,
+      ...chargesAtOpening(tx),
+    }),
+  );
+}

@@ -6,11 +6,11 @@ export const entryNamed = tx => {
   return attentionId && tx.get('attention', attentionId);
 };
 
-/** The bill that stands for the one that a change names, which the server may never have made. */
-export function holderOf(tx) {
-  const {payload, place} = tx.change;
-  const id = [payload.orderId, place?.rootId, entryNamed(tx)?.orderId].find(
-    each => each && tx.get('order', each),
-  );
-  return id && tx.heirOf(id);
-}
+/** The bill that a change names or, if the server never made that part, its whole order. */
+export const namedBill = tx =>
+  [tx.change.payload.orderId, tx.change.place?.rootId, entryNamed(tx)?.orderId]
+    .map(id => id && tx.get('order', id))
+    .find(Boolean);
+
+/** Where a change's money belongs: its bill, or the one that this was merged into. */
+export const holderOf = tx => namedBill(tx) && tx.heirOf(namedBill(tx).id);

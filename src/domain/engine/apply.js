@@ -13,6 +13,7 @@ import {ChangeSchema} from './schema.js';
 import {Transaction} from './transaction.js';
 
 const NOTHING = {writes: [], stockMoves: [], events: []};
+const FAILED = {code: 'failed', message: changeText.failed};
 
 function begin(source, change, {check = parseOrRefuse, making}) {
   const handler = HANDLERS.get(change.type);
@@ -23,10 +24,7 @@ function begin(source, change, {check = parseOrRefuse, making}) {
   return new Transaction(source, {...change, payload}, {handler, making});
 }
 
-/**
- * Makes a change on a device: `{change, writes, stockMoves, events}` or `{refusal}`.
- * `making` is `{numbers, confirmed}`: the device's next numbers, and the questions agreed to.
- */
+/** Makes a change on a device: `{change, writes, stockMoves, events}` or `{refusal}`. */
 export function makeChange(source, draft, making) {
   try {
     const tx = begin(source, draft, {making});
@@ -48,13 +46,9 @@ function attempt(work) {
     if (error?.isNotLoaded) {
       throw error;
     }
-    return error instanceof Refusal
-      ? {...NOTHING, refusal: {code: error.code, message: error.message}}
-      : {
-          ...NOTHING,
-          refusal: {code: 'failed', message: changeText.failed},
-          error,
-        };
+    const isFault = !(error instanceof Refusal);
+    const {code, message} = isFault ? FAILED : error;
+    return {...NOTHING, refusal: {code, message}, ...(isFault && {error})};
   }
 }
 

@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize.js';
 import {CATALOGUE_SCHEMAS} from '../catalogue/schemas.js';
 import {isSameData} from '../sameData.js';
 import {checkSetting, settingValue} from '../settings/values.js';
@@ -11,7 +10,7 @@ export const currentSetting = (source, key) =>
     source.get('outlet', 'outlet'),
   );
 
-/** Reads the device's menu and settings, and notes in the change all that was read. */
+/** Reads the device's menu and settings, and copies all that was read into `change.held`. */
 export function recordingReader(source, change) {
   const keep = (kind, id, value) => {
     change.held ??= {};
@@ -29,21 +28,16 @@ export function recordingReader(source, change) {
 const checkedCopies = new WeakMap();
 
 function checkedCopy(source, kind, id, carried) {
-  if (!checkedCopies.has(source)) {
-    checkedCopies.set(
-      source,
-      memoize(() => new Map()),
-    );
-  }
-  const copies = checkedCopies.get(source)(kind);
-  if (!isSameData(copies.get(id)?.carried, carried)) {
+  const copies = checkedCopies.get(source) ?? new Map();
+  const key = `${kind}/${id}`;
+  if (!isSameData(copies.get(key)?.carried, carried)) {
     const checked = parseOrRefuse(CATALOGUE_SCHEMAS[kind], carried);
-    copies.set(id, {carried, checked});
+    checkedCopies.set(source, copies.set(key, {carried, checked}));
   }
-  return copies.get(id).checked;
+  return copies.get(key).checked;
 }
 
-/** Reads what the change's device held; where it says nothing, what the outlet has now. */
+/** Reads the copies that the change carries. Where it has none, reads what the outlet has now. */
 export function carriedReader(source, change) {
   return {
     setting(key) {

@@ -37,14 +37,8 @@ export function joinDoubledOrders(source, tableId, at) {
     source.openOrdersAt(tableId).filter(tookFreeTable),
     [hasNoPercent, 'id'],
   );
-  const change = {
-    id: `join.${at}`,
-    at,
-    payload: {},
-    deviceId: 'server',
-    number: at,
-  };
-  const tx = new Transaction(source, change);
+  const made = {id: `join.${at}`, at, deviceId: 'server', number: at};
+  const tx = new Transaction(source, {...made, payload: {}});
   for (const other of others) {
     const kept = tx.order(first.id);
     reportJoin(tx, kept, other);

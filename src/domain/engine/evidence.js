@@ -1,14 +1,10 @@
 import {tallyAfter} from '../conflicts/crossedChanges.js';
-import {moneyMoved} from '../conflicts/moneyMoved.js';
+import {moneyMoved} from '../conflicts/discrepancies.js';
 import {rootOf} from '../orders/family.js';
 import {isAmendable, isOpen} from '../orders/status.js';
 import {withAllotment} from '../splits/allotment.js';
 
-/**
- * What a change that was just made must carry, in case its bill has moved on by the time that
- * it arrives: where the bill stood, the money that went back, a tally of what it left and, if it
- * settles it, the bill as this device held it.
- */
+/** What a new change carries in case its bill has moved on by its arrival. See `ChangeSchema`. */
 export function evidenceOf(tx) {
   const {orderId} = tx.change.payload;
   const before = orderId && tx.source.get('order', orderId);

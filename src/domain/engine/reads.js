@@ -23,22 +23,14 @@ const settingKeysIn = ({held}) =>
 
 /** The `[kind, id]` keys and the tables to load first. Anything else is loaded when it is missed. */
 export function likelyReads(changes) {
+  const settings = [...new Set(changes.flatMap(settingKeysIn))];
   const keys = changes.flatMap(change => [
     ...namedIn(change),
     ['wording', change.wordingId],
     ['staff', change.staffId],
     ['staff', change.approvedBy],
   ]);
-  const settings = [...new Set(changes.flatMap(settingKeysIn))];
-  return {
-    keys: [
-      ['outlet', 'outlet'],
-      ...keys,
-      ...settings.map(key => ['setting', key]),
-    ],
-    tableIds: [
-      ...idsOf('table', keys),
-      ...changes.map(({place}) => place?.tableId),
-    ],
-  };
+  keys.push(['outlet', 'outlet'], ...settings.map(key => ['setting', key]));
+  const places = changes.map(({place}) => place?.tableId);
+  return {keys, tableIds: [...idsOf('table', keys), ...places]};
 }

@@ -32,8 +32,15 @@ import {undoSplit} from '../changes/splitting/undoSplit.js';
 import {pinFailed, pinPassed} from '../changes/staff/pinAttempts.js';
 
 /**
- * Every kind of change, by type: `{schema, apply(tx, payload)}`. With `storeFirst` it shows
- * only once it is stored; with `needsNoStaff` it can be made while nobody is signed in.
+ * Every kind of change, by type. Each declares `schema` and `apply(tx, payload)`, and may declare:
+ * - `reads`: by payload field, the kind of record that it names. `orderId` is understood.
+ * - `rescue(tx, payload, refusal)`: keeps its food or money when it is refused on replay
+ * - `money.bookedOn(order)`: the amounts that it books. Any that a replay does not book are kept
+ *   as a discrepancy, unless it is applied and `money.overwrites` what was booked before.
+ * - `money.payout(tx, payload)`: `{cents, sources(order)?}`, for a change that has no `moved`
+ * - `tally`: how to notice that it added up with another device's change
+ * - `storeFirst`: it shows only once it is stored, as every change that moves money must
+ * - `needsNoStaff`: nobody need be signed in; `printsVoidTicket`: it cancels a whole bill's food
  */
 export const HANDLERS = new Map(
   Object.entries({

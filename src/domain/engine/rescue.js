@@ -2,7 +2,7 @@ import {isNamedBy} from '../changes/ordering/pieces.js';
 import {keepSentMarks} from '../changes/ordering/ticket.js';
 import {raiseAttention} from '../conflicts/attention.js';
 import {keepUnbookedMoney} from '../conflicts/discrepancies.js';
-import {entryNamed} from '../conflicts/holder.js';
+import {entryNamed, namedBill} from '../conflicts/holder.js';
 import {keepReceiptNumber} from '../conflicts/otherReceipts.js';
 
 function itemsNamed(order, payload) {
@@ -17,20 +17,14 @@ function report(tx, payload, refusal) {
   if (keepUnbookedMoney(tx)) {
     return;
   }
-  const {type, place} = tx.change;
-  const entry = entryNamed(tx);
-  const order = [payload.orderId, place?.rootId, entry?.orderId]
-    .map(id => id && tx.get('order', id))
-    .find(Boolean);
+  const order = namedBill(tx);
+  const payout = tx.handler.money?.payout?.(tx, payload);
   raiseAttention(tx, 'refused', order, {
-    changeType: type,
+    changeType: tx.change.type,
     message: refusal.message,
     items: itemsNamed(order, payload),
     discount: payload.discount ?? null,
-    amountCents:
-      entry?.amountCents ??
-      tx.handler.money?.payout?.(tx, payload)?.cents ??
-      null,
+    amountCents: entryNamed(tx)?.amountCents ?? payout?.cents ?? null,
   });
 }
 
@@ -47,10 +41,6 @@ export function keepRefusedChange(outcome, transact, rescue = report) {
     });
   const rescued = attempt(rescue);
   const {writes, stockMoves} = rescued.refusal ? attempt(report) : rescued;
-  return {
-    ...outcome,
-    writes,
-    stockMoves,
-    error: outcome.error ?? rescued.error,
-  };
+  const error = outcome.error ?? rescued.error;
+  return {...outcome, writes, stockMoves, error};
 }

@@ -7,19 +7,22 @@ const AnyObject = v.custom(
   'Expected an object',
 );
 
-/** The envelope. The payload, held records and bill are checked where they are read. */
+/**
+ * A change: one thing that staff did. Another program sends only its id, type, payload, time and
+ * staff, and a device adds the rest. `payload`, `held` and `bill` are checked where they are read.
+ */
 export const ChangeSchema = v.object({
-  // Short enough for the ids that are derived from it.
-  id: v.pipe(Id, v.maxLength(64)),
+  id: v.pipe(Id, v.maxLength(64)), // Leaves room for the ids derived from it
   type: textUpTo(LIMITS.nameLength),
   payload: AnyObject,
   at: Instant,
   staffId: v.nullish(Id),
-  approvedBy: v.nullish(Id),
+  approvedBy: v.nullish(Id), // The manager who gave a PIN for it
   deviceId: v.nullish(Id),
-  number: v.optional(Counter),
-  cursor: v.optional(Counter),
-  held: v.optional(AnyObject),
+  number: v.optional(Counter), // Its place in its device's queue
+  cursor: v.optional(Counter), // How far its device had synced
+  held: v.optional(AnyObject), // Copies of the settings and catalogue records that it read
+  // Where its bill stood, and the whole order if that bill is a part.
   place: v.optional(
     v.object({
       tableId: v.nullable(Id),
@@ -27,13 +30,13 @@ export const ChangeSchema = v.object({
       rootId: v.optional(Id),
     }),
   ),
-  bill: v.optional(AnyObject),
-  paymentIds: v.optional(listUpTo(4 * LIMITS.paymentsPerOrder, Id)),
-  moved: v.optional(Amounts),
-  tally: v.optional(Counter),
-  toldRounds: v.optional(listUpTo(4 * LIMITS.linesPerOrder, Id)),
-  receiptNumber: v.optional(textUpTo(20)),
-  wordingId: v.optional(Id),
-  wording: v.optional(AnyObject),
+  bill: v.optional(AnyObject), // If it settles a bill: that bill as its device had it
+  paymentIds: v.optional(listUpTo(4 * LIMITS.paymentsPerOrder, Id)), // And its payments
+  moved: v.optional(Amounts), // The money that it booked: see `money` in the registry
+  tally: v.optional(Counter), // See `tally` in the registry
+  toldRounds: v.optional(listUpTo(4 * LIMITS.linesPerOrder, Id)), // Sends whose move its device printed
+  receiptNumber: v.optional(textUpTo(20)), // The number that it took from its device's series
+  wordingId: v.optional(Id), // The wording of the receipt that it issued
+  wording: v.optional(AnyObject), // That wording, the first time that it is used
   callNumber: v.optional(textUpTo(20)),
 });

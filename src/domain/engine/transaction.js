@@ -17,15 +17,18 @@ import {parseOrRefuse, Refusal} from './refusal.js';
 const wasManager = (staff, cursor) =>
   isActiveManager(staff) || cursor < staff?.managerUntilSeq;
 
-/** All that one change can read, ask and write. Nothing leaves it unless the change succeeds. */
+/**
+ * The `tx` through which a change reads, asks and writes. `source` is a device's memory or the
+ * server's ledger, and is never written to. On the device that makes the change it `isFresh`, and
+ * `making` is `{numbers, confirmed}`. Any other run is a replay, with nobody there to ask.
+ * A question (`allow`, `askText`, `confirm`) is a refusal: the device asks, and runs it again.
+ */
 export class Transaction {
-  /** `making` is given only on the device that makes the change: `{numbers, confirmed}`. */
   constructor(source, change, {handler, making} = {}) {
     this.source = source;
     this.change = change;
     this.handler = handler;
     this.making = making;
-    // False when it is replayed, here or on the server, with nobody there to ask.
     this.isFresh = Boolean(making);
     this.at = change.at;
     this.reader = (making ? recordingReader : carriedReader)(source, change);
@@ -49,6 +52,15 @@ export class Transaction {
 
   writeOf(kind, id) {
     return this.writes.find(write => write.id === id && write.kind === kind);
+  }
+
+  writtenOrders() {
+    return this.writes
+      .filter(({kind}) => kind === 'order')
+      .map(({id, data}) => ({
+        before: this.source.get('order', id),
+        after: data,
+      }));
   }
 
   order(id) {
@@ -85,7 +97,7 @@ export class Transaction {
     return this.reader.setting(key);
   }
 
-  /** A catalogue record as the change's device held it; `get` gives the current one. */
+  /** A catalogue record as the change's device had it. `get` gives the current one. */
   deviceCopy(kind, id) {
     return this.reader.record(kind, id);
   }
@@ -130,7 +142,7 @@ export class Transaction {
     return wasManager(staff, this.change.cursor) ? staff : undefined;
   }
 
-  /** Decides once, on the device; wherever the change is applied later, the decision stands. */
+  /** Decides once and writes it into the payload, so that every replay decides the same. */
   decide(field, choose) {
     const {payload} = this.change;
     if (payload[field] === undefined) {
@@ -164,10 +176,8 @@ export class Transaction {
 
   requireManager(title) {
     if (!this.hasManager) {
-      this.refuse('needsManager', changeText.needsManager(title), {
-        kind: 'manager',
-        title,
-      });
+      const question = {kind: 'manager', title};
+      this.refuse('needsManager', changeText.needsManager(title), question);
     }
   }
 
@@ -187,22 +197,20 @@ export class Transaction {
       ? this.isFresh && text === undefined
       : !text;
     if (isMissing) {
-      this.refuse('needsText', changeText.needsText(prompt.label), {
-        ...prompt,
-        kind: 'text',
-        field,
-      });
+      const question = {...prompt, kind: 'text', field};
+      this.refuse('needsText', changeText.needsText(prompt.label), question);
     }
     return text ?? '';
   }
 
   confirm(name, prompt) {
     if (this.isFresh && !this.making.confirmed?.includes(name)) {
-      this.refuse('needsConfirmation', prompt.message ?? prompt.title, {
-        ...prompt,
-        kind: 'confirm',
-        name,
-      });
+      const question = {...prompt, kind: 'confirm', name};
+      this.refuse(
+        'needsConfirmation',
+        prompt.message ?? prompt.title,
+        question,
+      );
     }
   }
 

@@ -89,7 +89,7 @@ describe('one list from the device and the server', () => {
     ...more,
   });
   const sources = {
-    held: [at('oldest', 1), at('edited', 3)],
+    onDisk: [at('oldest', 1), at('edited', 3)],
     fetched: [at('newest', 4), at('edited', 3), at('older', 2)],
     live: [at('edited', 3, {status: 'billing'})],
   };

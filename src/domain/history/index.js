@@ -1,10 +1,4 @@
-export {historyLimits} from './access.js';
-export {
-  BILL_STATUSES,
-  NO_TABLE,
-  billFacts,
-  billTime,
-  matchesBillFilter,
-} from './filter.js';
-export {listBills} from './list.js';
-export {keysOfSearch} from './searchKeys.js';
+export * from './access.js';
+export * from './filter.js';
+export * from './list.js';
+export * from './searchKeys.js';

@@ -8,14 +8,14 @@ const isAfter = (order, other) =>
     : order.day > other.day;
 
 /**
- * One list, newest first, from the device's disk (`held`), the server's pages (`fetched`)
+ * One list, newest first, from the device's disk (`onDisk`), the server's pages (`fetched`)
  * and memory (`live`), each more current than the one before. While the server `hasMore`,
  * the list ends where its pages do, so that it has no gap.
  */
-export function listBills({held, fetched, live, hasMore}, filter) {
+export function listBills({onDisk, fetched, live, hasMore}, filter) {
   const edge = hasMore && fetched[fetched.length - 1];
   const bills = Object.values(
-    keyBy([...held, ...fetched, ...live], 'id'),
+    keyBy([...onDisk, ...fetched, ...live], 'id'),
   ).filter(
     order =>
       matchesBillFilter(order, filter) && !(edge && isAfter(edge, order)),

@@ -13,11 +13,11 @@ function inCoins(order, method, cents, round) {
   if (!order.rounding || !payout?.isCash) {
     return cents;
   }
-  const held = paidMethods(order).find(
+  const taken = paidMethods(order).find(
     each => each.methodId === payout.methodId,
   );
   const most =
-    held?.amountCents >= payout.amountCents ? held.amountCents : Infinity;
+    taken?.amountCents >= payout.amountCents ? taken.amountCents : Infinity;
   return cents - payout.amountCents + Math.min(most, round(payout.amountCents));
 }
 

@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy.js';
 import * as v from 'valibot';
 import {refundText} from '../../../localization/refund.js';
 import {pilingUp} from '../../conflicts/crossedChanges.js';
-import {goneBack} from '../../conflicts/moneyMoved.js';
+import {goneBack} from '../../conflicts/discrepancies.js';
 import {Cents, Id, Qty, Reason} from '../../limits.js';
 import {listOfLines} from '../../orders/lineSchema.js';
 import {refundedCents} from '../../payments/records.js';

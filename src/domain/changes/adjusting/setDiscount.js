@@ -10,7 +10,7 @@ import {
 import {isOnTheHouse, sizeError, withDiscount} from '../../orders/discounts.js';
 import {discountParts} from '../../orders/lines.js';
 import {billedLines} from '../../totals.js';
-import {billToAmend} from '../ordering/guards.js';
+import {billToAmend, checkSplitStands} from '../ordering/guards.js';
 import {
   findPieces,
   followLine,
@@ -18,7 +18,6 @@ import {
   SeenLine,
   toReprice,
 } from '../ordering/pieces.js';
-import {checkSplitStands} from '../ordering/splitGuards.js';
 
 const Percent = v.pipe(
   v.number(discountText.badPercent),

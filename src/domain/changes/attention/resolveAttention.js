@@ -1,7 +1,11 @@
 import * as v from 'valibot';
 import {conflictText} from '../../../localization/conflicts.js';
 import {closeAttention, raiseAttention} from '../../conflicts/attention.js';
-import {discrepancyEntryId} from '../../conflicts/discrepancies.js';
+import {
+  discrepancyEntryId,
+  goneBack,
+  moneyMoved,
+} from '../../conflicts/discrepancies.js';
 import {entryNamed, wasMadeOnDevice} from '../../conflicts/holder.js';
 import {
   isStillKept,
@@ -9,7 +13,6 @@ import {
   reportOverpayment,
   withKeptReplaced,
 } from '../../conflicts/keptPayments.js';
-import {goneBack, moneyMoved} from '../../conflicts/moneyMoved.js';
 import {Cents, Id} from '../../limits.js';
 import {balanceCents} from '../../orders/status.js';
 import {discrepanciesOf, wholeCents} from '../../payments/amounts.js';

@@ -1,7 +1,10 @@
 import * as v from 'valibot';
 import {orderingText} from '../../../localization/ordering.js';
-import {followOnBill, reportFollowOn} from '../../conflicts/followOn.js';
-import {unknownOrder} from '../../conflicts/unknownOrder.js';
+import {
+  followOnBill,
+  reportFollowOn,
+  unknownOrder,
+} from '../../conflicts/followOn.js';
 import {Counter, Id, LIMITS, Qty} from '../../limits.js';
 import {checkDiscountLimit} from '../../orders/charges.js';
 import {isCourseHeld} from '../../orders/courses.js';

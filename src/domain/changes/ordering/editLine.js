@@ -11,7 +11,7 @@ import {
   withoutLines,
 } from '../../orders/lines.js';
 import {isAmendable} from '../../orders/status.js';
-import {billToAmend, checkUnsent} from './guards.js';
+import {billToAmend, checkOwnDish, checkUnsent} from './guards.js';
 import {seatOnHeir, withGuestOn} from './lateSeats.js';
 import {
   CHOICES,
@@ -30,7 +30,6 @@ import {
   toReprice,
 } from './pieces.js';
 import {tellOfSeats} from './redirect.js';
-import {checkOwnDish} from './splitGuards.js';
 
 const TARGET = {orderId: Id, lineId: Id, seen: v.optional(SeenLine)};
 

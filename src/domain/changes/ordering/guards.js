@@ -1,4 +1,6 @@
 import {orderingText} from '../../../localization/ordering.js';
+import {splitText} from '../../../localization/split.js';
+import {isSharedDish} from '../../orders/lines.js';
 import {isAmendable} from '../../orders/status.js';
 import {isOthersTable} from '../../orders/tables.js';
 
@@ -35,5 +37,32 @@ export const lineOn = (tx, order, lineId) =>
 export function checkUnsent(tx, line) {
   if (line.sentToKitchen) {
     tx.refuse('alreadySent', orderingText.alreadySent(line.name));
+  }
+}
+
+/**
+ * A change that was meant for one part must not fall on the whole table, if another device has
+ * undone the split meanwhile. `isAtStake` narrows this to some of the part's lines.
+ */
+export function checkSplitStands(tx, {orderId, lineId}, isAtStake = Boolean) {
+  const {parentOrderId, status, lines} = tx.order(orderId);
+  const line = lines.find(({id}) => id === lineId);
+  if (
+    parentOrderId &&
+    status === 'dropped' &&
+    (!lineId || (line && isAtStake(line)))
+  ) {
+    tx.refuse('splitUndone', splitText.undoneMeanwhile);
+  }
+}
+
+/** A dish has one price and one recipe, so no bill changes them for its share alone. */
+export function checkOwnDish(tx, target) {
+  checkSplitStands(tx, target);
+  const line = tx
+    .heirOf(target.orderId)
+    .lines.find(({id}) => id === target.lineId);
+  if (line && isSharedDish(line)) {
+    tx.refuse('sharedDish', splitText.shareIsFixed(line.name));
   }
 }

@@ -51,9 +51,9 @@ export function confirmOtherCharges(tx, sources, receiver) {
   if (!tx.isFresh) {
     return;
   }
-  const written = tx.writes.filter(({kind}) => kind === 'order');
-  const was = dueOn(written.map(({id}) => tx.source.get('order', id)));
-  const becomes = dueOn(written.map(({data}) => data));
+  const [was, becomes] = ['before', 'after'].map(when =>
+    dueOn(tx.writtenOrders().map(written => written[when])),
+  );
   if (was !== becomes) {
     const reasons = [...sources, tx.source.get('order', receiver.id)]
       .filter(order => order && billedLines(order).length > 0)

@@ -1,7 +1,7 @@
 import {orderingText} from '../../../localization/ordering.js';
+import {blankOrder} from '../../orders/blankOrder.js';
 import {chargesAtOpening, withServiceRate} from '../../orders/charges.js';
 import {orderName} from '../../orders/names.js';
-import {blankOrder} from '../../orders/status.js';
 import {holdsTable, offersTakeaway} from '../../orders/tables.js';
 
 export const billsAt = (tx, tableId) =>

@@ -16,9 +16,8 @@ import {
 } from '../../orders/lines.js';
 import {relatedOrders} from '../../orders/related.js';
 import {returnStock} from '../../orders/stock.js';
-import {billToAmend, checkUnsent, lineOn} from './guards.js';
+import {billToAmend, checkSplitStands, checkUnsent, lineOn} from './guards.js';
 import {followLine} from './pieces.js';
-import {checkSplitStands} from './splitGuards.js';
 import {findUnits, isPieceOf, Units, unitsOfLine} from './units.js';
 
 const TARGET = {

@@ -1,9 +1,9 @@
 import pick from 'lodash/pick.js';
 import * as v from 'valibot';
 import {payingText} from '../../../localization/paying.js';
+import {unknownOrder} from '../../conflicts/followOn.js';
 import {holderOf} from '../../conflicts/holder.js';
 import {withOverpayments} from '../../conflicts/keptPayments.js';
-import {unknownOrder} from '../../conflicts/unknownOrder.js';
 import {Cents, Id, LIMITS, textUpTo} from '../../limits.js';
 import {paidBy} from '../../payments/edits.js';
 import {standingOf} from '../../payments/standing.js';

@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy.js';
 import * as v from 'valibot';
 import {payingText} from '../../../localization/paying.js';
-import {goneBack} from '../../conflicts/moneyMoved.js';
+import {goneBack} from '../../conflicts/discrepancies.js';
 import {Cents, Id, Reason} from '../../limits.js';
 import {
   handBack,
