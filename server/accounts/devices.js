@@ -17,8 +17,8 @@ export function letterAt(index) {
   return rounds === 0 ? last : letterAt(rounds - 1) + last;
 }
 
-// Devices that a restored backup lacks may hold the next letters, so each restore
-// goes on from a place of its own among the pairs of letters.
+// A restored backup may lack devices that already use the next letters. So after each restore, new
+// letters start at a different two-letter one.
 const firstIndex = epoch =>
   epoch ? ALPHABET.length + (epoch % ALPHABET.length ** 2) : 0;
 

@@ -48,7 +48,7 @@ export async function signUp(context, {email, password, device}) {
   const outletId = newId();
   const passwordHash = await hashPassword(password, context.passwordCost);
   const created = await context.db.transaction().execute(async db => {
-    // Hashing is slow, and another may have been first meanwhile.
+    // Checked again: someone else may have signed up while the password was hashed.
     if (context.signUp === 'first' && !isSqlite(db)) {
       await sql`lock table outlets in exclusive mode`.execute(db);
     }

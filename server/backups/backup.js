@@ -15,7 +15,7 @@ async function copyToSqlite(db, file, outletId) {
   try {
     await migrate(copy, await storedFormat(db));
     const all = await outletTables(copy.db);
-    // A copy that an owner takes away lets no device in.
+    // An owner's own copy leaves out the sessions, so that it signs no device in.
     const tables = outletId ? without(all, 'sessions') : all;
     await copy.db.transaction().execute(target =>
       readConsistently(db, async source => {
@@ -44,8 +44,8 @@ async function checkAndSeal(file) {
 }
 
 /**
- * Writes one moment of a database that may be in use to a new SQLite file: every outlet, or the
- * one that is named. The file gets its name only once it is checked and on disk.
+ * Writes a consistent snapshot of a live database to a new SQLite file: every outlet, or the one
+ * that is named. The file gets its name only once it is checked and on disk.
  */
 export async function backUp({db, dialect}, file, outletId) {
   if (existsSync(file)) {

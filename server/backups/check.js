@@ -3,7 +3,7 @@ import {storedFormat} from '../database/migrate.js';
 import {sqliteDatabase} from '../database/sqlite.js';
 import {SEALED, sealState} from './seal.js';
 
-// What the server parses, or sends on unparsed. A rollup is left out, as a restore makes it anew.
+// The columns that must hold valid JSON. Rollups are left out, since a restore rebuilds them.
 const JSON_COLUMNS = {records: 'data', changes: 'outcome'};
 
 /** Throws unless SQLite finds its pages and indexes sound, and every record can be read. */

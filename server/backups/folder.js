@@ -11,7 +11,7 @@ const NEWEST_KEPT = 7;
 const WEEKS_KEPT = 5;
 const WEEK_MS = 7 * DAY_MS;
 
-// What selling needs of the same disk until someone sees to it.
+// Disk space left free, so that selling goes on until someone makes room.
 const RESERVE_BYTES = 200 * 1024 * 1024;
 
 // Only files of this name are ever deleted.
@@ -40,7 +40,7 @@ export async function listBackups(folder) {
 
 /** Keeps the newest few, and the last of each recent week for harm that is noticed late. */
 export async function rotate(folder, now) {
-  // One from a clock that ran ahead must not push out the real ones.
+  // A backup dated in the future, by a wrong clock, must not push out the real ones.
   const backups = (await listBackups(folder)).filter(({at}) => at <= now);
   const weekly = uniqBy(backups, ({at}) => Math.floor(at / WEEK_MS));
   const kept = [

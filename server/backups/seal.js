@@ -9,7 +9,7 @@ import {pipeline} from 'node:stream/promises';
  * the SHA-256 of all before it, which SQLite ignores.
  */
 
-/** In the header's `application_id`: it tells a backup that lost its end from one that had none. */
+/** Set as the header's `application_id`, to tell a truncated backup from one that was never sealed. */
 export const SEALED = 0x504f5342;
 
 const LABEL = '\nrestaurant-pos backup, SHA-256 ';

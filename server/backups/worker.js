@@ -1,4 +1,4 @@
-// SQLite works without a pause, so a backup made by the running server has a thread of its own.
+// SQLite calls block, so the running server makes its backups in a worker thread.
 import {workerData} from 'node:worker_threads';
 import {connect} from '../database/open.js';
 import {backUp} from './backup.js';

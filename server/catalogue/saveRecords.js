@@ -11,7 +11,7 @@ async function requireManager(ledger, staffId) {
   }
 }
 
-/** Notes when someone stopped being a manager: what they approved offline before that holds. */
+/** Notes when someone stopped being a manager, so that their earlier offline approvals count. */
 function withManagerUntil(ledger, staff) {
   const before = ledger.get('staff', staff.id) ?? {};
   const stepsDown = isActiveManager(before) && !isActiveManager(staff);

@@ -12,7 +12,7 @@ const GIVEN_UP_AFTER_MS = 30_000;
 // SQLite's log may still have room for the trial write when the disk has none for a sale.
 const LEAST_FREE_BYTES = 1024 * 1024;
 
-/** Commits a write that changes nothing, as reading goes on where no sale could be stored. */
+/** Commits a write that changes nothing, since reads still work when no sale could be stored. */
 async function tryWriting({db, dialect}) {
   if (dialect === 'postgres') {
     await sql`select txid_current()`.execute(db);
@@ -33,7 +33,7 @@ async function tryWriting({db, dialect}) {
 
 /** `GET /health` says whether a sale could be stored now, and never waits long for the database. */
 export async function healthRoute(app, {database}) {
-  // Callers share a trial, so that neither strangers nor a hung database pile them up.
+  // Callers share one trial write, so that they cannot pile up on a hung database.
   let trial = {endedAt: -Infinity};
 
   function isWritable() {

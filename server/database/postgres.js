@@ -9,7 +9,7 @@ const CONNECT_TIMEOUT_MS = 5000;
 const SESSION_SETTINGS = [
   // An instance that freezes or is cut off mid-write must not keep its outlet locked.
   "set idle_in_transaction_session_timeout = '30s'",
-  // The default method is several times slower, but not every build of PostgreSQL has this one.
+  // lz4 compresses several times faster than the default, but not every PostgreSQL has it.
   `select set_config(name, 'lz4', false) from pg_settings
     where name = 'default_toast_compression' and 'lz4' = any(enumvals)`,
 ];

@@ -31,7 +31,7 @@ export function sqliteDatabase(connection) {
 export function openSqlite(file) {
   const connection = new Database(file);
   connection.pragma('journal_mode = WAL');
-  // A backup that was copied into place is a database from now on, and its seal no longer holds.
+  // A backup that was copied into place is about to be written to, so its seal mark is cleared.
   if (connection.pragma('application_id', {simple: true}) !== 0) {
     connection.pragma('application_id = 0');
   }

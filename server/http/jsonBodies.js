@@ -1,8 +1,8 @@
 import {serverText} from '../../src/localization/server.js';
 import {ApiError} from './errors.js';
 
-// Both are far beyond any real request. Past them a body of the allowed size
-// could overflow the stack, or take a second to parse.
+// Both limits are far beyond any real request. Without them, a body of the allowed size could overflow
+// the stack or take a second to parse.
 const SHAPE = {levels: 32, containers: 250_000};
 
 const [QUOTE, ESCAPE, OPEN_LIST, END_LIST, OPEN_OBJECT, END_OBJECT] =

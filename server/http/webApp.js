@@ -4,7 +4,7 @@ import serveFiles from '@fastify/static';
 
 const A_YEAR = 'max-age=31536000';
 
-// For a kept page whose own script the browser has let go of, and this release no longer has.
+// Reloads a cached page that asks for the script of an older release.
 const FETCH_PAGE_AGAIN =
   "fetch('/', {cache: 'reload'}).then(() => location.reload());";
 

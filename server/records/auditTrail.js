@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {insertsOf} from '../database/chunks.js';
 
-/** The statements that keep for good what devices asked for. Each request is `{deviceId, json}`. */
+/** The statements that add requests, each `{deviceId, json}`, to the audit trail. */
 export const auditTrailWrites = ({db, outletId, seq, now}, requests) =>
   insertsOf(
     db,

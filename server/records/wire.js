@@ -10,7 +10,7 @@ export function recordsBody({rows, ...rest}) {
   return Buffer.from(`{${members.filter(Boolean).join(',')}}`);
 }
 
-/** For a route to return. One that sent it itself would pay for watching the answer's stream. */
+/** Routes return the body: sending it themselves would make Fastify watch the stream, which is slower. */
 export function asJson(reply, body) {
   reply.type('application/json; charset=utf-8');
   return body;

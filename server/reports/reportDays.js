@@ -4,8 +4,8 @@ import {insertsOf} from '../database/chunks.js';
 import {orderRows} from '../records/queries.js';
 
 /*
- * All that a sale pays for reports: it lists its order under the days that it touches, and
- * counts a write to each. An order that stops touching a day stays listed, and adds nothing.
+ * The only work that a sale does for reports: it lists its order under the days that it touches,
+ * and counts a write to each. An order that stops touching a day stays listed, and adds nothing.
  */
 
 export function reportDayWrites(db, outletId, orders) {

@@ -16,7 +16,7 @@ export async function openFeed({db, joinPeers}, log) {
     return outlets.get(outletId);
   }
 
-  /** Without a `seq`, the outlet's devices are only sent away to ask again. */
+  /** Without a `seq`, the outlet's waiting requests just end, and their devices ask again. */
   function hear({outletId, seq}) {
     const outlet = outletOf(outletId);
     if (seq === undefined) {

@@ -30,7 +30,7 @@ export async function syncRoutes(app, {context}) {
   const answer = (reply, body) =>
     answerWithRecords(reply, {now: clock.now(), ...body});
 
-  // The devices that one write wakes get the same page, one after another.
+  // One write wakes many devices with the same page, so its body is built once.
   let last = {};
   function bodyOfPage(page, epoch) {
     if (last.page !== page || last.epoch !== epoch) {

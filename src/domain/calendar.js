@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize.js';
-// The library without its own data, of which timeZoneData.js is a small cut.
+// moment-timezone without its data: timeZoneData.js has the small part that is needed.
 import moment from 'moment-timezone/moment-timezone.js';
 import {PACKED_ZONES, ZONE_POSITIONS} from './timeZoneData.js';
 

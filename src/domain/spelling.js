@@ -13,7 +13,7 @@ const KATAKANA_TO_HIRAGANA = 0x60;
 const DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0e50-\u0e59]/g;
 const INDIAN_DIGITS = /[\u0966-\u096f\u09e6-\u09ef]/g;
 
-// Each group is typed for the letter that leads it, by habit or on another keyboard.
+// Each group is read as its first letter: people type the others for it, by habit or keyboard.
 const ALIKE = [
   ...['اٱ', 'هةہھەۃ', 'يىیےې', 'كکڪ'],
   ...['כך', 'מם', 'נן', 'פף', 'צץ'],

@@ -51,7 +51,7 @@ async function presentWording(db, outletId) {
   );
 }
 
-/** `{until, wording}`, earliest first. What held before any selling is left out. */
+/** `{until, wording}`, earliest first. Wordings that ended before the first sale are left out. */
 async function periodsOf(db, outletId) {
   const sellingSince = await firstSyncAt(db, outletId);
   const held = new Map();

@@ -23,7 +23,7 @@ export const KINDS_WITH_AMOUNTS = [
 const settingsOf = (records, outlet) =>
   resolveSettings(mapValues(keyBy(records, 'id'), 'value'), outlet);
 
-/** `move(cents)` keeps the figure that people read; one with no place to go is noted as a misfit. */
+/** `move(cents)` keeps the amount as written. `refuse` lists one that the new currency cannot hold. */
 function createMover(from, to) {
   const shift = to.decimals - from.decimals;
   const misfits = [];
@@ -75,7 +75,7 @@ function settingMoved(record, outlet, {move, refuse}) {
   return {...record, value: setting.item ? amounts : amounts[0]};
 }
 
-/** With no bills, an open order has no items. A discount off nothing has no figure to keep. */
+/** The currency changes only while there are no bills, so an open order has no items to discount. */
 const orderMoved = (order, settings) => ({
   ...order,
   discount: order.discount?.type === 'amount' ? null : order.discount,

@@ -5,9 +5,8 @@ import pickBy from 'lodash/pickBy.js';
 import {catalogueText as text} from '../../localization/catalogue.js';
 import {nameOf} from './records.js';
 
-// An edit is a record that holds only the fields that were changed, and `was`.
-// That says that the record must still be there, and holds the lists among
-// those fields as the sender saw them.
+// An edit holds only the changed fields, and `was`. `was` means that the record must still exist, and
+// has each changed list as the sender saw it, so that two edits of a list can be merged.
 
 // No list may be longer, and a longer one is refused unmerged.
 const LONGEST_LIST = 200;

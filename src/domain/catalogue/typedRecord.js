@@ -10,7 +10,7 @@ import {parseRecord} from './schemas.js';
  * text where the record has a number, each with a parser from the format.
  */
 export function readTypedRecord(kind, typed, readers = {}) {
-  // Whatever the owner has edited is theirs, and outlives the sample menu.
+  // An edited sample is no longer a sample, so removing the sample menu leaves it.
   const record = {...cloneDeep(typed), sample: false};
   const unreadable = {};
   for (const [path, read] of Object.entries(readers)) {

@@ -47,7 +47,7 @@ const SHOWN = [
   'status',
 ];
 
-// Money and history are the server's own. A device's copy never replaces them.
+// Money and history always come from the server's copy, never from the device's.
 const NEVER_ADOPTED = [
   'id',
   'parentOrderId',
@@ -88,7 +88,7 @@ function reportUnseenEdits(tx, current, bill, reclaimedLines) {
   }
 }
 
-/** What another device took off the bill and put back in stock is on the bill after all. */
+/** Takes from stock again what another device removed, since the guest paid for it after all. */
 function takeStockAgain(tx, current, bill, reclaimedLines) {
   const [billed, voided] = partition(current.lines, isBilled);
   const neverReturned = differenceBy(
@@ -169,8 +169,8 @@ function adoptPayments(tx, {order, followOn}, isSeenPayment) {
 }
 
 /**
- * A change that settles a bill says how its device held it. If other devices changed the bill
- * meanwhile, this first puts it back to what the guest saw, and finds a place for the rest.
+ * A change that settles a bill carries it as its device had it. If other devices changed the bill
+ * meanwhile, this puts it back to what the guest saw, and moves the rest elsewhere.
  */
 export function adoptClosingBill(tx) {
   const {bill, paymentIds, payload} = tx.change;

@@ -6,8 +6,8 @@ import {billedLines} from '../totals.js';
 import {raiseAttention} from './attention.js';
 import {holderOf} from './holder.js';
 
-// Two changes can each be right, and add up to what neither device meant. So a change carries a
-// tally of how it left the bill, and the manager hears if it comes out otherwise.
+// Two valid changes can add up to what neither device meant, such as two refunds of one complaint. So
+// a change carries a `tally` of how it left the bill, and the manager is told if a replay differs.
 
 const timesDone = records =>
   uniqBy(records, ({by}) => `${by?.deviceId} ${by?.at}`).length;
@@ -38,10 +38,8 @@ export const pilingUp = (what, recordsOf, centsOf) => ({
   details: (_, order) => ({amountCents: centsOf(order)}),
 });
 
-/** Undefined for a kind of change that cannot add up with another. */
 export const tallyAfter = tx => tx.handler.tally?.count(tx, holderOf(tx));
 
-/** Call it once a change has been replayed. */
 export function reportCrossing(tx) {
   const expected = tx.change.tally;
   const watch = tx.handler.tally;

@@ -78,7 +78,7 @@ function outOf(payments, cents) {
   });
 }
 
-/** A change from release 1.0.0 says only how much went out. The bill tells by which method. */
+/** Release 1.0.0 and other programs say only how much went out. The bill tells by which method. */
 function inferredPayout(tx, booked) {
   const {cents = 0, sources} =
     tx.handler.money.payout?.(tx, tx.change.payload) || {};
@@ -91,7 +91,7 @@ function inferredPayout(tx, booked) {
   return outOf(sources?.(order) || paid, beyondCents);
 }
 
-/** Whether a change was applied or refused, what its device handed over has left the drawer. */
+/** Keeps as a discrepancy what the device handed over and this replay, refused or not, did not book. */
 export function keepUnbookedMoney(tx) {
   const {moved} = tx.change;
   const booked = moneyMoved(tx);

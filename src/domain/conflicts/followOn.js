@@ -26,7 +26,7 @@ const INHERITED = [
   'rounding',
 ];
 
-/** The open bill that takes what a settled one missed. A new one is not saved yet. */
+/** The open bill for items that came after theirs was settled. A new one is not saved yet. */
 export function followOnBill(tx, order) {
   const id = followOnId(order.id);
   const existing = tx.get('order', id);
@@ -51,10 +51,7 @@ export const reportFollowOn = (tx, bill) =>
     items: itemsOf(billedLines(bill)),
   });
 
-/**
- * A device can hold a bill that the server never made, since the change that opened it was
- * refused. This is a blank one in its place, not saved yet, if the change says where it stood.
- */
+/** A blank, unsaved order for a bill that the server never made, as its opening was refused. */
 export function unknownOrder(tx) {
   const {payload, place} = tx.change;
   if (!place) {

@@ -1,4 +1,4 @@
-/** Another program's change only asks. A device's has already happened, in front of a guest. */
+/** A device's change has already happened in front of a guest. Another program's is only a request. */
 export const wasMadeOnDevice = tx => Boolean(tx.change.held);
 
 export const entryNamed = tx => {

@@ -82,8 +82,8 @@ function raisedAfterSending(tx, bill, knownLines) {
 }
 
 /**
- * Compares a bill, as the device that settles it held it, with its lines as others left them.
- * Those that are `unseen` go to another bill.
+ * Reports where a bill, as the device that settles it had it, differs from what others told the
+ * kitchen. The `unseen` lines go to another bill.
  */
 export function checkClosingBill(tx, bill, knownLines, unseen) {
   const shown = keyBy(bill.lines, 'id');

@@ -1,7 +1,7 @@
 import union from 'lodash/union.js';
 import {holderOf, wasMadeOnDevice} from './holder.js';
 
-/** A device printed this number, so a guest may bring it back, though it closed no bill. */
+/** Keeps a receipt number that closed no bill here: it was printed, so a guest may bring it back. */
 export function keepReceiptNumber(tx) {
   const {receiptNumber, payload} = tx.change;
   if (!receiptNumber || !wasMadeOnDevice(tx)) {

@@ -33,9 +33,8 @@ function claimVoided(tx, others, missing) {
 }
 
 /**
- * Takes back from other bills the lines and payments that were moved or merged there unseen,
+ * Takes back, and returns, the lines and payments that were moved or merged to other bills unseen,
  * so that nothing is billed twice. Refuses if such a bill is already settled.
- * Returns the lines and payments that it took.
  */
 export function reclaim(tx, current, bill, isSeenPayment) {
   const missing = missingUnits(current, bill);

@@ -86,7 +86,7 @@ function replay(source, sent, check) {
 export const applyChange = (source, sent) =>
   replay(source, sent, parseOrRefuse);
 
-// Copied, because a replay may decide more into the payload.
+// Copied, because `tx.decide` may add to the payload.
 const unchecked = (_schema, input) => ({...input});
 
 /** As `applyChange`, on the device that made the change and checked its form then. */

@@ -9,7 +9,7 @@ import {Transaction} from './transaction.js';
 const tookFreeTable = order =>
   isEditable(order) && !hasPayments(order) && !order.isFurther;
 
-// A percentage goes on for what is ordered later only on the order that stays.
+// An order with a percentage off is the one to keep, so that later items still get it.
 const hasNoPercent = order => order.discount?.type !== 'pct';
 
 /** Both waiters served the same party, so it is counted once and keeps what either granted it. */
@@ -20,7 +20,7 @@ const asOneParty = (kept, other) => ({
     pick(other, ['serviceWaived', 'serviceChargePct'])),
 });
 
-/** Both may have taken the same order, or each may have seated or moved another party there. */
+/** If both have items, a manager checks: they may be the same items twice, or two parties. */
 function reportJoin(tx, kept, other) {
   if ([kept, other].every(order => billedLines(order).length > 0)) {
     raiseAttention(tx, 'crossed', kept, {

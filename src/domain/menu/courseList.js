@@ -37,7 +37,7 @@ function gapsIn(courses, others) {
   );
 }
 
-/** New names that stand exactly where as many old ones stood are those courses, renamed. */
+/** Finds renamed courses: new names that stand exactly where as many old ones stood. */
 function formerSelves(before, named) {
   const gone = gapsIn(offeredCourses(before), named);
   const added = gapsIn(named, offeredCourses(before));

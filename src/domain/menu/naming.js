@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import {orderText} from '../../localization/ordering.js';
 
-// A name that could mean two things carries its category or its group. Any other stands alone.
+// A dish or option is shown with its category or group only if another has the same name.
 
 const asRead = ({name}) => name.toLowerCase();
 
@@ -22,7 +22,7 @@ function namesInSeveral(items, placeOf) {
 export const sharedNames = items =>
   namesInSeveral(items, item => item.categoryName);
 
-/** A line remembers it from when it was ordered, so that a later menu changes no receipt. */
+/** A line stores this when it is ordered, so that a later menu changes no receipt. */
 export const hasNamesake = (item, shared) =>
   Boolean(item.hasNamesake || shared?.has(asRead(item)));
 

@@ -1,4 +1,4 @@
-/** How many more can be ordered: none when sold out, and no end of them when nothing limits it. */
+/** How many more can be ordered: 0 when sold out, and Infinity when nothing limits it. */
 export function unitsOnSale(product, stock, setting) {
   if (!product.available) {
     return 0;

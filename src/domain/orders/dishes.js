@@ -9,8 +9,8 @@ const dishesIn = lines => {
 };
 
 /**
- * What lines that are not on a bill, but were or will be, mean to the kitchen and the stock:
- * whole dishes. A share counts for one only if no other bill of the split has the rest of it.
+ * Lines being added to or taken off a bill, as whole dishes for the kitchen and the stock. A share
+ * counts as a dish only if no other bill of the split has the rest of it.
  */
 export function wholeDishes(tx, bill, lines) {
   return lines.flatMap(line => {

@@ -7,8 +7,8 @@ export const countedGuests = order =>
   null;
 
 /**
- * How many guests one bill is for. The parts of a split share the table's count only so that they
- * add up to it: who pays a part is known from its seats, or not at all.
+ * How many guests one bill is for. A part's `guestCount` is only its share of the table's, so a
+ * part counts its seats if it was split by item, and otherwise says nothing.
  */
 export function guestsOnBill(bill) {
   if (!bill.parentOrderId) {

@@ -1,4 +1,4 @@
-/** It follows from the bill's id alone, so that the server and every device agree on it. */
+/** Derived from the bill's id alone, so that the server and every device agree on it. */
 export function followOnId(orderId) {
   const [, base, count = 1] = /^(.*?)(?:~(\d+))?$/.exec(orderId);
   return `${base}~${Number(count) + 1}`;

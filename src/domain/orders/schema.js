@@ -61,7 +61,7 @@ const CONTENTS = {
   movedFrom: listOf(Id),
 };
 
-/** An open bill as its device held it when it settled it. Its totals are never read. */
+/** An open bill as its device had it when it settled it. Its totals are never read. */
 export const ClosingBillSchema = v.looseObject(CONTENTS);
 
 export const Amounts = listUpTo(

@@ -10,7 +10,7 @@ export const isAmendable = order => isOpen(order) && !order.closed;
 /** It can also move, merge and change its charges, which a part of a split cannot. */
 export const isEditable = order => isAmendable(order) && !order.parentOrderId;
 
-/** Guests pay its parts in its place. It stays so once they have, whatever its status. */
+/** It was split, and its parts are paid in its place. This stays true once they are settled. */
 export const wasSplit = order => order.childOrderIds.length > 0;
 
 export function lockReason(order) {

@@ -22,7 +22,7 @@ function moveStock(tx, productId, delta) {
   }
 }
 
-/** Only the device that takes the order checks: a sale made offline may take a count below 0. */
+/** Only the device that takes the order checks stock, so an offline sale may take it below 0. */
 export function takeStock(tx, line) {
   if (tx.isFresh && line.productId) {
     checkOnSale(tx, line);

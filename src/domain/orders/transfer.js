@@ -20,7 +20,7 @@ import {withoutLines} from './lines.js';
 // Lines change bills as they do in a split by item: each takes its own figures along, so that
 // the two bills together come to what they did before.
 
-/** By line of `cut`, its figures. The pieces that were cut from a `saved` line stand before it. */
+/** The figures of each line of `cut`. Pieces cut from a `saved` line come just before that line. */
 function figuresByLine(saved, cut) {
   const savedFigures = new Map(saved.totals.lines.map(each => [each.id, each]));
   const figures = new Map();

@@ -2,8 +2,8 @@ import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
 
-// Money is told as amounts by method, `{methodId, methodName, isCash, amountCents}`.
-// What came in is positive and what went out negative, tips included.
+// Amounts by method are `{methodId, methodName, isCash, amountCents}`, tips included. Money that came
+// in is positive.
 
 export const amountBy = (method, amountCents) => ({
   ...pick(method, ['methodId', 'methodName']),

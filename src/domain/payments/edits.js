@@ -4,7 +4,7 @@ export const altersPayment = (payment, {method, amountCents, tipCents}) =>
   amountCents !== payment.amountCents ||
   tipCents !== payment.tipCents;
 
-/** The method as it was when the payment was made, which outlives its removal. */
+/** The method as the payment recorded it, which still works if the method has been deleted. */
 export const methodOf = payment => ({
   id: payment.methodId,
   name: payment.methodName,

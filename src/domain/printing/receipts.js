@@ -72,7 +72,7 @@ export const preBillOf = (order, context) =>
     closing: [[perGuestRow(order, context)], tipRows(order, context)],
   });
 
-/** The items stand at what they cost. A row leads from there to what this slip gives back. */
+/** Lists the items at their prices, then a row for any difference from what this slip gives back. */
 function refundedRows(order, {lines: items, totals}, context) {
   const refunded = keyBy(items, 'lineId');
   const figures = keyBy(totals.lines, 'id');

@@ -20,7 +20,7 @@ const roundOf = ({originId, roundId}) => `${originId} ${roundId}`;
 
 const linesOn = ({parts}) => parts.flatMap(({lines}) => lines);
 
-/** The dishes of an order that are still wanted. What a split's bills share goes with the last. */
+/** The dishes that are still wanted. One that a split shares stays until its last part is voided. */
 function wantedOn(order, getOrder) {
   const givenUp = payableBillsOf(order, getOrder)
     .filter(({status}) => status === 'voided')
@@ -50,7 +50,7 @@ function whereabouts(orders, getOrder) {
   };
 }
 
-/** A send covers a round of a dish, however it is cut later. Any other ticket names its lines. */
+/** How to find a ticket's dish now: for a send by its origin and round, otherwise by its line's id. */
 function testFor(type, {originId, roundId, id}, known) {
   const isOrigin = line => line.originId === originId;
   const tests = ORDERS_FOOD.includes(type)
@@ -59,7 +59,7 @@ function testFor(type, {originId, roundId, id}, known) {
   return tests.find(test => known.some(test));
 }
 
-/** `entries` are the ticket's `{order, line}` for one dish. One that left no trace stays on it. */
+/** `entries` are the ticket's `{order, line}` for one dish. One that no order has is left as it is. */
 function followed(type, entries, {known, wanted}) {
   const [{line: first}] = entries;
   const isPiece = testFor(type, first, known);

@@ -59,7 +59,7 @@ export function wordingOf(outlet, storedValue) {
   return {id: bytesToHex(sha256(bytesOf(content))).slice(0, 16), ...content};
 }
 
-// Only what printing needs: a value that Settings would refuse today may once have been issued.
+// Checked loosely, since a receipt may have been issued with a value that Settings now refuses.
 const Text = v.pipe(v.string(), v.maxLength(2000));
 
 function printable(key) {
@@ -75,7 +75,7 @@ export const WordingSchema = v.object({
   settings: v.object(byKey(WORDING_KEYS, printable)),
 });
 
-/** For what release 1.0.0 issued, whose stamps name no wording: which held until when. */
+/** Which wording applied until when, for receipts of release 1.0.0, whose stamps name none. */
 export const WordingHistorySchema = v.object({
   id: v.literal('outlet'),
   periods: v.array(v.object({until: Instant, wordingId: Id})),

@@ -56,8 +56,8 @@ const figuresWorth = (lines, figures, cents) =>
     : figures.map(noFigures);
 
 /**
- * Draws `cents` from what is `left` of the lines. A refund by amount took from every line, so
- * an item's own may no longer cover what was `paid` for it, and the others make that up.
+ * Takes `cents` from what is `left` of the lines. An earlier refund by amount took from every line,
+ * so if an item no longer covers what was `paid` for it, the other lines make up the difference.
  */
 function drawnFor(lines, left, paid, cents) {
   const own = lines.map((line, index) => {

@@ -21,7 +21,7 @@ function inCoins(order, method, cents, round) {
   return cents - payout.amountCents + Math.min(most, round(payout.amountCents));
 }
 
-/** What goes back for an amount that was typed. All that is left goes back as it is. */
+/** What goes back for a typed amount. The whole remainder of a bill is never rounded. */
 export function payableForAmount(order, method, cents) {
   const left = refundableCents(order);
   const round = cash => roundToStep(cash, order.rounding);

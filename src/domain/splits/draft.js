@@ -50,7 +50,7 @@ export function movePiece(draft, piece, to) {
   return withRow(widened, piece.line, row);
 }
 
-/** Sharing a piece that is already a share gathers the other shares, and starts again. */
+/** What each bill puts in when a piece is shared. If it is already a share, the other shares join it. */
 function pooled(row, piece) {
   const size = sizeOf(row, piece);
   const isShare = size % row.den > 0;
@@ -62,7 +62,7 @@ function pooled(row, piece) {
   });
 }
 
-/** The bills that hold what sharing this piece would share. */
+/** The bills that already have some of what would be shared. */
 export const sharersOf = (draft, piece) =>
   pooled(rowOf(draft, piece.line), piece).flatMap((part, bill) =>
     part > 0 ? [bill] : [],

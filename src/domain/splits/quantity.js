@@ -47,7 +47,7 @@ export const sumOfQuantities = quantities =>
     {num: 0, den: 1},
   );
 
-/** What to multiply a denominator by, to cut its fraction into so many parts. */
+/** The factor that lets a fraction be cut into so many parts, up to the finest denominator. */
 export const refinement = (den, parts) =>
   Math.min(parts, Math.floor(FINEST_DENOMINATOR / den));
 

@@ -62,8 +62,7 @@ function plannedRefunds(tx, order, {methodId, ...request}) {
   if (error) {
     tx.refuse('badRefund', error);
   }
-  // A refund on another device can change what the same items come to. The money
-  // has left the drawer by then, so the amount is what stands.
+  // Another device's refund can change what these items come to, but this much has left the drawer.
   tx.decide('givenCents', () => sumBy(refunds, 'amountCents'));
   return refunds;
 }

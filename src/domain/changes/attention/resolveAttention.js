@@ -22,8 +22,7 @@ import {SEND_FIELDS} from '../ordering/kitchen.js';
 import {payableOrder} from '../paying/guards.js';
 import {closeSettled, readyToPay} from '../paying/settling.js';
 
-// Money that was kept can be dealt with at any time after. By then a device no longer holds its
-// entry, so the money is found on its bill.
+// Kept money can be dealt with long after its entry has left the device, so it is found on its bill.
 
 const refuseAsResolved = tx =>
   tx.refuse('alreadyResolved', conflictText.alreadyResolved);
@@ -48,7 +47,7 @@ function close(tx) {
   }
 }
 
-/** Its device took the bill for paid by this much more than it is. */
+/** Reports that the change's device counted this much as paid, and the bill does not. */
 const reportUnapplied = (tx, bill, amountCents, message) =>
   raiseAttention(tx, 'unapplied', bill, {
     deviceId: tx.change.deviceId ?? null,
@@ -127,7 +126,7 @@ function settleDiscrepancy(tx, {attentionId, resolution}) {
   const order = holdingOrder(tx);
   const all = discrepanciesOf(order);
   const found = all.find(each => discrepancyEntryId(each) === attentionId);
-  // Whoever got the money back knows better than one who thought that it had never left.
+  // `recovered` may overrule `withdrawn`, but nothing overrules `recovered`.
   if (!found || found.recovered) {
     refuseAsResolved(tx);
   }

@@ -73,8 +73,8 @@ function keepItem(tx, payload) {
 }
 
 /**
- * The only change that adds food, and always an addition. If the line that it joined on its
- * device has since been sent, changed or taken away, it spills to a new line of that origin.
+ * The only change that adds food. If the line that it joined on its device has since been sent,
+ * changed or removed, it makes a new line of the same origin.
  */
 export const addLine = {
   schema: v.object({

@@ -73,7 +73,7 @@ function editOnBill(tx, {order, lines}, {seat, ...choices}) {
   return {order, lines: lines.filter(isUnheard).map(edited)};
 }
 
-/** `named` may be settled, since the kitchen has to hear of a note all the same. */
+/** `named` may be settled: a late note is still reported, so that the kitchen hears of it. */
 function editPieces(tx, named, payload) {
   const pieces = findPieces(tx, named, payload.lineId);
   const unheard = pieces

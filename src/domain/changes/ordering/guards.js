@@ -56,7 +56,7 @@ export function checkSplitStands(tx, {orderId, lineId}, isAtStake = Boolean) {
   }
 }
 
-/** A dish has one price and one recipe, so no bill changes them for its share alone. */
+/** Refuses to edit or reprice one part's share of a shared dish. */
 export function checkOwnDish(tx, target) {
   checkSplitStands(tx, target);
   const line = tx

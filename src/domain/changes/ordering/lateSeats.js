@@ -12,7 +12,7 @@ export function seatOnHeir(tx, orderId, seat) {
     : seat;
 }
 
-/** An order for a seat shows that there is such a guest. */
+/** An item for a seat past the guest count raises the count. */
 export const withGuestOn = (order, seat) =>
   seat > order.guestCount && order.tableId && isEditable(order)
     ? withServiceRate({...order, guestCount: seat})

@@ -22,7 +22,7 @@ export const CHOICES = {
   optionIds: v.optional(listUpTo(MOST_PICKS, Id)),
   note: v.optional(Note),
   seat: v.nullish(wholeNumber(1, LIMITS.guests)),
-  // A place in the list of course names, as the change's device held it.
+  // A place in the list of course names, as the change's device had it.
   course: v.nullish(wholeNumber(1, MOST_COURSES)),
   courseId: v.nullish(Note),
 };

@@ -11,7 +11,7 @@ import {linesFor, withArrivals, withDepartures} from './arrivals.js';
 
 export const MOVE_FIELDS = {keepsSum: v.optional(v.boolean())};
 
-/** A change that says where its bill stood is a device's, and a newer device says `keepsSum`. */
+/** A move of release 1.0 has `place`, as any device's does, but no `keepsSum`. */
 export const isOlderMove = tx =>
   !tx.decide('keepsSum', () => tx.isFresh || !tx.change.place);
 

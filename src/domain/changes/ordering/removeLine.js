@@ -40,7 +40,7 @@ export function withdrawLines(tx, order, lines) {
   }
 }
 
-/** Units that another device took away too are no matter. Units still billed out of reach are. */
+/** Units that another device also removed are ignored. Refuses if some are still billed out of reach. */
 function findToWithdraw(tx, order, units, isEligible) {
   const found = findUnits(tx, order, [units], isEligible);
   const taken = found.flatMap(({lines}) => lines);

@@ -21,8 +21,8 @@ function presentWordingId(tx) {
 }
 
 /**
- * The stamp of a change that issues a receipt or a slip. A device names the wording that it
- * held, and sends it along only the first time that it is used.
+ * The stamp of a change that issues a receipt or a slip. A device names the wording that it had,
+ * and sends the wording itself only the first time that it is used.
  */
 export function issuingStamp(tx) {
   const {change} = tx;
@@ -36,12 +36,12 @@ export function issuingStamp(tx) {
   return {...tx.stamp(), wordingId};
 }
 
-/** Even if the change is refused, since those behind it only name the wording. */
+/** Stores a wording even if its change is refused, since later changes only name it. */
 export function keepCarriedWording(tx) {
   const {wording} = tx.change;
   const {success, output} = wording ? v.safeParse(WordingSchema, wording) : {};
   if (success) {
-    // One that is known is written as it stands, so that the device's answer holds it.
+    // A known wording is written again unchanged, so that the answer confirms it to the device.
     tx.put('wording', tx.get('wording', output.id) ?? output);
   }
 }

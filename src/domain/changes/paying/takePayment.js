@@ -24,10 +24,7 @@ const Figures = v.pipe(
   ),
 );
 
-/**
- * The payment that a `payment.take` records. It does not read the bill, so a
- * payment can be kept as it was taken when its bill has moved on.
- */
+/** The payment to record. It does not read the bill, so a rescue can keep it as it was taken. */
 function takenPayment(tx) {
   const {paymentId, methodId, payment, reference} = tx.change.payload;
   const taken = tx.stamp();

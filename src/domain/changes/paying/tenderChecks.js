@@ -64,7 +64,7 @@ function askForSlip(tx, {methodName}) {
 }
 
 function confirmLargeChange(tx, payment, {tipCents = 0, keepsChange}) {
-  // Change that is kept as a tip hides an extra zero just as well.
+  // A mistyped extra zero is as likely when the change is kept as a tip.
   const overCents = payment.tenderedCents - payment.amountCents - tipCents;
   const limitCents = tx.setting('pay.confirmChangeAbove');
   if (limitCents > 0 && overCents > limitCents) {

@@ -12,7 +12,7 @@ import {checkCorrectable} from './guards.js';
 import {issuingStamp} from './issuing.js';
 import {withdrawFood} from './voidedFood.js';
 
-/** Money taken on another device, which the manager never saw, was not handed back. */
+/** Refuses a void if another device took a payment that the manager never saw, or handed back. */
 function checkMoneySeen(tx, order) {
   const cents = sumBy(handBack(order), row => row.amountCents + row.tipCents);
   if (tx.decide('handBackCents', () => cents) < cents) {
@@ -57,7 +57,7 @@ export const voidBill = {
     for (const payment of standingPayments(voided)) {
       tx.emit({type: 'payment.returned', order: voided, payment});
     }
-    // An earlier day's food is long gone.
+    // Voiding an earlier day's bill returns no stock and tells the kitchen nothing.
     if (voided.day === voidedBy.day) {
       withdrawFood(tx, voided);
     }

@@ -21,7 +21,7 @@ const dealtWith = bill =>
     sharedQtyOf(bill, line) ? {...line, qty: refundedUnits(bill, line)} : line,
   );
 
-/** What is left of a dish that was once shared is a whole one to the kitchen. */
+/** The kitchen and the stock count whole dishes, never shares. */
 const asDishes = lines => lines.map(line => ({...line, share: null}));
 
 const less = (lines, unitsOf) =>
@@ -30,8 +30,8 @@ const less = (lines, unitsOf) =>
     .filter(line => line.qty > 0);
 
 /**
- * Withdraws the food of a bill that was just voided, but for what a refund already took back.
- * What the bills of a split share goes with the last of them.
+ * Withdraws the food of a bill that was just voided, except what a refund already took back. Dishes
+ * that a split's parts share are withdrawn with the last part.
  */
 export function withdrawFood(tx, bill) {
   withdrawLines(

@@ -3,8 +3,7 @@ import {changeText} from '../../../localization/changes.js';
 import {Id, Instant, LIMITS, textUpTo} from '../../limits.js';
 import {lockAfterWrongPin, withWrongPin} from '../../staff/lockout.js';
 
-// The current record, not the device's copy: writing that back would undo a
-// new PIN or role that a manager set meanwhile.
+// Not the device's copy, since writing that back would undo a PIN or role that was set meanwhile.
 const currentStaff = (tx, id) =>
   tx.staffMember(id) ?? tx.refuse('unknownStaff', changeText.unknownStaff);
 

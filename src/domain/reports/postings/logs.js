@@ -68,7 +68,7 @@ const edits = order =>
       cents: edit.newAmountCents - edit.oldAmountCents,
     }));
 
-// A void takes back the whole sale, so what was refunded before it counts there, and only there.
+// A void takes back the whole sale, so earlier refunds are counted in the void and not here.
 const refunds = order =>
   (isSale(order) ? order.refunds : []).map(
     ({by, reason, methodName, amountCents}) => ({

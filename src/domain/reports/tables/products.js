@@ -4,13 +4,13 @@ import {reportText} from '../../../localization/reports.js';
 import {dishName, sharedNames} from '../../menu/naming.js';
 import {addRow, noFigures, rowsOf} from '../figures.js';
 
-/** A row for each name. One that different products bear carries its category, as on a bill. */
+/** A row for each name. Different products of one name are shown with their category, as on a bill. */
 export function productRows(figures) {
   const rows = rowsOf(figures, 'products').map(row => ({
     ...row,
     categoryName: row.categoryName || reportText.rows.offMenu,
   }));
-  // A product that moved to another category is not its own namesake.
+  // A product that changed category still counts as one product.
   const byProduct = Object.values(
     groupBy(rows, row => `${row.id} ${row.name}`),
   );

@@ -28,7 +28,7 @@ export function createSpeller(words) {
   const commonest = found =>
     found.sort((a, b) => uses.get(b) - uses.get(a)).slice(0, MOST_GUESSES);
 
-  // Two swapped letters count as two edits, but are one slip of the fingers.
+  // Two swapped letters count as two edits, but are one typing mistake.
   const oneSlipAway = word =>
     commonest([
       ...find(word, {fuzzy: 2}).filter(to => letters(to) === letters(word)),
