@@ -1,5 +1,6 @@
 import sum from 'lodash/sum.js';
 import {playSequence} from '../../../test/ledger/sequence.js';
+import {discrepancyText} from '../../localization/attention.js';
 import {daysTouchedBy, figuresOfDay} from '../reports/days.js';
 import {rowsOf} from '../reports/figures.js';
 import {applyChange} from './apply.js';
@@ -64,3 +65,10 @@ test('a change that moves money is stored first, and keeps the money when it is 
     ]),
   );
 }, 120_000);
+
+test('a discrepancy can name each kind of change that may leave one', () => {
+  const unnamed = [...HANDLERS].filter(
+    ([type, {money}]) => money && !discrepancyText.cause(type),
+  );
+  expect(unnamed).toEqual([]);
+});
