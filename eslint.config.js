@@ -1,3 +1,4 @@
+import {readdirSync} from 'node:fs';
 import {builtinModules} from 'node:module';
 import reactNative from '@react-native/eslint-config/flat';
 import importPlugin from 'eslint-plugin-import';
@@ -21,6 +22,16 @@ const OUT_OF_REACH = {
   'src/http': [...SCREENS, 'store', 'services'],
   'src/services': [...SCREENS, 'store'],
   'src/store': [...SCREENS, 'services'],
+  'src/common': [
+    'components',
+    'navigation',
+    'widgets',
+    'store',
+    'services',
+    'http',
+  ],
+  'src/widgets': ['components', 'navigation'],
+  'src/components': ['navigation'],
   server: [...SCREENS, 'store', 'services', 'http'],
 };
 
@@ -62,8 +73,13 @@ const importZones = [
   ...Object.entries(OUT_OF_REACH).map(([target, parts]) => ({
     target,
     from: parts.map(part => `src/${part}`),
-    message:
-      'Imports go one way: components → store → services, http → domain → localization, and server → domain.',
+    message: 'Imports go one way: see the top of docs/architecture.md.',
+  })),
+  ...readdirSync(`${SOURCE_DIR}/components`).map(screen => ({
+    target: `src/components/${screen}`,
+    from: 'src/components',
+    except: [screen],
+    message: 'What two screens share goes in src/widgets or src/common.',
   })),
   {
     target: 'src',
@@ -79,6 +95,12 @@ const NODE_IMPORTS = {
 const REACT_NATIVE_IMPORTS = {
   regex: 'react-native|^@react-navigation/',
   message: 'This folder also runs in plain Node.',
+};
+
+const STORE_HOOKS = {
+  name: 'react-redux',
+  importNames: ['connect', 'useDispatch', 'useSelector'],
+  message: 'A part that needs the store goes in src/widgets.',
 };
 
 const MISSING_IN_HERMES = 'Hermes does not have it.';
@@ -179,6 +201,16 @@ export default [
     rules: {
       'no-restricted-syntax': ['error', COLOUR_LITERAL],
       'react-native/no-color-literals': 'error',
+    },
+  },
+  {
+    files: ['src/common/**/*.js'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {paths: [STORE_HOOKS], patterns: [NODE_IMPORTS]},
+      ],
     },
   },
   {

@@ -5,6 +5,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import App from '../src/App.js';
+import {loadAllViews} from '../src/widgets/page/lazyView.js';
 import {openDevice, openOutlet} from './device.js';
 import {DEFAULT_RECORDS, PINS} from './menu.js';
 import {setWindow} from './renderScreen.js';
@@ -40,6 +41,9 @@ export const enterPin = staffId =>
     DEFAULT_RECORDS.staff.find(({id}) => id === staffId).name,
     ...PINS[staffId],
   );
+
+// Translating the screens takes longer than any step of a test may.
+beforeAll(loadAllViews, 300_000);
 
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = true;

@@ -2,6 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {render} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import {Provider} from 'react-redux';
+import PromptProvider from '../src/widgets/prompts/PromptProvider.js';
 
 const WIDTHS = {tablet: 1280, phone: 390};
 
@@ -16,7 +17,9 @@ export async function renderScreen(device, element) {
   setWindow();
   render(
     <Provider store={device.store}>
-      <NavigationContainer>{element}</NavigationContainer>
+      <PromptProvider>
+        <NavigationContainer>{element}</NavigationContainer>
+      </PromptProvider>
     </Provider>,
   );
 }

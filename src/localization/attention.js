@@ -159,6 +159,7 @@ export const moneyAlertText = {
 
 export const attentionText = {
   title: 'Needs attention',
+  shortTitle: 'Attention',
   emptyTitle: 'Nothing needs attention',
   emptyMessage: 'When two devices disagree about a bill, it is listed here.',
   toSelling: 'Back to selling',

@@ -1,14 +1,5 @@
 export const navigationText = {
   rail: 'Screens',
-  screens: {
-    Floor: 'Floor',
-    Register: 'Register',
-    Bills: 'Bills',
-    Reports: 'Reports',
-    Manage: 'Manage',
-    Settings: 'Settings',
-    Attention: 'Attention',
-  },
   withCount: (title, count) => `${title} (${count})`,
   closeDrawer: 'Close navigation',
   lock: name => `Lock the till (${name})`,

@@ -3,6 +3,7 @@ import {orderText} from './ordering.js';
 const RESTOCK = 'Put back in stock';
 
 export const registerText = {
+  title: 'Register',
   search: 'Search the menu',
   closeSearch: 'Close search',
   categories: 'Categories',

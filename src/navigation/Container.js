@@ -1,4 +1,9 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {useContext} from 'react';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  NavigationContainerRefContext,
+} from '@react-navigation/native';
 import {colors} from 'theme';
 
 const THEME = {
@@ -6,8 +11,11 @@ const THEME = {
   colors: {...DefaultTheme.colors, background: colors.background},
 };
 
+/** React Navigation's root, unless there is one already, as a phone's Stage has. */
 export default function Container({children}) {
-  return (
+  return useContext(NavigationContainerRefContext) ? (
+    children
+  ) : (
     <NavigationContainer theme={THEME} documentTitle={{enabled: false}}>
       {children}
     </NavigationContainer>

@@ -4,8 +4,7 @@ import ManagersOnly from 'widgets/page/ManagersOnly';
 import {useManagerAdmission} from 'widgets/page/useManagerAdmission';
 
 /** Lets in a manager, or a cashier on a manager's PIN until they leave the screen. */
-export default function ManagerGate({name, children}) {
-  const title = navigationText.screens[name];
+export default function ManagerGate({title, children}) {
   const {isAdmitted, askManager} = useManagerAdmission(
     navigationText.openAsManager(title),
   );

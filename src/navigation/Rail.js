@@ -1,13 +1,13 @@
 import {useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useDispatch, useSelector} from 'react-redux';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+import mapValues from 'lodash/mapValues.js';
 import {useLayout} from 'common/hooks/useLayout';
 import Box from 'common/primitives/Box';
 import Scroller from 'common/primitives/Scroller';
 import Text from 'common/primitives/Text';
 import {navigationText} from 'localization/navigation';
-import {selectAttentionCount} from 'store/attention/selectors';
 import {selectStaff} from 'store/session/selectors';
 import {staffLeft} from 'store/session/slice';
 import {colors, spacing} from 'theme';
@@ -17,10 +17,13 @@ import {isDrawerOpen} from './drawerState';
 import RailItem from './RailItem';
 import {ROUTES} from './routes';
 
+const selectCounts = state =>
+  mapValues(ROUTES, ({selectCount}) => selectCount?.(state));
+
 export default function Rail({state, navigation}) {
   const {isPhone} = useLayout();
   const {top, bottom, left} = useSafeAreaInsets();
-  const attentionCount = useSelector(selectAttentionCount);
+  const counts = useSelector(selectCounts, shallowEqual);
   const open = useCallback(
     name => {
       leaveByRail(navigation, () => navigation.navigate(name));
@@ -34,10 +37,8 @@ export default function Rail({state, navigation}) {
     return null;
   }
   const shown = state.routes[state.index].name;
-  const names = state.routeNames.filter(name =>
-    name === 'Attention'
-      ? attentionCount > 0 || name === shown
-      : ROUTES[name].icon,
+  const names = state.routeNames.filter(
+    name => ROUTES[name].icon && (counts[name] !== 0 || name === shown),
   );
   return (
     <Box
@@ -55,8 +56,8 @@ export default function Rail({state, navigation}) {
             key={name}
             name={name}
             icon={ROUTES[name].icon}
-            title={navigationText.screens[name]}
-            count={name === 'Attention' ? attentionCount : 0}
+            title={ROUTES[name].title}
+            count={counts[name]}
             isCurrent={name === (ROUTES[shown].under ?? shown)}
             onPress={open}
           />

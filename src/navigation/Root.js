@@ -1,28 +1,27 @@
 import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {PromptsContext} from 'common/overlays/layers';
 import PromptPlace from 'common/overlays/PromptPlace';
 import ToastPlace, {ToastHostContext} from 'common/overlays/ToastPlace';
 import Box from 'common/primitives/Box';
 import {TextSizeContext} from 'common/primitives/textSize';
-import {
-  Downloading,
-  PaperStage,
-  Prompts,
-  ToastHost,
-} from 'components/laterParts';
 import IdleLock from 'components/StaffPin/IdleLock';
 import StaffPin from 'components/StaffPin/StaffPin';
 import {useSetting} from 'store/hooks';
 import {selectStage} from 'store/session/selectors';
 import {colors} from 'theme';
+import {lazyOverlay, lazyView, prefetchViews} from 'widgets/page/lazyView';
 import TroublePage from 'widgets/page/TroublePage';
-import {prefetchViews, Setup, SignIn, Till} from './laterStages';
+import PromptProvider from 'widgets/prompts/PromptProvider';
 import Notices from './Notices';
 import Stage from './Stage';
 
-const PROMPTS = <Prompts />;
+const Till = lazyView(() => import('./Till'));
+const SignIn = lazyView(() => import('components/SignIn/SignIn'));
+const Setup = lazyView(() => import('components/Setup/Setup'));
+const Downloading = lazyOverlay(() => import('components/SignIn/Downloading'));
+const ToastHost = lazyOverlay(() => import('common/overlays/ToastHost'));
+const PaperStage = lazyOverlay(() => import('widgets/printing/PaperStage'));
 
 const LockedTill = () => (
   <Notices>
@@ -44,7 +43,7 @@ export default function Root({onRestart}) {
   const stage = useSelector(selectStage);
   return (
     <TextSizeContext value={useSetting('device.textSize')}>
-      <PromptsContext value={PROMPTS}>
+      <PromptProvider>
         <IdleLock>
           <Box style={styles.page}>
             {stage !== 'starting' && (
@@ -52,7 +51,7 @@ export default function Root({onRestart}) {
             )}
           </Box>
         </IdleLock>
-      </PromptsContext>
+      </PromptProvider>
     </TextSizeContext>
   );
 }

@@ -9,7 +9,7 @@ import {ROUTES} from './routes';
 
 /** Surrounds each selling screen. Out of sight, a screen does no work and cannot be reached. */
 export default function ScreenFrame({route, navigation, children}) {
-  const {kept, forManagers} = ROUTES[route.name];
+  const {title, kept, forManagers} = ROUTES[route.name];
   const isInSight = useIsFocused();
   const {isPhone} = useLayout();
   const screen = (
@@ -17,7 +17,7 @@ export default function ScreenFrame({route, navigation, children}) {
       <Notices>
         <ErrorBoundary>
           {forManagers ? (
-            <ManagerGate name={route.name}>{children}</ManagerGate>
+            <ManagerGate title={title}>{children}</ManagerGate>
           ) : (
             children
           )}

@@ -1,12 +1,14 @@
 import {useContext, useLayoutEffect, useMemo, useState} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {shallowEqual, useSelector} from 'react-redux';
 import {useLayout} from 'common/hooks/useLayout';
 import {PrinterBadgeContext} from 'common/layout/shellContexts';
 import {useTextScale} from 'common/primitives/textSize';
 import {navigationText} from 'localization/navigation';
-import {useSetting} from 'store/hooks';
+import {selectSetting} from 'store/records/selectors';
 import {colors, sizes} from 'theme';
 import PrinterBadge from 'widgets/printing/PrinterBadge';
+import Container from './Container';
 import {Drawer} from './Drawer';
 import {NavigatorContext} from './navigator';
 import Rail from './Rail';
@@ -20,30 +22,35 @@ const drawRail = props => <Rail {...props} />;
 const frameScreen = props => <ScreenFrame {...props} />;
 const attachToSagas = props => <Attached {...props} />;
 
+const selectScreenNames = state =>
+  Object.keys(ROUTES).filter(name => {
+    const {setting} = ROUTES[name];
+    return !setting || selectSetting(state, setting);
+  });
+
 /** The selling screens, beside the rail or behind a phone's drawer. */
 export default function Till() {
   const [first] = useState(useContext(NavigatorContext).waiting);
-  const hasFloor = useSetting('floor.enabled');
-  const names = Object.keys(ROUTES).filter(
-    name => hasFloor || name !== 'Floor',
-  );
+  const names = useSelector(selectScreenNames, shallowEqual);
   return (
     <PrinterBadgeContext value={PRINTER_BADGE}>
-      <Drawer.Navigator
-        initialRouteName={names.find(name => name === first?.name)}
-        drawerContent={drawRail}
-        layout={attachToSagas}
-        screenLayout={frameScreen}
-        screenOptions={useDrawerOptions()}>
-        {names.map(name => (
-          <Drawer.Screen
-            key={name}
-            name={name}
-            component={ROUTES[name].component}
-            initialParams={name === first?.name ? first.params : undefined}
-          />
-        ))}
-      </Drawer.Navigator>
+      <Container>
+        <Drawer.Navigator
+          initialRouteName={names.find(name => name === first?.name)}
+          drawerContent={drawRail}
+          layout={attachToSagas}
+          screenLayout={frameScreen}
+          screenOptions={useDrawerOptions()}>
+          {names.map(name => (
+            <Drawer.Screen
+              key={name}
+              name={name}
+              component={ROUTES[name].view}
+              initialParams={name === first?.name ? first.params : undefined}
+            />
+          ))}
+        </Drawer.Navigator>
+      </Container>
     </PrinterBadgeContext>
   );
 }

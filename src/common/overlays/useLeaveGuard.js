@@ -1,12 +1,14 @@
+import {createContext, useContext} from 'react';
 import {formText} from 'localization/form';
-import {useFlow} from 'store/hooks';
-import {askToConfirm} from 'store/prompts/sagas';
+
+/** `confirm(prompt)`, which resolves to whether the user agreed. */
+export const ConfirmContext = createContext(null);
 
 /** Returns `guard(leave)`, which asks first if leaving would throw work away. */
 export function useLeaveGuard(hasWork, prompt = formText.confirmDiscard) {
-  const run = useFlow();
+  const confirm = useContext(ConfirmContext);
   return async leave => {
-    if (!hasWork || (await run(askToConfirm, prompt))) {
+    if (!hasWork || (await confirm(prompt))) {
       leave();
     }
   };

@@ -1,7 +1,9 @@
 import {useState} from 'react';
 import Button from 'common/controls/Button';
-import {NewPinSheet} from 'components/laterParts';
 import {staffText} from 'localization/staff';
+import {lazyOverlay} from 'widgets/page/lazyView';
+
+const NewPinSheet = lazyOverlay(() => import('./NewPinSheet'));
 
 export default function ForgotPin({manager}) {
   const [isOpen, setOpen] = useState(false);

@@ -8,7 +8,6 @@ import Screen from 'common/layout/Screen';
 import Row from 'common/primitives/Row';
 import Scroller from 'common/primitives/Scroller';
 import Text from 'common/primitives/Text';
-import {Sheet} from 'components/laterParts';
 import {isInUse} from 'domain/catalogue/records';
 import {isActiveManager} from 'domain/catalogue/roles';
 import {staffText} from 'localization/staff';
@@ -17,10 +16,13 @@ import {selectOutlet} from 'store/records/selectors';
 import {staffEntered} from 'store/session/slice';
 import {signOutWithApproval} from 'store/staff/sagas';
 import {sizes, spacing} from 'theme';
+import {lazyOverlay} from 'widgets/page/lazyView';
 import PinPad from 'widgets/staff/PinPad';
 import StaffTiles from 'widgets/staff/StaffTiles';
 import {useStaffChoice} from 'widgets/staff/useStaffChoice';
 import ForgotPin from './ForgotPin';
+
+const Sheet = lazyOverlay(() => import('common/overlays/Sheet'));
 
 const TILE_WIDTH = 190;
 

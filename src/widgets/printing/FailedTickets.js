@@ -2,13 +2,15 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import Button from 'common/controls/Button';
 import Banner from 'common/display/Banner';
-import {PrintQueueSheet} from 'components/laterParts';
 import {printingText} from 'localization/printing';
 import {
   selectFailedStations,
   selectFailedTicketCount,
 } from 'store/printing/selectors';
 import {selectStaff} from 'store/session/selectors';
+import {lazyOverlay} from 'widgets/page/lazyView';
+
+const PrintQueueSheet = lazyOverlay(() => import('./PrintQueueSheet'));
 
 /** Stays over every screen until each ticket is printed or dismissed. */
 export default function FailedTickets({style}) {
