@@ -56,7 +56,7 @@ async function expectChartToDraw() {
 describe.each(['tablet', 'phone'])('on a %s', size => {
   async function goTo(name) {
     if (size === 'phone') {
-      await press('Open navigation');
+      await press(/^Open navigation/);
     }
     // The drawer slides into sight on the UI thread, which Jest does not have.
     const item = await eventually(() =>
