@@ -13,6 +13,7 @@ import {
   addUp,
   billRounding,
   billedLines,
+  centsOfTax,
   roundedTo,
   taxOnLine,
 } from './totals.js';
@@ -127,10 +128,18 @@ const allottedNet = ({allotted}) =>
 const shifted = (allottedCents, from, to) =>
   Math.max(0, allottedCents + to - from);
 
+/** A part with the charges under which it was allotted its figures. */
+const asAllotted = order => ({...order, ...order.allotment?.charges});
+
 function serviceAmounts(order, lines, nets) {
-  const added = nets.map((net, index) => (lines[index].allotted ? 0 : net));
+  const keepsAllotted =
+    lines.some(line => line.allotted) &&
+    asAllotted(order).serviceChargePct === order.serviceChargePct;
+  const added = nets.map((net, index) =>
+    keepsAllotted && lines[index].allotted ? 0 : net,
+  );
   const services = share(serviceOn(order, sum(added)), added);
-  if (!lines.some(line => line.allotted)) {
+  if (!keepsAllotted) {
     return services;
   }
   const changed = lines.filter(
@@ -156,21 +165,24 @@ function serviceAmounts(order, lines, nets) {
 
 function allottedTaxes(order, line, netCents, serviceCents) {
   const {allotted} = line;
-  if (netCents === allottedNet(line)) {
-    return allotted.taxes;
-  }
   const from = taxesOfLine(
-    order,
+    asAllotted(order),
     line,
     allottedNet(line),
     allotted.serviceCents,
   );
   const to = taxesOfLine(order, line, netCents, serviceCents);
-  let room = netCents;
-  return allotted.taxes.map(({taxId, amountCents}, index) => {
+  const isSameNet = netCents === allottedNet(line);
+  let room = isSameNet ? Infinity : netCents;
+  return to.map(({taxId, amountCents}) => {
     const cents =
-      netCents &&
-      shifted(amountCents, from[index].amountCents, to[index].amountCents);
+      isSameNet || netCents > 0
+        ? shifted(
+            centsOfTax(allotted.taxes, taxId),
+            centsOfTax(from, taxId),
+            amountCents,
+          )
+        : 0;
     if (!taxOnLine(line, taxId).inclusive) {
       return {taxId, amountCents: cents};
     }

@@ -13,6 +13,9 @@ export const isSameTax = (a, b) =>
 export const taxOnLine = (line, taxId) =>
   line.taxes.find(tax => tax.taxId === taxId);
 
+export const centsOfTax = (taxes, taxId) =>
+  taxes.find(tax => tax.taxId === taxId)?.amountCents ?? 0;
+
 /** A line's taxes, each with the amount that its figures hold. */
 export const lineTaxes = (line, figures) =>
   figures.taxes.map(({taxId, amountCents}) => ({

@@ -30,6 +30,8 @@ export const splitText = {
   },
   undoAfterReceipts:
     'Every bill has had its receipt, so the split can’t be undone. Pay or void each one.',
+  undoWithOtherCharges:
+    'Only some of these bills have the service charge or tax. Make them alike, then undo.',
   undone: 'Split undone',
   undoneMeanwhile:
     'The split was undone, and this was meant for one of its bills. Make the change again on the whole bill.',

@@ -36,10 +36,13 @@ function serviceRate({serviceRule, type, guestCount}) {
     : pct;
 }
 
-/** The rate follows the order's type and guests until its first payment. */
+/** The rate follows the order's type and guests while it has no payment. A part keeps its party's. */
 export function withServiceRate(order) {
   const isFixed =
-    !order.serviceRule || order.serviceWaived || hasPayments(order);
+    !order.serviceRule ||
+    order.serviceWaived ||
+    order.parentOrderId ||
+    hasPayments(order);
   return isFixed ? order : {...order, serviceChargePct: serviceRate(order)};
 }
 

@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy.js';
 import {changeText} from '../../localization/changes.js';
 import {priceOrder} from '../pricing.js';
 import {withAllotment} from '../splits/allotment.js';
-import {rejoined} from '../splits/rejoin.js';
+import {OWN_CHARGES, rejoined} from '../splits/rejoin.js';
 import {roundedTo} from '../totals.js';
 import {
   balanceCents,
@@ -71,8 +71,9 @@ export function saveOrder(tx, draft) {
   const before = tx.get('order', order.id);
   tx.put('order', order);
   if (order.parentOrderId) {
-    const isAmended =
-      before?.lines !== order.lines || before.discount !== order.discount;
+    const isAmended = ['lines', 'discount', ...OWN_CHARGES].some(
+      key => before?.[key] !== order[key],
+    );
     updateParent(tx, order, isAmended);
   }
   return order;

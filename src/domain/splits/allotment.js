@@ -80,6 +80,10 @@ export function allot(bill, ownCentsOf) {
     allotment: {
       unroundedCents: unroundedCents(totals),
       totalCents: totals.totalCents,
+      charges: {
+        serviceChargePct: bill.serviceChargePct,
+        taxExempt: Boolean(bill.taxExempt),
+      },
     },
   });
 }

@@ -1,9 +1,11 @@
 import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
 import sum from 'lodash/sum.js';
 import sumBy from 'lodash/sumBy.js';
 import {share} from '../money.js';
 import {
   addUp,
+  centsOfTax,
   lineTaxes,
   roundedTo,
   taxKey,
@@ -27,9 +29,11 @@ const withPart = sign => (figures, part) => ({
   grossCents: figures.grossCents + sign * part.grossCents,
   discountCents: figures.discountCents + sign * part.discountCents,
   serviceCents: figures.serviceCents + sign * part.serviceCents,
-  taxes: figures.taxes.map(({taxId, amountCents}, index) => ({
+  // A tax-exempt part lacks some of the taxes that the line has on another.
+  taxes: maxBy([figures.taxes, part.taxes], 'length').map(({taxId}) => ({
     taxId,
-    amountCents: amountCents + sign * part.taxes[index].amountCents,
+    amountCents:
+      centsOfTax(figures.taxes, taxId) + sign * centsOfTax(part.taxes, taxId),
   })),
 });
 

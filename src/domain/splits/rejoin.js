@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
 import {isSameData} from '../sameData.js';
 import {addUp, billedLines, roundedTo} from '../totals.js';
@@ -116,7 +117,16 @@ function joinLines(pieces) {
   );
 }
 
-/** The split bill with the lines, discounts and figures that its parts now have. */
+/** What one part can have unlike the others. */
+export const OWN_CHARGES = ['serviceChargePct', 'serviceWaived', 'taxExempt'];
+
+/** Whether the service charge and the taxes are on all of these bills, or off all. */
+export const haveSameCharges = bills =>
+  bills.every(bill =>
+    OWN_CHARGES.every(key => Boolean(bill[key]) === Boolean(bills[0][key])),
+  );
+
+/** The split bill with the lines, discounts, charges and figures that its parts now have. */
 export function rejoined(stored, parts) {
   const parent = withAllotment(stored);
   const {pieces, discount} = joinDiscounts(parts.map(withAllotment));
@@ -137,7 +147,8 @@ export function rejoined(stored, parts) {
     ),
     sumBy(parts, part => part.totals.totalCents),
   );
-  const bill = {...parent, lines, discount, totals};
+  const charges = haveSameCharges(parts) && pick(parts[0], OWN_CHARGES);
+  const bill = {...parent, ...charges, lines, discount, totals};
   return parent.parentOrderId
     ? allot(bill, ({id}) => joined[id].ownCents)
     : bill;

@@ -4,7 +4,7 @@ import {isPaidInto} from '../bill.js';
 export function followParty(bill) {
   const {pct, onTakeaway, largePartyPct, largePartyFrom} = bill.serviceRule;
   const isLarge = largePartyPct > 0 && bill.guestCount >= largePartyFrom;
-  if (!isPaidInto(bill) && !bill.isWaived) {
+  if (!isPaidInto(bill) && !bill.isWaived && !bill.parentId) {
     const atTable = isLarge ? largePartyPct : pct;
     bill.servicePct = bill.tableId ? atTable : Number(onTakeaway) * pct;
   }

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
-import {isSplit, paidCents} from '../bill.js';
+import {isPaidInto, isSplit, paidCents} from '../bill.js';
 import {roundedCents} from '../prices.js';
-import {send} from './food.js';
+import {isUnpaid, send} from './food.js';
+import {followParty} from './orders.js';
 
 const isCash = ({till}, {methodId}) =>
   till.get('paymentMethod', methodId).isCash;
@@ -94,6 +95,7 @@ export const paymentEntries = {
     post(ledger, {orderId, edits}) {
       const bill = ledger.bill(orderId);
       assert(!isSplit(bill) && bill.state !== 'voided');
+      const hadMoney = isPaidInto(bill);
       for (const {paymentId, ...values} of edits) {
         const payment = bill.payments.find(({id}) => id === paymentId);
         const before = JSON.stringify(payment);
@@ -102,6 +104,10 @@ export const paymentEntries = {
           Object.assign(payment, {isCancelled: true, tipCents: 0});
         }
         payment.isCancelled &&= payment.amountCents === 0;
+      }
+      if (hadMoney && isUnpaid(bill) && !bill.parentId) {
+        followParty(bill);
+        ledger.reprice(bill);
       }
       closeIfSettled(ledger, bill);
     },

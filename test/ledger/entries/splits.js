@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
 import sum from 'lodash/sum.js';
 import sumBy from 'lodash/sumBy.js';
 import times from 'lodash/times.js';
@@ -45,13 +47,13 @@ function plannedParts(ledger, bill, plan) {
   if (plan.mode === 'by item') {
     return partsByItem(bill, plan);
   }
-  const isEqual = plan.mode === 'equal';
-  const amounts = isEqual
+  const isEven = plan.mode === 'equal';
+  const amounts = isEven
     ? equalAmounts(ledger, bill, plan.count)
     : [...plan.amounts, bill.owedCents - sum(plan.amounts)];
   return amounts.map(owedCents => {
     assert(owedCents > 0, 'A bill of nothing');
-    const fraction = isEqual ? 1 / plan.count : owedCents / bill.owedCents;
+    const fraction = isEven ? 1 / plan.count : owedCents / bill.owedCents;
     return {
       owedCents,
       lines: liveLines(bill).map(line => pieceOf(line, fraction)),
@@ -93,14 +95,20 @@ const descendantsOf = (ledger, bill) =>
 
 const isUndoable = part => part.state === 'open' && !isPaidInto(part);
 
+const chargesOf = bill => pick(bill, ['isWaived', 'isExempt']);
+
+const areAlike = parts =>
+  parts.every(part => isEqual(chargesOf(part), chargesOf(parts[0])));
+
 /** The whole bill takes over all that was done to its parts, and owes what they did. */
 function undo(ledger, {orderId}) {
   const bill = ledger.bill(orderId);
   const parts = ledger.partsOf(bill);
   assert(parts.every(isUndoable), 'A split was undone after a payment');
+  assert(areAlike(parts), 'An undo changed a part’s charges');
   const descendants = descendantsOf(ledger, bill);
   const lines = [bill, ...descendants].flatMap(each => each.lines);
-  Object.assign(bill, {
+  Object.assign(bill, chargesOf(parts[0]), {
     state: 'open',
     childIds: [],
     lines: [...parts.flatMap(liveLines), ...lines.filter(line => line.voided)],
@@ -145,6 +153,7 @@ export const splitEntries = {
     isRightful: (ledger, bill) =>
       bill.state === 'split' &&
       ledger.partsOf(bill).every(isUndoable) &&
+      areAlike(ledger.partsOf(bill)) &&
       ledger.partsOf(bill).some(part => !part.soldOn),
     post: undo,
   },

@@ -1,6 +1,6 @@
 import {countedGuests} from 'domain/orders/guests';
 import {isEmptyOrder} from 'domain/orders/lines';
-import {isEditable, isOpen} from 'domain/orders/status';
+import {isAmendable, isEditable, isOpen} from 'domain/orders/status';
 import {isUnsettled, offersTakeaway} from 'domain/orders/tables';
 import {billedLines} from 'domain/totals';
 import {orderActionsText as text} from 'localization/floor';
@@ -18,9 +18,11 @@ const partyActions = ({tableId}, settings) =>
       ]
     : [];
 
-/** A split can still change tables. */
+const isSeatedSplit = order => isUnsettled(order) && Boolean(order.tableId);
+
+/** A split can still change tables, and an unpaid bill of it its charges. */
 export const hasOrderActions = order =>
-  isEditable(order) || (isUnsettled(order) && Boolean(order.tableId));
+  isAmendable(order) || isSeatedSplit(order);
 
 function placeActions(order, settings) {
   const {tableId} = order;
@@ -76,11 +78,11 @@ export function orderActions(order, settings, hasColleagues) {
       subtitle: order.waiterName,
       step: 'handOver',
     },
-    ...chargeActions(order, settings),
   ];
-  const allowed = isEditable(order) ? edits : partyActions(order, settings);
+  const ofSplit = isSeatedSplit(order) ? partyActions(order, settings) : [];
   return [
-    ...(hasOrderActions(order) ? allowed : []),
+    ...(isEditable(order) ? edits : ofSplit),
+    ...(isAmendable(order) ? chargeActions(order, settings) : []),
     isOpen(order) &&
       !isEmptyOrder(order) && {
         icon: 'ban',

@@ -2,12 +2,19 @@ import * as v from 'valibot';
 import {chargesText} from '../../../localization/charges.js';
 import {Id, Note} from '../../limits.js';
 import {withServiceRate} from '../../orders/charges.js';
-import {orderToChange} from '../ordering/guards.js';
+import {billToAmend} from '../ordering/guards.js';
+import {checkSplitStands} from '../ordering/splitGuards.js';
+
+function billToCharge(tx, orderId) {
+  const bill = billToAmend(tx, orderId);
+  checkSplitStands(tx, {orderId});
+  return bill;
+}
 
 export const waiveService = {
   schema: v.object({orderId: Id, waived: v.boolean()}),
   apply(tx, {orderId, waived}) {
-    const order = orderToChange(tx, orderId);
+    const order = billToCharge(tx, orderId);
     if (waived && !tx.setting('service.removable')) {
       tx.refuse('serviceNotRemovable', chargesText.notRemovable);
     }
@@ -41,7 +48,7 @@ export const exemptFromTax = {
     reference: v.optional(Note),
   }),
   apply(tx, {orderId, exempt}) {
-    const order = orderToChange(tx, orderId);
+    const order = billToCharge(tx, orderId);
     tx.save({...order, taxExempt: exempt ? exemption(tx) : null});
   },
 };

@@ -12,7 +12,14 @@ import {
 } from '../../conflicts/keptPayments.js';
 import {Cents, Id, LIMITS, Reason} from '../../limits.js';
 import {relatedOrders} from '../../orders/related.js';
-import {holdsMoney, isOpen, paidCents} from '../../orders/status.js';
+import {withServiceRate} from '../../orders/charges.js';
+import {
+  hasPayments,
+  isEditable,
+  holdsMoney,
+  isOpen,
+  paidCents,
+} from '../../orders/status.js';
 import {broughtBy, reversed} from '../../payments/amounts.js';
 import {withoutCashRounding} from '../../payments/cashRounding.js';
 import {altersPayment, editedPayment, methodOf} from '../../payments/edits.js';
@@ -160,7 +167,10 @@ export const editPayments = {
     });
 
     if (standing.state === 'short') {
-      tx.save({...after, status: 'billing', closedAt: null});
+      const short = {...after, status: 'billing', closedAt: null};
+      // With its last payment cancelled, the rate follows the party again.
+      const isRated = isEditable(short) && hasPayments(before);
+      tx.save(isRated ? withServiceRate(short) : short);
       return;
     }
     const {payments, totals} = after;

@@ -2,9 +2,14 @@ import * as v from 'valibot';
 import {splitText} from '../../../localization/split.js';
 import {figuresToKeep} from '../../keptFigures.js';
 import {Id} from '../../limits.js';
-import {descendantsOf, undoObstacle} from '../../orders/family.js';
+import {
+  descendantsOf,
+  payableBillsOf,
+  undoObstacle,
+} from '../../orders/family.js';
 import {priceOrder} from '../../pricing.js';
 import {withDiscountsApproved} from '../../splits/allotment.js';
+import {haveSameCharges} from '../../splits/rejoin.js';
 import {billedLines, isBilled} from '../../totals.js';
 
 /** Priced as one, the bill could differ by cents from the sum of its amended parts. */
@@ -39,6 +44,9 @@ export const undoSplit = {
       tx.refuse('cannotUndoSplit', obstacle);
     }
     const parts = descendantsOf(parent, getOrder);
+    if (!haveSameCharges(payableBillsOf(parent, getOrder))) {
+      tx.refuse('cannotUndoSplit', splitText.undoWithOtherCharges);
+    }
     const voided = parts
       .flatMap(part => part.lines.filter(line => !isBilled(line)))
       .map((line, index) => ({...line, id: tx.derivedId(`void${index}`)}));
