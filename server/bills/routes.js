@@ -7,7 +7,7 @@ import {ApiError} from '../http/errors.js';
 import {Digits} from '../http/validation.js';
 import {FOR_PAIRED} from '../pairing/access.js';
 import {requireBillAccess, withinHistory} from '../pairing/history.js';
-import {orderRows, readConsistently, withFamilies} from '../records/queries.js';
+import {orderRows, readConsistently, withNeeded} from '../records/queries.js';
 import {answerWithRecords} from '../records/wire.js';
 import {findBills} from './findBills.js';
 
@@ -62,7 +62,7 @@ export async function billRoutes(app, {context}) {
     async ({session, params}, reply) => {
       const {outletId} = session;
       const rows = await readConsistently(context.db, async db =>
-        withFamilies(db, outletId, await orderRows(db, outletId, [params.id])),
+        withNeeded(db, outletId, await orderRows(db, outletId, [params.id])),
       );
       if (rows.length === 0) {
         throw new ApiError(404, 'notFound', serverText.billUnknown);

@@ -1,6 +1,6 @@
 import {withPresentNames} from '../../src/domain/orders/names.js';
 import {isUnsettled} from '../../src/domain/orders/tables.js';
-import {selectLive, withFamilies} from '../records/queries.js';
+import {selectLive, withNeeded} from '../records/queries.js';
 
 const NAME_FIELDS = {table: 'label', staff: 'name'};
 
@@ -18,7 +18,7 @@ export async function followRenames(ledger) {
   const open = await selectLive(db, outletId)
     .where('kind', '=', 'order')
     .execute();
-  const rows = await withFamilies(db, outletId, open);
+  const rows = await withNeeded(db, outletId, open);
   await ledger.load(rows.map(({id}) => ['order', id]));
   const orders = rows.map(({id}) => ledger.get('order', id));
   for (const order of orders.filter(isUnsettled)) {

@@ -1,6 +1,7 @@
 import memoize from 'lodash/memoize.js';
 import {isId} from '../../src/domain/limits.js';
 import {isOpen} from '../../src/domain/orders/status.js';
+import {requireKind} from '../../src/domain/records/kinds.js';
 import {readTogether} from '../database/together.js';
 import {selectByKeys, selectLive} from './queries.js';
 
@@ -111,6 +112,7 @@ export class Ledger {
   }
 
   put(kind, id, data) {
+    requireKind(kind);
     this.seq += 1;
     const entry = this.entry(kind, id) ?? {kind, id};
     Object.assign(entry, {seq: this.seq, data, json: null});

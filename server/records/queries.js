@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {familyIds} from '../../src/domain/orders/status.js';
+import {keyOf, kindOf} from '../../src/domain/records/kinds.js';
 import {lookUp} from '../database/lookUp.js';
 
 /** Rows are `{kind, id, seq, json}`: most are sent on without ever being parsed. */
@@ -40,17 +40,18 @@ export async function orderRows(db, outletId, ids) {
   return (await selectByKeys(db, outletId, keys)?.execute()) ?? [];
 }
 
-/** Adds the parents, children and siblings of the orders among `rows`, however deep. */
-export async function withFamilies(db, outletId, rows) {
-  let all = rows;
-  let newest = rows.filter(isOrder);
-  const seen = new Set(newest.map(({id}) => id));
-  while (newest.length > 0) {
-    const related = newest.flatMap(({json}) => familyIds(JSON.parse(json)));
-    const unseen = [...new Set(related)].filter(id => !seen.has(id));
-    unseen.forEach(id => seen.add(id));
-    newest = await orderRows(db, outletId, unseen);
+/** Adds the records that those among `rows` need, however deep, such as a bill's whole split. */
+export async function withNeeded(db, outletId, rows) {
+  const seen = new Set(rows.map(keyOf));
+  const isUnseen = ([kind, id]) =>
+    id && !seen.has(keyOf({kind, id})) && seen.add(keyOf({kind, id}));
+  let all = [];
+  for (let newest = rows; newest;) {
     all = all.concat(newest);
+    const keys = newest
+      .flatMap(({kind, json}) => kindOf(kind).needs?.(JSON.parse(json)) ?? [])
+      .filter(isUnseen);
+    newest = await selectByKeys(db, outletId, keys)?.execute();
   }
   return all;
 }

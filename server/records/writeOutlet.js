@@ -1,4 +1,4 @@
-import {isOpen} from '../../src/domain/orders/status.js';
+import {isLive} from '../../src/domain/records/kinds.js';
 import {billKeyWrites} from '../bills/billKeys.js';
 import {insertsOf} from '../database/chunks.js';
 import {replacing} from '../database/replacing.js';
@@ -6,14 +6,6 @@ import {writeTogether} from '../database/together.js';
 import {reportDayWrites} from '../reports/reportDays.js';
 import {Ledger, occupiedTable} from './ledger.js';
 import {isOrder} from './queries.js';
-
-/** Whether a new device needs the record, or it is only history. */
-function isLive({kind, data}) {
-  if (kind === 'order') {
-    return isOpen(data);
-  }
-  return kind !== 'attention' || !data.resolvedAt;
-}
 
 /** Writing the row locks it, so an outlet's writes commit in the order of their seq. */
 export const lockOutlet = (db, outletId) =>

@@ -2,6 +2,7 @@ import {applyChange} from '../../src/domain/engine/apply.js';
 import {joinDoubledOrders} from '../../src/domain/engine/doubledTable.js';
 import {likelyReads, namedOrderIds} from '../../src/domain/engine/reads.js';
 import {isId} from '../../src/domain/limits.js';
+import {kindOf} from '../../src/domain/records/kinds.js';
 import {movedStock} from '../../src/domain/sync/stock.js';
 import {serverText} from '../../src/localization/server.js';
 import {noteBacklog} from '../accounts/devices.js';
@@ -56,8 +57,7 @@ async function outcomeOf(ledger, change, {isPaired}) {
   const {refusal, touched} = await enact(ledger, apply);
   const named = namedOrderIds(change);
   const isUnnamed = ([kind, id]) => kind !== 'order' || !named.includes(id);
-  // Only a device that sent a wording waits to have it confirmed.
-  const isWanted = ([kind]) => kind !== 'wording' || change.wording;
+  const isWanted = ([kind]) => kindOf(kind).isInAnswerTo(change);
   return {refusal, touched: touched.filter(isUnnamed).filter(isWanted)};
 }
 

@@ -1,13 +1,8 @@
-import difference from 'lodash/difference.js';
-import uniq from 'lodash/uniq.js';
-import {billsWithListedMoney} from '../../src/domain/conflicts/attention.js';
 import {
-  isOrder,
-  orderRows,
   readConsistently,
   selectLive,
   selectRecords,
-  withFamilies,
+  withNeeded,
 } from '../records/queries.js';
 
 export const PAGE_SIZE = 500;
@@ -30,15 +25,6 @@ export async function readPage(db, {outletId, seq}, since) {
   return {rows, cursor: more ? last : Math.max(last, seq), more};
 }
 
-function listedBills(db, outletId, live) {
-  const entries = live
-    .filter(({kind}) => kind === 'attention')
-    .map(({json}) => JSON.parse(json));
-  const openIds = live.filter(isOrder).map(({id}) => id);
-  const ids = difference(uniq(billsWithListedMoney(entries)), openIds);
-  return orderRows(db, outletId, ids);
-}
-
 /** All that a new device needs, and the cursor from which it goes on. */
 export const readSnapshot = (database, outletId) =>
   readConsistently(database, async db => {
@@ -48,6 +34,5 @@ export const readSnapshot = (database, outletId) =>
       .where('outlet_id', '=', outletId)
       .executeTakeFirstOrThrow();
     const live = await selectLive(db, outletId).execute();
-    const rows = [...live, ...(await listedBills(db, outletId, live))];
-    return {rows: await withFamilies(db, outletId, rows), ...counter};
+    return {rows: await withNeeded(db, outletId, live), ...counter};
   });

@@ -27,15 +27,6 @@ export const raiseAttention = (tx, type, order, details) =>
     ...details,
   });
 
-/** A device holds these bills, so that a manager can deal with their money offline. */
-export const billsWithListedMoney = entries =>
-  entries
-    .filter(
-      entry =>
-        !entry.resolvedAt && ['payment', 'discrepancy'].includes(entry.type),
-    )
-    .map(entry => entry.orderId);
-
 export const closeAttention = (tx, entry, resolution) =>
   tx.put('attention', {
     ...entry,

@@ -5,6 +5,7 @@ import {createFormat} from '../format/index.js';
 import {nextSharedReceiptNumber} from '../orders/numbering.js';
 import {saveOrder} from '../orders/save.js';
 import {isEditable, isOpen, lockReason} from '../orders/status.js';
+import {requireKind} from '../records/kinds.js';
 import {withAllotment} from '../splits/allotment.js';
 import {
   carriedReader,
@@ -215,6 +216,7 @@ export class Transaction {
   }
 
   put(kind, data) {
+    requireKind(kind);
     const earlier = this.writeOf(kind, data.id);
     if (earlier) {
       earlier.data = data;

@@ -1,10 +1,9 @@
 import {replayOwnChange} from '../engine/apply.js';
 import {isOpen} from '../orders/status.js';
+import {keyOf} from '../records/kinds.js';
 import {movedStock} from './stock.js';
 
-export const keyOf = ({kind, id}) => `${kind}/${id}`;
-
-/** These slots, the waiting changes that touch them, the other slots that those touch, and so on. */
+/** All the records and waiting changes that have to be worked out again if these records change. */
 function linkedTo(firstSlots) {
   const slots = new Set(firstSlots);
   const entries = new Set();
@@ -56,7 +55,7 @@ export class Replica {
     return this.slots.get(kind)?.get(id)?.entries.length > 0;
   }
 
-  /** Lays a change on top, by the outcome that it had when it was made or else anew. */
+  /** Lays a change on top. It is replayed, unless the outcome that it just had is given. */
   add(change, {writes, stockMoves} = replayOwnChange(this, change)) {
     const slots = writes.map(write => this.show(write, write.data));
     const {orderId} = change.payload;

@@ -1,27 +1,28 @@
-import {billsWithListedMoney} from '../conflicts/attention.js';
-import {familyIds} from '../orders/status.js';
+import {ENDING_KINDS, isLive, keyOf, kindOf} from '../records/kinds.js';
 
-const RECENT_BILLS = 40;
+const RECENT_OF_A_KIND = 40;
 
 /**
- * The bills that can leave a device's memory for its disk: settled with their whole split,
- * synced, with no listed money, and not among the latest.
- * `recentIds` is every bill in memory, the latest last.
+ * Of the `loaded` records, which are in order of arrival, those that can leave a device's memory:
+ * history that is synced, not among the latest, and needed by no record that stays.
  */
-export function billsToShelve(replica, recentIds, cursor) {
-  const asRecord = id => replica.confirmed.get(`order/${id}`);
-  const needed = new Set([
-    ...recentIds.filter(id => !replica.openIds.has(id)).slice(-RECENT_BILLS),
-    ...replica.openIds,
-    ...billsWithListedMoney(replica.list('attention')),
-    // Ahead of the cursor, an older copy may still arrive and has to be recognised.
-    ...recentIds.filter(
-      id => asRecord(id).seq > cursor || replica.isWaiting(asRecord(id)),
-    ),
-  ]);
-  needed.forEach(id => {
-    const order = replica.get('order', id);
-    (order ? familyIds(order) : []).forEach(other => needed.add(other));
-  });
-  return recentIds.filter(id => !needed.has(id)).map(asRecord);
+export function recordsToUnload(replica, loaded, cursor) {
+  const staying = new Set();
+  function keep(kind, id) {
+    const data = replica.get(kind, id);
+    if (!staying.has(keyOf({kind, id}))) {
+      staying.add(keyOf({kind, id}));
+      (data && kindOf(kind).needs?.(data))?.forEach(key => keep(...key));
+    }
+  }
+  for (const {name: kind} of ENDING_KINDS) {
+    const ofKind = loaded.filter(each => each.kind === kind);
+    [
+      ...ofKind.filter(each => !isLive(each)).slice(-RECENT_OF_A_KIND),
+      // While the cursor is behind a record, an older copy may arrive and must be seen as older.
+      ...ofKind.filter(each => each.seq > cursor || replica.isWaiting(each)),
+      ...replica.list(kind).filter(data => isLive({kind, data})),
+    ].forEach(({id}) => keep(kind, id));
+  }
+  return loaded.filter(each => !isLive(each) && !staying.has(keyOf(each)));
 }

@@ -1,7 +1,7 @@
 import max from 'lodash/max.js';
 
-// A device whose last writes were undone gets its own bills back from the server. They tell it
-// which numbers it has used.
+// A power cut can undo a device's last writes, counters included. Its own bills then come back
+// from the server, and show which numbers it has used.
 
 const countsIn = (numbers, prefix) =>
   numbers

@@ -72,6 +72,6 @@ export function* finishSetup(answers) {
     yield call(goTo, 'Register');
     yield call(withRows, rows => rows.remove([DRAFT_ROW]));
   }
-  // Without its fields, which may be those of a step that is out of sight.
+  // The errors by field are left out, since those fields may be on another step.
   return {ok, message};
 }

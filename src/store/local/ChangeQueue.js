@@ -39,6 +39,7 @@ export class ChangeQueue {
     return this.unstored.at(-1)?.made ?? this.stored;
   }
 
+  /** A change that moves money is being stored, and nothing may show until it is. */
   get holdsBackScreen() {
     return this.unstored.some(entry => entry.storeFirst);
   }

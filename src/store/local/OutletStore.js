@@ -1,10 +1,10 @@
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
-import difference from 'lodash/difference';
+import differenceBy from 'lodash/differenceBy';
 import keyBy from 'lodash/keyBy';
 import partition from 'lodash/partition';
-import union from 'lodash/union';
-import {keyOf, Replica} from 'domain/sync/replica';
-import {billsToShelve} from 'domain/sync/retention';
+import {keyOf, kindOf, OWN_ROW_KINDS} from 'domain/records/kinds';
+import {Replica} from 'domain/sync/replica';
+import {recordsToUnload} from 'domain/sync/retention';
 import {pastUsed} from 'domain/sync/usedNumbers';
 import {ChangeQueue} from './ChangeQueue';
 import {RecordRows} from './RecordRows';
@@ -16,12 +16,22 @@ const NEVER_SYNCED = {
   clockOffset: 0,
   needsSnapshot: true,
   needsRecentBills: true,
-  billIds: [],
 };
 
-const billIdsOf = records =>
-  records.filter(({kind}) => kind === 'order').map(({id}) => id);
-const isSpent = ({kind, data}) => kind === 'attention' && data.resolvedAt;
+const canEnd = ({kind}) => kindOf(kind).isLive;
+
+// `synced` lists the records with their own rows that a start loads: `billIds`, and the like.
+const listedIn = synced =>
+  OWN_ROW_KINDS.flatMap(({name: kind, ownRow}) =>
+    (synced[`${ownRow}Ids`] ?? []).map(id => ({kind, id})),
+  );
+const listsOf = loaded =>
+  Object.fromEntries(
+    OWN_ROW_KINDS.map(({name, ownRow}) => [
+      `${ownRow}Ids`,
+      loaded.filter(({kind}) => kind === name).map(({id}) => id),
+    ]),
+  );
 
 /**
  * One outlet on this device: the replica in memory, and its rows on disk. What the server
@@ -44,9 +54,11 @@ export class OutletStore {
     const [synced = NEVER_SYNCED] = await this.rows.read(['synced']);
     this.synced = synced;
     const [records, changes] = await Promise.all([
-      this.records.load(synced.billIds),
+      this.records.load(listedIn(synced)),
       this.queue.load(synced.answeredThrough),
     ]);
+    // The records in memory that may leave it, in order of arrival.
+    this.loaded = records.filter(canEnd);
     this.replica.update({records});
     changes.forEach(change => this.replica.add(change));
   }
@@ -82,10 +94,10 @@ export class OutletStore {
   /** Takes the server's records, the changes that it has answered, and fields of `synced`. */
   confirm({records = [], answered = [], ...fields}) {
     return this.inTurn(async () => {
-      const {billIds, cursor, answeredThrough} = this.synced;
+      const {cursor, answeredThrough} = this.synced;
       await this.commit({
         records: records.filter(record => this.isNewer(record)),
-        forgotten: billsToShelve(this.replica, billIds, cursor),
+        forgotten: recordsToUnload(this.replica, this.loaded, cursor),
         finished: answered,
         answeredThrough: Math.max(
           answered.at(-1)?.number ?? 0,
@@ -122,35 +134,33 @@ export class OutletStore {
     });
   }
 
-  /** Keeps past bills on disk only. */
-  shelve(records) {
+  /** Stores history, without bringing it into memory. */
+  keepOnDisk(records) {
     return this.inTurn(async () => {
-      const held = keyBy(
-        await this.records.readBills(billIdsOf(records)),
-        'id',
-      );
+      const stored = keyBy(await this.records.read(records), keyOf);
       await this.records.save({
-        // A bill ahead of the cursor comes with the next sync.
+        // One that is ahead of the cursor comes with the next sync.
         records: records.filter(
-          ({id, seq}) =>
-            seq <= this.synced.cursor && seq > (held[id]?.seq ?? 0),
+          each =>
+            each.seq <= this.synced.cursor &&
+            each.seq > (stored[keyOf(each)]?.seq ?? 0),
         ),
       });
     });
   }
 
-  /** Brings bills from disk into memory, and returns those that it has. */
-  recall(ids) {
+  /** Brings records from disk into memory, and returns the data of those that it has. */
+  recall(kind, ids) {
     return this.inTurn(async () => {
-      const records = await this.records.readBills(ids);
+      const records = await this.records.read(ids.map(id => ({kind, id})));
       await this.commit({records});
-      return ids.map(id => this.replica.get('order', id)).filter(Boolean);
+      return ids.map(id => this.replica.get(kind, id)).filter(Boolean);
     });
   }
 
   tidy(oldestKept) {
     return this.inTurn(async () => {
-      await this.records.removeBillsBefore(oldestKept, this.synced.billIds);
+      await this.records.removeBefore(oldestKept, this.loaded);
       await this.queue.sweep(this.synced.answeredThrough);
     });
   }
@@ -160,27 +170,22 @@ export class OutletStore {
   }
 
   async commit({records, forgotten = [], finished, ...fields}) {
-    const arrived = billIdsOf(records);
-    const billIds = union(
-      difference(this.synced.billIds, billIdsOf(forgotten), arrived),
-      arrived,
-    );
-    const synced = {...this.synced, ...fields, billIds};
-    const [spent, kept] = partition(records, isSpent);
+    const loaded = [
+      ...differenceBy(this.loaded, forgotten, records, keyOf),
+      ...records.filter(canEnd),
+    ];
+    const synced = {...this.synced, ...fields, ...listsOf(loaded)};
     await this.records.save({
-      records: kept,
-      removed: [...forgotten, ...spent],
+      records,
+      removed: forgotten,
       lastRows: [['synced', synced]],
     });
-    this.synced = synced;
-    this.update({
-      records: records.map(record => this.asShown(record)),
-      forgotten,
-      finished,
-    });
+    Object.assign(this, {synced, loaded});
+    const shown = records.map(record => this.asShown(record));
+    this.update({records: shown, forgotten, finished});
   }
 
-  /** The server's copy of what is already on screen must not draw it again. */
+  /** Reuses the objects that are on screen, so that an unchanged record is not drawn again. */
   asShown(record) {
     const shown = this.replica.get(record.kind, record.id);
     return {...record, data: copyWithStructuralSharing(shown, record.data)};

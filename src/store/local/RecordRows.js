@@ -3,76 +3,82 @@ import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import {DAY_MS} from 'domain/calendar';
-import {keyOf} from 'domain/sync/replica';
+import {isLive, keyOf, kindOf} from 'domain/records/kinds';
 
-// Part of the stored format: a record's shelf follows from its id and this count.
-const SHELVES = 32;
+// Part of the stored format: a record's shared row follows from its id and this count.
+const SHARED_ROWS = 32;
 
-const shelfOf = ({id}) => sumBy([...id], sign => sign.charCodeAt(0)) % SHELVES;
-const shelfKey = shelf => `shelf/${shelf}`;
-const billKey = id => `bill/${id}`;
+const sharedRowOf = ({id}) =>
+  sumBy([...id], sign => sign.charCodeAt(0)) % SHARED_ROWS;
+const sharedKey = row => `shelf/${row}`;
+const hasOwnRow = ({kind}) => kindOf(kind).ownRow;
+const ownKey = record => `${hasOwnRow(record)}/${record.id}`;
 const dayOf = instant => Math.floor(instant / DAY_MS);
-const isBill = ({kind}) => kind === 'order';
+// Bills were the first to have these marks, which therefore do not name their kind.
+const markKey = ({kind, id, data}) =>
+  `day/${dayOf(data.updatedAt)}/${kind === 'order' ? id : `${id}/${kind}`}`;
 
 /**
- * Confirmed records on disk. A bill has a row of its own, and a mark for each day on which it
- * was touched. All else shares a few rows, so that a start reads the same few keys at any size.
+ * Confirmed records on disk. One with a row of its own also has a mark for each day on which it
+ * was touched. The rest share a few rows, so that a start reads the same few keys at any size.
  */
 export class RecordRows {
   constructor(rows) {
     this.rows = rows;
   }
 
-  async load(billIds) {
-    const [shelves, bills] = await Promise.all([
-      this.rows.read(range(SHELVES).map(shelfKey)),
-      this.readBills(billIds),
+  /** All that is in shared rows, and the `wanted` among those with their own. */
+  async load(wanted) {
+    const [shared, own] = await Promise.all([
+      this.rows.read(range(SHARED_ROWS).map(sharedKey)),
+      this.read(wanted),
     ]);
-    this.shelves = shelves.map(records => records ?? []);
-    return [...this.shelves.flat(), ...bills];
+    this.shared = shared.map(records => records ?? []);
+    return [...this.shared.flat(), ...own];
   }
 
-  /** Stores records, takes others off the shelves, and writes `lastRows` in the same step. */
+  /** Stores records, takes others out of the shared rows, and writes `lastRows` in the same step. */
   async save({records, removed = [], lastRows = []}) {
-    const [bills, others] = partition(records, isBill);
-    const changed = [...others, ...removed.filter(record => !isBill(record))];
+    const [own, others] = partition(records, hasOwnRow);
+    const changed = [...others, ...removed.filter(each => !hasOwnRow(each))];
     const replaced = new Set(changed.map(keyOf));
-    const shelves = uniq(changed.map(shelfOf)).map(shelf => [
-      shelf,
-      this.shelves[shelf].filter(record => !replaced.has(keyOf(record))),
+    const shared = uniq(changed.map(sharedRowOf)).map(row => [
+      row,
+      this.shared[row].filter(record => !replaced.has(keyOf(record))),
     ]);
-    const byShelf = Object.fromEntries(shelves);
-    others.forEach(record => byShelf[shelfOf(record)].push(record));
+    const byRow = Object.fromEntries(shared);
+    others.filter(isLive).forEach(each => byRow[sharedRowOf(each)].push(each));
     await this.rows.write([
-      ...bills.map(({id, data}) => [`day/${dayOf(data.updatedAt)}/${id}`, 1]),
-      ...bills.map(record => [billKey(record.id), record]),
-      ...shelves.map(([shelf, kept]) => [shelfKey(shelf), kept]),
+      ...own.map(record => [markKey(record), 1]),
+      ...own.map(record => [ownKey(record), record]),
+      ...shared.map(([row, kept]) => [sharedKey(row), kept]),
       ...lastRows,
     ]);
-    Object.assign(this.shelves, byShelf);
+    Object.assign(this.shared, byRow);
   }
 
-  async readBills(ids) {
-    return (await this.rows.read(ids.map(billKey))).filter(Boolean);
+  /** Those that are stored, of these `{kind, id}` with rows of their own. */
+  async read(wanted) {
+    return (await this.rows.read(uniq(wanted.map(ownKey)))).filter(Boolean);
   }
 
-  async readBillsSince(instant) {
+  async readSince(instant, kind) {
     const [recent] = await this.marksAround(instant);
-    return this.readBills(uniq(recent.map(({id}) => id)));
+    return this.read(recent.filter(mark => mark.kind === (kind ?? mark.kind)));
   }
 
-  async removeBillsBefore(instant, keptIds) {
+  async removeBefore(instant, spared) {
     const [recent, older] = await this.marksAround(instant);
-    const kept = new Set([...keptIds, ...recent.map(({id}) => id)]);
-    const expired = older.filter(({id}) => !kept.has(id));
-    await this.rows.remove(uniq(expired.map(({id}) => billKey(id))));
+    const kept = new Set([...spared, ...recent].map(keyOf));
+    const expired = older.filter(mark => !kept.has(keyOf(mark)));
+    await this.rows.remove(uniq(expired.map(ownKey)));
     await this.rows.remove(expired.map(({key}) => key));
   }
 
   async marksAround(instant) {
     const marks = (await this.rows.keysStartingWith('day/')).map(key => {
-      const [, day, id] = key.split('/');
-      return {key, day: Number(day), id};
+      const [, day, id, kind = 'order'] = key.split('/');
+      return {key, day: Number(day), id, kind};
     });
     return partition(marks, ({day}) => day >= dayOf(instant));
   }

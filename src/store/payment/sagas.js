@@ -29,7 +29,7 @@ import {
   tendersReleased,
 } from './slice';
 
-/** No other tender is taken until this one is stored and has led on. */
+/** No other tender is taken until this one is stored and the next screen is shown. */
 function* holdingTenders(flow, ...args) {
   yield put(tendersHeld());
   try {
@@ -168,7 +168,7 @@ function* stopAbandonedSettling() {
 const hasStarted = action =>
   phaseReached.match(action) && action.payload === 'signedIn';
 
-/** An app that was closed on Pay or Split never left it, so it does when it starts again. */
+/** If the app was closed on Pay or Split, the bill is still marked as being settled: clear that. */
 export function* watchSettling() {
   yield takeEvery(hasStarted, stopAbandonedSettling);
 }

@@ -15,7 +15,7 @@ import {deviceSettingsSaved} from './slice';
 /** Every bill on this device that was touched since that instant, synced or not. */
 export function* readHeldBills({since = 0} = {}) {
   const {records} = yield call(outletStore);
-  const stored = yield call([records, records.readBillsSince], since);
+  const stored = yield call([records, records.readSince], since, 'order');
   const inMemory = yield select(selectAll, 'order');
   return [
     ...stored.filter(({id}) => !inMemory[id]).map(({data}) => data),
@@ -27,7 +27,7 @@ function* recallFamily(store, id) {
   const known = new Set([id]);
   let wanted = [id];
   while (wanted.length > 0) {
-    const found = yield call([store, store.recall], wanted);
+    const found = yield call([store, store.recall], 'order', wanted);
     wanted = found.flatMap(familyIds).filter(other => !known.has(other));
     wanted.forEach(other => known.add(other));
   }

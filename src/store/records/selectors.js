@@ -4,31 +4,33 @@ import sortBy from 'lodash/sortBy';
 import {createFormat} from 'domain/format';
 import {COURSE_NAMES, coursesIn} from 'domain/menu/courseList';
 import {resolveSettings} from 'domain/settings/values';
+import {pastTableOf} from './slice';
 
 const NONE = {};
 
-const selectOpenById = state => state.records.openOrder ?? NONE;
-export const selectSettledById = state => state.records.settledOrder ?? NONE;
-const selectOrdersById = createSelector(
-  [selectOpenById, selectSettledById],
-  (open, settled) => ({...settled, ...open}),
-);
+const selectLive = (state, kind) => state.records[kind] ?? NONE;
+const selectPast = (state, kind) => state.records[pastTableOf(kind)] ?? NONE;
+const selectOpenById = state => selectLive(state, 'order');
+export const selectSettledById = state => selectPast(state, 'order');
+const selectBoth = createSelector([selectLive, selectPast], (live, past) => ({
+  ...past,
+  ...live,
+}));
 
-/** All records of a kind by id, deleted ones too. */
+/** All records of a kind in memory by id, deleted ones too. */
 export const selectAll = (state, kind) =>
-  kind === 'order' ? selectOrdersById(state) : (state.records[kind] ?? NONE);
+  (pastTableOf(kind) ? selectBoth : selectLive)(state, kind);
 
-export const selectOrder = (state, id) =>
-  selectOpenById(state)[id] ?? selectSettledById(state)[id];
+export const selectRecord = (state, kind, id) =>
+  selectLive(state, kind)[id] ?? selectPast(state, kind)[id];
+
+export const selectOrder = (state, id) => selectRecord(state, 'order', id);
 
 /** `id => order`, which copies nothing, though thousands of bills may be waiting to sync. */
 export const selectOrderFinder = createSelector(
   [selectOpenById, selectSettledById],
   (open, settled) => id => open[id] ?? settled[id],
 );
-
-export const selectRecord = (state, kind, id) =>
-  kind === 'order' ? selectOrder(state, id) : selectAll(state, kind)[id];
 
 export const selectList = createSelector([selectAll], byId =>
   sortBy(

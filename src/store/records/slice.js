@@ -1,15 +1,12 @@
 import {createAction} from '@reduxjs/toolkit';
-import {isOpen} from 'domain/orders/status';
+import {isLive, kindOf} from 'domain/records/kinds';
 
 export const outletOpened = createAction('records/outletOpened');
 export const recordsShown = createAction('records/shown');
 export const deviceSettingsSaved = createAction('records/deviceSettingsSaved');
 
-// Open orders have a table of their own, so that a tap copies no settled bills.
-const tablesOf = kind =>
-  kind === 'order' ? ['openOrder', 'settledOrder'] : [kind];
-const tableFor = (kind, data) =>
-  tablesOf(kind)[kind === 'order' && !isOpen(data) ? 1 : 0];
+// History that can be recalled has a table apart, so that a tap copies no settled bills.
+export const pastTableOf = kind => kindOf(kind).ownRow && `${kind}History`;
 
 function withRecords(state, records) {
   const next = {...state};
@@ -20,8 +17,9 @@ function withRecords(state, records) {
     return next[table];
   };
   for (const {kind, id, data} of records) {
-    const from = tablesOf(kind).find(table => next[table]?.[id]);
-    const to = data && tableFor(kind, data);
+    const past = pastTableOf(kind);
+    const from = [kind, past].find(table => next[table]?.[id]);
+    const to = data && (past && !isLive({kind, data}) ? past : kind);
     if (from && from !== to) {
       delete writable(from)[id];
     }

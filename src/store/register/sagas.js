@@ -78,7 +78,7 @@ function* switchTo(orderId, route) {
   if (left && left.id !== orderId && isAmendable(left)) {
     yield fork(sendIfWanted, left);
   }
-  // Not only the one that was left: a restart or a move may have emptied others.
+  // A restart or a move may have emptied other orders besides the one that was left.
   for (const order of (yield select(selectOpenOrders)).filter(isLeftOver)) {
     if (order.id !== orderId) {
       yield fork(dropIfAbandoned, order);

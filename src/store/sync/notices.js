@@ -1,14 +1,14 @@
 import {eventChannel} from 'redux-saga';
 import {call, getContext, select, takeEvery} from 'redux-saga/effects';
 import {orderTitle} from 'domain/orders/names';
-import {keyOf} from 'domain/sync/replica';
+import {keyOf} from 'domain/records/kinds';
 import {syncText} from 'localization/sync';
 import {selectSettings} from 'store/records/selectors';
 import {selectDevice, selectStaff} from 'store/session/selectors';
 import {toast} from 'store/toasts/sagas';
 
 const TOPIC = 'order.changedElsewhere';
-// A round of taps on another device is one piece of news.
+// Several taps on another device give one notice, not one each.
 const QUIET_MS = 20_000;
 
 const changedElsewhere = (before, after, deviceId) =>

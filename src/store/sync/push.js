@@ -24,7 +24,7 @@ export function* postChanges(data) {
   return answer.status && answer.data.results ? answer.data : undefined;
 }
 
-/** For the owner's list of devices: the bills that have had to wait, if they have. */
+/** How many bills have waited over a minute to be sent, for the owner's list of devices. */
 function* backlogSince(since) {
   const bills = yield select(selectWaitingCount);
   const {id} = yield select(selectDevice);
@@ -65,7 +65,7 @@ export function* pushChanges(store) {
     if (waiting === 0) {
       yield take(changeStored);
     } else if (waiting > BATCH_CHANGES && isInUse) {
-      // Just after a tap is when a batch of a long queue is least in the way of the next.
+      // While staff are tapping, send right after a tap: that is furthest from the next one.
       yield race([take(changeStored), delay(TAPPING_PAUSE_MS)]);
     }
     yield delay(waiting === 0 ? 0 : BREATH_MS);

@@ -18,7 +18,7 @@ function* fetchRecentBills(store, keepDays) {
     if (!ok) {
       return false;
     }
-    yield call([store, store.shelve], data.records);
+    yield call([store, store.keepOnDisk], data.records);
     before = data.next;
     yield delay(before ? PAGE_PAUSE_MS : 0);
   } while (before);

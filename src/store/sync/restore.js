@@ -1,6 +1,6 @@
 import {call} from 'redux-saga/effects';
-import {madeAtSeq} from 'domain/changes/restoring/restoreRecord';
-import {keyOf} from 'domain/sync/replica';
+import {keyOf, kindOf} from 'domain/records/kinds';
+import {madeAtSeq} from 'domain/records/newestCopy';
 import {newId, now} from 'store/context';
 import {request} from 'store/session/request';
 import {firstBatch} from './batch';
@@ -12,11 +12,11 @@ function* restoringChanges(store, snapshot) {
   );
   const newer = [...store.replica.confirmed.values()].filter(
     record =>
-      record.kind !== 'order' &&
+      !kindOf(record.kind).ownRow &&
       madeAtSeq(record) > (onServer.get(keyOf(record)) ?? 0),
   );
   // The server compares copies of a bill itself: it may have changed since the restore.
-  const bills = yield call([store.records, store.records.readBillsSince], 0);
+  const bills = yield call([store.records, store.records.readSince], 0);
   const [id, at] = [yield call(newId), yield call(now)];
   return [...newer, ...bills].map((record, index) => ({
     id: `${id}.${index}`,

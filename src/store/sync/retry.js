@@ -5,7 +5,7 @@ import {networkChanged, wentOnline} from './slice';
 const FIRST_PAUSE_MS = 500;
 const LONGEST_PAUSE_MS = 5000;
 
-/** Runs `step` until it returns true. It never gives up, and a sign of life ends a pause. */
+/** Runs `step` until it returns true. It never gives up, and tries again at once when the network returns. */
 export function* untilDone(step, ...args) {
   for (let failures = 0; ; failures += 1) {
     try {

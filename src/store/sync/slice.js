@@ -1,4 +1,5 @@
 import {createAction} from '@reduxjs/toolkit';
+import {keyOf} from 'domain/records/kinds';
 import {outletOpened, recordsShown} from 'store/records/slice';
 
 export const wentOnline = createAction('sync/wentOnline');
@@ -10,21 +11,20 @@ export const restoreNoticed = createAction('sync/restoreNoticed');
 
 function withWaiting(state, records) {
   const flipped = records.filter(
-    ({kind, id, isWaiting}) =>
-      kind === 'order' && isWaiting !== state.waitingIds.has(id),
+    record => record.isWaiting !== state.waitingKeys.has(keyOf(record)),
   );
   if (flipped.length === 0) {
     return state;
   }
-  const waitingIds = new Set(state.waitingIds);
-  flipped.forEach(({id, isWaiting}) =>
-    isWaiting ? waitingIds.add(id) : waitingIds.delete(id),
+  const waitingKeys = new Set(state.waitingKeys);
+  flipped.forEach(record =>
+    waitingKeys[record.isWaiting ? 'add' : 'delete'](keyOf(record)),
   );
-  return {...state, waitingIds};
+  return {...state, waitingKeys};
 }
 
 export function syncReducer(
-  state = {isOnline: true, waitingIds: new Set()},
+  state = {isOnline: true, waitingKeys: new Set()},
   action,
 ) {
   switch (action.type) {
@@ -32,7 +32,7 @@ export function syncReducer(
     case wentOffline.type:
       return {...state, isOnline: wentOnline.match(action)};
     case outletOpened.type:
-      return {...state, waitingIds: new Set()};
+      return {...state, waitingKeys: new Set()};
     case recordsShown.type:
       return withWaiting(state, action.payload);
     default:
