@@ -1,4 +1,4 @@
-import {ADMIN_ROUTES} from '../../src/domain/catalogue/routes.js';
+import {kindOf} from '../../src/domain/records/kinds.js';
 import {pairingText} from '../../src/localization/pairing.js';
 import {ApiError} from '../http/errors.js';
 
@@ -16,8 +16,6 @@ export function requireAccess({session, routeOptions}) {
   }
 }
 
-const OWNERS_KINDS = [...Object.keys(ADMIN_ROUTES), 'device', 'wordingHistory'];
-
 // These come up in any shift, and alter one field of the stored record: sold out, or wrong PINs.
 const KIND_TOUCHED_BY = new Map([
   ['product.setAvailable', 'product'],
@@ -27,6 +25,6 @@ const KIND_TOUCHED_BY = new Map([
 
 /** Judged by what a change writes, so that no kind of change is a way round the admin routes. */
 export const pairedMayWrite = ({type, deviceId}, {kind, id}) =>
-  !OWNERS_KINDS.includes(kind) ||
+  !kindOf(kind).isAdminData ||
   kind === KIND_TOUCHED_BY.get(type) ||
   (kind === 'device' && id === deviceId);

@@ -36,4 +36,4 @@ export const wording = {
   isInAnswerTo: change => Boolean(change.wording),
 };
 
-export const wordingHistory = {schema: WordingHistorySchema};
+export const wordingHistory = {schema: WordingHistorySchema, isAdminData: true};
