@@ -2,8 +2,7 @@ import * as v from 'valibot';
 import {chargesText} from '../../../localization/charges.js';
 import {Id, Note} from '../../limits.js';
 import {withServiceRate} from '../../orders/charges.js';
-import {billToAmend} from '../ordering/guards.js';
-import {checkSplitStands} from '../ordering/splitGuards.js';
+import {billToAmend, checkSplitStands} from '../ordering/guards.js';
 
 function billToCharge(tx, orderId) {
   const bill = billToAmend(tx, orderId);
