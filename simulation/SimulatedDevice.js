@@ -1,4 +1,5 @@
 import keyBy from 'lodash/keyBy.js';
+import omit from 'lodash/omit.js';
 import {call} from 'redux-saga/effects';
 import {perform} from '../src/store/changes/sagas.js';
 import {createStore} from '../src/store/index.js';
@@ -100,7 +101,8 @@ export class SimulatedDevice {
     )) {
       const change = JSON.parse(rows[key]);
       this.world.witness.sawStored(change, this.views.get(change.id));
-      this.world.log(change.id, change.type, change.payload);
+      // A PIN's salt is the one thing that no seed decides.
+      this.world.log(change.id, change.type, omit(change.payload, 'pinHash'));
     }
     return this.services.storage.setMany(rows);
   }

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import groupBy from 'lodash/groupBy.js';
 import intersection from 'lodash/intersection.js';
 import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 import {assertNear} from '../assertions.js';
 import {isPaidInto, liveLines} from '../bill.js';
@@ -29,22 +31,25 @@ function retax(ledger, from, to, lines) {
   }
 }
 
-const chargesOn = bill =>
-  new Set(
-    liveLines(bill).map(line =>
-      JSON.stringify([
-        line.originId,
-        line.taxes,
+/** How many of each item are charged by which rules. */
+function allCharges(bills) {
+  const charged = bills.flatMap(bill =>
+    liveLines(bill).map(({originId, taxes, qty}) => ({
+      qty,
+      rules: JSON.stringify([
+        originId,
+        taxes,
         bill.isWaived ? 0 : bill.servicePct,
         bill.serviceTaxed,
         bill.isExempt,
         bill.rounding,
       ]),
-    ),
+    })),
   );
-
-const allCharges = bills =>
-  new Set(bills.flatMap(bill => [...chargesOn(bill)]));
+  return mapValues(groupBy(charged, 'rules'), same =>
+    sumBy(same, 'qty').toFixed(6),
+  );
+}
 
 const netCents = (bills, originId) =>
   sumBy(bills.flatMap(liveLines), line =>
