@@ -1,10 +1,10 @@
 import clamp from 'lodash/clamp';
-import {memo, useDeferredValue, useMemo} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {memo, useDeferredValue} from 'react';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Chip from 'common/controls/Chip';
 import IconButton from 'common/controls/IconButton';
-import {itemLayout, withOffsets} from 'common/layout/listLayout';
+import List from 'common/list/List';
 import Row from 'common/primitives/Row';
 import Text from 'common/primitives/Text';
 import {useTextScale} from 'common/primitives/textSize';
@@ -18,17 +18,9 @@ import {
   selectWholeOrder,
 } from 'store/register/selectors';
 import {spacing} from 'theme';
-import {useKeptInView} from './useKeptInView';
 
 const WIDTH = {perLetter: 11, least: 104, most: 208};
-
-/** Widths known beforehand let the strip jump to any chip without drawing those before it. */
-function layOut(tabs, scale) {
-  const {perLetter, least, most} = WIDTH;
-  const widthOf = ({title}) =>
-    Math.round(scale * clamp(title.length * perLetter, least, most));
-  return withOffsets(tabs.map(tab => ({...tab, length: widthOf(tab)})));
-}
+const CHIPS_AT_ONCE = 10;
 
 const OrderChip = memo(({orderId, title, width}) => {
   const run = useFlow();
@@ -55,10 +47,6 @@ const OrderChip = memo(({orderId, title, width}) => {
   );
 });
 
-const renderChip = ({item: {id, title, length}}) => (
-  <OrderChip orderId={id} title={title} width={length - spacing.sm} />
-);
-
 /** Every open order, one tap away. */
 export default function OrderStrip({onlyWithOthers}) {
   const run = useFlow();
@@ -67,22 +55,32 @@ export default function OrderStrip({onlyWithOthers}) {
   const currentId = useSelector(state => selectWholeOrder(state)?.id);
   const offersTakeaway = useSelector(selectOffersTakeaway);
   const scale = useTextScale();
-  const chips = useMemo(() => layOut(tabs, scale), [tabs, scale]);
-  const keptInView = useKeptInView(tabs.findIndex(({id}) => id === currentId));
+  // Widths known beforehand let the strip jump to any chip without drawing those before it.
+  const widthOf = ({title}) =>
+    Math.round(
+      scale * clamp(title.length * WIDTH.perLetter, WIDTH.least, WIDTH.most),
+    );
+  const renderChip = tab => (
+    <OrderChip
+      key={tab.id}
+      orderId={tab.id}
+      title={tab.title}
+      width={widthOf(tab) - spacing.sm}
+    />
+  );
   if (tabs.every(({id}) => onlyWithOthers && id === currentId)) {
     return null;
   }
   return (
     <Row role="group" aria-label={registerText.openOrders}>
-      <FlatList
-        {...keptInView}
+      <List
         horizontal
-        data={chips}
-        renderItem={renderChip}
-        getItemLayout={itemLayout}
-        windowSize={3}
+        rows={tabs}
+        renderRow={renderChip}
+        lengthOf={widthOf}
+        pageSize={CHIPS_AT_ONCE}
+        revealed={tabs.findIndex(({id}) => id === currentId)}
         showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
         style={styles.list}
       />
       <IconButton

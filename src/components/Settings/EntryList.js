@@ -1,15 +1,13 @@
 import {memo} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
+import List from 'common/list/List';
 import Box from 'common/primitives/Box';
 import Text from 'common/primitives/Text';
-import {useListFromTop} from 'common/useListFromTop';
 import {colors, radii, spacing} from 'theme';
 import AdminLink from './AdminLink';
 import SettingRow from './SettingRow';
 
 const ROWS_ON_A_SCREEN = 8;
-const ROWS_PER_FRAME = 3;
-const SCREENS_KEPT = 3;
 
 const Entry = memo(({entry, opensCard, closesCard, ...row}) => (
   <Box
@@ -38,9 +36,9 @@ const Entry = memo(({entry, opensCard, closesCard, ...row}) => (
 
 /** Settings and links to Manage. Neighbours of one group look like one card. */
 export default function EntryList({entries, changedKeys, markedKey, ...row}) {
-  const {listProps} = useListFromTop(entries, entries, ROWS_ON_A_SCREEN);
-  const renderEntry = ({item: entry, index}) => (
+  const renderEntry = (entry, index) => (
     <Entry
+      key={entry.key}
       entry={entry}
       opensCard={entries[index - 1]?.group !== entry.group}
       closesCard={entries[index + 1]?.group !== entry.group}
@@ -51,15 +49,12 @@ export default function EntryList({entries, changedKeys, markedKey, ...row}) {
   );
 
   return (
-    <FlatList
-      {...listProps}
+    <List
       testID="settings"
-      renderItem={renderEntry}
-      maxToRenderPerBatch={ROWS_PER_FRAME}
-      windowSize={SCREENS_KEPT}
-      keyboardShouldPersistTaps="handled"
-      // Android would take the keyboard from a field that scrolls out of sight.
-      removeClippedSubviews={false}
+      rows={entries}
+      renderRow={renderEntry}
+      pageSize={ROWS_ON_A_SCREEN}
+      resetKey={entries}
     />
   );
 }

@@ -1,9 +1,9 @@
 import {memo, useMemo, useState} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import ChipRow from 'common/controls/ChipRow';
 import {useLayout} from 'common/hooks/useLayout';
-import {itemLayout} from 'common/layout/listLayout';
+import List from 'common/list/List';
 import Box from 'common/primitives/Box';
 import Text from 'common/primitives/Text';
 import {useTextScale} from 'common/primitives/textSize';
@@ -40,13 +40,14 @@ function TableGrid({width, firstAreaId, chosenId, accepts, onPress}) {
       />
     </Box>
   );
-  const drawRow = ({item: {heading, tables, length}}) =>
+  const drawRow = ({key, heading, tables, length}) =>
     tables ? (
-      <Box testID="table-row" style={[styles.row, {height: length}]}>
+      <Box key={key} testID="table-row" style={[styles.row, {height: length}]}>
         {tables.map(drawTable)}
       </Box>
     ) : (
       <Text
+        key={key}
         role="heading"
         aria-level={2}
         variant="strong"
@@ -69,14 +70,12 @@ function TableGrid({width, firstAreaId, chosenId, accepts, onPress}) {
           onChange={setAreaId}
         />
       )}
-      <FlatList
+      <List
         key={area?.id}
-        data={rows}
-        renderItem={drawRow}
-        getItemLayout={itemLayout}
-        initialNumToRender={Math.ceil(height / shape.rowHeight) + 1}
-        maxToRenderPerBatch={3}
-        windowSize={2}
+        rows={rows}
+        renderRow={drawRow}
+        lengthOf={row => row.length}
+        pageSize={Math.ceil(height / shape.rowHeight) + 1}
         style={styles.list}
       />
     </TileClock>

@@ -1,5 +1,4 @@
 import chunk from 'lodash/chunk';
-import {withOffsets} from 'common/layout/listLayout';
 import {spacing} from 'theme';
 
 export const TILE_GAP = spacing.md;
@@ -31,13 +30,11 @@ export function tileShape(size, width, textScale) {
 
 /** Each area as a heading and its rows of tables. */
 export const gridRows = (areas, {columns, rowHeight, headingHeight}) =>
-  withOffsets(
-    areas.flatMap(area => [
-      {key: `area:${area.id}`, heading: area.name, length: headingHeight},
-      ...chunk(area.tables, columns).map(tables => ({
-        key: tables[0].id,
-        tables,
-        length: rowHeight,
-      })),
-    ]),
-  );
+  areas.flatMap(area => [
+    {key: `area:${area.id}`, heading: area.name, length: headingHeight},
+    ...chunk(area.tables, columns).map(tables => ({
+      key: tables[0].id,
+      tables,
+      length: rowHeight,
+    })),
+  ]);

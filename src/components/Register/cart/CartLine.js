@@ -15,7 +15,6 @@ import {colors, radii, sizes, spacing} from 'theme';
 import {useDishName} from '../useDishName';
 import LineControls from './LineControls';
 import {lineBadge, lineDetails} from './lineWords';
-import {useRevealed} from './useRevealed';
 
 const LineSummary = memo(({line, grossCents, courseName}) => {
   const format = useFormat();
@@ -55,11 +54,10 @@ const LineSummary = memo(({line, grossCents, courseName}) => {
   );
 });
 
-function CartLine({lineId, cart}) {
+function CartLine({lineId, ref}) {
   const run = useFlow();
   const {line, grossCents, sharedQty, courseName, canChange, isSelected} =
     useSelector(state => selectCartLine(state, lineId), shallowEqual);
-  const revealed = useRevealed(Boolean(line) && isSelected, cart);
   if (!line) {
     return null;
   }
@@ -73,7 +71,7 @@ function CartLine({lineId, cart}) {
   );
   return (
     <Box
-      {...revealed}
+      ref={ref}
       testID="cart-line"
       style={[styles.line, isSelected && styles.selected]}>
       {canChange ? (

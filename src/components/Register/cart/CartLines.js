@@ -1,8 +1,8 @@
-import {useMemo, useRef} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import Button from 'common/controls/Button';
 import EmptyState from 'common/display/EmptyState';
+import List from 'common/list/List';
 import Text from 'common/primitives/Text';
 import {registerText} from 'localization/register';
 import {
@@ -17,7 +17,8 @@ import ShareRow from 'widgets/bill/ShareRow';
 import CartLine from './CartLine';
 import FreeTableButton from './FreeTableButton';
 import SameAgain from './SameAgain';
-import {useRowsDrawn} from './useRowsDrawn';
+
+const LINES_AT_ONCE = 12;
 
 const GroupHeading = ({title}) => (
   <Text
@@ -59,12 +60,12 @@ function EarlierLines({onShow}) {
   );
 }
 
-function rowOf({key, heading, label, cents}, cart) {
+function renderRow({key, heading, label, cents}, _index, ref) {
   if (label) {
     return <ShareRow key={key} label={label} cents={cents} />;
   }
   return heading === undefined ? (
-    <CartLine key={key} lineId={key} cart={cart} />
+    <CartLine key={key} lineId={key} ref={ref} />
   ) : (
     <GroupHeading key={key} title={heading} />
   );
@@ -73,27 +74,19 @@ function rowOf({key, heading, label, cents}, cart) {
 function Lines() {
   const rows = useSelector(selectCartRows);
   const selectedId = useSelector(selectSelectedLineId);
-  const selected = rows.findIndex(row => row.key === selectedId);
-  const {from, to, unfold, scrollProps, sizes} = useRowsDrawn(
-    rows.length,
-    selected,
-  );
-  const scroller = useRef(null);
-  const cart = useMemo(() => ({scroller, sizes}), [sizes]);
   return (
-    <ScrollView
-      key={from}
-      {...scrollProps}
-      ref={scroller}
+    <List
       testID="cart"
-      keyboardShouldPersistTaps="handled"
+      rows={rows}
+      renderRow={renderRow}
+      pageSize={LINES_AT_ONCE}
+      revealed={rows.findIndex(row => row.key === selectedId)}
+      renderFold={unfold => <EarlierLines onShow={unfold} />}
+      empty={<NoLines />}
+      footer={<SameAgain />}
       style={styles.list}
-      contentContainerStyle={styles.content}>
-      {from > 0 && <EarlierLines onShow={unfold} />}
-      {rows.length === 0 && <NoLines />}
-      {rows.slice(from, to).map(row => rowOf(row, cart))}
-      {to >= rows.length && <SameAgain />}
-    </ScrollView>
+      contentContainerStyle={styles.content}
+    />
   );
 }
 

@@ -1,10 +1,10 @@
 import chunk from 'lodash/chunk';
-import {memo} from 'react';
-import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {memo, useCallback, useRef} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useFocusEffect} from '@react-navigation/native';
 import EmptyState from 'common/display/EmptyState';
+import List from 'common/list/List';
 import Box from 'common/primitives/Box';
-import {useListFromTop} from 'common/useListFromTop';
 import {registerText} from 'localization/register';
 import {useSetting} from 'store/hooks';
 import OffMenuTile from './OffMenuTile';
@@ -19,12 +19,11 @@ function ProductGrid({products, listKey, isSearch}) {
   const screenHeight = useWindowDimensions().height;
   const hasOffMenu = useSetting('order.openItems');
   const rows = chunk(hasOffMenu ? [...products, OFF_MENU] : products, columns);
-  const rowsInSight = Math.floor(screenHeight / row.height);
-  const {listProps, toTop} = useListFromTop(rows, listKey, rowsInSight);
-  useFocusEffect(toTop);
+  const list = useRef(null);
+  useFocusEffect(useCallback(() => list.current.toTop(), []));
 
-  const renderRow = ({item}) => (
-    <Box style={[styles.row, row]}>
+  const renderRow = (item, index) => (
+    <Box key={index} style={[styles.row, row]}>
       {item.map((product, column) =>
         product === OFF_MENU ? (
           <OffMenuTile key={column} size={size} />
@@ -40,22 +39,17 @@ function ProductGrid({products, listKey, isSearch}) {
     </Box>
   );
   return (
-    <FlatList
-      {...listProps}
+    <List
+      ref={list}
       testID="menu"
+      rows={rows}
+      renderRow={renderRow}
+      lengthOf={() => row.height}
+      pageSize={Math.floor(screenHeight / row.height)}
+      resetKey={listKey}
       onLayout={onLayout}
-      keyExtractor={(_, index) => String(index)}
-      renderItem={renderRow}
-      getItemLayout={(_, index) => ({
-        index,
-        length: row.height,
-        offset: row.height * index,
-      })}
-      maxToRenderPerBatch={2}
-      windowSize={2}
       showsVerticalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      ListEmptyComponent={
+      empty={
         <EmptyState
           icon="search"
           {...(isSearch ? registerText.noMatches : registerText.allSoldOut)}
