@@ -18,18 +18,27 @@ const isNewCallDay = ({callDay, callsUntil = 0}, day, at = callsUntil) =>
   (day > callDay && at >= callsUntil) ||
   callsUntil - at > 2 * DAY_MS;
 
+/** A date that has turned back into the day before goes on past that day's numbers too. */
+function nextCall(counters, day, at) {
+  const {calls, dayBefore} = counters;
+  const running = isNewCallDay(counters, day, at) ? 0 : calls;
+  return Math.max(running, dayBefore?.day === day ? dayBefore.calls : 0) + 1;
+}
+
 /** What a device would give to the next bill that closes, and to the next takeaway. */
 export const nextNumbers = (letter, counters, day, at) => ({
   receiptNumber: receiptNumber(letter, counters.receipts + 1),
-  callNumber: `${letter}${isNewCallDay(counters, day, at) ? 1 : counters.calls + 1}`,
+  callNumber: `${letter}${nextCall(counters, day, at)}`,
 });
 
 function callsAfter(counters, {at}, day, dayEnd) {
-  const {calls, callDay, callsUntil = 0} = counters;
+  const {callDay, callsUntil = 0} = counters;
+  const calls = nextCall(counters, day, at);
+  const dayBefore = {day: callDay, calls: counters.calls};
   return isNewCallDay(counters, day, at)
-    ? {calls: 1, callDay: day, callsUntil: dayEnd}
+    ? {calls, callDay: day, callsUntil: dayEnd, dayBefore}
     : {
-        calls: calls + 1,
+        calls,
         callDay: day > callDay ? day : callDay,
         callsUntil: Math.max(callsUntil, dayEnd),
       };
