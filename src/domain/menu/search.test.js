@@ -34,6 +34,9 @@ test.each([
   ['бор', ['Борщ']],
   ['شاورما', ['شَاوَرْمَا']],
   ['찌개', ['김치찌개']],
+  ['cremebrulee', ['Crème brûlée']],
+  ['gintonic', ['Gin & tonic']],
+  ['eburg', ['Cheeseburger']],
   ['pizza', []],
 ])('"%s" finds %j', (query, names) => {
   expect(searchMenu(index, query).map(({name}) => name)).toEqual(names);

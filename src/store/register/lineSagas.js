@@ -12,7 +12,11 @@ import {
   selectSettings,
 } from 'store/records/selectors';
 import {toast, toastError} from 'store/toasts/sagas';
-import {selectHasNamesake, selectModifierGroups} from './menuSelectors';
+import {
+  selectDishName,
+  selectHasNamesake,
+  selectModifierGroups,
+} from './menuSelectors';
 import {
   selectCartLine,
   selectCourseId,
@@ -107,7 +111,7 @@ export function* removeLine(lineId) {
   if (result.ok && !line.share) {
     yield call(toast, {
       tone: 'info',
-      message: registerText.removed(line.name),
+      message: registerText.removed(yield select(selectDishName, line)),
       action: {
         label: registerText.undo,
         flow: [restoreLine, orderId, line, position],

@@ -12,10 +12,16 @@ import {readHeldBills} from 'store/records/sagas';
 import {selectSetting, selectSettings} from 'store/records/selectors';
 import {toastError} from 'store/toasts/sagas';
 import {addItem} from './lineSagas';
-import {selectModifierGroups, selectTile} from './menuSelectors';
+import {
+  selectDishName,
+  selectModifierGroups,
+  selectTile,
+} from './menuSelectors';
 import {popularFound, sheetOpened} from './slice';
 
-export function* toggleSoldOut({id: productId, name, available}) {
+export function* toggleSoldOut(product) {
+  const {id: productId, available} = product;
+  const name = yield select(selectDishName, product);
   const prompt = available
     ? registerText.soldOutPrompt(name)
     : registerText.onSalePrompt(name);
@@ -33,7 +39,8 @@ export function* pickProduct(product) {
   if (!product.available) {
     yield call(toggleSoldOut, product);
   } else if ((yield select(selectTile, product)).isSoldOut) {
-    yield call(toastError, orderingText.soldOut(product.name));
+    const name = yield select(selectDishName, product);
+    yield call(toastError, orderingText.soldOut(name));
   } else if (opensSheet(groups, yield select(selectSettings))) {
     yield put(sheetOpened({name: 'addItem', productId: product.id}));
   } else {

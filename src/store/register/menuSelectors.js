@@ -62,7 +62,14 @@ export const selectDishName = (state, item) =>
     selectSharedNames(state),
   );
 
-export const selectMenuIndex = createSelector([selectMenu], indexMenu);
+/** Products are found by the name on their tile. */
+export const selectMenuIndex = createSelector(
+  [selectMenu, state => selectAll(state, 'category'), selectSharedNames],
+  (products, categories, shared) =>
+    indexMenu(products, product =>
+      dishName(withCategoryName(product, categories), shared),
+    ),
+);
 
 const selectSoldOutIds = createSelector(
   [selectMenu, state => selectAll(state, 'stock'), selectSettings],

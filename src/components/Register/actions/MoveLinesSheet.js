@@ -5,24 +5,28 @@ import ListRow from 'common/controls/ListRow';
 import Stepper from 'common/controls/Stepper';
 import Sheet from 'common/overlays/Sheet';
 import {dishName} from 'domain/menu/naming';
-import {itemText} from 'domain/orders/lineText';
+import {itemText, modifierNames} from 'domain/orders/lineText';
 import {billedLines} from 'domain/totals';
 import {dotted} from 'localization/common';
 import {orderActionsText} from 'localization/floor';
 import {orderText} from 'localization/ordering';
+import {useSetting} from 'store/hooks';
+import {lineBadge} from '../cart/lineWords';
 import TargetSheet from './TargetSheet';
 
-const detailsOf = ({seat, modifiers, note}) =>
+const detailsOf = (line, usesKitchen) =>
   dotted(
-    seat && orderText.seat(seat),
-    ...modifiers.map(({name}) => name),
-    note,
+    lineBadge(line, usesKitchen)?.title,
+    line.seat && orderText.seat(line.seat),
+    ...modifierNames(line),
+    line.note,
   );
 
 /** Picks how many of each line go to another table, and then the table. */
 export default function MoveLinesSheet({order, onDone, onClose}) {
   const [counts, setCounts] = useState({});
   const [isPickingTable, setPickingTable] = useState(false);
+  const usesKitchen = useSetting('kitchen.enabled');
   const lines = billedLines(order);
   const countOf = line => Math.min(counts[line.id] ?? 0, line.qty);
   const chosen = lines
@@ -32,7 +36,7 @@ export default function MoveLinesSheet({order, onDone, onClose}) {
   const drawLine = ({item: line}) => (
     <ListRow
       title={itemText(line)}
-      subtitle={detailsOf(line)}
+      subtitle={detailsOf(line, usesKitchen)}
       actions={
         <Stepper
           label={dishName(line)}
