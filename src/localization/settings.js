@@ -56,6 +56,8 @@ export const settingsText = {
   newEntry: label => `New entry for ${label}`,
   newEntryHint: 'New entry',
   remove: entry => `Remove ${entry}`,
+  rename: entry => `Rename ${entry}`,
+  newName: 'New name',
   moveEarlier: entry => `Move ${entry} earlier`,
   noCategories: 'There are no categories yet. Add them in Manage.',
   addressHint: 'Not connected',

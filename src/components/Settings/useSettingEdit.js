@@ -6,6 +6,11 @@ import {useFlow, useFormat} from 'store/hooks';
 import {resetSetting, saveSetting, tellNotSaved} from 'store/settings/sagas';
 import {selectShownSetting} from 'store/settings/selectors';
 
+const withEntry = (list, entry, replaced) =>
+  list.includes(replaced)
+    ? list.map(each => (each === replaced ? entry : each))
+    : [...list, entry];
+
 /** Why a row's last save failed. A row that leaves the screen says it in a toast instead. */
 function useFailure(key, stored) {
   const run = useFlow();
@@ -91,10 +96,12 @@ export function useSettingEdit(setting, onChange) {
       setUnsaved(next);
       return report(await inTurn(saveSetting, next));
     },
-    /** Typed text replaces the value, or joins it if that is a list. */
-    async saveTyped(text) {
+    /** Typed text replaces the value, or joins it if that is a list: at its end, or in an entry's place. */
+    async saveTyped(text, replaced) {
       const typed = fromTyped(setting.item ?? setting, text, format);
-      const next = setting.item ? [...value, typed.value] : typed.value;
+      const next = setting.item
+        ? withEntry(value, typed.value, replaced)
+        : typed.value;
       const result = typed.error
         ? {ok: false, message: typed.error}
         : await inTurn(saveSetting, next);

@@ -9,6 +9,7 @@ import {describeValue} from 'domain/settings/describe';
 import {settingsText} from 'localization/settings';
 import {useFormat} from 'store/hooks';
 import {colors, radii, spacing} from 'theme';
+import RenameSheet from './RenameSheet';
 import ValueField from './ValueField';
 
 const movedEarlier = (list, at) => [
@@ -21,6 +22,7 @@ const movedEarlier = (list, at) => [
 export default function ListEditor({setting, edit, disabled}) {
   const format = useFormat();
   const {value: entries, save} = edit;
+  const [renamed, setRenamed] = useState(null);
   // Numbers are kept in rising order.
   const isArranged = setting.item.type === 'text';
   return (
@@ -36,16 +38,24 @@ export default function ListEditor({setting, edit, disabled}) {
                 ? () => save(movedEarlier(entries, at))
                 : undefined
             }
+            onRename={isArranged ? () => setRenamed(entry) : undefined}
             onRemove={() => save(without(entries, entry))}
           />
         ))}
       </Row>
       <NewEntry setting={setting} edit={edit} disabled={disabled} />
+      {renamed && (
+        <RenameSheet
+          entry={renamed}
+          edit={edit}
+          onClose={() => setRenamed(null)}
+        />
+      )}
     </>
   );
 }
 
-function Entry({title, disabled, onMove, onRemove}) {
+function Entry({title, disabled, onMove, onRename, onRemove}) {
   const action = (icon, label, onPress) => (
     <IconButton variant="plain" {...{icon, label, onPress, disabled}} />
   );
@@ -57,6 +67,7 @@ function Entry({title, disabled, onMove, onRemove}) {
       <Text variant="label" style={styles.title}>
         {title}
       </Text>
+      {onRename ? action('pencil', settingsText.rename(title), onRename) : null}
       {action('x', settingsText.remove(title), onRemove)}
     </Row>
   );
