@@ -71,5 +71,10 @@ export const orderingText = {
   nothingToSend: 'There is nothing new to send.',
   sendFirst: 'Send the order to the kitchen first.',
   fireFirst: 'Fire the held courses first, or remove them.',
+  firesHeld: courses => ({
+    title: `Fire ${courses.join(' and ')} now?`,
+    message: 'Paying or splitting sends all that is held to the kitchen.',
+    action: 'Fire and go on',
+  }),
   guestName: {title: 'Who is this order for?', label: 'Name'},
 };

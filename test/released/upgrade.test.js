@@ -76,10 +76,12 @@ test('service goes on: held courses fire in order, and every open bill is settle
   const openIds = Object.keys(shown.bills).filter(id =>
     ['sent', 'billing'].includes(shown.bills[id].status),
   );
+  const asked = device.answer(true);
   for (const orderId of openIds) {
     const paymentId = `${orderId}-rest`;
     await device.make('payment.take', {orderId, paymentId, methodId: 'card'});
   }
+  expect((await asked).title).toBe('Fire Dessert now?');
   const [{id: attentionId}] = device.select(selectList, 'attention');
   await device.make('attention.resolve', {
     attentionId,

@@ -48,6 +48,18 @@ export const nextToFire = ({lines}, courses) =>
     'place',
   );
 
+/** Those of a split's bills that Send has something to send from. */
+export const billsToSend = (bills, courses) =>
+  bills.filter(bill => planSend(bill, courses).toSend.length > 0);
+
+/** Those of a split's bills that hold its earliest held course. */
+export function billsToFire(bills, courses) {
+  const next = nextToFire({lines: bills.flatMap(({lines}) => lines)}, courses);
+  return bills.filter(
+    bill => next && nextToFire(bill, courses)?.id === next.id,
+  );
+}
+
 /** A dish ordered for a course that is already waiting, or a later one, waits too. */
 export const isCourseHeld = (order, item, courses) =>
   nextToFire(order, courses)?.place <= coursePlace(item, courses);

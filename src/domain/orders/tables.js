@@ -50,9 +50,7 @@ export function tableSummary(bills = []) {
     status: tableStatus(bills),
     guestCount: guestsAt(bills),
     dueCents: sumBy(bills, balanceCents),
-    unsentCount: sumBy(bills, bill =>
-      bill.parentOrderId ? 0 : unitCount(bill.lines.filter(isNew)),
-    ),
+    unsentCount: sumBy(bills, bill => unitCount(bill.lines.filter(isNew))),
     openedAt: first?.openedAt ?? null,
     waiterName: first?.waiterName ?? null,
   };

@@ -4,25 +4,33 @@ import {unitCount} from '../orders/lines.js';
 import {addressOf} from './jobs.js';
 import {stationOf} from './tickets.js';
 
-function fateAt(station, settings, jobs) {
+/** Those of the queue's jobs that are for these lines' send. */
+export function jobsOfSend(lines, jobs) {
+  const roundIds = new Set(lines.map(line => line.roundId));
+  return jobs.filter(({ticket}) =>
+    ticket?.parts.some(part =>
+      part.lines.some(line => roundIds.has(line.roundId)),
+    ),
+  );
+}
+
+function fateAt(station, settings, unprinted) {
   if (!station) {
     return 'noTicket';
   }
-  const address = addressOf(station, settings);
-  if (!address) {
+  if (!addressOf(station, settings)) {
     return 'noPrinter';
   }
-  const isStuck = job =>
-    job.hasFailed && addressOf(job.station, settings) === address;
-  return jobs.some(isStuck) ? 'waiting' : 'sent';
+  return unprinted.some(job => job.station === station) ? 'waiting' : 'sent';
 }
 
 /** What became of the lines of a send, by station: `{message, isOnItsWay}`. */
 export function sendReport(lines, settings, jobs) {
   const byStation = groupBy(lines, line => stationOf(line, settings));
+  const unprinted = jobsOfSend(lines, jobs);
   const parts = ['kitchen', 'bar', null]
     .filter(station => byStation[station])
-    .map(station => ({station, fate: fateAt(station, settings, jobs)}));
+    .map(station => ({station, fate: fateAt(station, settings, unprinted)}));
   return {
     message: parts
       .map(({station, fate}) =>

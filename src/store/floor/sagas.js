@@ -1,12 +1,15 @@
 import {call, select} from 'redux-saga/effects';
+import maxBy from 'lodash/maxBy';
 import sumBy from 'lodash/sumBy';
+import {countedGuests} from 'domain/orders/guests';
 import {unitCount} from 'domain/orders/lines';
 import {orderTitle, tableName} from 'domain/orders/names';
-import {balanceCents, isEditable, isOpen} from 'domain/orders/status';
+import {balanceCents, isEditable, isOpen, wasSplit} from 'domain/orders/status';
 import {billedLines} from 'domain/totals';
 import {floorText, rearrangeText, seatingText} from 'localization/floor';
 import {orderText} from 'localization/ordering';
-import {perform} from 'store/changes/sagas';
+import {perform, performTogether} from 'store/changes/sagas';
+import {newId} from 'store/context';
 import {startPayment} from 'store/payment/sagas';
 import {ask} from 'store/prompts/sagas';
 import {
@@ -15,6 +18,7 @@ import {
   selectSettings,
 } from 'store/records/selectors';
 import {goHome, openTable, showOrder} from 'store/register/sagas';
+import {selectSplitRoot} from 'store/split/selectors';
 import {toastSuccess} from 'store/toasts/sagas';
 import {selectOrdersAt} from './selectors';
 
@@ -73,18 +77,50 @@ export function* enterBill(order) {
   yield call(order.closed ? startPayment : showOrder, order.id);
 }
 
+/** At a table that has only split bills, a party's items go on a further bill, as new ones do. */
+function* stepsToJoinSplit(orderId, tableId, split) {
+  const {id, tableId: fromId} = yield select(selectSplitRoot, orderId);
+  const party = fromId
+    ? (yield select(selectOrdersAt, fromId)).map(({order}) => order)
+    : [yield select(selectOrder, id)];
+  if (party.every(wasSplit)) {
+    // No bill takes these guests in, so their own go on counting them.
+    return [['order.move', {orderId, tableId, isFurther: !fromId}]];
+  }
+  const intoOrderId = yield call(newId);
+  const guestCount = countedGuests(split);
+  return [
+    ['order.open', {orderId: intoOrderId, tableId, guestCount}],
+    ['order.merge', {orderId, intoOrderId}],
+  ];
+}
+
+/** None if staff back out of choosing a bill. */
+function* stepsToMerge(orderId, table) {
+  const there = (yield select(selectOrdersAt, table.id)).map(
+    ({order}) => order,
+  );
+  if (there.length > 0 && !there.some(isEditable)) {
+    const split = maxBy(there, 'guestCount');
+    return yield call(stepsToJoinSplit, orderId, table.id, split);
+  }
+  const intoOrderId = yield call(chooseOrderAt, table, isEditable);
+  return intoOrderId ? [['order.merge', {orderId, intoOrderId}]] : [];
+}
+
 /** `kind` is 'move', 'merge' or 'moveLines'. With no table, to a takeaway. Returns whether it was done. */
 export function* rearrange({kind, orderId, lines}, table) {
   const settings = yield select(selectSettings);
   const from = orderTitle(yield select(selectOrder, orderId), settings);
-  const target =
+  const move = {orderId, tableId: table?.id ?? null, ...(lines && {lines})};
+  const steps =
     kind === 'merge'
-      ? {intoOrderId: yield call(chooseOrderAt, table, isEditable)}
-      : {tableId: table?.id ?? null, ...(lines && {lines})};
-  if (kind === 'merge' && !target.intoOrderId) {
+      ? yield call(stepsToMerge, orderId, table)
+      : [[`order.${kind}`, move]];
+  if (steps.length === 0) {
     return false;
   }
-  const {ok} = yield call(perform, `order.${kind}`, {orderId, ...target});
+  const {ok} = yield call(performTogether, steps);
   if (ok) {
     const to = table ? tableName(table.label) : settings['order.takeawayLabel'];
     yield call(toastSuccess, rearrangeText[kind].done(from, to));

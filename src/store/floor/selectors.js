@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import {nextToFire} from 'domain/orders/courses';
 import {payableBillsOf, rootOf} from 'domain/orders/family';
-import {balanceCents, isEditable, isOpen} from 'domain/orders/status';
+import {balanceCents, isOpen} from 'domain/orders/status';
 import {billsByTable, holdsTable, tableSummary} from 'domain/orders/tables';
 import {
   selectCourses,
@@ -40,7 +40,6 @@ function seatingOf(bills, getOrder, courses) {
       ?.name,
     partCount: parts.length,
     partsLeft: parts.filter(isOpen).length,
-    takesItems: bills.some(isEditable),
     // Any of its orders leads the whole party in a move.
     orderId: orders[0]?.order.id,
   };

@@ -282,6 +282,28 @@ describe('Send says what happened', () => {
     expect(a.seen.toasts.at(-1).message).toBe(message);
   });
 
+  test('from the first ticket that a dead printer does not take', async () => {
+    const {a} = await twoDevices({...BAR, 'printer.bar': 'bar'});
+    a.services.printer.print = ({address}) =>
+      address === 'bar' ? Promise.resolve() : new Promise(() => {});
+    await a.run(sendOrder, 'o');
+    expect(a.seen.toasts).toEqual([
+      {
+        tone: 'info',
+        message:
+          '2 items waiting for the kitchen’s printer. 1 item sent to the bar',
+      },
+    ]);
+  });
+
+  test('when the printer has come back', async () => {
+    const {a} = await withFailedTicket();
+    a.services.printer.isReachable = true;
+    await a.make('line.add', {...ORDER, productId: 'salad'});
+    await a.run(sendOrder, 'o');
+    expect(a.seen.toasts.at(-1).message).toBe('1 item sent to the kitchen');
+  });
+
   test('while the printer is not answering', async () => {
     const {a} = await withFailedTicket();
     await a.make('line.add', {...ORDER, productId: 'salad'});

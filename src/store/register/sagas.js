@@ -1,16 +1,15 @@
 import {call, fork, put, select, takeEvery} from 'redux-saga/effects';
 import {minutesBetween} from 'domain/calendar';
-import {planSend} from 'domain/orders/courses';
+import {billsToFire, billsToSend, planSend} from 'domain/orders/courses';
 import {unitCount} from 'domain/orders/lines';
 import {orderTitle} from 'domain/orders/names';
 import {isAmendable} from 'domain/orders/status';
 import {isLeftOver} from 'domain/orders/tables';
-import {sendReport} from 'domain/printing/sendReport';
 import {registerText} from 'localization/register';
 import {perform} from 'store/changes/sagas';
 import {newId, now} from 'store/context';
 import {goTo} from 'store/navigation/sagas';
-import {selectPrintJobs} from 'store/printing/selectors';
+import {tellOfSend} from 'store/printing/sendOutcome';
 import {ask} from 'store/prompts/sagas';
 import {
   selectCourses,
@@ -23,8 +22,7 @@ import {selectDevice} from 'store/session/selectors';
 import {staffLeft} from 'store/session/slice';
 import {selectSplitRoot} from 'store/split/selectors';
 import {changeStored} from 'store/sync/slice';
-import {toast} from 'store/toasts/sagas';
-import {selectCurrentOrder} from './selectors';
+import {selectBillsToServe, selectCurrentOrder} from './selectors';
 import {orderFollowed, orderShown, roundEnded} from './slice';
 
 const ABANDONED_MINUTES = 5;
@@ -38,17 +36,17 @@ function* dropIfAbandoned(order) {
   }
 }
 
-function* send(type, orderId) {
-  const {ok, events} = yield call(perform, type, {orderId});
-  if (ok) {
-    const {message, isOnItsWay} = sendReport(
-      events.flatMap(event => event.lines),
-      yield select(selectSettings),
-      yield select(selectPrintJobs),
-    );
-    yield call(toast, {tone: isOnItsWay ? 'success' : 'info', message});
+/** Sends from each of the bills, and returns the lines that went. */
+function* send(type, orderIds) {
+  const lines = [];
+  for (const orderId of orderIds) {
+    const {ok, events} = yield call(perform, type, {orderId});
+    if (!ok) {
+      break;
+    }
+    lines.push(...events.flatMap(event => event.lines));
   }
-  return ok;
+  return lines;
 }
 
 function* sendIfWanted(order) {
@@ -64,7 +62,7 @@ function* sendIfWanted(order) {
   const name = orderTitle(order, settings);
   const prompt = {kind: 'choice', ...registerText.unsentPrompt(name, count)};
   if (rule === 'send' || (yield call(ask, prompt)) === 'send') {
-    yield call(send, 'kitchen.send', order.id);
+    yield call(tellOfSend, yield call(send, 'kitchen.send', [order.id]));
   }
 }
 
@@ -140,20 +138,27 @@ export function* lockTill() {
   yield put(staffLeft());
 }
 
-function* sendAndLeadOn(type, orderId) {
+function* sendAndLeadOn(type, orderId, chooseBills) {
   yield put(roundEnded());
   const next = yield select(selectSetting, 'order.afterSend');
-  if ((yield call(send, type, orderId)) && next !== 'stay') {
+  const dueIds = chooseBills(
+    yield select(selectBillsToServe, orderId),
+    yield select(selectCourses),
+  ).map(({id}) => id);
+  // With nothing due, the order's own refusal says why.
+  const lines = yield call(send, type, dueIds.length > 0 ? dueIds : [orderId]);
+  yield fork(tellOfSend, lines);
+  if (lines.length > 0 && next !== 'stay') {
     yield call(next === 'lock' ? lockTill : goHome);
   }
 }
 
 export function* sendOrder(orderId) {
-  yield call(sendAndLeadOn, 'kitchen.send', orderId);
+  yield call(sendAndLeadOn, 'kitchen.send', orderId, billsToSend);
 }
 
 export function* fireCourse(orderId) {
-  yield call(sendAndLeadOn, 'kitchen.fire', orderId);
+  yield call(sendAndLeadOn, 'kitchen.fire', orderId, billsToFire);
 }
 
 function* followMerge() {

@@ -139,25 +139,27 @@ export const selectOffersSameAgain = state =>
   !selectLines(state).some(isNew) &&
   lastRound(selectCurrentOrder(state), selectSettings(state)).length > 0;
 
-const selectOpenForChanges = state =>
-  selectIsAmendable(state) ? selectCurrentOrder(state) : undefined;
+/** The bills that Send and Fire act on: the order, or the unpaid bills of its split. */
+export const selectBillsToServe = (state, orderId) =>
+  selectOrderAndParts(state, orderId).filter(isAmendable);
 
-export const selectSendCount = createSelector(
-  [selectOpenForChanges, selectCourses],
-  (order, courses) => (order ? unitCount(planSend(order, courses).toSend) : 0),
-);
+export const selectSendCount = state =>
+  sumBy(selectBillsToServe(state), bill =>
+    unitCount(planSend(bill, selectCourses(state)).toSend),
+  );
 
-export const selectCourseToFire = createSelector(
-  [selectOpenForChanges, selectCourses],
-  (order, courses) => order && nextToFire(order, courses)?.name,
-);
+export const selectCourseToFire = state =>
+  nextToFire(
+    {lines: selectBillsToServe(state).flatMap(bill => bill.lines)},
+    selectCourses(state),
+  )?.name;
 
 export const selectOffersNotes = state =>
   selectSetting(state, 'order.lineNotes') ||
   selectSetting(state, 'order.quickNotes').length > 0;
 
-function selectOrderAndParts(state) {
-  const order = selectCurrentOrder(state);
+function selectOrderAndParts(state, orderId = selectCurrentOrderId(state)) {
+  const order = selectOrder(state, orderId);
   return order
     ? [order, ...descendantsOf(order, id => selectOrder(state, id))]
     : [];

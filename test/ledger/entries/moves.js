@@ -94,7 +94,8 @@ function keepWhatIsOwed(ledger) {
 function relocate(ledger, bill, tableId) {
   const from = {...bill};
   bill.tableId = tableId;
-  if (Boolean(from.tableId) !== Boolean(tableId)) {
+  // The parts of a split are never priced again.
+  if (!bill.parentId && Boolean(from.tableId) !== Boolean(tableId)) {
     retax(ledger, from, bill, bill.lines);
     followParty(bill);
   }
@@ -147,7 +148,7 @@ function merge(ledger, source, target) {
 export const moveEntries = {
   'order.move': {
     isRightful: (ledger, bill, {tableId}) =>
-      holdsTable(bill) && bill.tableId && tableId,
+      holdsTable(bill) && (bill.tableId || bill.parentId) && tableId,
     post(ledger, {orderId, tableId}) {
       const bill = ledger.bill(orderId);
       const party = tableId ? partyOf(ledger, bill) : [bill];

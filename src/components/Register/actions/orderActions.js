@@ -18,11 +18,9 @@ const partyActions = ({tableId}, settings) =>
       ]
     : [];
 
-const isSeatedSplit = order => isUnsettled(order) && Boolean(order.tableId);
-
-/** A split can still change tables, and an unpaid bill of it its charges. */
-export const hasOrderActions = order =>
-  isAmendable(order) || isSeatedSplit(order);
+/** A split can still be seated or change tables, and an unpaid bill of it its charges. */
+export const hasOrderActions = (order, settings) =>
+  isAmendable(order) || (isUnsettled(order) && settings['floor.enabled']);
 
 function placeActions(order, settings) {
   const {tableId} = order;
@@ -79,7 +77,7 @@ export function orderActions(order, settings, hasColleagues) {
       step: 'handOver',
     },
   ];
-  const ofSplit = isSeatedSplit(order) ? partyActions(order, settings) : [];
+  const ofSplit = isUnsettled(order) ? partyActions(order, settings) : [];
   return [
     ...(isEditable(order) ? edits : ofSplit),
     ...(isAmendable(order) ? chargeActions(order, settings) : []),

@@ -1,7 +1,15 @@
+import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
 import * as v from 'valibot';
 import {orderingText} from '../../../localization/ordering.js';
 import {Id, LIMITS, textUpTo} from '../../limits.js';
-import {isHeld, isNew, nextToFire, planSend} from '../../orders/courses.js';
+import {
+  courseOf,
+  isHeld,
+  isNew,
+  nextToFire,
+  planSend,
+} from '../../orders/courses.js';
 import {
   awaitsKitchen,
   courseIdOf,
@@ -103,6 +111,21 @@ export function prepareToSettle(tx, order) {
   return withGuestName(tx, order);
 }
 
+/** The guests may still be eating, so no course is fired behind the waiter's back. */
+function confirmFiring(tx, order) {
+  const courses = outletCourses(tx);
+  const {toHold} = planSend(order, courses);
+  const names = sortBy(
+    [...order.lines.filter(isHeld), ...toHold].map(line =>
+      courseOf(line, courses),
+    ),
+    'place',
+  ).map(course => course.name);
+  if (names.length > 0) {
+    tx.confirm('firesHeld', orderingText.firesHeld(uniq(names)));
+  }
+}
+
 /** Sends all that is unsent, held courses too, where paying does that. Returns the order to save. */
 export function sendOnPayment(tx, order) {
   const ticket =
@@ -111,6 +134,9 @@ export function sendOnPayment(tx, order) {
       : [];
   if (ticket.length === 0) {
     return order;
+  }
+  if (tx.isFresh) {
+    confirmFiring(tx, order);
   }
   markSent(tx, tx.save(order), ticket);
   return tx.order(order.id);

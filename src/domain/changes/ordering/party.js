@@ -6,6 +6,7 @@ import {Id} from '../../limits.js';
 import {descendantsOf, payableBillsOf, rootOf} from '../../orders/family.js';
 import {listOf} from '../../orders/lineSchema.js';
 import {withPresentNames} from '../../orders/names.js';
+import {isOpen} from '../../orders/status.js';
 import {holdsTable, isUnsettled} from '../../orders/tables.js';
 import {billedLines} from '../../totals.js';
 import {withStaffAdmitted} from './guards.js';
@@ -22,7 +23,7 @@ const unsettledBills = (tx, order) =>
     isUnsettled,
   );
 
-const openBills = (tx, order) => unsettledBills(tx, order).filter(holdsTable);
+const openBills = (tx, order) => unsettledBills(tx, order).filter(isOpen);
 
 export const billsOfParty = (tx, party) =>
   party.flatMap(order => openBills(tx, order));
@@ -65,12 +66,14 @@ export function linesToServe(tx, order) {
   );
 }
 
-/** Takes a split to another table as it stands. A paid part stays as it was issued. */
-export function moveSplit(tx, order, {tableId, tableLabel, isFurther}) {
+const PLACE = ['type', 'tableId', 'tableLabel', 'isFurther', 'callNumber'];
+
+/** Takes a split to a table as it stands, at its prices. A paid part stays as it was issued. */
+export function moveSplit(tx, order, place) {
   // Saving a part rewrites its parents, so each is read when its turn comes.
   for (const {id} of unsettledBills(tx, order)) {
     const bill = withStaffAdmitted(tx, tx.order(id));
-    tx.save({...bill, tableId, tableLabel, isFurther});
+    tx.save({...bill, ...pick(place, PLACE)});
   }
   return tx.order(order.id);
 }
