@@ -53,7 +53,7 @@ test('a tax exemption needs a manager and a reference', () => {
 describe('settings', () => {
   const after = (type, payload) => settings => {
     const till = pastaWith(settings);
-    outcomeOf(till, type, payload);
+    outcomeOf(till, type, payload, {confirmed: ['otherCharges']});
     return totalOf(till);
   };
 
