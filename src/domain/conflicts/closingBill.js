@@ -6,7 +6,7 @@ import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 import {wholeDishes} from '../orders/dishes.js';
-import {withLinesAdded} from '../orders/lines.js';
+import {cutLine, withLinesAdded} from '../orders/lines.js';
 import {linesBeyond} from '../orders/origins.js';
 import {ClosingBillSchema} from '../orders/schema.js';
 import {
@@ -110,9 +110,21 @@ function linesAsShown(tx, current, bill, reclaimedLines) {
   // A change with a ticket of its own goes on to mark every line.
   const isSentUnseen = ({id}) =>
     knownById[id]?.sentToKitchen && !tx.change.payload.ticket?.length;
+  // A void puts back in stock what was never sent, so there the two quantities stay apart.
+  const asSent = (line, index) => {
+    const {qty} = knownById[line.id];
+    if (!tx.handler.printsVoidTicket || line.sentToKitchen || qty >= line.qty) {
+      return {...line, sentToKitchen: true};
+    }
+    const [sent, unsent] = cutLine(line, qty);
+    return [
+      {...sent, sentToKitchen: true},
+      {...unsent, id: tx.derivedId(`unsent${index}`)},
+    ];
+  };
   return [
-    ...bill.lines.map(line =>
-      isSentUnseen(line) ? {...line, sentToKitchen: true} : line,
+    ...bill.lines.flatMap((line, index) =>
+      isSentUnseen(line) ? asSent(line, index) : line,
     ),
     // Added and voided elsewhere: they change no figure, and stay for the record.
     ...current.lines.filter(

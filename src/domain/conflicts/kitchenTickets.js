@@ -69,8 +69,7 @@ export function checkLateTicket(tx, order, ticket, lines) {
 
 /** A settled line is not cut, so more of one that was sent unseen is marked as sent with it. */
 function raisedAfterSending(tx, bill, knownLines) {
-  const {type, payload} = tx.change;
-  if (type === 'bill.void' || payload.ticket?.length > 0) {
+  if (tx.handler.printsVoidTicket || tx.change.payload.ticket?.length > 0) {
     return [];
   }
   const sent = knownLines.filter(line => line.sentToKitchen);
