@@ -2,6 +2,7 @@ import omitBy from 'lodash/omitBy.js';
 import pickBy from 'lodash/pickBy.js';
 import {createFakeServer} from '../server/fake.js';
 import {settingOf} from '../src/domain/settings/registry.js';
+import {makePairingCode} from '../src/store/admin/pairing.js';
 import {perform} from '../src/store/changes/sagas.js';
 import {createStore} from '../src/store/index.js';
 import {promptAnswered, selectPrompt} from '../src/store/prompts/slice.js';
@@ -24,8 +25,8 @@ afterEach(async () => {
 });
 
 /** An outlet on the real routes and an in-memory database, closed after the test. */
-export async function openOutlet({records, settings, clock} = {}) {
-  const server = await createFakeServer({clock});
+export async function openOutlet({records, settings, clock, signUp} = {}) {
+  const server = await createFakeServer({clock, signUp});
   toClose.push(() => server.close());
   const outlet = await signUpOutlet(sendToFake(server), 'owner@example.com', {
     records,
@@ -127,6 +128,17 @@ export async function openDevice(outlet, {staffId = 'mia', services} = {}) {
   for (const [key, value] of Object.entries(outlet.deviceSettings)) {
     await device.run(saveDeviceSetting, key, value);
   }
+  device.enter(staffId);
+  return device;
+}
+
+/** As `openDevice`, but it joins with a code that the `owner`'s device makes. */
+export async function pairDevice(owner, {staffId = 'mia', services} = {}) {
+  const device = new Device(owner.outlet, services);
+  await device.restart();
+  await device.run(signIn, {
+    code: (await owner.run(makePairingCode)).data.code,
+  });
   device.enter(staffId);
   return device;
 }

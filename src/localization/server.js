@@ -17,7 +17,8 @@ export const serverText = {
   copyUnderWay: 'Another download is being made. Try again in a minute.',
 
   signedOut: 'This device is signed out. Sign in again.',
-  signUpClosed: 'This server takes no new accounts. Ask whoever runs it.',
+  signUpClosed:
+    'This server takes no new accounts. Sign in with the owner’s password, or join with a code from a manager.',
   emailInvalid: 'Enter an e-mail address, like name@example.com.',
   emailTaken: 'This e-mail already has an account. Sign in instead.',
   emailUnknown: 'No account has this e-mail.',

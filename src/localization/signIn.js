@@ -4,16 +4,24 @@ export const signInText = {
   existing: {
     title: 'Welcome',
     intro:
-      'The owner signs each device in once. After that, staff use their PINs.',
+      'Sign this device in once, with the owner’s password or a manager’s code. After that, staff use their PINs.',
     submit: 'Sign in',
-    other: 'Create an account',
+  },
+  code: {
+    offer: 'Join with a code',
+    title: 'Join your outlet',
+    intro: 'A manager finds the code under Manage › Devices › Add a device.',
+    field: 'Code',
+    submit: 'Join',
+    back: 'Use the owner’s password',
   },
   new: {
+    offer: 'Create an account',
     title: 'Open your till',
     intro:
       'One account holds your outlet’s menu, staff and bills, on all your devices.',
     submit: 'Create account',
-    other: 'I already have an account',
+    back: 'I already have an account',
     passwordHint: 'At least 8 characters.',
   },
   tagline: 'Take the order.\nSettle it any way.',
@@ -24,6 +32,7 @@ export const signInText = {
   },
   email: 'E-mail',
   password: 'Password',
+  ownerEmail: 'Owner’s e-mail',
   ownerPassword: 'Owner’s password',
   server: 'Server address',
   serverHint: 'As the server prints it when it starts.',

@@ -1,5 +1,6 @@
 import {memo, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
 import Button from 'common/controls/Button';
 import SearchField from 'common/controls/SearchField';
 import Picker from 'common/picker/Picker';
@@ -7,10 +8,14 @@ import Row from 'common/primitives/Row';
 import Text from 'common/primitives/Text';
 import {BILL_STATUSES, NO_TABLE} from 'domain/history';
 import {tableName} from 'domain/orders/names';
+import {firstPairedDay, PAIRED_HISTORY_DAYS} from 'domain/pairing';
 import {billsText} from 'localization/bills';
 import {orderStatusText} from 'localization/common';
+import {pairingText} from 'localization/pairing';
 import {useList, useSetting} from 'store/hooks';
+import {selectIsPaired} from 'store/session/selectors';
 import {sizes} from 'theme';
+import PairedNotice from 'widgets/pairing/PairedNotice';
 import DayRangePicker from 'widgets/time/DayRangePicker';
 
 const STATUS_OPTIONS = [
@@ -32,7 +37,9 @@ function useTableOptions() {
 }
 
 function BillFilters({choices}) {
-  const {choose} = choices;
+  const {choose, filter, today} = choices;
+  const isCutShort =
+    useSelector(selectIsPaired) && !(filter.from >= firstPairedDay(today));
   return (
     <>
       <Row wrap>
@@ -61,7 +68,10 @@ function BillFilters({choices}) {
           />
         </Row>
       </Row>
-      <Dates choices={choices} />
+      {isCutShort && filter.text ? null : <Dates choices={choices} />}
+      {isCutShort && (
+        <PairedNotice message={pairingText.closed.bills(PAIRED_HISTORY_DAYS)} />
+      )}
     </>
   );
 }

@@ -8,6 +8,7 @@ import Card from 'common/display/Card';
 import Text from 'common/primitives/Text';
 import {backlogText} from 'localization/device';
 import {manageText} from 'localization/manage';
+import {pairingText} from 'localization/pairing';
 import {loadDevices, signDeviceOut} from 'store/admin/account';
 import {useFlow, useFormat} from 'store/hooks';
 import {selectDevice} from 'store/session/selectors';
@@ -16,6 +17,7 @@ import {spacing} from 'theme';
 import BrowserAdvice from './BrowserAdvice';
 import FromServer from './FromServer';
 import OwnerPasswordSheet from './OwnerPasswordSheet';
+import PairingSheet from './PairingSheet';
 
 const text = manageText.devices;
 
@@ -35,9 +37,11 @@ export default function Devices({disabled}) {
 function DeviceList({devices, now, disabled, onChanged}) {
   const run = useFlow();
   const [leaving, setLeaving] = useState();
+  const [isAdding, setAdding] = useState(false);
 
   function closeSheet() {
     setLeaving();
+    setAdding(false);
     onChanged();
   }
 
@@ -46,6 +50,14 @@ function DeviceList({devices, now, disabled, onChanged}) {
       <ScrollView contentContainerStyle={styles.cards}>
         <Card title={text.title}>
           <Text tone="muted">{text.intro}</Text>
+          <Button
+            variant="accent"
+            icon="plus"
+            title={pairingText.add}
+            disabled={disabled}
+            onPress={() => setAdding(true)}
+            style={styles.add}
+          />
           {devices.map(device => (
             <DeviceRow
               key={device.id}
@@ -58,6 +70,7 @@ function DeviceList({devices, now, disabled, onChanged}) {
         </Card>
         <BrowserAdvice />
       </ScrollView>
+      {isAdding && <PairingSheet onClose={closeSheet} />}
       {leaving && (
         <OwnerPasswordSheet
           title={text.signOutNamed(leaving)}
@@ -104,10 +117,14 @@ function DeviceRow({device, listedAt, disabled, onSignOut}) {
       {isThisOne && waiting > 0 && (
         <Badge tone="amber" title={backlogText.waitingNow(waiting)} />
       )}
+      {device.isPaired && <Badge title={pairingText.badge} />}
       {isSilent && <Badge tone="amber" title={backlogText.notConnected} />}
       {device.signedIn ? null : <Badge title={text.signedOut} />}
     </ListRow>
   );
 }
 
-const styles = StyleSheet.create({cards: {gap: spacing.md}});
+const styles = StyleSheet.create({
+  cards: {gap: spacing.md},
+  add: {alignSelf: 'flex-start'},
+});

@@ -6,9 +6,13 @@ import Banner from 'common/display/Banner';
 import {useLayout} from 'common/hooks/useLayout';
 import Screen from 'common/layout/Screen';
 import {manageText} from 'localization/manage';
+import {pairingText} from 'localization/pairing';
 import {selectDraft} from 'store/admin/slice';
+import {selectIsPaired} from 'store/session/selectors';
 import {selectOnline} from 'store/sync/selectors';
 import {spacing} from 'theme';
+import ScreenHeader from 'widgets/page/ScreenHeader';
+import ClosedHere from 'widgets/pairing/ClosedHere';
 import Backups from './Backups';
 import {BrowserWarning} from './BrowserAdvice';
 import Devices from './Devices';
@@ -42,7 +46,18 @@ const PAGES = {
 };
 const SECTION_IDS = Object.keys({...LISTS, ...PAGES});
 
-export default function Manage({route, navigation}) {
+export default function Manage(props) {
+  return useSelector(selectIsPaired) ? (
+    <Screen>
+      <ScreenHeader title={manageText.title} />
+      <ClosedHere {...pairingText.closed.manage} />
+    </Screen>
+  ) : (
+    <Sections {...props} />
+  );
+}
+
+function Sections({route, navigation}) {
   const {isPhone} = useLayout();
   const isOnline = useSelector(selectOnline);
   const draft = useSelector(selectDraft);

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useSelector} from 'react-redux';
 import Button from 'common/controls/Button';
 import IconButton from 'common/controls/IconButton';
 import EmptyState from 'common/display/EmptyState';
@@ -8,10 +9,13 @@ import Screen from 'common/layout/Screen';
 import {dayRange} from 'domain/calendar';
 import {periodText} from 'domain/reports/tables';
 import {commonText} from 'localization/common';
+import {pairingText} from 'localization/pairing';
 import {reportText} from 'localization/reports';
 import {useFlow, useFormat, useSetting} from 'store/hooks';
 import {exportReport, printSummary} from 'store/reports/sagas';
+import {selectIsPaired} from 'store/session/selectors';
 import ScreenHeader from 'widgets/page/ScreenHeader';
+import ClosedHere from 'widgets/pairing/ClosedHere';
 import DayRangePicker from 'widgets/time/DayRangePicker';
 import {useToday} from 'widgets/time/useToday';
 import ReportBody from './ReportBody';
@@ -28,9 +32,10 @@ const PRESETS = [
 ];
 
 /** A preset keeps its meaning when the day changes under an open screen. */
-function useRange(today) {
+function useRange(today, isPaired) {
   const weekStart = useSetting('region.weekStart');
-  const [chosen, choose] = useState({preset: useSetting('report.range')});
+  const usual = useSetting('report.range');
+  const [chosen, choose] = useState({preset: isPaired ? 'today' : usual});
   const range = PRESETS.includes(chosen.preset)
     ? {...chosen, ...dayRange(chosen.preset, today, weekStart)}
     : chosen;
@@ -40,8 +45,10 @@ function useRange(today) {
 export default function Reports() {
   const format = useFormat();
   const today = useToday();
-  const [range, chooseRange] = useRange(today);
-  const {report, isLoading, retry} = useReport(range);
+  const isPaired = useSelector(selectIsPaired);
+  const [range, chooseRange] = useRange(today, isPaired);
+  const isClosed = isPaired && (range.from !== today || range.to !== today);
+  const {report, isLoading, retry} = useReport(range, isClosed);
   return (
     <Screen scroll>
       <ScreenHeader
@@ -69,7 +76,8 @@ export default function Reports() {
       />
       {isLoading && <Loading />}
       {report && <ReportBody report={report} />}
-      {!isLoading && !report && (
+      {isClosed && <ClosedHere {...pairingText.closed.reports} />}
+      {!isClosed && !isLoading && !report && (
         <EmptyState
           icon="cloud-off"
           title={reportText.unavailable}

@@ -40,7 +40,7 @@ function createLoader(load, onLoaded) {
 }
 
 /** The report of these days, loaded again as time passes and as any device's bills arrive. */
-export function useReport({from, to}) {
+export function useReport({from, to}, isClosed) {
   const run = useFlow();
   const tick = useNow();
   const isInSight = useContext(InSightContext);
@@ -50,15 +50,15 @@ export function useReport({from, to}) {
   const [retries, setRetries] = useState(0);
   const [loaded, setLoaded] = useState({});
   const loader = useRef();
-  const wanted = `${from} ${to} ${retries}`;
+  const wanted = `${from} ${to} ${retries} ${isClosed}`;
 
   useEffect(() => {
     loader.current = createLoader(
-      () => run(loadReport, {from, to}),
+      () => (isClosed ? undefined : run(loadReport, {from, to})),
       report => setLoaded({wanted, report}),
     );
     return loader.current.stop;
-  }, [run, from, to, wanted]);
+  }, [run, from, to, isClosed, wanted]);
 
   useEffect(() => {
     loader.current.ask();

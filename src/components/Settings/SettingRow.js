@@ -7,6 +7,7 @@ import Row from 'common/primitives/Row';
 import Text from 'common/primitives/Text';
 import {useTextScale} from 'common/primitives/textSize';
 import {settingsText} from 'localization/settings';
+import {selectIsPaired} from 'store/session/selectors';
 import {selectOnline} from 'store/sync/selectors';
 import {colors, spacing} from 'theme';
 import {editorFor} from './editors';
@@ -26,7 +27,9 @@ function SettingRow({
 }) {
   const edit = useSettingEdit(setting, onChange);
   const disabled = useSelector(
-    state => setting.scope === 'outlet' && !selectOnline(state),
+    state =>
+      setting.scope === 'outlet' &&
+      (selectIsPaired(state) || !selectOnline(state)),
   );
   const scale = useTextScale();
   const {Editor, width = 0, isWide} = editorFor(setting);

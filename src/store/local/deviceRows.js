@@ -17,6 +17,18 @@ export async function saveDevice(storage, fields) {
   return device;
 }
 
+/** The secret by which a server tells this install from another that names its id. */
+export async function deviceKey(storage, ids) {
+  const rows = rowsUnder(storage, '');
+  const [stored] = await rows.read(['deviceKey']);
+  if (stored) {
+    return stored;
+  }
+  const key = ids.next();
+  await rows.write([['deviceKey', key]]);
+  return key;
+}
+
 /** Each outlet has rows of its own, so that a queue never reaches another outlet. */
 export const outletRows = (storage, outletId) =>
   rowsUnder(storage, `outlet/${outletId}/`);

@@ -7,16 +7,19 @@ import {
   select,
   takeLeading,
 } from 'redux-saga/effects';
+import {pairingText} from 'localization/pairing';
 import {syncText} from 'localization/sync';
 import {reportFault} from 'store/context';
-import {openDevice, saveDevice} from 'store/local/deviceRows';
+import {deviceKey, openDevice, saveDevice} from 'store/local/deviceRows';
 import {openOutletStore} from 'store/local/sagas';
 import {selectDeviceSettings} from 'store/records/selectors';
 import {downloadSnapshot} from 'store/sync/pull';
-import {toast} from 'store/toasts/sagas';
+import {toast, toastSuccess} from 'store/toasts/sagas';
 import {request, tokenRejected} from './request';
-import {selectDevice} from './selectors';
+import {selectAccount, selectDevice} from './selectors';
 import {deviceKnown, phaseReached} from './slice';
+
+const SIGN_UP = '/auth/sign-up';
 
 // The token is kept with its outlet, so that a crash in mid sign-in cannot pair it with another.
 function* storedToken(outletId) {
@@ -61,9 +64,9 @@ function* start() {
   }
 }
 
-function* enter({token, outletId, device: {id, letter}}, serverUrl) {
+function* enter({token, outletId, device: {id, letter}, isPaired}, serverUrl) {
   const secrets = yield getContext('secrets');
-  const account = {outletId, serverUrl, letter};
+  const account = {outletId, serverUrl, letter, isPaired};
   yield call([secrets, secrets.set], JSON.stringify({token, outletId}));
   yield call(saveDevice, yield getContext('storage'), {id, account});
   yield put(deviceKnown({id, account}));
@@ -76,28 +79,64 @@ function* enter({token, outletId, device: {id, letter}}, serverUrl) {
   return {ok: true};
 }
 
-export function* signIn({email, password, serverUrl, isNew}) {
+function* introduction() {
   const hardware = yield getContext('device');
-  const baseURL = serverUrl ?? hardware.defaultServerUrl;
   const name =
     (yield select(selectDeviceSettings))['device.name'] ??
     (yield call([hardware, hardware.name]));
-  const device = {...(yield select(selectDevice)), name};
-  let result = yield call(request, {
-    method: 'post',
-    baseURL,
-    url: isNew ? '/auth/sign-up' : '/auth/sign-in',
-    data: {email, password, device: isNew ? {id: device.id, name} : device},
-  });
+  const key = yield call(
+    deviceKey,
+    yield getContext('storage'),
+    yield getContext('ids'),
+  );
+  return {...(yield select(selectDevice)), name, key};
+}
+
+/** Asks a server to let this device in, and stores the session that it gives. */
+function* knock(baseURL, url, proof) {
   try {
-    result = result.ok ? yield call(enter, result.data, baseURL) : result;
+    const {letter, ...device} = yield call(introduction);
+    const answer = yield call(request, {
+      method: 'post',
+      baseURL,
+      url,
+      data: {...proof, device: url === SIGN_UP ? device : {...device, letter}},
+    });
+    const {ok, status, message, fields} = answer.ok
+      ? yield call(enter, answer.data, baseURL)
+      : answer;
+    return ok ? {ok} : {ok, status, message, fields};
   } catch (error) {
     yield call(reportFault, error, 'storage');
-    result = {ok: false, message: syncText.notStored, fields: {}};
+    return {ok: false, message: syncText.notStored, fields: {}};
   }
-  const {ok, status, message, fields} = result;
-  yield put(phaseReached(ok ? 'signedIn' : 'signIn'));
-  return ok ? {ok} : {ok, status, message, fields};
+}
+
+/** The `proof` is `{email, password}`, or a pairing `{code}`. */
+export function* signIn({serverUrl, isNew, ...proof}) {
+  const baseURL = serverUrl ?? (yield getContext('device')).defaultServerUrl;
+  const known = 'code' in proof ? '/auth/join' : '/auth/sign-in';
+  const result = yield call(knock, baseURL, isNew ? SIGN_UP : known, proof);
+  yield put(phaseReached(result.ok ? 'signedIn' : 'signIn'));
+  return result;
+}
+
+/** Gives a paired device the owner's token. Its sync goes on, so the outlet must be the same. */
+export function* signInAsOwner({email, password}) {
+  const {outletId, serverUrl} = yield select(selectAccount);
+  const proof = {email, password, outletId};
+  const result = yield call(knock, serverUrl, '/auth/sign-in', proof);
+  if (result.ok) {
+    yield call(toastSuccess, pairingText.lift.done);
+  }
+  return result;
+}
+
+/** Whether the server that sent the page is known to take no new outlet. */
+export function* isSignUpClosed() {
+  const baseURL = (yield getContext('device')).defaultServerUrl;
+  const {ok, data} = yield call(request, {baseURL, url: SIGN_UP});
+  return ok && !data.isOpen;
 }
 
 // Waiting changes stay on the device, and go out at the next sign-in to their outlet.

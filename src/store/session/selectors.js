@@ -30,12 +30,15 @@ export function selectStage(state) {
   return selectStaff(state) ? 'selling' : 'staffPin';
 }
 
-const selectAccount = state => selectSession(state).account;
+export const selectAccount = state => selectSession(state).account;
 
 export const selectDevice = createSelector(
   [state => selectSession(state).deviceId, selectAccount],
   (id, account) => ({id, letter: account?.letter}),
 );
+
+/** Whether this device joined with a code, and so may only sell. */
+export const selectIsPaired = state => Boolean(selectAccount(state)?.isPaired);
 
 export const selectServerUrl = state => selectAccount(state)?.serverUrl;
 
