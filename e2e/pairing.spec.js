@@ -101,7 +101,11 @@ test('a code that has run out gives way to a new one', async ({
   const office = await openTill(await createOutlet());
   await office.clock.install();
   const {code} = await showCode(office);
-  await office.clock.fastForward('10:01');
+  // A key in between keeps the till from locking itself.
+  for (const stretch of ['04:00', '04:00', '02:01']) {
+    await office.keyboard.press('Shift');
+    await office.clock.fastForward(stretch);
+  }
   await expect(sheet(office)).toContainText('This code has run out');
   await button(office, 'Make a new code').click();
   await expect(sheet(office)).toContainText('works once');

@@ -19,7 +19,7 @@ export const pairingText = {
   joined: device => `${device} has joined`,
   newCode: 'Make a new code',
   notMade: 'No code could be made',
-  badge: 'Selling only',
+  mark: 'Selling only: joined with a code',
 
   closed: {
     manage: {

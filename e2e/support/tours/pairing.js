@@ -13,13 +13,13 @@ async function meetTheLimits(page, stop) {
   await button(page, 'Yesterday').click();
   await page.getByText('only today’s report').waitFor();
   await stop(page, 'closed report');
-  await goTo(page, 'Settings');
-  await searchSettings(page, 'text size tips');
-  await stop(page, 'settings of a paired device');
   await goTo(page, 'Bills');
   await page.getByRole('textbox').fill('A-000001');
   await page.getByText('finds only bills').waitFor();
   await stop(page, 'bills of a paired device');
+  await goTo(page, 'Settings');
+  await searchSettings(page, 'text size tips');
+  await stop(page, 'settings of a paired device');
 }
 
 export async function pairing({

@@ -95,6 +95,7 @@ function DeviceRow({device, listedAt, disabled, onSignOut}) {
   const waiting = useSelector(selectWaitingCount);
   const isSilent = device.signedIn && listedAt - device.lastSeenAt > SILENT_MS;
   const notes = [
+    device.isPaired && pairingText.mark,
     text.lastSeen(format.dateTime(device.lastSeenAt)),
     isSilent && backlogText.mayHoldSales,
     device.backlog && backlogNote(device.backlog, format),
@@ -117,7 +118,6 @@ function DeviceRow({device, listedAt, disabled, onSignOut}) {
       {isThisOne && waiting > 0 && (
         <Badge tone="amber" title={backlogText.waitingNow(waiting)} />
       )}
-      {device.isPaired && <Badge title={pairingText.badge} />}
       {isSilent && <Badge tone="amber" title={backlogText.notConnected} />}
       {device.signedIn ? null : <Badge title={text.signedOut} />}
     </ListRow>

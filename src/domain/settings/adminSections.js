@@ -123,9 +123,9 @@ export const ADMIN_SECTIONS = [
   link(
     'devices',
     'Devices',
-    'See which devices are signed in, and sign one out.',
+    'Add a device with a code, see which are signed in, and sign one out.',
     `device list, lost tablet, stolen phone, stole, remove a device, add a
-    device, sign out a device, second till`,
+    device, sign out a device, second till, pair a phone, pairing code, join`,
   ),
   link(
     'backups',
