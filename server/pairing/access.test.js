@@ -160,6 +160,23 @@ describeServer('a paired device', server => {
       dataOf(await send(phone, refund));
     });
 
+    test('an older one stays in reach while it needs attention', async () => {
+      const late = {
+        id: 'late',
+        type: 'payment.take',
+        at: till.now - 9 * DAY_MS,
+        staffId: 'mia',
+        payload: {
+          orderId: 'old',
+          paymentId: 'again',
+          methodId: 'card',
+          tenderedCents: 500,
+        },
+      };
+      await send(owner, [late]);
+      expect(idsOf(dataOf(await phone.get('/bills/old')))).toEqual(['old']);
+    });
+
     test('no list, search, look-up or feed gives it an older one', async () => {
       const {receiptNumber} = till.order('old');
       for (const [query, ids] of [

@@ -65,6 +65,13 @@ test('its queue gives the server the same bills, stock and takings as before', a
   });
 });
 
+test('the tablet keeps the owner’s authority', async () => {
+  const {call} = await upgraded();
+  const {devices} = await call('GET', '/devices');
+  expect(devices.map(({isPaired}) => isPaired)).not.toContain(true);
+  expect((await call('POST', '/devices/code')).code).toHaveLength(10);
+});
+
 test('service goes on: held courses fire in order, and every open bill is settled', async () => {
   const {device, onServer, sync} = await upgraded();
   const held = ({lines}) => lines.filter(l => l.isHeld).map(l => l.name);

@@ -36,6 +36,20 @@ test('a paired device sells offline and through a restart, but saves no price', 
   });
 });
 
+test('a till opened as localhost links to an address that a phone can reach', async () => {
+  const outlet = await openOutlet();
+  const addresses = ['http://127.0.0.1:3000', 'http://192.168.1.20:3000'];
+  const httpAdapter = async config =>
+    config.url === '/devices/code'
+      ? {status: 200, data: {code: 'K01M7XQ2ZB', endsAt: 1, now: 0, addresses}}
+      : outlet.server.httpAdapter(config);
+  const owner = await openDevice(outlet, {services: {httpAdapter}});
+  expect((await owner.run(makePairingCode)).data).toMatchObject({
+    address: 'http://192.168.1.20:3000',
+    isReachable: true,
+  });
+});
+
 test('the owner’s password lifts its limits, and it keeps its letter and unsent sales', async () => {
   const {outlet, phone} = await pairedOutlet();
   phone.setOffline(true);
