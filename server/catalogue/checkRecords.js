@@ -7,9 +7,9 @@ import {
   recordsInNewCurrency,
 } from '../../src/domain/catalogue/currencyChange.js';
 import {hasBills} from '../bills/billKeys.js';
-import {ApiError} from '../http/errors.js';
 import {liveData} from '../records/queries.js';
 import {checkSettings} from './checkSettings.js';
+import {refusedRecord} from './refusedRecord.js';
 
 function loadPart({db, outletId}, name) {
   if (name === 'hasBills') {
@@ -26,9 +26,9 @@ async function loadWorld(ledger, parts) {
   return world;
 }
 
-function unlessRefused({message, fields, ...result}) {
+function unlessRefused({message, fields, recordId, ...result}) {
   if (message) {
-    throw new ApiError(400, 'invalid', message, {fields});
+    throw refusedRecord(recordId, fields);
   }
   return result;
 }

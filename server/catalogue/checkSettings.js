@@ -12,8 +12,8 @@ import {
   settingValue,
 } from '../../src/domain/settings/values.js';
 import {serverText} from '../../src/localization/server.js';
-import {fieldError} from '../http/errors.js';
 import {liveData} from '../records/queries.js';
+import {refusedRecord} from './refusedRecord.js';
 
 const OutletSetting = v.object({
   id: v.picklist(
@@ -23,7 +23,7 @@ const OutletSetting = v.object({
 
 function valueOrRefusal(id, {value, error}) {
   if (error) {
-    throw fieldError(400, 'invalid', id, error);
+    throw refusedRecord(id, {[id]: error});
   }
   return value;
 }
@@ -39,7 +39,7 @@ export async function checkSettings(ledger, records) {
   const checked = [];
   for (const record of records) {
     if (!v.is(OutletSetting, record)) {
-      throw fieldError(400, 'invalid', 'id', serverText.settingUnknown);
+      throw refusedRecord(record?.id, {id: serverText.settingUnknown});
     }
     const {id, was} = record;
     const stored = await ledger.read('setting', id);

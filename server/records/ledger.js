@@ -1,9 +1,21 @@
 import memoize from 'lodash/memoize.js';
+import partition from 'lodash/partition.js';
 import {isId} from '../../src/domain/limits.js';
+import {sizeOf} from '../../src/domain/orders/size.js';
 import {isOpen} from '../../src/domain/orders/status.js';
 import {requireKind} from '../../src/domain/records/kinds.js';
 import {readTogether} from '../database/together.js';
-import {selectByKeys, selectLive} from './queries.js';
+import {PORTION_BYTES} from './portions.js';
+import {
+  asHeads,
+  selectByKeys,
+  selectHeadsByKeys,
+  selectLive,
+} from './queries.js';
+
+// Parsing or storing a record takes this much longer than one change takes to go through it.
+const STORAGE_EFFORT = 6;
+const SMALL_RECORD_BYTES = 500;
 
 const addIfNew = (set, item) => !set.has(item) && Boolean(set.add(item));
 
@@ -30,7 +42,10 @@ export class Ledger {
   #written = new Set();
   #loadedTables = new Set();
   #seenAtTable = new Map();
+  #readInStep = new Set();
   otherWrites = [];
+  // The work done so far, in bytes gone through. Unlike time, it is the same in every run.
+  effort = 0;
 
   constructor({db, outletId, seq, epoch, now, log}) {
     Object.assign(this, {db, outletId, seq, epoch, now, log});
@@ -38,7 +53,7 @@ export class Ledger {
 
   /** Loads records by `[kind, id]`. A pair without a valid id is skipped. */
   async load(keys) {
-    const query = this.#askForRecords(keys);
+    const query = selectByKeys(this.db, this.outletId, this.#wanted(keys));
     if (query) {
       this.#keep(await query.execute());
     }
@@ -56,15 +71,29 @@ export class Ledger {
     }
   }
 
-  /** Loads records and tables in one trip with `otherQueries`, and returns the rows of those. */
+  /**
+   * Loads records and tables in one trip with `otherQueries`, and returns the rows of those.
+   * Bills that would make that too much are left until they are read.
+   */
   async loadAlongWith({keys, tableIds}, otherQueries) {
-    const [records, openOrders, ...others] = await readTogether(this.db, [
-      this.#askForRecords(keys),
-      this.#askForTables(tableIds),
+    const {db, outletId} = this;
+    const wanted = this.#wanted(keys);
+    const tables = this.#askForTables(tableIds);
+    const bills = wanted.filter(([kind]) => kind === 'order').length;
+    const bytesEach = PORTION_BYTES / (1 + bills + new Set(tableIds).size);
+    const [records, openOrders, ...others] = await readTogether(db, [
+      selectHeadsByKeys(db, outletId, wanted, bytesEach),
+      tables && asHeads(tables, bytesEach).select('table_id'),
       ...otherQueries,
     ]);
-    this.#keep(records);
-    this.#keep(openOrders);
+    const [whole, left] = partition([...records, ...openOrders], 'json');
+    this.#keep(whole);
+    for (const {kind, id, table_id: tableId} of left) {
+      this.#loadedTables.delete(tableId);
+      if (!this.entry(kind, id)) {
+        this.#entriesOf(kind).delete(id);
+      }
+    }
     return others;
   }
 
@@ -72,7 +101,10 @@ export class Ledger {
   async evaluate(pure) {
     for (;;) {
       try {
-        return pure();
+        const result = pure();
+        this.#readInStep.forEach(({bytes}) => (this.effort += bytes));
+        this.#readInStep.clear();
+        return result;
       } catch (error) {
         if (!error.isNotLoaded) {
           throw error;
@@ -86,6 +118,9 @@ export class Ledger {
     const entry = this.entry(kind, id);
     if (!entry && this.#needsLoading(kind, id)) {
       throw new NotLoaded(() => this.load([[kind, id]]));
+    }
+    if (entry) {
+      this.#readInStep.add(entry);
     }
     return entry?.data;
   };
@@ -115,7 +150,9 @@ export class Ledger {
     requireKind(kind);
     this.seq += 1;
     const entry = this.entry(kind, id) ?? {kind, id};
-    Object.assign(entry, {seq: this.seq, data, json: null});
+    const bytes = SMALL_RECORD_BYTES + (kind === 'order' ? sizeOf(data) : 0);
+    this.effort += this.#written.has(entry) ? bytes : STORAGE_EFFORT * bytes;
+    Object.assign(entry, {seq: this.seq, data, bytes, json: null});
     this.#written.add(entry);
     this.#index(entry);
     return entry;
@@ -134,7 +171,7 @@ export class Ledger {
     return !this.#entriesOf(kind).has(id) && isId(id);
   }
 
-  #askForRecords(keys) {
+  #wanted(keys) {
     const wanted = [];
     for (const [kind, id] of keys) {
       if (this.#needsLoading(kind, id)) {
@@ -142,7 +179,7 @@ export class Ledger {
         wanted.push([kind, id]);
       }
     }
-    return selectByKeys(this.db, this.outletId, wanted);
+    return wanted;
   }
 
   #askForTables(tableIds) {
@@ -157,9 +194,14 @@ export class Ledger {
   }
 
   #keep(rows) {
-    for (const row of rows.filter(({kind, id}) => !this.entry(kind, id))) {
+    for (const row of rows) {
+      if (this.entry(row.kind, row.id)) {
+        continue;
+      }
       const data = JSON.parse(row.json);
-      this.#index({data, stored: data, ...row});
+      const bytes = row.json.length;
+      this.effort += STORAGE_EFFORT * bytes;
+      this.#index({data, stored: data, ...row, bytes});
     }
   }
 

@@ -33,6 +33,35 @@ export const selectByKeys = (db, outletId, keys) =>
     keys,
   );
 
+const BYTES = sql`octet_length(data)`;
+
+const jsonUpTo = bytes =>
+  sql`case when ${BYTES} <= ${Math.floor(bytes)} then data end`;
+
+/** Makes a query of `selectRecords` give each record's `bytes`, and its `json` only up to so many. */
+export const asHeads = (query, bytes = 0) =>
+  query
+    .clearSelect()
+    .select(['kind', 'id', 'seq', BYTES.as('bytes')])
+    .select(jsonUpTo(bytes).as('json'));
+
+/** As `selectByKeys`, giving what `asHeads` does. */
+export const selectHeadsByKeys = (db, outletId, keys, bytes = 0) =>
+  lookUp(
+    db,
+    {
+      table: 'records',
+      outletId,
+      keyColumns: ['kind', 'id'],
+      columns: {
+        seq: 'seq',
+        bytes: BYTES.as('bytes'),
+        json: jsonUpTo(bytes).as('json'),
+      },
+    },
+    keys,
+  );
+
 export const isOrder = ({kind}) => kind === 'order';
 
 export async function orderRows(db, outletId, ids) {
@@ -40,18 +69,24 @@ export async function orderRows(db, outletId, ids) {
   return (await selectByKeys(db, outletId, keys)?.execute()) ?? [];
 }
 
-/** Adds the records that those among `rows` need, however deep, such as a bill's whole split. */
-export async function withNeeded(db, outletId, rows) {
-  const seen = new Set(rows.map(keyOf));
+/** Returns a function that gives, of the keys that rows need, those that it has not met before. */
+export function trackNeeds(known) {
+  const seen = new Set(known.map(keyOf));
   const isUnseen = ([kind, id]) =>
     id && !seen.has(keyOf({kind, id})) && seen.add(keyOf({kind, id}));
+  return rows =>
+    rows
+      .flatMap(({kind, json}) => kindOf(kind).needs?.(JSON.parse(json)) ?? [])
+      .filter(isUnseen);
+}
+
+/** Adds the records that those among `rows` need, however deep, such as a bill's whole split. */
+export async function withNeeded(db, outletId, rows) {
+  const neededBy = trackNeeds(rows);
   let all = [];
   for (let newest = rows; newest;) {
     all = all.concat(newest);
-    const keys = newest
-      .flatMap(({kind, json}) => kindOf(kind).needs?.(JSON.parse(json)) ?? [])
-      .filter(isUnseen);
-    newest = await selectByKeys(db, outletId, keys)?.execute();
+    newest = await selectByKeys(db, outletId, neededBy(newest))?.execute();
   }
   return all;
 }

@@ -1,3 +1,5 @@
+import {Readable} from 'node:stream';
+
 const wireRecord = ({kind, id, seq, json}) =>
   `{"kind":${JSON.stringify(kind)},"id":${JSON.stringify(id)},"seq":${seq},"data":${json}}`;
 
@@ -18,3 +20,20 @@ export function asJson(reply, body) {
 
 export const answerWithRecords = (reply, answer) =>
   asJson(reply, recordsBody(answer));
+
+async function* piecesOfBody(portions, rest) {
+  let comma = '';
+  yield '{"records":[';
+  for await (const rows of portions) {
+    yield comma + rows.map(wireRecord).join(',');
+    comma = ',';
+  }
+  yield `],${JSON.stringify(rest()).slice(1)}`;
+}
+
+/** The same body for rows that come in `portions`, each read once the last is on its way. */
+export const answerWithPortions = (reply, portions, rest) =>
+  asJson(
+    reply,
+    Readable.from(piecesOfBody(portions, rest), {objectMode: false}),
+  );

@@ -1,112 +1,73 @@
-import {applyChange} from '../../src/domain/engine/apply.js';
 import {joinDoubledOrders} from '../../src/domain/engine/doubledTable.js';
 import {likelyReads, namedOrderIds} from '../../src/domain/engine/reads.js';
-import {isId} from '../../src/domain/limits.js';
-import {kindOf} from '../../src/domain/records/kinds.js';
-import {movedStock} from '../../src/domain/sync/stock.js';
-import {serverText} from '../../src/localization/server.js';
 import {noteBacklog} from '../accounts/devices.js';
-import {OWNER_ONLY, pairedMayWrite} from '../pairing/access.js';
 import {auditTrailWrites} from '../records/auditTrail.js';
 import {occupiedTable} from '../records/ledger.js';
+import {enact, hasId, judgeChange} from './judgeChange.js';
 import {selectOutcomes, trackOutcomes} from './outcomes.js';
+import {selectNumberedBills} from './receiptNumbers.js';
 import {takeTablesToJoin, trackTablesToJoin} from './tablesToJoin.js';
 
-const LACKS_ID = {code: 'invalid', message: serverText.lacksId};
+// About 30 ms of the ledger's `effort`, which is some 150 ordinary sales.
+const EFFORT_PER_TURN = 10_000_000;
 
-const hasId = item => isId(item?.id);
-
-/** Runs one of the domain's pure steps and puts what it wrote. `touched` is `[kind, id]` pairs. */
-async function enact(ledger, step) {
-  const {refusal, writes, stockMoves, error} = await ledger.evaluate(step);
-  if (error) {
-    ledger.log.error({err: error}, 'A change failed and was refused');
-  }
-  // One record that cannot be stored would fail the whole batch, at every retry.
-  if (!writes.every(hasId)) {
-    return {refusal: LACKS_ID, touched: []};
-  }
-  await ledger.load([
-    ...writes.map(({kind, id}) => [kind, id]),
-    ...stockMoves.map(({productId}) => ['stock', productId]),
-  ]);
-  const written = writes.map(({kind, id, data}) => ledger.put(kind, id, data));
-  for (const {productId, delta} of stockMoves) {
-    const stock = ledger.get('stock', productId);
-    const moved = movedStock(stock, delta);
-    if (moved && moved !== stock) {
-      written.push(ledger.put('stock', productId, moved));
-    }
-  }
-  return {
-    refusal: refusal && {code: refusal.code, message: refusal.message},
-    touched: written.map(({kind, id}) => [kind, id]),
-  };
-}
-
-function applyPaired(ledger, change) {
-  const outcome = applyChange(ledger, change);
-  return outcome.writes.every(write => pairedMayWrite(change, write))
-    ? outcome
-    : {refusal: OWNER_ONLY, writes: [], stockMoves: []};
-}
-
-/** The outcome leaves out the orders that the change names, which its answer has anyway. */
-async function outcomeOf(ledger, change, {isPaired}) {
-  const apply = () => (isPaired ? applyPaired : applyChange)(ledger, change);
-  const {refusal, touched} = await enact(ledger, apply);
-  const named = namedOrderIds(change);
-  const isUnnamed = ([kind, id]) => kind !== 'order' || !named.includes(id);
-  const isWanted = ([kind]) => kindOf(kind).isInAnswerTo(change);
-  return {refusal, touched: touched.filter(isUnnamed).filter(isWanted)};
+/** Returns a function that says whether a turn's worth of work has been done since now. */
+function startTurn(ledger) {
+  const start = ledger.effort;
+  return () => ledger.effort - start > EFFORT_PER_TURN;
 }
 
 async function entriesOf(ledger, touched) {
   await ledger.load(touched);
-  const entries = touched.map(([kind, id]) => ledger.entry(kind, id));
-  return [...new Set(entries)].filter(Boolean);
+  return touched.map(([kind, id]) => ledger.entry(kind, id)).filter(Boolean);
 }
 
 /** Makes one order of those that two devices opened at the same free table. */
-async function joinAtTables(ledger, tableIds) {
-  await ledger.loadTables(tableIds);
-  const touched = [];
-  for (const tableId of tableIds) {
-    const join = () => joinDoubledOrders(ledger, tableId, ledger.now);
-    touched.push(...(await enact(ledger, join)).touched);
-  }
-  return entriesOf(ledger, touched);
+async function joinAtTable(ledger, tableId) {
+  const join = () => joinDoubledOrders(ledger, tableId, ledger.now);
+  return entriesOf(ledger, (await enact(ledger, join)).touched);
 }
 
-async function applyBatch(ledger, {outcomes, tablesToJoin}, batch) {
+/** Stops early, as `isUnfinished`, only if this batch alone is a turn's worth. */
+async function applyBatch(ledger, past, batch) {
+  const isOver = startTurn(ledger);
   const results = [];
-  const touched = [];
+  const entries = new Set();
+  const include = found => found.forEach(entry => entries.add(entry));
+  let hasNews = false;
   for (const change of batch.changes) {
-    if (!hasId(change)) {
-      results.push({id: null, status: 'refused', ...LACKS_ID});
-      continue;
+    if (isOver()) {
+      break;
     }
-    if (!outcomes.of(change.id)) {
-      change.deviceId = batch.deviceId;
-      outcomes.add(change.id, await outcomeOf(ledger, change, batch));
-    }
-    const outcome = outcomes.of(change.id);
-    const status = outcome.refusal ? 'refused' : 'applied';
-    results.push({id: change.id, status, ...outcome.refusal});
-    namedOrderIds(change).forEach(id => id && touched.push(['order', id]));
-    touched.push(...outcome.touched);
+    const {refusal, touched, isRepeat} = await judgeChange(
+      ledger,
+      past,
+      change,
+      batch,
+    );
+    const id = hasId(change) ? change.id : null;
+    const named = id ? namedOrderIds(change).map(each => ['order', each]) : [];
+    results.push({id, status: refusal ? 'refused' : 'applied', ...refusal});
+    include(await entriesOf(ledger, [...named, ...touched]));
+    hasNews ||= !isRepeat && Boolean(id || touched.length);
   }
-  if (batch.backlog) {
-    await noteBacklog(ledger, batch);
-    touched.push(['device', batch.deviceId]);
-  }
-  const entries = await entriesOf(ledger, touched);
-  const occupied = entries.map(occupiedTable).filter(Boolean);
-  const joined = await joinAtTables(
-    ledger,
-    tablesToJoin.after(batch, occupied),
+
+  const isCut = results.length < batch.changes.length;
+  const tableIds = past.tablesToJoin.after(
+    {...batch, more: batch.more || isCut},
+    [...entries].map(occupiedTable).filter(Boolean),
   );
-  return {results, entries: [...new Set([...entries, ...joined])]};
+  while (tableIds.length > 0 && !isOver()) {
+    include(await joinAtTable(ledger, tableIds.shift()));
+  }
+  past.tablesToJoin.postpone(batch.deviceId, tableIds);
+
+  const isUnfinished = isCut || tableIds.length > 0;
+  if (batch.backlog && !isUnfinished) {
+    await noteBacklog(ledger, batch);
+    include(await entriesOf(ledger, [['device', batch.deviceId]]));
+  }
+  return {results, entries: [...entries], isUnfinished, hasNews};
 }
 
 /** Reads in one trip all that the batches are likely to need. */
@@ -114,38 +75,50 @@ async function load(ledger, batches) {
   const changes = batches.flatMap(batch => batch.changes).filter(hasId);
   const ids = [...new Set(changes.map(({id}) => id))];
   const deviceIds = batches.map(({deviceId}) => deviceId);
-  const [outcomes, tables] = await ledger.loadAlongWith(likelyReads(changes), [
-    selectOutcomes(ledger, ids),
-    takeTablesToJoin(ledger, deviceIds),
-  ]);
+  const [outcomes, tables, numberedBills] = await ledger.loadAlongWith(
+    likelyReads(changes),
+    [
+      selectOutcomes(ledger, ids),
+      takeTablesToJoin(ledger, deviceIds),
+      selectNumberedBills(ledger, changes),
+    ],
+  );
   return {
     outcomes: trackOutcomes(ledger, outcomes),
     tablesToJoin: trackTablesToJoin(ledger, tables),
+    numberedBills,
   };
 }
 
 /**
- * Applies each device's batch in turn, and returns `{epoch, results, rows}` for each.
- * A batch from before a restore is left alone, and gets `{epoch, isStale: true}`.
+ * Applies each device's batch in order, until the turn is over. Those that it reached get
+ * `{epoch, results, rows, isUnfinished, hasNews}`; the last may have results for only its first
+ * changes. A batch from before a restore is left alone, and gets `{epoch, isStale: true}`.
  */
 export async function applyBatches(ledger, batches) {
-  const {epoch} = ledger;
-  const current = batches.filter(batch => (batch.epoch ?? epoch) === epoch);
+  const {db, outletId, seq, now, epoch} = ledger;
   const past = await load(ledger, batches);
-  const isNew = change => hasId(change) && !past.outcomes.of(change.id);
-  const withNews = current.filter(batch => batch.changes.some(isNew));
-  ledger.alsoWrite(auditTrailWrites(ledger, withNews));
-
-  const answers = new Map();
-  for (const batch of current) {
-    answers.set(batch, await applyBatch(ledger, past, batch));
+  const isOver = startTurn(ledger);
+  const answers = [];
+  for (const batch of batches) {
+    const isStale = (batch.epoch ?? epoch) !== epoch;
+    answers.push(isStale ? {isStale} : await applyBatch(ledger, past, batch));
+    if (isOver()) {
+      break;
+    }
   }
 
-  ledger.alsoWrite([...past.outcomes.writes(), ...past.tablesToJoin.writes()]);
-  return batches.map(batch => {
-    const {results, entries} = answers.get(batch) ?? {};
-    return results
-      ? {epoch, results, rows: entries.map(entry => ledger.row(entry))}
-      : {epoch, isStale: true};
-  });
+  const withNews = batches.filter(
+    (batch, index) => answers[index]?.hasNews && !batch.isInTrail,
+  );
+  ledger.alsoWrite([
+    ...auditTrailWrites({db, outletId, seq, now}, withNews),
+    ...past.outcomes.writes(),
+    ...past.tablesToJoin.writes(),
+  ]);
+  return answers.map(({entries = [], ...answer}) => ({
+    ...answer,
+    epoch,
+    rows: entries.map(entry => ledger.row(entry)),
+  }));
 }

@@ -6,9 +6,14 @@ import {ApiError} from '../http/errors.js';
 import {Digits, listOfAtMost} from '../http/validation.js';
 import {FOR_PAIRED} from '../pairing/access.js';
 import {recentPartOf} from '../pairing/history.js';
-import {answerWithRecords, asJson, recordsBody} from '../records/wire.js';
-import {writeOutlet} from '../records/writeOutlet.js';
-import {applyBatches} from './applyBatches.js';
+import {readInPortions} from '../records/portions.js';
+import {
+  answerWithPortions,
+  answerWithRecords,
+  asJson,
+  recordsBody,
+} from '../records/wire.js';
+import {applyInTurns} from './inTurns.js';
 import {readSnapshot} from './reads.js';
 
 const CHANGES_PER_COMMIT = 1000;
@@ -27,8 +32,10 @@ const Batch = v.object({
 
 export async function syncRoutes(app, {context}) {
   const {db, clock, feed} = context;
-  const answer = (reply, body) =>
-    answerWithRecords(reply, {now: clock.now(), ...body});
+  const answer = (reply, {portions, ...body}) =>
+    portions
+      ? answerWithPortions(reply, portions, () => ({now: clock.now(), ...body}))
+      : answerWithRecords(reply, {now: clock.now(), ...body});
 
   // One write wakes many devices with the same page, so its body is built once.
   let last = {};
@@ -44,8 +51,7 @@ export async function syncRoutes(app, {context}) {
   }
 
   const commit = createBatcher({
-    run: (outletId, batches) =>
-      writeOutlet(context, outletId, ledger => applyBatches(ledger, batches)),
+    run: (outletId, batches) => applyInTurns(context, outletId, batches),
     weigh: ({changes}) => changes.length || 1,
     capacity: CHANGES_PER_COMMIT,
   });
@@ -75,7 +81,7 @@ export async function syncRoutes(app, {context}) {
         json: request.bodyText,
         ...request.body,
       };
-      const {isStale, ...applied} = await commit(outletId, batch);
+      const {isStale, keys, ...applied} = await commit(outletId, batch);
       if (isStale) {
         const details = {epoch: applied.epoch, now: clock.now()};
         throw new ApiError(412, 'restored', serverText.restored, details);
@@ -83,7 +89,8 @@ export async function syncRoutes(app, {context}) {
       const hasRefusal = applied.results.some(
         ({status}) => status === 'refused',
       );
-      return answer(reply.code(hasRefusal ? 409 : 200), applied);
+      const portions = keys && readInPortions(db, outletId, keys);
+      return answer(reply.code(hasRefusal ? 409 : 200), {portions, ...applied});
     },
   );
 }

@@ -33,6 +33,11 @@ export function trackTablesToJoin({db, outletId}, taken) {
       return more ? [] : all;
     },
 
+    /** Puts back tables that there was no time for. */
+    postpone(deviceId, tableIds) {
+      this.after({deviceId, more: true}, tableIds);
+    },
+
     writes: () =>
       insertsOf(db, 'tables_to_join', Object.values(waiting).flat()),
   };

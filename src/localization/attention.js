@@ -84,6 +84,15 @@ const CROSSINGS = {
   }),
 };
 
+function refusalAdvice({takenCents, amountCents}, {money}) {
+  if (takenCents) {
+    return `${money(takenCents)} may have been taken for it. Check the bill, and enter the payment if it is missing.`;
+  }
+  return amountCents
+    ? `${money(amountCents)} may have been handed back for it. Check the bill and the drawer.`
+    : 'Check the bill, and do it again if it is still needed.';
+}
+
 /** By the type of an entry: what happened, and what to do about it. */
 export const attentionEntryText = {
   payment: ({methodName, amountCents, tipCents}, {money}) => ({
@@ -120,12 +129,15 @@ export const attentionEntryText = {
     happened: `Two devices changed this order at once, and the kitchen’s tickets now ask for more than is wanted. Not wanted: ${itemList(items)}.`,
     advice: 'Tell the kitchen not to make it.',
   }),
-  refused: ({changeType, message, amountCents, ...entry}, format) => ({
+  refused: ({changeType, message, ...entry}, format) => ({
     title: `${changeName(changeType)} was not applied`,
     happened: [subject(entry, format), message].filter(Boolean).join('. '),
-    advice: amountCents
-      ? `${format.money(amountCents)} may have been handed back for it. Check the bill and the drawer.`
-      : 'Check the bill, and do it again if it is still needed.',
+    advice: refusalAdvice(entry, format),
+  }),
+  renumbered: ({given, bill}) => ({
+    title: `Receipt number ${given} was given twice`,
+    happened: `Another bill already had it, so this one is ${bill.receiptNumber}. Its payment counts as usual.`,
+    advice: 'If the guest has a receipt with the old number, print a new one.',
   }),
   discrepancy: ({changeType, amounts}, format) => ({
     title: discrepancyText.amounts(amounts, format),

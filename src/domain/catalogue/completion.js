@@ -13,7 +13,7 @@ export function allOrFirstProblem(items, step) {
   for (const item of items) {
     const result = step(item);
     if (!result.record) {
-      return result;
+      return {...result, recordId: item?.id};
     }
     records.push(result.record);
   }

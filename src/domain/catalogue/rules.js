@@ -7,9 +7,10 @@ import {isActiveManager} from './roles.js';
 // A write is {kind, world, kept, removed, before, after}: the records that it
 // saves and deletes, and all live records of its kind without and with it.
 
-export const problem = (field, message) => ({
+export const problem = (field, message, record) => ({
   message,
   fields: {[field]: message},
+  ...(record && {recordId: record.id}),
 });
 
 export const liveRecords = (world, kind) =>
@@ -28,8 +29,10 @@ export const refersTo =
   (field, kind) =>
   ({kept, world}) => {
     const ids = liveIds(world, kind);
-    const named = kept.flatMap(record => record[field]);
-    return named.some(id => !ids.has(id)) && problem(field, text.missing(kind));
+    const astray = kept.find(record =>
+      [record[field]].flat().some(id => !ids.has(id)),
+    );
+    return astray && problem(field, text.missing(kind), astray);
   };
 
 function findRepeated({kept, after}, valueOf) {
@@ -40,40 +43,45 @@ function findRepeated({kept, after}, valueOf) {
 export const uniqueName = field => write => {
   const repeated = findRepeated(write, record => record[field].toLowerCase());
   return (
-    repeated && problem(field, text.nameTaken(write.kind, repeated[field]))
+    repeated &&
+    problem(field, text.nameTaken(write.kind, repeated[field]), repeated)
   );
 };
 
-export const uniquePin = write =>
-  findRepeated(write, staff => staff.pinHash) && problem('pin', text.pinTaken);
+export function uniquePin(write) {
+  const repeated = findRepeated(write, staff => staff.pinHash);
+  return repeated && problem('pin', text.pinTaken, repeated);
+}
 
 // An order names its choices by option id alone.
 export function uniqueOptionIds({kept, after}) {
   const optionsOf = groups => groups.flatMap(group => group.options);
   const options = {kept: optionsOf(kept), after: optionsOf(after)};
-  return (
-    findRepeated(options, ({id}) => id) &&
-    problem('options', text.optionIdTaken)
-  );
+  const repeated = findRepeated(options, ({id}) => id);
+  const holdsIt = group => group.options.includes(repeated);
+  return repeated && problem('options', text.optionIdTaken, kept.find(holdsIt));
 }
 
 export const deletedOnlyWhenEmpty =
   (childKind, field) =>
   ({removed, world}) => {
-    const children = liveRecords(world, childKind);
-    const countIn = ({id}) =>
-      children.filter(child => child[field] === id).length;
+    const counts = countBy(liveRecords(world, childKind), field);
+    const countIn = ({id}) => counts[id];
     const inUse = removed.find(countIn);
     return (
       inUse &&
-      problem('deleted', text.stillHolds(inUse.name, childKind, countIn(inUse)))
+      problem(
+        'deleted',
+        text.stillHolds(inUse.name, childKind, countIn(inUse)),
+        inUse,
+      )
     );
   };
 
 export function noOpenBillAtDeletedTable({removed, world}) {
   const seated = new Set(world.openOrders.map(order => order.tableId));
   const inUse = removed.find(table => seated.has(table.id));
-  return inUse && problem('deleted', text.tableInUse(inUse.label));
+  return inUse && problem('deleted', text.tableInUse(inUse.label), inUse);
 }
 
 export function currencyFixedByBills({before, after, world}) {

@@ -1,5 +1,27 @@
 import union from 'lodash/union.js';
+import {
+  nextSharedReceiptNumber,
+  raiseSharedCount,
+  sharedCountOf,
+} from '../orders/numbering.js';
+import {raiseAttention} from './attention.js';
 import {holderOf, wasMadeOnDevice} from './holder.js';
+
+/** The number that closes a bill: the one `given`, unless there is none or another bill has it. */
+export function receiptNumberFor(tx, order, given) {
+  if (given && !tx.change.isNumberTaken) {
+    const count = sharedCountOf(given);
+    if (count > 0) {
+      raiseSharedCount(tx, count);
+    }
+    return given;
+  }
+  const receiptNumber = nextSharedReceiptNumber(tx);
+  if (given) {
+    raiseAttention(tx, 'renumbered', {...order, receiptNumber}, {given});
+  }
+  return receiptNumber;
+}
 
 /** Keeps a receipt number that closed no bill here: it was printed, so a guest may bring it back. */
 export function keepReceiptNumber(tx) {

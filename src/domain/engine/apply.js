@@ -5,12 +5,14 @@ import {adoptClosingBill} from '../conflicts/closingBill.js';
 import {reportCrossing} from '../conflicts/crossedChanges.js';
 import {keepUnbookedMoney} from '../conflicts/discrepancies.js';
 import {keepReceiptNumber} from '../conflicts/otherReceipts.js';
+import {isId} from '../limits.js';
 import {evidenceOf} from './evidence.js';
 import {parseOrRefuse, Refusal} from './refusal.js';
 import {HANDLERS} from './registry.js';
 import {keepRefusedChange} from './rescue.js';
 import {ChangeSchema} from './schema.js';
 import {Transaction} from './transaction.js';
+import {listUnreadable} from './unreadable.js';
 
 const NOTHING = {writes: [], stockMoves: [], events: []};
 const FAILED = {code: 'failed', message: changeText.failed};
@@ -52,31 +54,41 @@ function attempt(work) {
   }
 }
 
-function replay(source, sent, check) {
-  return attempt(() => {
-    const change = check(ChangeSchema, sent);
-    const transact = work =>
-      attempt(() => {
-        const tx = begin(source, change, {check});
-        keepCarriedWording(tx);
-        work(tx);
-        return tx.outcome();
-      });
-    const outcome = transact(tx => {
-      if (!isInRestoredBill(tx)) {
-        adoptClosingBill(tx);
-        tx.apply();
-        reportCrossing(tx);
-        if (!tx.handler.money?.overwrites) {
-          keepUnbookedMoney(tx);
-        }
-        keepReceiptNumber(tx);
-      }
+function judge(source, sent, check) {
+  const {change, ...unread} = attempt(() => ({
+    change: check(ChangeSchema, sent),
+  }));
+  if (!change) {
+    return {...unread, isUnlisted: true};
+  }
+  const transact = work =>
+    attempt(() => {
+      const tx = begin(source, change, {check});
+      keepCarriedWording(tx);
+      work(tx);
+      return tx.outcome();
     });
-    return outcome.refusal
-      ? keepRefusedChange(outcome, transact, HANDLERS.get(change.type)?.rescue)
-      : outcome;
+  const outcome = transact(tx => {
+    if (!isInRestoredBill(tx)) {
+      adoptClosingBill(tx);
+      tx.apply();
+      reportCrossing(tx);
+      if (!tx.handler.money?.overwrites) {
+        keepUnbookedMoney(tx);
+      }
+      keepReceiptNumber(tx);
+    }
   });
+  return outcome.refusal
+    ? keepRefusedChange(outcome, transact, HANDLERS.get(change.type)?.rescue)
+    : outcome;
+}
+
+function replay(source, sent, check) {
+  const {isUnlisted, ...outcome} = judge(source, sent, check);
+  return isUnlisted && isId(sent?.id)
+    ? {...outcome, writes: listUnreadable(source, sent, outcome.refusal)}
+    : outcome;
 }
 
 /**

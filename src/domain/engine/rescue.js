@@ -1,6 +1,6 @@
 import {isNamedBy} from '../changes/ordering/pieces.js';
 import {keepSentMarks} from '../changes/ordering/ticket.js';
-import {raiseAttention} from '../conflicts/attention.js';
+import {raiseAttention, takenCentsOf} from '../conflicts/attention.js';
 import {keepUnbookedMoney} from '../conflicts/discrepancies.js';
 import {entryNamed, namedBill} from '../conflicts/holder.js';
 import {keepReceiptNumber} from '../conflicts/otherReceipts.js';
@@ -25,6 +25,7 @@ function report(tx, payload, refusal) {
     items: itemsNamed(order, payload),
     discount: payload.discount ?? null,
     amountCents: entryNamed(tx)?.amountCents ?? payout?.cents ?? null,
+    ...takenCentsOf(tx.change),
   });
 }
 
@@ -40,7 +41,15 @@ export function keepRefusedChange(outcome, transact, rescue = report) {
       keepReceiptNumber(tx);
     });
   const rescued = attempt(rescue);
-  const {writes, stockMoves} = rescued.refusal ? attempt(report) : rescued;
+  const {writes, stockMoves, refusal} = rescued.refusal
+    ? attempt(report)
+    : rescued;
   const error = outcome.error ?? rescued.error;
-  return {...outcome, writes, stockMoves, error};
+  return {
+    ...outcome,
+    writes,
+    stockMoves,
+    error,
+    ...(refusal && {isUnlisted: true}),
+  };
 }

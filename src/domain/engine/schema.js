@@ -36,6 +36,7 @@ export const ChangeSchema = v.object({
   tally: v.optional(Counter), // See `tally` in the registry
   toldRounds: v.optional(listUpTo(4 * LIMITS.linesPerOrder, Id)), // Sends whose move its device printed
   receiptNumber: v.optional(textUpTo(20)), // The number that it took from its device's series
+  isNumberTaken: v.optional(v.boolean()), // Set by the server: another bill has that number
   wordingId: v.optional(Id), // The wording of the receipt that it issued
   wording: v.optional(AnyObject), // That wording, the first time that it is used
   callNumber: v.optional(textUpTo(20)),

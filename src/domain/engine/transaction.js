@@ -1,8 +1,8 @@
 import {changeText} from '../../localization/changes.js';
 import {businessTime} from '../calendar.js';
 import {isActiveManager} from '../catalogue/roles.js';
+import {receiptNumberFor} from '../conflicts/otherReceipts.js';
 import {createFormat} from '../format/index.js';
-import {nextSharedReceiptNumber} from '../orders/numbering.js';
 import {saveOrder} from '../orders/save.js';
 import {isEditable, isOpen, lockReason} from '../orders/status.js';
 import {requireKind} from '../records/kinds.js';
@@ -234,8 +234,8 @@ export class Transaction {
     this.stockMoves.push({productId, delta});
   }
 
-  takeReceiptNumber() {
-    return this.takeNumber('receiptNumber') ?? nextSharedReceiptNumber(this);
+  takeReceiptNumber(order) {
+    return receiptNumberFor(this, order, this.takeNumber('receiptNumber'));
   }
 
   takeCallNumber() {

@@ -14,6 +14,9 @@ function receiptKeys(text) {
   return serial ? [`receipt:${letter}${serial}`, `receipt:${serial}`] : [];
 }
 
+/** The narrowest key of a receipt number, which another program may write in any form. */
+export const keyOfReceiptNumber = text => receiptKeys(text)[0] ?? slipKey(text);
+
 const paymentKeys = ({reference, amountCents}) => [
   ...(reference ? [slipKey(reference)] : []),
   ...(amountCents ? [amountKey(Math.abs(amountCents))] : []),
@@ -33,6 +36,7 @@ export const keysBesideBill = order =>
 export const keysOfBill = order =>
   uniq([
     ...receiptKeys(order.receiptNumber ?? ''),
+    ...(order.receiptNumber ? [keyOfReceiptNumber(order.receiptNumber)] : []),
     ...order.payments.flatMap(paymentKeys),
     amountKey(order.totals.totalCents),
     ...keysBesideBill(order),

@@ -17,6 +17,7 @@ export const attention = {
       'discrepancy',
       'unapplied',
       'crossed',
+      'renumbered',
       'restored',
     ]),
     at: Instant,

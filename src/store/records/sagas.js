@@ -66,7 +66,9 @@ export function* saveRecords(kind, records, approvedBy) {
     data: {staffId, records},
   });
   if (!ok) {
-    return {ok, message, fields, isInDoubt};
+    // The server's own message begins with ids, which are for programs.
+    const [problem = message] = Object.values(fields ?? {});
+    return {ok, message: problem, fields, isInDoubt};
   }
   const store = yield call(outletStore);
   const shown = yield call(storing, () =>

@@ -48,7 +48,7 @@ export function closeSettled(tx, order) {
     closed,
     closedAt: closed.at,
     day: closed.day,
-    receiptNumber: order.receiptNumber ?? tx.takeReceiptNumber(),
+    receiptNumber: order.receiptNumber ?? tx.takeReceiptNumber(order),
   });
 }
 

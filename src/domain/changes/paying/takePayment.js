@@ -59,7 +59,9 @@ function keepPayment(tx, payload, refusal) {
     ...tx.save(unknownOrder(tx)),
     status: 'dropped',
   };
-  tx.save(withOverpayments(tx, holder, [takenPayment(tx)]));
+  if (!holdsPayment(holder, payload.paymentId)) {
+    tx.save(withOverpayments(tx, holder, [takenPayment(tx)]));
+  }
 }
 
 export const takePayment = {
