@@ -69,9 +69,11 @@ export const payingText = {
     "This bill's payments changed on another device. Check them, then void it again.",
   handBackSum: (method, amount, tip) =>
     tip ? `${method} ${amount} (with ${tip} tip)` : `${method} ${amount}`,
-  handBackPrompt: sums => ({
+  handBackPrompt: (sums, earlier) => ({
     title: 'Void this bill?',
-    message: `Hand back ${sums}.`,
+    message: earlier
+      ? `Hand back ${sums || 'nothing more'}. The guest already got ${earlier}.`
+      : `Hand back ${sums}.`,
     action: 'Void bill',
   }),
 };

@@ -38,9 +38,9 @@ export function handBack(order) {
 }
 
 /** "Card 44.00 (with 4.00 tip), Cash 20.00" */
-export const handBackText = (order, {amount}) =>
-  handBack(order)
-    .map(({methodName, amountCents, tipCents}) =>
+export const sumsText = (rows, {amount}) =>
+  rows
+    .map(({methodName, amountCents, tipCents = 0}) =>
       payingText.handBackSum(
         methodName,
         amount(amountCents + tipCents),
@@ -48,3 +48,6 @@ export const handBackText = (order, {amount}) =>
       ),
     )
     .join(', ');
+
+export const handBackText = (order, format) =>
+  sumsText(handBack(order), format);

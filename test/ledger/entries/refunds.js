@@ -125,6 +125,9 @@ export const refundEntries = {
       const bill = ledger.bill(orderId);
       assert(!isSplit(bill) && bill.state !== 'voided');
       Object.assign(bill, {state: 'voided', voidedOn: ledger.day});
+      bill.strays
+        .filter(({id}) => ledger.pinned.payoutIds?.includes(id))
+        .forEach(stray => (stray.recoveredOn = ledger.day));
       // An earlier day's food is long gone.
       if ((bill.soldOn ?? ledger.day) === ledger.day) {
         withdrawFood(ledger, bill, restock);

@@ -2,23 +2,36 @@ import sumBy from 'lodash/sumBy.js';
 import * as v from 'valibot';
 import {payingText} from '../../../localization/paying.js';
 import {goneBack} from '../../conflicts/discrepancies.js';
-import {Cents, Id, Reason} from '../../limits.js';
+import {Cents, Id, LIMITS, listUpTo, Reason} from '../../limits.js';
 import {
   handBack,
   handBackText,
   standingPayments,
+  sumsText,
 } from '../../payments/records.js';
+import {
+  earlierPayouts,
+  givenBy,
+  stillToHandBack,
+  withPayoutsSettled,
+} from './earlierPayouts.js';
 import {checkCorrectable} from './guards.js';
 import {issuingStamp} from './issuing.js';
 import {withdrawFood} from './voidedFood.js';
 
 /** Refuses a void if another device took a payment that the manager never saw, or handed back. */
-function checkMoneySeen(tx, order) {
+function checkMoneySeen(tx, order, payouts) {
   const cents = sumBy(handBack(order), row => row.amountCents + row.tipCents);
   if (tx.decide('handBackCents', () => cents) < cents) {
     tx.refuse('paymentsChanged', payingText.paymentsChanged);
   }
-  if (cents > 0) {
+  if (payouts.length > 0) {
+    const [rest, given] = [
+      stillToHandBack(order, payouts),
+      givenBy(payouts),
+    ].map(rows => sumsText(rows, tx.format));
+    tx.confirm('handBack', payingText.handBackPrompt(rest, given));
+  } else if (cents > 0) {
     const sums = handBackText(order, tx.format);
     tx.confirm('handBack', payingText.handBackPrompt(sums));
   }
@@ -30,6 +43,7 @@ export const voidBill = {
     reason: v.optional(Reason),
     restock: v.optional(v.boolean()),
     handBackCents: v.optional(Cents),
+    payoutIds: v.optional(listUpTo(LIMITS.paymentsPerOrder, Id)),
     isLastPart: v.optional(v.boolean()),
   }),
   storeFirst: true,
@@ -41,11 +55,12 @@ export const voidBill = {
       ...payingText.voidReasonPrompt,
       choices: tx.setting('void.reasons'),
     });
-    checkMoneySeen(tx, order);
+    const payouts = earlierPayouts(tx, order);
+    checkMoneySeen(tx, order, payouts);
 
     const voidedBy = order.closed ? tx.stamp() : issuingStamp(tx);
     const voided = tx.save({
-      ...order,
+      ...withPayoutsSettled(tx, order, payouts),
       status: 'voided',
       isSettling: false,
       voidReason,
