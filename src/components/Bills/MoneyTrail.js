@@ -3,6 +3,7 @@ import Row from 'common/primitives/Row';
 import Text from 'common/primitives/Text';
 import {itemText} from 'domain/orders/lineText';
 import {balanceCents, isOpen} from 'domain/orders/status';
+import {hasOwnSlip} from 'domain/printing/refundSlips';
 import {billsText} from 'localization/bills';
 import {useFlow, useFormat, useRecord} from 'store/hooks';
 import {printReceipt} from 'store/printing/sagas';
@@ -63,12 +64,14 @@ function Refund({refund, order}) {
         detail={items.join(', ')}
         by={refund.by}
       />
-      <IconButton
-        icon="printer"
-        label={billsText.printRefund(amount)}
-        disabled={!isHeld}
-        onPress={() => run(printReceipt, order.id, refund.id)}
-      />
+      {hasOwnSlip(order, refund) && (
+        <IconButton
+          icon="printer"
+          label={billsText.printRefund(amount)}
+          disabled={!isHeld}
+          onPress={() => run(printReceipt, order.id, refund.id)}
+        />
+      )}
     </Row>
   );
 }

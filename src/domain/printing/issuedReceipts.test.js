@@ -185,7 +185,8 @@ describe('the money on a receipt', () => {
     const given = refund(till, {orderId, lines: [{lineId: 'wine', qty: 1}]});
     const slip = refundSlipOf(till.order(orderId), given, printContextOf(till));
     expect(rowsMatching(slip, /Wine|Pasta|share|Adjusted|Subtotal/)).toEqual([
-      expect.stringMatching(/^(1\/2|½).* Wine 10.00$/),
+      '1× Wine 20.00',
+      'Your share, 1 of 2 10.00',
       'Subtotal 10.00',
     ]);
   });

@@ -1,6 +1,3 @@
-import keyBy from 'lodash/keyBy.js';
-import omit from 'lodash/omit.js';
-import sumBy from 'lodash/sumBy.js';
 import {dotted} from '../../localization/common.js';
 import {receiptText} from '../../localization/printing.js';
 import {orderTitle} from '../orders/names.js';
@@ -14,6 +11,7 @@ import {
   sumRows,
   tipRows,
 } from './receiptParts.js';
+import {refundedRows, slipOf} from './refundSlips.js';
 import {taxTableRows} from './taxTable.js';
 import {asIssued} from './wording.js';
 
@@ -72,42 +70,13 @@ export const preBillOf = (order, context) =>
     closing: [[perGuestRow(order, context)], tipRows(order, context)],
   });
 
-/** Lists the items at their prices, then a row for any difference from what this slip gives back. */
-function refundedRows(order, {lines: items, totals}, context) {
-  const refunded = keyBy(items, 'lineId');
-  const figures = keyBy(totals.lines, 'id');
-  const lines = order.lines
-    .filter(({id}) => refunded[id])
-    .map(line => ({
-      // What goes back is listed as it is, not as a share of the table's order.
-      ...omit(line, ['sharedQty', 'unsplitQty']),
-      grossCents: figures[line.id]?.grossCents ?? 0,
-      ...refunded[line.id],
-    }));
-  const otherCents = totals.subtotalCents - sumBy(lines, 'grossCents');
-  return (
-    lines.length > 0 && [
-      ...itemRows({lines, totals: {...totals, lines}}, context),
-      otherCents !== 0 &&
-        textRow(receiptText.otherRefunds, {
-          amount: context.format.amount(otherCents),
-        }),
-    ]
-  );
-}
-
 export function refundSlipOf(order, refund, present) {
   const context = asIssued(refund.by, present);
-  const slip = {
-    ...order,
-    totals: refund.totals,
-    payments: [],
-    refunds: [refund],
-  };
+  const slip = {...order, ...slipOf(order, refund), payments: []};
   return billDocument(slip, context, {
     title: receiptText.refund,
     at: refund.by.at,
-    items: refundedRows(order, refund, context),
+    items: refundedRows(order, slip, context),
     marks: [
       order.printedRefundIds?.includes(refund.id) && heading(receiptText.copy),
     ],

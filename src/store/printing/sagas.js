@@ -3,6 +3,7 @@ import {descendantsOf} from 'domain/orders/family';
 import {isOpen} from 'domain/orders/status';
 import {addressOf, jobOf, PAPERS, receiptJob} from 'domain/printing/jobs';
 import {preBillOf, receiptOf, refundSlipOf} from 'domain/printing/receipts';
+import {hasOwnSlip} from 'domain/printing/refundSlips';
 import {testPageOf} from 'domain/printing/samples';
 import {printingText} from 'localization/printing';
 import {perform} from 'store/changes/sagas';
@@ -100,8 +101,10 @@ export function* shareDocument(document) {
 }
 
 function* autoPrint({payload: {events}}) {
-  const due = events.filter(({type}) =>
-    ['bill.closed', 'refund.given'].includes(type),
+  const due = events.filter(
+    ({type, order, refund}) =>
+      type === 'bill.closed' ||
+      (type === 'refund.given' && hasOwnSlip(order, refund)),
   );
   const isOn =
     due.length > 0 &&

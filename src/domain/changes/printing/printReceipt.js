@@ -9,7 +9,7 @@ export const printReceipt = {
   apply(tx, {orderId, refundId}) {
     const order = tx.order(orderId);
     const {printedCount = 0, printedRefundIds = []} = order;
-    if (!order.closedAt) {
+    if (!order.closedAt && !order.refunds.some(({id}) => id === refundId)) {
       tx.refuse('noReceipt', printingText.noReceipt);
     }
     const isReprint = refundId
