@@ -41,6 +41,7 @@ export const reportText = {
     voids: 'Voids',
     edits: 'Payment edits',
     refunds: 'Refunds',
+    voidedRefunds: 'Refunds on bills since voided',
     overpayments: 'Overpayments',
     discrepancies: 'Drawer differences',
     exemptions: 'Tax-exempt bills',

@@ -187,7 +187,12 @@ describe('money', () => {
     bill.voidBill();
 
     const first = shownOn(till);
-    expect(Object.keys(first)).toEqual(['summary', 'drawer', 'tips']);
+    expect(Object.keys(first)).toEqual([
+      'summary',
+      'drawer',
+      'tips',
+      'voidedRefunds',
+    ]);
     expect(first.drawer).toContain('Cash, net | 44.40');
     expect(shownOn(till, NEXT_DAY)).toMatchObject({
       drawer: expect.arrayContaining(['Cash, net | -44.40']),

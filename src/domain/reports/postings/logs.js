@@ -68,9 +68,8 @@ const edits = order =>
       cents: edit.newAmountCents - edit.oldAmountCents,
     }));
 
-// A void takes back the whole sale, so earlier refunds are counted in the void and not here.
-const refunds = order =>
-  (isSale(order) ? order.refunds : []).map(
+const refundsIf = isLogged => order =>
+  (isLogged(order) ? order.refunds : []).map(
     ({by, reason, methodName, amountCents}) => ({
       by,
       reason,
@@ -99,7 +98,9 @@ const FINDERS = {
   discounts,
   voids,
   edits,
-  refunds,
+  refunds: refundsIf(isSale),
+  // A void takes back the whole sale, so these are in no total of refunds.
+  voidedRefunds: refundsIf(order => !isSale(order)),
   overpayments,
   discrepancies: loggedDiscrepancies,
   exemptions,

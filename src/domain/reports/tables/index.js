@@ -6,6 +6,7 @@ import {
   exemptions,
   overpayments,
   refunds,
+  voidedRefunds,
   voids,
 } from './logs.js';
 import {drawer, methods, refundedTaxes, taxes, tips} from './money.js';
@@ -26,6 +27,7 @@ const TABLES = {
   voids,
   edits,
   refunds,
+  voidedRefunds,
   overpayments,
   discrepancies,
   exemptions,

@@ -62,6 +62,11 @@ export const edits = logOf('edits', editText, heads.difference);
 
 export const refunds = logOf('refunds', ({methodName}) => methodName);
 
+export const voidedRefunds = logOf(
+  'voidedRefunds',
+  ({methodName}) => methodName,
+);
+
 export const overpayments = logOf('overpayments', ({methodName, isReturned}) =>
   isReturned ? labels.handedBack(methodName) : methodName,
 );
