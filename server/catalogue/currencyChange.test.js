@@ -1,5 +1,6 @@
 import keyBy from 'lodash/keyBy.js';
 import mapValues from 'lodash/mapValues.js';
+import {sampleMenuWrites} from '../../src/domain/catalogue/sampleMenu.js';
 import {DEFAULT_RECORDS} from '../../test/menu.js';
 import {download, downloadKind, openOutlet} from '../testing/outlet.js';
 import {describeServer} from '../testing/testApp.js';
@@ -54,6 +55,31 @@ describeServer('a change of currency', server => {
       'region.currencySign': null,
       'kitchen.copies': 2,
     });
+  });
+
+  test('prices the sample menu afresh, but for what the owner typed', async () => {
+    await dropCents();
+    const writes = Object.fromEntries(
+      sampleMenuWrites(
+        {currency: 'USD', taxIds: []},
+        kind => DEFAULT_RECORDS[kind],
+      ),
+    );
+    await put('/menu/categories', ...writes.category);
+    await put('/menu/modifier-groups', ...writes.modifierGroup);
+    await put('/menu/products', ...writes.product);
+    await put('/menu/products', {
+      id: 'sample-product-lemon-tart',
+      priceCents: 48000,
+    });
+    expect((await put('/outlet', {currency: 'JPY'})).status).toBe(200);
+    expect(await stored('product', 'priceCents')).toMatchObject({
+      'sample-product-espresso': 250,
+      'sample-product-lemon-tart': 480,
+    });
+    expect(
+      (await stored('modifierGroup', 'options'))['sample-group-size'],
+    ).toMatchObject([{priceDeltaCents: 0}, {priceDeltaCents: 70}]);
   });
 
   test('moves amounts once, however often it is sent', async () => {

@@ -9,6 +9,7 @@ import {settingOf} from '../settings/registry.js';
 import {roundingRule} from '../settings/rounding.js';
 import {checkSetting, resolveSettings} from '../settings/values.js';
 import {problem} from './rules.js';
+import {samplePrices} from './sampleMenu.js';
 
 const MISFITS_NAMED = 3;
 
@@ -35,10 +36,14 @@ function createMover(from, to) {
   };
 }
 
-const withPricesMoved = (record, {move, refuse}) =>
-  cloneDeepWith(record, (cents, field, {name} = {}) => {
+/** `samples` are the sample prices in both currencies. Nobody typed those, so they start afresh. */
+const withPricesMoved = (record, {move, refuse}, [wereSamples, samples]) =>
+  cloneDeepWith(record, (cents, field, {id, name} = {}) => {
     if (!/Cents$/.test(field)) {
       return undefined;
+    }
+    if (record.sample && wereSamples[id] === cents) {
+      return samples[id];
     }
     const moved = move(cents);
     if (Number.isInteger(moved) && Math.abs(moved) <= LIMITS.priceCents) {
@@ -50,7 +55,7 @@ const withPricesMoved = (record, {move, refuse}) =>
     return cents;
   });
 
-const holdsMoney = setting =>
+export const holdsMoney = setting =>
   (setting?.item ?? setting)?.type === 'money' || setting?.optionsAreMoney;
 
 function settingMoved(record, outlet, {move, refuse}) {
@@ -91,11 +96,12 @@ export function recordsInNewCurrency(before, outlet, list) {
     createFormat(currency, settingsOf(list('setting'), before)),
   );
   const mover = createMover(from, to);
+  const samples = [before, outlet].map(({currency}) => samplePrices(currency));
+  const pricesMoved = kind =>
+    list(kind).map(each => withPricesMoved(each, mover, samples));
   const moved = {
-    product: list('product').map(each => withPricesMoved(each, mover)),
-    modifierGroup: list('modifierGroup').map(each =>
-      withPricesMoved(each, mover),
-    ),
+    product: pricesMoved('product'),
+    modifierGroup: pricesMoved('modifierGroup'),
     setting: list('setting').map(each => settingMoved(each, outlet, mover)),
   };
   const {misfits} = mover;

@@ -19,10 +19,25 @@ const sampleGroups = priceOf =>
     })),
   }));
 
+const pricesIn = currency => dollars =>
+  Math.round(dollars * currencyOf(currency).scaleCents);
+
+/** By the id of each sample product and option, its price in this currency. */
+export function samplePrices(currency) {
+  const priceOf = pricesIn(currency);
+  return Object.fromEntries([
+    ...Object.values(sampleMenuText.categories)
+      .flat()
+      .map(([name, dollars]) => [sampleId('product', name), priceOf(dollars)]),
+    ...sampleGroups(priceOf)
+      .flatMap(group => group.options)
+      .map(option => [option.id, option.priceDeltaCents]),
+  ]);
+}
+
 /** The writes that add the sample menu, as `[kind, records]`. They overwrite nothing. */
 export function sampleMenuWrites({currency, taxIds}, list) {
-  const priceOf = dollars =>
-    Math.round(dollars * currencyOf(currency).scaleCents);
+  const priceOf = pricesIn(currency);
   const categoryCalled = name =>
     findByName(list('category'), name) ?? {
       id: sampleId('category', name),

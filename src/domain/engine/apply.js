@@ -6,6 +6,7 @@ import {reportCrossing} from '../conflicts/crossedChanges.js';
 import {keepUnbookedMoney} from '../conflicts/discrepancies.js';
 import {keepReceiptNumber} from '../conflicts/otherReceipts.js';
 import {isId} from '../limits.js';
+import {currencyEvidence, inPresentCurrency} from './earlierCurrency.js';
 import {evidenceOf} from './evidence.js';
 import {parseOrRefuse, Refusal} from './refusal.js';
 import {HANDLERS} from './registry.js';
@@ -31,7 +32,12 @@ export function makeChange(source, draft, making) {
   try {
     const tx = begin(source, draft, {making});
     tx.apply();
-    return {change: {...tx.change, ...evidenceOf(tx)}, ...tx.outcome()};
+    const change = {
+      ...tx.change,
+      ...evidenceOf(tx),
+      ...currencyEvidence(source, tx.change.payload),
+    };
+    return {change, ...tx.outcome()};
   } catch (error) {
     if (error instanceof Refusal) {
       return {refusal: {...error}};
@@ -56,7 +62,7 @@ function attempt(work) {
 
 function judge(source, sent, check) {
   const {change, ...unread} = attempt(() => ({
-    change: check(ChangeSchema, sent),
+    change: inPresentCurrency(source, check(ChangeSchema, sent)),
   }));
   if (!change) {
     return {...unread, isUnlisted: true};

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {CURRENCIES} from '../format/currencies.js';
 import {Counter, Id, Instant, LIMITS, listUpTo, textUpTo} from '../limits.js';
 import {Amounts} from '../orders/schema.js';
 
@@ -21,6 +22,7 @@ export const ChangeSchema = v.object({
   deviceId: v.nullish(Id),
   number: v.optional(Counter), // Its place in its device's queue
   cursor: v.optional(Counter), // How far its device had synced
+  currency: v.optional(v.picklist(CURRENCIES.map(({code}) => code))), // That of its amounts
   held: v.optional(AnyObject), // Copies of the settings and catalogue records that it read
   // Where its bill stood, and the whole order if that bill is a part.
   place: v.optional(
