@@ -23,6 +23,7 @@ export const billsText = {
 
   pending: 'Pending',
   refunded: 'Refunded',
+  partRefunded: 'Partly refunded',
   overpaid: 'Overpaid',
   edited: 'Edited',
   due: amount => `${amount} due`,
@@ -30,7 +31,7 @@ export const billsText = {
   servedBy: name => `served by ${name}`,
   closedOn: device => `closed on ${device}`,
   voided: reason => (reason ? `Voided: ${reason}` : 'Voided'),
-  handBack: sums => `Hand back ${sums}.`,
+  handBack: sums => `Handed back: ${sums}`,
   discount: (size, reason) => `Discount ${size}${reason ? `: ${reason}` : ''}`,
   serviceWaived: 'Service charge removed',
   taxExempt: reference =>

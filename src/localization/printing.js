@@ -92,6 +92,8 @@ export const printingText = {
   paid: 'Paid',
   voided: 'Voided',
   refunded: 'Refunded',
+  reopened: due =>
+    `A payment was edited, so this bill is open again. Balance due: ${due}`,
   partRefunded: 'Partly refunded',
   changeDue: 'Change',
   print: 'Print',

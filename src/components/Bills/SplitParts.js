@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import {useSelector} from 'react-redux';
 import ListRow from 'common/controls/ListRow';
 import {billsText} from 'localization/bills';
@@ -11,10 +12,13 @@ export default function SplitParts({order, onSelect}) {
   const {amount} = useFormat();
   const parts = useParts(order.id);
   const whole = useSelector(state => selectSplitRoot(state, order.id) ?? order);
+  const voided = parts.filter(({status}) => status === 'voided');
+  const voidedCents =
+    whole.status === 'voided' ? 0 : sumBy(voided, 'totals.totalCents');
   return (
     <Section
       title={billsText.splitFrom(
-        amount(whole.totals.totalCents),
+        amount(whole.totals.totalCents - voidedCents),
         orderStatusText[whole.status],
       )}
       items={parts}

@@ -63,3 +63,10 @@ test('every section shows its records on the native code path', async () => {
     await eventually(() => expect(screen.getByText(shown)).toBeVisible());
   }
 });
+
+test('a modifier group’s limits are asked for in a guest’s terms', async () => {
+  await openManage({}, 'Modifiers', /^Extras/);
+  await findButton('Save');
+  expect(screen.getByLabelText('Guest picks at least')).toHaveDisplayValue('0');
+  expect(screen.getByLabelText('Guest picks up to')).toHaveDisplayValue('2');
+});

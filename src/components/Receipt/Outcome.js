@@ -5,11 +5,10 @@ import Box from 'common/primitives/Box';
 import Icon from 'common/primitives/Icon';
 import Text from 'common/primitives/Text';
 import {isStillKept} from 'domain/conflicts/keptPayments';
-import {balanceCents, isOpen} from 'domain/orders/status';
 import {wholeCents} from 'domain/payments/amounts';
 import {refundedCents} from 'domain/payments/records';
 import {attentionText} from 'localization/attention';
-import {printingText, receiptText} from 'localization/printing';
+import {printingText} from 'localization/printing';
 import {useFormat} from 'store/hooks';
 import {selectIsFromHistory} from 'store/payment/selectors';
 import {selectDevice} from 'store/session/selectors';
@@ -24,10 +23,6 @@ function outcomeOf(order, changeCents) {
       icon: 'ban',
       tone: 'red',
     };
-  }
-  if (isOpen(order)) {
-    const cents = balanceCents(order);
-    return {label: receiptText.due, cents, icon: 'info', tone: 'amber'};
   }
   const refunded = refundedCents(order);
   if (refunded > 0) {

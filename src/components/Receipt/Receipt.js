@@ -9,6 +9,7 @@ import Box from 'common/primitives/Box';
 import Row from 'common/primitives/Row';
 import Scroller from 'common/primitives/Scroller';
 import {orderTitle} from 'domain/orders/names';
+import {balanceCents} from 'domain/orders/status';
 import {receiptContext, receiptOf} from 'domain/printing/receipts';
 import {attentionText} from 'localization/attention';
 import {commonText} from 'localization/common';
@@ -25,6 +26,15 @@ import StatusBadges from 'widgets/page/StatusBadges';
 import PaperPreview from 'widgets/printing/PaperPreview';
 import NextBill from './NextBill';
 import Outcome from './Outcome';
+
+function whyNoReceipt(order, format) {
+  if (!order) {
+    return printingText.gone;
+  }
+  return order.closed
+    ? printingText.reopened(format.money(balanceCents(order)))
+    : attentionText.changedFirst;
+}
 
 export default function Receipt({route}) {
   const {orderId, changeCents} = route.params;
@@ -56,7 +66,7 @@ export default function Receipt({route}) {
       <Screen>
         <EmptyState
           icon="receipt-text"
-          message={order ? attentionText.changedFirst : printingText.gone}>
+          message={whyNoReceipt(order, context.format)}>
           {done}
         </EmptyState>
       </Screen>

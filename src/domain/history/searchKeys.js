@@ -17,9 +17,11 @@ function receiptKeys(text) {
 /** The narrowest key of a receipt number, which another program may write in any form. */
 export const keyOfReceiptNumber = text => receiptKeys(text)[0] ?? slipKey(text);
 
-const paymentKeys = ({reference, amountCents}) => [
+const paymentKeys = ({reference, amountCents, tipCents}) => [
   ...(reference ? [slipKey(reference)] : []),
   ...(amountCents ? [amountKey(Math.abs(amountCents))] : []),
+  // A card slip and a bank statement show the two as one.
+  ...(tipCents ? [amountKey(amountCents + tipCents)] : []),
 ];
 
 /** The keys of what lost a race: a second receipt, and money that is kept beside the bill. */
@@ -37,7 +39,7 @@ export const keysOfBill = order =>
   uniq([
     ...receiptKeys(order.receiptNumber ?? ''),
     ...(order.receiptNumber ? [keyOfReceiptNumber(order.receiptNumber)] : []),
-    ...order.payments.flatMap(paymentKeys),
+    ...[...order.payments, ...order.refunds].flatMap(paymentKeys),
     amountKey(order.totals.totalCents),
     ...keysBesideBill(order),
   ]);

@@ -1,4 +1,5 @@
 import isEmpty from 'lodash/isEmpty';
+import omitBy from 'lodash/omitBy';
 import {useState} from 'react';
 import {altersPayment, editedPayment, methodOf} from 'domain/payments/edits';
 import {amountUnder, standingOf} from 'domain/payments/standing';
@@ -38,13 +39,16 @@ function errorsIn(rows, reason) {
   };
 }
 
+/** Only what was changed, so that it undoes nothing that another device corrected meanwhile. */
 const editsIn = rows =>
   rows
     .filter(row => row.edit)
     .map(({payment, edit: {method, ...figures}}) => ({
       paymentId: payment.id,
-      methodId: method.id,
-      ...figures,
+      ...omitBy(
+        {methodId: method.id, ...figures},
+        (value, field) => value === payment[field],
+      ),
     }));
 
 /** The form behind EditPaymentsSheet. `errors` is by payment id, plus `reason` and `whole`. */
