@@ -98,7 +98,7 @@ function netAmounts(order, lines, grosses) {
   const kept = afterOwnDiscount.map((cents, index) =>
     order.discount?.isAllotted ? allottedOff(order, lines[index], cents) : null,
   );
-  // A line from another bill was not there when this one was given its discount.
+  // A line that was moved here does not get a discount that this bill had already.
   const covered = afterOwnDiscount.map((cents, index) =>
     lines[index].skipsBillDiscount || kept[index] !== null ? 0 : cents,
   );
@@ -210,7 +210,10 @@ function lineFigures(order, lines) {
   }));
 }
 
-/** A part keeps the total that the split rounded it to, and never rounds against a change. */
+/**
+ * A part keeps the total that its split rounded to. A cheaper bill never costs more, nor a dearer
+ * less.
+ */
 function roundedTotal({allotment}, cents, rounding) {
   const rounded = roundToStep(cents, rounding);
   if (!allotment) {

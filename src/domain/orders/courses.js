@@ -16,7 +16,7 @@ export function courseOf(line, courses = []) {
   }
   const id = courseIdOf(line);
   const place = courses.findIndex(course => course.id === id) + 1;
-  // One that the outlet no longer knows goes just before whichever took its place.
+  // A course that the outlet has removed sorts just before the one that took its place.
   return place > 0
     ? {id, name: courses[place - 1].name, place}
     : {id, name: line.courseName, place: line.course - 0.5};

@@ -23,7 +23,7 @@ const seatsGuests = order => Boolean(order.tableId) && !order.isFurther;
 /** Seated guests keep their table, ordered or not, until staff free it. */
 export const canFreeTable = order => isUnused(order) && seatsGuests(order);
 
-/** A takeaway or a further bill with nothing on it stands for nobody. */
+/** An empty takeaway or further bill seats no guests, so it can be dropped. */
 export const isLeftOver = order => isUnused(order) && !seatsGuests(order);
 
 /** By table id, the bills that hold it. */

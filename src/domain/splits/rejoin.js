@@ -30,7 +30,7 @@ const isOneRate = discounts =>
     each => each?.type === 'pct' && each.value === discounts[0].value,
   );
 
-/** One amount for several discounts, in the name of one that was given on a part. */
+/** One amount discount in place of several. It takes its reason and stamp from one given on a part. */
 function asAmount(discounts, value) {
   const given = discounts.filter(Boolean);
   const named = given.find(each => !each.isAllotted) ?? given[0];
@@ -93,7 +93,7 @@ function joinPieces(pieces, id) {
   };
 }
 
-/** The pieces of a line are one line again, unless a part changed the dish. That one needs an id. */
+/** Joins a line's pieces again. A piece whose dish was changed stays apart, under a new id. */
 function joinLines(pieces) {
   const byId = groupBy(pieces, ({line}) => `line ${line.id}`);
   const taken = new Set(pieces.map(({line}) => line.id));

@@ -78,7 +78,7 @@ export function moveSplit(tx, order, place) {
   return tx.order(order.id);
 }
 
-/** A split stays open, so it belongs where its guests are now, wherever its device saw them. */
+/** A late split goes to the table that its guests are at now, not the one where its device saw them. */
 export function atPresentTable(tx, order) {
   const stored = tx.source.get('order', order.id);
   const isSeated = order.tableId && stored && holdsTable(stored);
