@@ -7,6 +7,9 @@ import uniq from 'lodash/uniq.js';
 const ROOT = path.join(import.meta.dirname, '..');
 const {bin, dependencies} = JSON.parse(readFileSync(`${ROOT}/package.json`));
 
+// Started by its URL, which the bundler does not follow.
+const BACKUP_WORKER = 'server/backups/worker.js';
+
 function packedSources() {
   const [{files}] = JSON.parse(
     execSync('npm pack --dry-run --json --ignore-scripts', {cwd: ROOT}),
@@ -42,7 +45,7 @@ function reachedFrom(entryPoints) {
 const packed = packedSources().sort();
 
 test('the package holds the shared rules and what its command loads, and no tests', () => {
-  const {files} = reachedFrom(Object.values(bin));
+  const {files} = reachedFrom([...Object.values(bin), BACKUP_WORKER]);
   const others = packed.filter(file => !files.includes(file));
 
   expect(packed).toEqual(expect.arrayContaining(files));
