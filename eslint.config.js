@@ -41,7 +41,7 @@ const OUT_OF_REACH = {
  */
 const DOMAIN_LAYERS = [
   ['format', 'splits', 'staff'],
-  ['settings'],
+  ['pairing', 'settings'],
   ['catalogue'],
   ['menu'],
   ['orders'],

@@ -5,7 +5,7 @@ import {
   CODE_ALPHABET,
   CODE_LENGTH,
   CODE_MINUTES,
-} from '../../src/domain/pairing.js';
+} from '../../src/domain/pairing/index.js';
 import {pairingText} from '../../src/localization/pairing.js';
 import {admitDevice} from '../accounts/devices.js';
 import {endSessions, hashOf} from '../accounts/sessions.js';

@@ -1,6 +1,6 @@
 import times from 'lodash/times.js';
 import {MINUTE_MS} from '../../src/domain/calendar.js';
-import {groupedCode} from '../../src/domain/pairing.js';
+import {groupedCode} from '../../src/domain/pairing/index.js';
 import {cleanedUpAfterEach} from '../testing/cleanUp.js';
 import {
   dataOf,

@@ -1,6 +1,9 @@
 import {businessTime, DAY_MS} from '../../src/domain/calendar.js';
 import {isOpen} from '../../src/domain/orders/status.js';
-import {firstPairedDay, PAIRED_HISTORY_DAYS} from '../../src/domain/pairing.js';
+import {
+  firstPairedDay,
+  PAIRED_HISTORY_DAYS,
+} from '../../src/domain/pairing/index.js';
 import {settingValue} from '../../src/domain/settings/values.js';
 import {liveData, selectByKeys} from '../records/queries.js';
 import {ownerOnly} from './access.js';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {CODE_LENGTH, readCode} from '../../src/domain/pairing.js';
+import {CODE_LENGTH, readCode} from '../../src/domain/pairing/index.js';
 import {pairingText} from '../../src/localization/pairing.js';
 import {FORM_BYTES} from '../accounts/routes.js';
 import {Device} from '../accounts/schemas.js';

@@ -1,10 +1,9 @@
 /** A device's change has already happened in front of a guest. Another program's is only a request. */
 export const wasMadeOnDevice = tx => Boolean(tx.change.held);
 
-export const entryNamed = tx => {
-  const {attentionId} = tx.change.payload;
-  return attentionId && tx.get('attention', attentionId);
-};
+export const entryNamed = tx =>
+  tx.change.payload.attentionId &&
+  tx.get('attention', tx.change.payload.attentionId);
 
 /** The bill that a change names or, if the server never made that part, its whole order. */
 export const namedBill = tx =>
@@ -13,4 +12,7 @@ export const namedBill = tx =>
     .find(Boolean);
 
 /** Where a change's money belongs: its bill, or the one that this was merged into. */
-export const holderOf = tx => namedBill(tx) && tx.heirOf(namedBill(tx).id);
+export function holderOf(tx) {
+  const bill = namedBill(tx);
+  return bill && tx.heirOf(bill.id);
+}

@@ -44,13 +44,13 @@ test('a whole dish moved off a line that also holds half of one takes its full p
   const [first] = split(till, {mode: 'equal', count: 2});
   till.make('line.void', {orderId: first.id, lineId: 'soup', reason: 'Cold'});
   till.make('split.undo', BILL);
-  const {change} = till.attempt('order.moveLines', {
+  const {change: move} = till.attempt('order.moveLines', {
     ...BILL,
     tableId: 't2',
     lines: [{lineId: 'soup', qty: 1}],
   });
   const totalOf = id => till.order(id).totals.totalCents;
-  expect([BILL.orderId, change.payload.intoOrderId].map(totalOf)).toEqual([
+  expect([BILL.orderId, move.payload.intoOrderId].map(totalOf)).toEqual([
     250, 500,
   ]);
 });

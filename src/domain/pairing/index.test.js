@@ -1,4 +1,4 @@
-import {groupedCode, joinLink, readCode} from './pairing.js';
+import {groupedCode, joinLink, readCode} from './index.js';
 
 const CODE = 'K01M7XQ2ZB';
 

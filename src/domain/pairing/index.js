@@ -1,5 +1,5 @@
-import {addDays} from './calendar.js';
-import {tidy} from './typedText.js';
+import {addDays} from '../calendar.js';
+import {tidy} from '../typedText.js';
 
 /** Crockford's base 32, in which no two characters look alike. Ten of them hold 50 bits. */
 export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
