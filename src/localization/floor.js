@@ -33,6 +33,7 @@ export const floorText = {
 export const seatingText = {
   freeTable: 'Free the table',
   freed: table => `${table} is free`,
+  stillInUse: table => `${table} still has another bill`,
   seatsGone: (guestCount, seats) => ({
     title: `Change to ${counted(guestCount, 'guest')}?`,
     message: `The items of ${seats.length > 1 ? 'seats' : 'seat'} ${seats.join(', ')} stay on the bill, for the whole table.`,
@@ -67,6 +68,7 @@ export const orderActionsText = {
   move: 'Move to another table',
   seat: 'Seat at a table',
   merge: 'Merge into another table',
+  joinBills: 'Join the other bill at this table',
   moveLines: 'Move some items',
   handOver: 'Hand over to another waiter',
   makeTakeaway: label => `Change to ${label}`,

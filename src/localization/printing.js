@@ -46,6 +46,7 @@ export const sendText = {
   sent: (count, station) => `${items(count)} sent to the ${station}`,
   waiting: (count, station) =>
     `${items(count)} waiting for the ${station}’s printer`,
+  allWaiting: count => `${items(count)} waiting to be printed`,
   noPrinter: (count, station) =>
     `${items(count)} marked as sent: no ${station} printer`,
   noTicket: count => `${items(count)} marked as sent, with no ticket`,

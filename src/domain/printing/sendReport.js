@@ -31,12 +31,16 @@ export function sendReport(lines, settings, jobs) {
   const parts = ['kitchen', 'bar', null]
     .filter(station => byStation[station])
     .map(station => ({station, fate: fateAt(station, settings, unprinted)}));
+  const sentences = parts.map(({station, fate}) =>
+    sendText[fate](unitCount(byStation[station]), station),
+  );
+  // This comes late, and must be short enough not to push a phone's page down under a finger.
+  const isAllWaiting =
+    parts.length > 1 && parts.every(({fate}) => fate === 'waiting');
   return {
-    message: parts
-      .map(({station, fate}) =>
-        sendText[fate](unitCount(byStation[station]), station),
-      )
-      .join('. '),
+    message: isAllWaiting
+      ? sendText.allWaiting(unitCount(lines))
+      : sentences.join('. '),
     isOnItsWay: parts.every(({fate}) => ['sent', 'noTicket'].includes(fate)),
   };
 }

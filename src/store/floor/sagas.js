@@ -19,7 +19,7 @@ import {
 } from 'store/records/selectors';
 import {goHome, openTable, showOrder} from 'store/register/sagas';
 import {selectSplitRoot} from 'store/split/selectors';
-import {toastSuccess} from 'store/toasts/sagas';
+import {toast, toastSuccess} from 'store/toasts/sagas';
 import {selectOrdersAt} from './selectors';
 
 function billChoice({order, parts}, format) {
@@ -56,7 +56,11 @@ export function* freeTable(order) {
   // A colleague's item may have just arrived, and then the order stays.
   if (result.order?.status === 'dropped') {
     yield call(goHome);
-    yield call(toastSuccess, seatingText.freed(tableName(order.tableLabel)));
+    const name = tableName(order.tableLabel);
+    const left = yield select(selectOrdersAt, order.tableId);
+    yield left.length === 0
+      ? call(toastSuccess, seatingText.freed(name))
+      : call(toast, {tone: 'info', message: seatingText.stillInUse(name)});
   }
 }
 

@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import {nextToFire} from 'domain/orders/courses';
 import {payableBillsOf, rootOf} from 'domain/orders/family';
-import {balanceCents, isOpen} from 'domain/orders/status';
+import {balanceCents, isEditable, isOpen} from 'domain/orders/status';
 import {billsByTable, holdsTable, tableSummary} from 'domain/orders/tables';
 import {
   selectCourses,
@@ -64,6 +64,12 @@ export const selectTableSummary = (state, tableId) =>
 /** `[{order, parts}]`: a split counts as one order, with the bills that it became. */
 export const selectOrdersAt = (state, tableId) =>
   selectSeating(state, tableId).orders;
+
+/** Another bill at the order's table, which it could be joined with. */
+export const selectOtherBill = (state, orderId) =>
+  selectOrdersAt(state, selectOrder(state, orderId)?.tableId).find(
+    ({order}) => order.id !== orderId && isEditable(order),
+  )?.order;
 
 /** What is still to pay on an order, or on the bills of its split. */
 export function selectDueOn(state, orderId) {

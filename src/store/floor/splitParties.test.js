@@ -5,7 +5,7 @@ import {fireCourse, sendOrder, showOrder} from 'store/register/sagas';
 import {selectCourseToFire, selectSendCount} from 'store/register/selectors';
 import {openDevice, openOutlet} from '../../../test/device';
 import {cartOf} from '../../../test/ordering';
-import {rearrange} from './sagas';
+import {freeTable, rearrange} from './sagas';
 import {
   selectBillsWithoutTable,
   selectOrdersAt,
@@ -82,6 +82,15 @@ describe('a table that has only split bills', () => {
     expect(await merging).toBe(false);
     expect(till.select(selectOrdersAt, 't1')).toHaveLength(1);
   });
+});
+
+test('a table is not called free while a split that joined it is unpaid', async () => {
+  const till = await openTill();
+  await split(till, 't1');
+  await till.make('order.open', {orderId: 't2', tableId: 't2'});
+  await take(till, 'merge', 't1', 't2');
+  await till.run(freeTable, till.order('t2'));
+  expect(till.seen.toasts.at(-1).message).toBe('T2 still has another bill');
 });
 
 test('a split takeaway sits down at its prices, and its paid bill stays as issued', async () => {

@@ -296,6 +296,13 @@ describe('Send says what happened', () => {
     ]);
   });
 
+  test('when no station has its ticket', async () => {
+    const {a} = await twoDevices(BAR);
+    a.services.printer.isReachable = false;
+    await a.run(sendOrder, 'o');
+    expect(a.seen.toasts.at(-1).message).toBe('3 items waiting to be printed');
+  });
+
   test('when the printer has come back', async () => {
     const {a} = await withFailedTicket();
     a.services.printer.isReachable = true;

@@ -12,6 +12,7 @@ import {useFormat} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
 import {colors, radii, spacing} from 'theme';
 import {useNow} from 'widgets/time/useNow';
+import TableLabel from './TableLabel';
 import {tileFacts} from './tileFacts';
 
 const TONES = {free: 'green', occupied: 'blue', billing: 'amber'};
@@ -76,12 +77,12 @@ function TileFace({
       ]}>
       <Box>
         <Box style={styles.line}>
-          <Text
+          <TableLabel
+            label={table.label}
             variant={isStacked ? 'price' : 'heading'}
-            numberOfLines={summary.status === 'free' ? 2 : 1}
-            style={styles.first}>
-            {table.label}
-          </Text>
+            lines={summary.status === 'free' ? 2 : 1}
+            style={styles.first}
+          />
           {!isStacked && <Badge title={facts.status} tone={tone} />}
         </Box>
         {note ? (

@@ -6,7 +6,9 @@ import Sheet from 'common/overlays/Sheet';
 import Text from 'common/primitives/Text';
 import {isInUse} from 'domain/catalogue/records';
 import {orderTitle} from 'domain/orders/names';
+import {isEditable} from 'domain/orders/status';
 import {orderActionsText} from 'localization/floor';
+import {selectOtherBill} from 'store/floor/selectors';
 import {useFlow, useList, usePerform, useRecord} from 'store/hooks';
 import {selectSettings} from 'store/records/selectors';
 import {voidBill} from 'store/register/voidSagas';
@@ -30,6 +32,7 @@ export default function OrderActionsSheet({orderId, onClose}) {
   const order = useRecord('order', orderId);
   const settings = useSelector(selectSettings);
   const staff = useList('staff');
+  const otherBill = useSelector(state => selectOtherBill(state, orderId));
   const [kind, setKind] = useState(null);
   if (!order) {
     return null;
@@ -38,7 +41,10 @@ export default function OrderActionsSheet({orderId, onClose}) {
   const colleagues = staff.filter(
     each => isInUse(each) && each.id !== order.waiterId,
   );
-  const actions = orderActions(order, settings, colleagues.length > 0);
+  const actions = orderActions(order, settings, {
+    hasColleagues: colleagues.length > 0,
+    otherBill,
+  });
   const make = async (type, payload) => {
     const {ok} = await (type === 'bill.void'
       ? run(voidBill, orderId)
@@ -54,6 +60,12 @@ export default function OrderActionsSheet({orderId, onClose}) {
       make(...change);
     }
   };
+  // Nobody has counted the guests of a takeaway that sits down.
+  const asksGuests =
+    kind === 'move' &&
+    isEditable(order) &&
+    !order.tableId &&
+    settings['floor.guestCount'] === 'required';
   const Step = STEPS[kind];
   return (
     <Sheet size="small" title={orderTitle(order, settings)} onClose={onClose}>
@@ -71,7 +83,7 @@ export default function OrderActionsSheet({orderId, onClose}) {
       {Step && (
         <Step
           {...{kind, order, colleagues, make}}
-          onDone={onClose}
+          onDone={asksGuests ? () => setKind('guests') : onClose}
           onClose={() => setKind(null)}
         />
       )}

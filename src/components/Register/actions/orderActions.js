@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import {countedGuests} from 'domain/orders/guests';
 import {isEmptyOrder} from 'domain/orders/lines';
 import {isAmendable, isEditable, isOpen} from 'domain/orders/status';
@@ -66,9 +67,20 @@ function chargeActions({serviceWaived, serviceChargePct, taxExempt}, settings) {
   ];
 }
 
+/** The earlier of two bills at one table takes the other in, so that its discount goes on. */
+function joinAction(order, other) {
+  const [first, later] = sortBy([order, other], ['isFurther', 'openedAt']);
+  return {
+    icon: 'receipt-text',
+    title: text.joinBills,
+    change: ['order.merge', {orderId: later.id, intoOrderId: first.id}],
+  };
+}
+
 /** What can be done to the order now. Each action makes a `change` at once, or leads to a `step`. */
-export function orderActions(order, settings, hasColleagues) {
+export function orderActions(order, settings, {hasColleagues, otherBill}) {
   const edits = [
+    otherBill && joinAction(order, otherBill),
     ...placeActions(order, settings),
     hasColleagues && {
       icon: 'user',
