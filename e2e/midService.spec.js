@@ -123,7 +123,7 @@ for (const size of ['tablet', 'phone']) {
     await button(sheet(page), 'Save').click();
     await expect(button(row, 'Rename Entrée')).toBeVisible();
 
-    await goBack(page);
+    await button(page, 'Clear search').click();
     await goTo(page, 'Floor');
     await expect(tableTile(page, 'T1')).toHaveAccessibleName(/Entrée held/);
     await openTable(page, 'T1');

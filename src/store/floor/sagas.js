@@ -17,7 +17,7 @@ import {
   selectOrder,
   selectSettings,
 } from 'store/records/selectors';
-import {goHome, openTable, showOrder} from 'store/register/sagas';
+import {goHome, openTable, showOrder, showPart} from 'store/register/sagas';
 import {selectSplitRoot} from 'store/split/selectors';
 import {toast, toastSuccess} from 'store/toasts/sagas';
 import {selectOrdersAt} from './selectors';
@@ -76,9 +76,10 @@ export function* enterTable(table, guestCount) {
   }
 }
 
-/** A reopened bill can only be paid. */
+/** A reopened bill can only be paid. A bill of a split opens alone, so that Pay is for that one. */
 export function* enterBill(order) {
-  yield call(order.closed ? startPayment : showOrder, order.id);
+  const show = order.parentOrderId ? showPart : showOrder;
+  yield call(order.closed ? startPayment : show, order.id);
 }
 
 /** At a table that has only split bills, a party's items go on a further bill, as new ones do. */

@@ -2,10 +2,14 @@ import {selectPrompt} from 'store/prompts/slice';
 import {perform} from 'store/changes/sagas';
 import {selectRecord} from 'store/records/selectors';
 import {fireCourse, sendOrder, showOrder} from 'store/register/sagas';
-import {selectCourseToFire, selectSendCount} from 'store/register/selectors';
+import {
+  selectBillToPay,
+  selectCourseToFire,
+  selectSendCount,
+} from 'store/register/selectors';
 import {openDevice, openOutlet} from '../../../test/device';
 import {cartOf} from '../../../test/ordering';
-import {freeTable, rearrange} from './sagas';
+import {enterBill, freeTable, rearrange} from './sagas';
 import {
   selectBillsWithoutTable,
   selectOrdersAt,
@@ -91,6 +95,13 @@ test('a table is not called free while a split that joined it is unpaid', async 
   await take(till, 'merge', 't1', 't2');
   await till.run(freeTable, till.order('t2'));
   expect(till.seen.toasts.at(-1).message).toBe('T2 still has another bill');
+});
+
+test('the bill of a split takeaway that is tapped on the Floor is the one to pay', async () => {
+  const till = await openTill();
+  const [, second] = await split(till, 'takeaway');
+  await till.run(enterBill, till.order(second));
+  expect(till.select(selectBillToPay).id).toBe(second);
 });
 
 test('a split takeaway sits down at its prices, and its paid bill stays as issued', async () => {
