@@ -49,9 +49,7 @@ export function reportCrossing(tx) {
   const tally = tallyAfter(tx);
   if (watch.isCrossed(tally, expected)) {
     const order = holderOf(tx);
-    raiseAttention(tx, 'crossed', order, {
-      what: watch.what,
-      ...watch.details(tx, order, tally),
-    });
+    const details = watch.details(tx, order, tally);
+    raiseAttention(tx, 'crossed', order, {what: watch.what, ...details});
   }
 }

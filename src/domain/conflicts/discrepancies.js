@@ -67,6 +67,9 @@ export function keepDiscrepancy(tx, unbooked) {
   return true;
 }
 
+const paymentsOn = order =>
+  [...order.payments, ...order.overpayments].filter(holdsMoney);
+
 /** An amount shared over payments, each filled before the next. The last takes what is left. */
 function outOf(payments, cents) {
   let left = cents;
@@ -84,11 +87,7 @@ function inferredPayout(tx, booked) {
     tx.handler.money.payout?.(tx, tx.change.payload) || {};
   const beyondCents = cents + sumBy(booked, 'amountCents');
   const order = cents > 0 && beyondCents > 0 && holderOf(tx);
-  if (!order) {
-    return [];
-  }
-  const paid = [...order.payments, ...order.overpayments].filter(holdsMoney);
-  return outOf(sources?.(order) || paid, beyondCents);
+  return order ? outOf(sources?.(order) || paymentsOn(order), beyondCents) : [];
 }
 
 /** Keeps as a discrepancy what the device handed over and this replay, refused or not, did not book. */

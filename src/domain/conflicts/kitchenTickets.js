@@ -96,11 +96,8 @@ export function checkClosingBill(tx, bill, knownLines, unseen) {
   ]);
 
   // What was sent unseen is on this change's ticket again, or missing from its void ticket.
-  const {payload} = tx.change;
-  if (
-    tx.handler.printsVoidTicket ||
-    (payload.ticket?.length > 0 && printsTickets(tx))
-  ) {
+  const hasTicket = tx.change.payload.ticket?.length > 0;
+  if (tx.handler.printsVoidTicket || (hasTicket && printsTickets(tx))) {
     const expected = [...bill.lines, ...unseen].filter(isSent);
     reportSurplus(tx, bill, linesBeyond(knownLines.filter(isSent), expected));
   }
