@@ -80,6 +80,8 @@ describe('setup', () => {
 
       network.lostReply = null;
       await device.run(finishSetup, {...ANSWERS, tax: null, tableCount: 1});
+      // What a lost answer held comes with the sync.
+      await device.until(() => names(device, 'paymentMethod').length > 0);
       expect(names(device, 'paymentMethod')).toEqual(['Cash', 'Card']);
       expect(names(device, 'table')).toEqual(['1']);
       expect(device.select(selectSettings)['tax.defaultForNewProducts']).toBe(
