@@ -8,11 +8,13 @@ import {
 } from 'common/layout/shellContexts';
 import ToastPlace from 'common/overlays/ToastPlace';
 import Box from 'common/primitives/Box';
-import MoneyAlert from 'components/Attention/MoneyAlert';
 import ChangeDue from 'components/Payment/ChangeDue';
 import {spacing} from 'theme';
+import {lazyOverlay} from 'widgets/page/lazyView';
 import FailedTickets from 'widgets/printing/FailedTickets';
 import OfflineBanner from './OfflineBanner';
+
+const MoneyAlert = lazyOverlay(() => import('components/Attention/MoneyAlert'));
 
 /** Puts what staff must see on any screen above it, clear of the status bar. */
 export default function Notices({children}) {

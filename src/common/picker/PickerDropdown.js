@@ -56,7 +56,9 @@ export default function PickerDropdown({
           <SearchField {...field} style={styles.search} />
         )}
         flatListProps={{
-          ListHeaderComponent: <DialogName label={title} />,
+          ListHeaderComponent: Platform.select({
+            web: <DialogName label={title} />,
+          }),
           ListEmptyComponent: NoMatches,
           initialNumToRender: 20,
         }}

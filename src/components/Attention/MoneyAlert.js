@@ -12,7 +12,7 @@ import {alertsNoted} from 'store/attention/slice';
 import {useFormat, useOrderTitle} from 'store/hooks';
 import {EntryBody, useEntryText} from './AttentionEntry';
 
-/** Tells the till whose money lost a race, on any screen, while the guest may still be there. */
+/** On any screen, warns the till that took money which another device's change kept off the bill. */
 export default function MoneyAlert({style}) {
   const entry = useSelector(selectMoneyAlert);
   return entry ? <Strip key={entry.id} entry={entry} style={style} /> : null;

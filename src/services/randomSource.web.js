@@ -1,1 +1,0 @@
-// Browsers have `crypto.getRandomValues` already, on plain-http pages too.
