@@ -40,7 +40,7 @@ function Navigator({drawerContent, ...props}) {
 }
 
 function Scenes({state, descriptors}) {
-  // The kept screens are made ready behind the first one, once that is drawn.
+  // The kept screens are rendered in the background, once the first screen is painted.
   const hasTime = useDeferredValue(true, false);
   return state.routes.map(({key, name}, index) => {
     const isInSight = index === state.index;

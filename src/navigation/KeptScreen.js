@@ -4,13 +4,13 @@ import {InSightContext} from 'common/layout/shellContexts';
 import {createStoreView} from 'common/overlays/storeView';
 
 /**
- * Keeps a screen mounted. Out of sight it hears nothing from the store, and on its return it
- * draws only what has changed. To act on being left, it needs `useFocusEffect`.
+ * Keeps a screen mounted. While hidden it gets no store updates, and on its return it renders only
+ * what has changed. To act on being left, it needs `useFocusEffect`.
  */
 export default function KeptScreen({isInSight, children}) {
   const store = useStore();
   const view = useMemo(() => createStoreView(store), [store]);
-  // Set with the catching up, so that no sheet opens from the state that the screen was left in.
+  // Changes in the same render as `catchUp`, or a sheet could open from the screen's stale state.
   const [isFollowing, setFollowing] = useState(isInSight);
   useLayoutEffect(() => {
     setFollowing(isInSight);

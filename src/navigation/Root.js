@@ -32,7 +32,7 @@ const LockedTill = () => (
 const SIGN_IN = {name: 'SignIn', component: SignIn};
 const SCREEN_OF_STAGE = {
   signIn: SIGN_IN,
-  // What was typed must outlive a download that fails.
+  // Sign-in stays mounted, so that a failed download keeps what was typed.
   downloading: SIGN_IN,
   setup: {name: 'Setup', component: Setup},
   staffPin: {name: 'StaffPin', component: LockedTill},

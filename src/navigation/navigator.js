@@ -8,7 +8,7 @@ const isPlainlyShown = ({routes, index}, name) =>
 /** The service through which sagas move between the selling screens. */
 export function createNavigator() {
   let drawer = null;
-  // Asked for before the selling screens were there, as when setup ends.
+  // A screen that was asked for before the till was mounted, as when setup ends.
   let waiting = null;
   return {
     go(name, params) {

@@ -25,7 +25,7 @@ export function createBrowserStore(name) {
       const [, ...results] = await Promise.all([done, ...makeRequests(store)]);
       return results;
     } catch (error) {
-      // Safari drops a sleeping page's connection without a word: the next try reopens.
+      // Safari silently closes a sleeping page's connection, so the next call opens a new one.
       forgetConnection();
       throw error;
     }

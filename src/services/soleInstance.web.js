@@ -3,7 +3,7 @@ const LOCK_NAME = 'till-owner';
 // After a reload, the page before may take a moment to let go.
 const HANDOVER_MS = 1500;
 
-// Only the first tab in line is told that it is blocked; the others hear nothing.
+// Only the first waiting tab gets a `blocked` event, so the others give up after this long.
 const SILENCE_MS = 8000;
 
 /** Resolves to whether the lock was granted, and then holds it for the page's life. */
@@ -24,9 +24,9 @@ function holdWebLock(options, onLost) {
 const heldConnections = [];
 
 /**
- * A lock for plain-http pages, which have no Web Locks. A database cannot be deleted
- * while a tab has it open, so the tab that gets to create it anew is alone. The browser
- * lets go when that tab closes or crashes, so there is no lease to run out in its sleep.
+ * A lock for plain-http pages, which have no Web Locks. A database cannot be deleted while a tab
+ * has it open, so the tab that succeeds in creating it anew is the only one. The browser releases
+ * it when that tab closes or crashes, and unlike a lease it cannot expire while the tab sleeps.
  */
 function holdDatabase(onLost) {
   return new Promise((resolve, reject) => {

@@ -25,7 +25,7 @@ export default function FormField({
       onChangeText={field.onChange}
       error={fieldState.error?.message}
       autoComplete="off"
-      // A browser selects a moment late, which would lose a first key typed in an empty field.
+      // A browser selects the text just after focus, which would swallow a first key in an empty field.
       selectTextOnFocus={selectTextOnFocus && field.value !== ''}
       {...(!props.multiline && onEnter)}
       {...props}

@@ -23,7 +23,7 @@ export function useSavingForm(defaultValues, save, onSaved) {
   const isSaving = useRef(false);
   const [inputs] = useState(() => new Map());
 
-  // The form's own `setFocus` waits for a timer, and on a busy device the next keys come first.
+  // Not the form's `setFocus`: it focuses on a timer, so fast typing would go to the old field.
   function enter(name) {
     const input = inputs.get(name);
     input.focus();

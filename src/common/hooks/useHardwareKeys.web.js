@@ -12,7 +12,7 @@ let isTabbing = false;
 
 const newestSheet = () => [...document.querySelectorAll('[aria-modal]')].at(-1);
 
-// A covered sheet traps the focus a moment longer, and would pull it from the new one's field.
+// The focus trap of a covered sheet stays on for a moment. Stop it taking the new sheet's focus.
 function keepFocusInNewestSheet(event) {
   if (event.target.matches?.(FIELDS) && newestSheet()?.contains(event.target)) {
     event.stopPropagation();

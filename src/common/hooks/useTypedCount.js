@@ -3,14 +3,14 @@ import {useRef} from 'react';
 import {useHardwareKeys} from './useHardwareKeys';
 
 /**
- * Lets a keyboard set a count that has no field. A digit that would pass `max` starts afresh.
- * In a sheet, call it from a child: the sheet covers the component that draws it.
+ * Lets a keyboard type a count that has no text field. A digit that would exceed `max` starts a new
+ * number. Call it from inside a sheet's content, as only the top layer hears keys.
  */
 export function useTypedCount({value, min, max, onChange}) {
   const last = useRef({});
 
   function retype(edit) {
-    // A count that was set by touch meanwhile is typed over, not added to.
+    // If a tap has changed the count since the last key, start a new number.
     const typed = edit(last.current.value === value ? last.current.typed : 0);
     const fits = typed >= min && typed <= max;
     last.current = {typed, value: fits ? typed : value};

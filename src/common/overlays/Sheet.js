@@ -25,7 +25,7 @@ import SheetWindow from './SheetWindow';
 import ToastPlace from './ToastPlace';
 import {useLeaveGuard} from './useLeaveGuard';
 
-// Carries a sheet's props past its stage, which need not be drawn again at each tap inside it.
+// The props reach the Panel by context, so that a tap in the sheet does not render its Stage again.
 const PanelContext = createContext(null);
 
 /**
@@ -43,7 +43,7 @@ function OpenSheet({hasWork, onClose, ...props}) {
   const close = useLatestCallback(() => guard(onClose));
   const prompts = useContext(PromptsContext);
   const isCovered = !useIsLayerOnTop(layer);
-  // The contexts go inside the window, which may draw its children elsewhere.
+  // The providers go inside SheetWindow, which may render its children in another sheet's modal.
   return (
     <SheetWindow
       level={layer.level}

@@ -17,7 +17,7 @@ import {createStoreView} from './storeView';
 
 const AT_ONCE = {from: {opacity: 1}, to: {opacity: 1}};
 
-// Carries a sheet past its modal, which need not be drawn again at each tap inside it.
+// The content reaches the modal by context, so that a tap in the sheet does not render it again.
 const ContentContext = createContext(null);
 
 /**
@@ -89,7 +89,7 @@ function FirstSheet(first) {
 function FurtherSheet({level, title, onClose, children}) {
   const put = useContext(StackContext);
   const store = useStore();
-  // The store's news waits for the props that go with it: the record of the old ones may be gone.
+  // The children render one pass late, so the store must too: old props may name a deleted record.
   const view = useMemo(() => createStoreView(store), [store]);
   const state = useSyncExternalStore(store.subscribe, store.getState);
   useLayoutEffect(() => view.catchUp(), [view, state]);

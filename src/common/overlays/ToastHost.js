@@ -11,7 +11,7 @@ import ToastMessage from './ToastMessage';
 const LEAST_WIDTH = 110;
 const LEAST_WIDTH_WITH_ACTION = 180;
 
-// Its slide would be drawn by React frame by frame, in the way of the next tap.
+// No animation: React would render every frame of it, and delay the next tap.
 const AT_ONCE = {type: 'timing', duration: 0};
 
 const CONFIG = {

@@ -47,6 +47,6 @@ export const useIsLayerOnTop = (layer, counts = Boolean) =>
     () => maxBy([...open].filter(counts), 'level') === layer,
   );
 
-/** The same of the caller's own layer. */
+/** Whether the caller's own layer is the topmost. */
 export const useIsOnTop = counts =>
   useIsLayerOnTop(useContext(LayerContext), counts);

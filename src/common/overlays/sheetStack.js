@@ -7,8 +7,8 @@ import {createContext, useContext, useLayoutEffect, useState} from 'react';
 export const StackContext = createContext(null);
 
 /**
- * A further sheet gets its props one drawing late. A native field that is drawn with its old
- * text even once loses its cursor, so for that drawing it is given what was typed.
+ * A sheet over another gets its props one render late, and a native field that renders old text
+ * loses its cursor. For that one render, this gives the field what was just typed.
  */
 export function useTypedText({value, onChangeText}) {
   const isLate = useContext(StackContext) !== null;

@@ -1,4 +1,4 @@
-/** A view of the store that stands still until `catchUp()` is called. */
+/** A Redux store that keeps giving the same state until `catchUp()` is called. */
 export function createStoreView(store) {
   const listeners = new Set();
   let state = store.getState();

@@ -3,7 +3,7 @@ import minBy from 'lodash/minBy.js';
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 7000;
 
-// In the order of trying. The first two move nothing on the screen.
+// Best first. A toast in the first two shifts nothing on the screen.
 const PLACE_KINDS = ['overSheet', 'title', 'row', 'top'];
 
 const places = new Set();
@@ -33,7 +33,7 @@ export function toastFor(place) {
     return null;
   }
   const roomy = [...places].filter(each => !current.tooSmall.has(each));
-  // Of two alike, the one that was offered last.
+  // Between two places of one kind, the later wins.
   const best = minBy(roomy.reverse(), ({kind}) => PLACE_KINDS.indexOf(kind));
   return best === place ? current : null;
 }

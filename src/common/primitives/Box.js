@@ -1,3 +1,2 @@
-// A View that only lays out and labels. Its browser twin is light because it knows no
-// `onLayout` and no touch handler.
+// A View for layout and labels only. Its browser twin has no `onLayout` and no touch handlers.
 export {View as default} from 'react-native';

@@ -13,7 +13,7 @@ function looks(style, lines) {
   return domStyle(lines ? 'text one-line' : 'text', style);
 }
 
-/** A plain element, several times as quick as react-native-web's Text. See `web/page.css`. */
+/** A plain element, which renders faster than react-native-web's Text. See `web/page.css`. */
 export default function PlainText({
   style,
   numberOfLines,

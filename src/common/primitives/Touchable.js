@@ -6,7 +6,7 @@ import {admitTap} from 'common/taps/tapGuard';
 function isAdmitted(event, traits) {
   const {pageX: x, pageY: y, timestamp: at} = event?.nativeEvent ?? {};
   const control = event?.currentTarget;
-  // A press by a key or a screen reader has no place.
+  // A press by a key or a screen reader has no coordinates, and always counts.
   return !x || admitTap({...traits, control, x, y, downAt: at, upAt: at});
 }
 

@@ -1,6 +1,6 @@
 import {unstable_createElement as createElement} from 'react-native-web';
 
-// For each base, a tree of the lists of styles met so far: react-native-web merges each anew.
+// A cache of props by base and list of styles, as react-native-web would merge them on every render.
 const trees = {};
 
 function follow(branch, style) {

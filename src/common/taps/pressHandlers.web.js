@@ -3,10 +3,10 @@ import {shieldPlaceOf} from './tapShield.web';
 
 const SLACK_PX = 8;
 const GLIDE_MS = 200;
-// Shown at once, a press would flash under every finger that starts to scroll.
+// The pressed look waits this long, or it would flash whenever a finger starts to scroll.
 const SHOW_AFTER_MS = 40;
 
-// The press that is under way. Only the browser's click decides on one that is not plain.
+// The current press. If it `isPlain` it acts on touchend; otherwise it waits for the browser's click.
 let press = {};
 let scrolledAt = -Infinity;
 
@@ -21,7 +21,7 @@ function stopHolding() {
 
 listen('pointerdown', ({target, isPrimary, timeStamp, clientX, clientY}) => {
   stopHolding();
-  // A touch may be meant to stop a gliding list, and a field is left only by a click.
+  // Wait for the click if the touch may only stop a scroll, or if a field needs the click to blur.
   const isGliding = press.hasScrolled && timeStamp - scrolledAt < GLIDE_MS;
   const isTyping = document.activeElement?.matches('input, textarea');
   const button = target.closest('.touchable:enabled');
@@ -69,7 +69,7 @@ function act(event, {onPress, repeats, layer}) {
   }
 }
 
-/** A plain tap acts as the finger lifts, which spares it the mouse events that lead up to a click. */
+/** A plain tap acts on touchend, which skips the mouse events that a browser sends before a click. */
 export const pressHandlers = ({onLongPress, delayLongPress, ...control}) => ({
   onTouchEnd(event) {
     if (press.isPlain && event.cancelable) {

@@ -1,4 +1,4 @@
-/** How long the place of a tap rests, from when the tap has been drawn. */
+/** How long further taps in the same place are ignored, from when the first is painted. */
 export const REST_MS = 700;
 
 /** How far a finger may wander between the halves of a double tap. */
@@ -38,7 +38,7 @@ export function admitTap(tap) {
   }
   last = tap;
   tap.frame = tap.repeats && frameOf(tap.control);
-  // Nobody aims at a result that they cannot see yet.
+  // Start the pause when the result is painted, so that a slow device still catches the second tap.
   const admittedAt = performance.now();
   requestAnimationFrame(() => (tap.upAt += performance.now() - admittedAt));
   return true;

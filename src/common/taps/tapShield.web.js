@@ -1,7 +1,7 @@
 import {REACH, REST_MS} from './tapGuard';
 
-// It lies over the place that rests after a tap. So the second half of a double tap also
-// misses what is not a Touchable, such as a text field, which would raise the keyboard.
+// A clear element over the last tap. It keeps the second half of a double tap from things that are not
+// Touchables, such as a text field, which would raise the keyboard.
 const shield = Object.assign(document.createElement('div'), {
   className: 'tap-shield',
   onmousedown: event => event.preventDefault(),
@@ -29,7 +29,7 @@ function lift() {
 const isInReach = ({control, x, y}) =>
   control.contains(document.elementFromPoint(x, y));
 
-// A control that repeats stays free, for as long as it is what the finger would find there.
+// A control that `repeats` is not covered until something else takes its place under the finger.
 function watch(tap) {
   if (tap.repeats && isInReach(tap)) {
     frame = requestAnimationFrame(() => watch(tap));

@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   sums: {minWidth: 88},
 });
 
-// The same bill comes from memory, from the disk and from the server.
+// Compared by value, as equal copies of a bill come from memory, the disk and the server.
 export default memo(BillRow, isEqual);

@@ -17,7 +17,7 @@ import PaymentHistory from './PaymentHistory';
 import Section from './Section';
 import Stamped from './Stamped';
 
-/** What lost a race with another device. It can be dealt with here on any later day. */
+/** Money that another device's change kept off this bill. It can be resolved here on any later day. */
 export default function MoneyBesideBill({order}) {
   const isHeld = Boolean(useRecord('order', order.id));
   const actionsFor = id => ({

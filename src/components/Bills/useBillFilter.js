@@ -24,7 +24,7 @@ function useView(selectedId) {
   return [view, setView];
 }
 
-/** What the staff chose to see, and the `filter` that comes of it within what they may see. */
+/** The staff's choices, and the `filter` that results once their role's limits are applied. */
 export function useBillFilter(selectedId) {
   const run = useFlow();
   const format = useFormat();
@@ -43,7 +43,7 @@ export function useBillFilter(selectedId) {
   const text = chosen.query.trim();
 
   const filter = useMemo(() => {
-    // Someone holding a receipt should not have to know its date as well.
+    // A search covers every date, so that a receipt's number is enough to find its bill.
     const scope = text
       ? {text, amountCents: format.parseAmount(text).value}
       : {from: days.from, to: days.to};

@@ -29,7 +29,7 @@ function loadAfter(pauseMs, load, keep) {
   };
 }
 
-/** The server has every bill that is on the disk, so days of them are read only if it is slow or away. */
+/** The server has every bill that the disk has, so the disk is read only if it is slow or offline. */
 function useBillsOnDisk(filter, serverState) {
   const run = useFlow();
   const [onDisk, setOnDisk] = useState([]);

@@ -35,7 +35,7 @@ function RecordList({section, query, isArranging, onEdit}) {
     );
   }
 
-  // Search hides a record's neighbours, so there it can only go to the top.
+  // In search results a record's neighbours are hidden, so the only move offered is to the top.
   const renderRow = ({item, index}) => (
     <RecordRow
       {...section.describe(item, catalogue)}

@@ -72,7 +72,7 @@ export default function MethodButtons({tender, layout}) {
 }
 
 const scrollers = StyleSheet.create({
-  // Half of a third row shows that there are more.
+  // Part of a third row stays visible, as a hint that the list scrolls.
   grid: {flexGrow: 0, flexShrink: 0, maxHeight: BUTTON_HEIGHT * 2.75},
   row: {flexGrow: 0, flexShrink: 0},
   column: {flexGrow: 0, flexShrink: 0, width: '28%'},

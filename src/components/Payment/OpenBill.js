@@ -29,7 +29,7 @@ import {useTender} from './useTender';
 export default function OpenBill({order}) {
   const {isPhone, width} = useLayout();
   const [isBillShown, setBillShown] = useState(false);
-  // Opened from here, as the buttons move when a tablet is turned, and would take their sheets away.
+  // The sheets belong here, not to their buttons, which are remounted when a tablet is turned.
   const [sheet, setSheet] = useState(null);
   const tender = useTender(order);
   const isDue = balanceCents(order) > 0;

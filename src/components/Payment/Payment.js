@@ -10,7 +10,7 @@ export default function Payment({route}) {
   const order = useRecord('order', orderId);
   const run = useFlow();
 
-  // However the screen is left: Back, the rail, or the till locking.
+  // Runs however the screen is left: by Back, by the rail, or when the till locks.
   useEffect(() => () => run(stopSettling, orderId), [run, orderId]);
 
   return order && isOpen(order) ? (

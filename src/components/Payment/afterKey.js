@@ -9,7 +9,7 @@ export function afterKey(text, key, {decimals, decimalMark}) {
   if (key === decimalMark) {
     return fraction === undefined ? `${text || '0'}${key}` : text;
   }
-  // From a keyboard. It may mark decimals or thousands, which the whole amount will show.
+  // A point or comma from a keyboard. Only the whole amount shows if it marks decimals or thousands.
   if (key === '.' || key === ',') {
     return `${text || '0'}${key}`;
   }

@@ -10,7 +10,7 @@ export function useKeptEntry(orderId, resume) {
   const [entry, setEntry] = useState(() =>
     resume(selectKeptEntries(store.getState())[orderId]),
   );
-  // It goes to the store only on leaving, so a key of the keypad runs no selector.
+  // Saved to the store only on leaving, so that a key press runs no selectors.
   const keep = useLatestCallback(() => store.run(keepEntry, orderId, entry));
   useEffect(() => keep, [keep]);
   return [entry, setEntry];

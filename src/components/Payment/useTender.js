@@ -20,7 +20,7 @@ const BLANK = {
   error: null,
 };
 
-// An amount and a tip were meant for one payment, so they do not outlast it.
+// Clear the typed amount and tip once the bill's payments change.
 const resumed = (kept, order) =>
   kept?.paymentCount === order.payments.length ? kept : {...kept, ...BLANK};
 
@@ -73,7 +73,7 @@ export function useTender(order) {
       orderId: order.id,
       methodId: method.id,
       ...tenderBy(method),
-      // What was on screen is what was taken, even if the bill grows during a question.
+      // Record the amount that was on screen, even if the bill grows while a prompt is open.
       tenderedCents: takenBy(method),
       isUntyped: entered.value === undefined,
     };

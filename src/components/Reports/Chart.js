@@ -14,7 +14,7 @@ const WIDEST_BAR = 110;
 const LABEL_CHARACTERS = {phone: 40, tablet: 60};
 const LONGEST_LABEL = 9;
 
-/** Bars that are too narrow for a label each share that of the first among them. */
+/** If bars are too narrow for a label each, a run of them takes the label of its first. */
 function barsPerLabel(labels, room) {
   const length = Math.min(maxBy(labels, 'length').length, LONGEST_LABEL) + 1;
   return Math.ceil((labels.length * length) / room);

@@ -7,10 +7,10 @@ import {loadReport} from 'store/reports/sagas';
 import {selectOnline, selectWaitingCount} from 'store/sync/selectors';
 import {useNow} from 'widgets/time/useNow';
 
-// In a rush bills close faster than a report is worth loading.
+// The least time between reloads, as in a rush a bill closes every few seconds.
 const REST_MS = 1000;
 
-/** Loads one at a time: however often it is asked meanwhile, once more afterwards. */
+/** Runs one load at a time. Any number of requests during a load cause one more after it. */
 function createLoader(load, onLoaded) {
   let [isBusy, isAsked, isStopped] = [false, false, false];
   let resting;

@@ -30,7 +30,7 @@ function GroupList({current, changedKeys, onShow}) {
     {
       title: settingsText.changedCount(changedKeys.length),
       group: settingsText.changed,
-      // The keys as they are now, so that a row stays in its place after a reset.
+      // Lists the keys that are changed now, so that a row does not vanish when it is reset.
       keys: changedKeys,
     },
     ...GROUPS.map(({name}) => ({title: name, group: name})),

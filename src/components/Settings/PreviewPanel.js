@@ -7,7 +7,7 @@ import SamplePreview from 'widgets/printing/SamplePreview';
 const SteadyPreview = memo(SamplePreview);
 
 function PreviewPanel({kind = 'receipt'}) {
-  // The settings are drawn first, and the paper when there is time.
+  // Deferred, so that the settings are painted before the preview.
   const drawnKind = useDeferredValue(kind, null);
   return (
     <>

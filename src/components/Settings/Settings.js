@@ -38,7 +38,7 @@ export default function Settings({route}) {
   const [lastChanged, setLastChanged] = useState();
 
   const preview = previewOf(entries, lastChanged);
-  // The panel stays while searching, so that the page is still under the typing.
+  // The panel stays during a search, so that the layout does not jump with each key.
   const hasPanel = width >= PREVIEW_BESIDE_FROM && Boolean(preview || query);
   const isNarrow = isPhone || (hasPanel && width < PREVIEW_BESIDE_FROM * scale);
   const isBrowsing = !view.group && !query;

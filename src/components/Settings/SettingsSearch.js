@@ -17,7 +17,7 @@ export default function SettingsSearch({clearOn, onSearch, children}) {
     return () => clearTimeout(timer);
   }, []);
 
-  // A single key is answered at once, and a quick run of them when it ends.
+  // Search at once on the first key, and after a quick run of keys only when it ends.
   const search = useMemo(
     () => debounce(onSearch, TYPING_PAUSE_MS, {leading: true}),
     [onSearch],

@@ -15,7 +15,7 @@ const withEntry = (list, entry, replaced) =>
 function useFailure(key, stored) {
   const run = useFlow();
   const [failure, setFailure] = useState();
-  // A blur and the tap that takes the row away can come with no render between them.
+  // A ref, as a blur and the tap that unmounts the row can arrive with no render between them.
   const row = useRef({}).current;
 
   function fail(result) {
@@ -38,7 +38,7 @@ function useFailure(key, stored) {
     return () => tellOnLeaving();
   }, [row]);
 
-  // The sync answers what the server did not. Any new value also replaces refused text.
+  // Clear the failure when the value changes: a save whose answer was lost may arrive by sync.
   const dropIfOutdated = useEffectEvent(() => fail(undefined));
   const isSettled =
     Boolean(failure?.inDoubt) && isEqual(failure.inDoubt.value, stored);

@@ -9,7 +9,7 @@ const BEST_MATCHES = 3;
 
 const gathered = entries => Object.values(groupBy(entries, 'group')).flat();
 
-/** Results stand with their group, but weak ones never push the best off the screen. */
+/** Groups the best matches apart from the rest, so that weak ones never push them off the screen. */
 function searchResults(query) {
   const {found, unanswered} = answerQuery(query);
   const tiers = [found.slice(0, BEST_MATCHES), found.slice(BEST_MATCHES)];

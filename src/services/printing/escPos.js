@@ -3,7 +3,7 @@ import UPNG from 'upng-js';
 import ReceiptPrinterEncoder from '@point-of-sale/receipt-printer-encoder';
 import {toByteArray} from 'base64-js';
 
-// Above the middle, so that the soft edges of small letters print too.
+// Above mid-grey, so that the soft edges of small letters print too.
 const INK_THRESHOLD = 176;
 const FEED_LINES = [0x1b, 0x64];
 // The encoder's own pulse() gives no bytes in a job that prints nothing.

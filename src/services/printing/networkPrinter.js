@@ -27,7 +27,7 @@ function send(sockets, address, bytes, timeoutMs) {
       'timed out',
     );
     const socket = sockets.createConnection({host, port: Number(port)}, () => {
-      // On a phone this news can come after the time-out, and a write would then throw.
+      // On a phone the connection can succeed after the time-out, and a write would then throw.
       if (socket.destroyed) {
         return;
       }

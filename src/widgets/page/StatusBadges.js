@@ -29,7 +29,7 @@ const Badges = memo(({syncBadge}) => (
   </Row>
 ));
 
-// Every tap on an order turns it to "Syncing", which can wait until that tap is painted.
+// Deferred: every tap on an order changes the badge, and the tap's own result should paint first.
 export default function StatusBadges() {
   return <Badges syncBadge={useDeferredValue(useSelector(selectSyncBadge))} />;
 }

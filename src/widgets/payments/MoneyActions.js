@@ -5,7 +5,7 @@ import {resolveEntry, withdrawDiscrepancy} from 'store/attention/sagas';
 import {useFlow} from 'store/hooks';
 import BillChooser from './BillChooser';
 
-// Both take an `entry`, or as much of one as a bill can tell: `{id, orderId, bill}`.
+// Both take an attention `entry`, or just the fields of one that a bill has: `{id, orderId, bill}`.
 
 export function KeptPaymentActions({entry, disabled}) {
   const run = useFlow();

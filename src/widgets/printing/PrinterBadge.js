@@ -8,7 +8,7 @@ import {selectPrinterState} from 'store/printing/selectors';
 import {sizes} from 'theme';
 import PrintQueueSheet from './PrintQueueSheet';
 
-// Nothing asks an idle printer how it is, so the badge makes no claim.
+// An idle printer is never polled, so the badge does not say that it is ready.
 const TONES = {ready: 'muted', printing: 'blue', failed: 'red'};
 
 export default function PrinterBadge() {

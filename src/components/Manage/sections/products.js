@@ -59,7 +59,7 @@ function Fields({form, isNew}) {
   );
 }
 
-/** "No tax" is said only where the outlet has one to charge. */
+/** A row says "No tax" only if the outlet has a tax. */
 function taxesCharged({taxIds}, list, format) {
   const charged = linkedRecords('tax', taxIds, list)
     .filter(tax => tax.active)

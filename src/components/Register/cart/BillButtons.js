@@ -21,7 +21,7 @@ import {useOpenSheet} from '../sheets/useOpenSheet';
 const selectHasBill = state =>
   Boolean(selectBillToPay(state)) && selectItemCount(state) > 0;
 
-// One that was given can be taken off, also once no more are allowed.
+// An existing discount can be removed, even after discounts are switched off.
 const selectHasDiscount = state => Boolean(selectBillToPay(state)?.discount);
 
 export default function BillButtons() {

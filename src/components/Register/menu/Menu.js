@@ -40,7 +40,7 @@ export default function Menu({query, onQuery}) {
   const tabs = useSelector(selectMenuTabs);
   const isEmpty = useSelector(state => selectMenu(state).length === 0);
   const startId = useSetting('menu.startCategory');
-  // A reset also starts the chips anew, as they may be scrolled away from the first.
+  // A reset also remounts the chips, which scrolls them back to the first.
   const [choice, setChoice] = useState({resets: 0});
   const categoryId =
     [choice.id, startId].find(id => tabs.some(tab => tab.value === id)) ?? ALL;

@@ -35,7 +35,7 @@ function ProductTile({product, size, isRow}) {
     badge?.title,
     orderedCount && registerText.ordered(orderedCount),
   ];
-  // Most tiles are only these two, which keeps a screenful of them quick to draw.
+  // Most tiles have only these two children, which keeps a screenful quick to render.
   const name = (
     <TileName
       name={tile.name}

@@ -2,7 +2,7 @@ import Box from 'common/primitives/Box';
 import Text from 'common/primitives/Text';
 import {useTextScale} from 'common/primitives/textSize';
 
-// What else stands on a line of the name: padding and a count, and in a list the price and stock.
+// The width that the name cannot use: padding and the count, and in a list the price and stock.
 const BESIDE = {tile: 57, row: 200};
 const LETTER_WIDTH = {label: 8, caption: 7};
 const FIRST_WIDE_LETTER = '\u1100';
@@ -25,7 +25,7 @@ export default function TileName({name, width, isRow, tone, style}) {
   const space = (width - BESIDE[isRow ? 'row' : 'tile']) / useTextScale();
   const letters = [...name];
   const look = {weight: 'medium', tone};
-  // Breaks between words waste up to a line.
+  // Allow one line for the room that is lost when text wraps between words.
   if (lengthOf(letters) * LETTER_WIDTH.label <= space * (lines - 1)) {
     return (
       <Text {...look} variant="label" numberOfLines={lines} style={style}>

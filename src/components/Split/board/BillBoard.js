@@ -31,7 +31,8 @@ const plainItem = ({line, label, cents}) =>
  */
 export default function BillBoard({cards, renderItem, adder}) {
   const Layout = useLayout().isPhone ? BillStack : BillColumns;
-  // What can be moved is a piece of an item. Elsewhere, items stand whole above the share of them.
+  // Where items can be moved, a row is one piece. Elsewhere it is the whole item, above this bill's
+  // share.
   const itemsOf = renderItem ? piecesOf : rowsOf;
   return (
     <Layout

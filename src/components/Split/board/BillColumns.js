@@ -11,7 +11,7 @@ import {useWindowSize} from '../drag/useWindowSize';
 import BillFigures from './BillFigures';
 import BillHeading from './BillHeading';
 
-// The edge of the next column shows that there are more.
+// Part of the next column stays visible, as a hint that the list scrolls.
 const PEEK = 0.25;
 
 function columnWidth(room, count, narrowest) {

@@ -16,7 +16,7 @@ const slice = (card, style, content) => (
   </DropTarget>
 );
 
-// Equal parts all read the same until one is changed, so each is one row and all of them are in sight.
+// Equal parts list the same items until one is changed, so each is collapsed to one row.
 const listsItems = bill =>
   bill?.splitMode === 'by item' ||
   (bill?.allotment &&

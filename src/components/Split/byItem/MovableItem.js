@@ -12,7 +12,7 @@ import {colors, radii, sizes, spacing} from 'theme';
 import ItemFace from '../board/ItemFace';
 import Draggable from '../drag/Draggable';
 
-/** On a phone the bills lie the way the list scrolls, so only the grip drags. */
+/** On a phone a drag goes the same way as a scroll, so only the grip starts one. */
 function MovableItem({line, cents, from, units, isHeld, actions}) {
   const {isPhone} = useLayout();
   const format = useFormat();

@@ -21,7 +21,7 @@ function createActions(order, setState) {
         : state;
     });
   return {
-    // A browser ends a drag with a click, which must not put the item down.
+    // A browser sends a click after a drag, which must not deselect the item.
     toggle: item => hold(held => (held?.isLifted ? held : toggled(held, item))),
     lift: item =>
       hold(held => ({...(holds(held, item) ? held : item), isLifted: true})),

@@ -16,7 +16,7 @@ export const DragContext = createContext();
 /** The name of the item in hand, if there is one. */
 export const CarriedContext = createContext();
 
-// The smallest target wins: bills that are scrolled away lie under the buttons.
+// The smallest target wins, as bills that are scrolled out of view still overlap the buttons.
 async function positionAt(targets, point) {
   const frames = await Promise.all(
     [...targets].map(async ([view, position]) => ({

@@ -20,7 +20,7 @@ export default function Draggable({name, sideways, onLift, onDrop, ...view}) {
     carry(undefined);
     onDrop(point ? await positionAt(point) : undefined);
   };
-  // Turning a tablet draws the rows anew, and the old one's gesture ends unheard.
+  // Turning a tablet remounts the rows, and the old row's gesture never reports its end.
   const putBack = useEffectEvent(() => isCarried.current && drop(null));
   useEffect(() => () => putBack(), []);
   const pan = usePanGesture({
