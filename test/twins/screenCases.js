@@ -2,6 +2,9 @@
  * What both halves of each twin on the screens must do. twins.native.test.js plays these on the
  * phone's code, and e2e/twins.spec.js in a browser. Each gives `play` a `user` at the Floor.
  */
+import {GROUPS} from '../../src/domain/settings/registry.js';
+import {settingsText} from '../../src/localization/settings.js';
+
 const seatTwo = async user => {
   await user.press(/^T1, /);
   await user.press('2 guests');
@@ -16,6 +19,16 @@ export const SCREEN_CASES = [
     async play(user) {
       await user.seesRole('heading', 'Floor');
       await user.seesLabel('Screens');
+    },
+  },
+  {
+    twins: ['Scroller'],
+    title: 'a scroller has its name, and its last control can be pressed',
+    async play(user) {
+      await user.press('Settings');
+      await user.seesLabel(settingsText.groups);
+      await user.press(GROUPS.at(-1).name);
+      await user.seesRole('heading', GROUPS.at(-1).name);
     },
   },
   {
