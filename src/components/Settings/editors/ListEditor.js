@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import without from 'lodash/without.js';
 import Button from 'common/controls/Button';
@@ -77,7 +77,10 @@ function NewEntry({setting, edit, disabled}) {
   const [text, setText] = useState('');
   const isBlank = text.trim() === '';
 
+  const isUntried = useRef(false);
+
   async function add() {
+    isUntried.current = false;
     if (!isBlank && (await edit.saveTyped(text))) {
       setText(latest => (latest === text ? '' : latest));
     }
@@ -85,8 +88,13 @@ function NewEntry({setting, edit, disabled}) {
 
   function type(typed) {
     setText(typed);
+    isUntried.current = true;
     edit.clearError();
   }
+
+  // Like every other field here, it saves what was typed when it leaves the screen.
+  const addOnLeaving = useEffectEvent(() => isUntried.current && add());
+  useEffect(() => () => void addOnLeaving(), []);
 
   return (
     <Row>
