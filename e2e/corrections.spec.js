@@ -3,7 +3,14 @@ import {billDetail, billRows, editPayments, openBill} from './support/bills.js';
 import {expect, test} from './support/fixtures.js';
 import {seatGuests} from './support/floor.js';
 import {billsOnServer, settle, tender} from './support/payment.js';
-import {addItems, openOrderActions, startPayment} from './support/register.js';
+import {
+  addItems,
+  cartLine,
+  openOrderActions,
+  sendButton,
+  sendToKitchen,
+  startPayment,
+} from './support/register.js';
 import {button, sheet} from './support/shell.js';
 import {editPart, expectBills, payPart, splitEqually} from './support/split.js';
 
@@ -94,4 +101,21 @@ test('one guest of a split refuses the service charge, and another’s bill is v
   await button(page, 'Void bill').click();
   await button(page, 'Walked out').click();
   await expect(billDetail(page)).toContainText('The whole bill: 15.90 · Paid');
+});
+
+test('a dish that was shared before it was sent goes to the kitchen from one of the bills @split', async ({
+  createOutlet,
+  openTill,
+}) => {
+  const settings = {'kitchen.beforePay': 'not needed'};
+  const page = await openTill(await createOutlet({settings}));
+  await orderSteak(page);
+  await button(page, 'Split').click();
+  await splitEqually(page, 2);
+  await button(page, 'Save split').click();
+  await editPart(page, 2);
+  await expect(sendButton(page)).toContainText('(1)');
+  await sendToKitchen(page);
+  await expect(cartLine(page, 'Steak')).toContainText('Sent');
+  await expect(sendButton(page)).toBeDisabled();
 });

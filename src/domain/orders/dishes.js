@@ -1,7 +1,9 @@
+import groupBy from 'lodash/groupBy.js';
 import {quantityOf, sumOfQuantities} from '../splits/quantity.js';
 import {sharedQtyOf} from '../splits/shares.js';
 import {billedLines} from '../totals.js';
-import {rootOf} from './family.js';
+import {payableBillsOf, rootOf} from './family.js';
+import {isSent, isSharedDish, isUnsent} from './lines.js';
 
 const dishesIn = lines => {
   const {num, den} = sumOfQuantities(lines.map(quantityOf));
@@ -29,3 +31,23 @@ export function wholeDishes(tx, bill, lines) {
 /** The lines that no other bill of a split has a share in. */
 export const ownLines = bill =>
   billedLines(bill).filter(line => !sharedQtyOf(bill, line));
+
+export const isUnsentShare = line => isUnsent(line) && isSharedDish(line);
+
+/** The unsent dishes that the bills of a split share, each as one whole line. */
+export function unsentSharedDishes(root, getOrder) {
+  const shares = payableBillsOf(root, getOrder).flatMap(({lines}) =>
+    lines.filter(isUnsentShare),
+  );
+  return Object.values(groupBy(shares, 'originId')).map(same => ({
+    ...same[0],
+    qty: dishesIn(same),
+    share: null,
+  }));
+}
+
+/** A split bill as Send and Fire see it: its parts send their own dishes, and it the shared ones. */
+export const asSender = (root, getOrder) => ({
+  ...root,
+  lines: [...root.lines.filter(isSent), ...unsentSharedDishes(root, getOrder)],
+});

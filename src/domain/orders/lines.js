@@ -20,7 +20,7 @@ export const isUnsent = line => !line.sentToKitchen && !line.voided;
 export const isSharedDish = line =>
   Boolean(line.share && (line.sharedQty ?? line.unsplitQty));
 
-/** Half a dish cannot be cooked, so a shared one is sent only from the whole bill. */
+/** Half a dish cannot be cooked, so a shared one is sent from the bill that was split. */
 export const awaitsKitchen = line => isUnsent(line) && !isSharedDish(line);
 
 export const isSent = line => line.sentToKitchen && !line.voided;

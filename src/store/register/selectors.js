@@ -6,6 +6,7 @@ import uniq from 'lodash/uniq';
 import {offeredCourses} from 'domain/menu/courseList';
 import {cartRows} from 'domain/orders/cart';
 import {courseOf, isNew, nextToFire, planSend} from 'domain/orders/courses';
+import {asSender} from 'domain/orders/dishes';
 import {descendantsOf, rootOf} from 'domain/orders/family';
 import {lastRound, orderedCounts, unitCount} from 'domain/orders/lines';
 import {orderTitle} from 'domain/orders/names';
@@ -139,9 +140,16 @@ export const selectOffersSameAgain = state =>
   !selectLines(state).some(isNew) &&
   lastRound(selectCurrentOrder(state), selectSettings(state)).length > 0;
 
-/** The bills that Send and Fire act on: the order, or the unpaid bills of its split. */
-export const selectBillsToServe = (state, orderId) =>
-  selectOrderAndParts(state, orderId).filter(isAmendable);
+/** The bills that Send and Fire act on: the order, or the unpaid bills of its split and what they share. */
+export function selectBillsToServe(state, orderId) {
+  const bills = selectOrderAndParts(state, orderId);
+  const getOrder = id => selectOrder(state, id);
+  const root = bills[0] && rootOf(bills[0], getOrder);
+  return [
+    ...bills.filter(isAmendable),
+    ...(root?.status === 'split' ? [asSender(root, getOrder)] : []),
+  ];
+}
 
 export const selectSendCount = state =>
   sumBy(selectBillsToServe(state), bill =>

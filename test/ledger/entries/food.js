@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
+import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import {
   HAIR,
@@ -118,8 +120,27 @@ const changingLine = change => ({
   },
 });
 
+/** The shares of a dish go together, as whole dishes. */
+function sendShared(ledger, bill) {
+  const going = ledger.partsOf(bill).flatMap(part => {
+    const shown = ledger.shown(part.id);
+    return liveLines(part).filter(
+      line => !line.isSent && lineOn(shown, line.id).isSent,
+    );
+  });
+  assert(going.length > 0, 'Nothing was sent');
+  for (const same of Object.values(groupBy(going, 'originId'))) {
+    same.forEach(line => (line.isSent = true));
+    ledger.cook(same[0], Math.ceil(sumBy(same, 'qty') - HAIR));
+  }
+  return going;
+}
+
 /** Which courses go is the till's choice, so long as it tells the kitchen of just those. */
 function sendChosen(ledger, bill) {
+  if (bill.state === 'split') {
+    return sendShared(ledger, bill);
+  }
   const shown = ledger.shown(bill.id);
   const going = liveLines(bill).filter(
     line => !line.isSent && lineOn(shown, line.id).isSent,
@@ -173,9 +194,10 @@ export const foodEntries = {
       const bill = ledger.bill(orderId);
       sendChosen(ledger, bill);
       assert(
-        liveLines(bill).every(
-          line => line.isSent || line.course || line.isShared,
-        ),
+        bill.state === 'split' ||
+          liveLines(bill).every(
+            line => line.isSent || line.course || line.isShared,
+          ),
         'A dish with no course was held back',
       );
     },

@@ -15,6 +15,8 @@ import {
 const isUnsettled = order => isOpen(order) && !order.closed;
 const isWhole = order => isUnsettled(order) && !order.parentOrderId;
 const has = test => order => isUnsettled(order) && order.lines.some(test);
+const mayShareNew = ({status, lines}) =>
+  status === 'split' && lines.some(isNew);
 
 /** A tap on one line of a bill, which `test` says is fit for it. */
 const onLine = (weight, test, ask) => ({
@@ -130,7 +132,10 @@ export const orderingTaps = {
     reason: REASON,
     restock: anyRestock(random),
   })),
-  'kitchen.send': {weight: 9, suits: has(isNew)},
+  'kitchen.send': {
+    weight: 9,
+    suits: order => has(isNew)(order) || mayShareNew(order),
+  },
   'kitchen.fire': {weight: 25, suits: has(isHeld)},
   'product.setAvailable': {
     weight: 1,

@@ -1,5 +1,4 @@
 import {namedOptions} from 'domain/menu/naming';
-import {isHeld} from 'domain/orders/courses';
 import {lineDiscountText} from 'domain/orders/lineText';
 import {orderText} from 'localization/ordering';
 import {registerText} from 'localization/register';
@@ -30,7 +29,7 @@ export function lineBadge(line, usesKitchen) {
   if (line.sentToKitchen) {
     return {title: lineStates.sent, tone: 'green'};
   }
-  const unsent = isHeld(line)
+  const unsent = line.isHeld
     ? {title: lineStates.held, tone: 'blue'}
     : {title: lineStates.new, tone: 'amber'};
   return usesKitchen ? unsent : null;

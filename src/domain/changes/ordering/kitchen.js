@@ -10,6 +10,7 @@ import {
   nextToFire,
   planSend,
 } from '../../orders/courses.js';
+import {asSender} from '../../orders/dishes.js';
 import {
   awaitsKitchen,
   courseIdOf,
@@ -19,6 +20,7 @@ import {listOfLines} from '../../orders/lineSchema.js';
 import {isAmendable, isEditable} from '../../orders/status.js';
 import {billToAmend} from './guards.js';
 import {outletCourses} from './lineParts.js';
+import {markShares} from './sharedDishes.js';
 import {decideTicket, markSent, Ticket} from './ticket.js';
 
 /** What sending keeps in a payload. A change that can settle a bill declares these too. */
@@ -28,8 +30,13 @@ export const SEND_FIELDS = {
 };
 
 // The ticket is already printed, so a late send marks what it can and is never refused.
-const orderToSend = (tx, orderId) =>
-  tx.isFresh ? billToAmend(tx, orderId) : tx.heirOf(orderId);
+function orderToSend(tx, orderId) {
+  const order = tx.heirOf(orderId);
+  if (order.status === 'split') {
+    return asSender(order, id => tx.get('order', id));
+  }
+  return tx.isFresh ? billToAmend(tx, orderId) : order;
+}
 
 /** An empty name means that it was asked for and not given. */
 function withGuestName(tx, order) {
@@ -74,6 +81,7 @@ export const sendToKitchen = {
     send(tx, order, () => toSend, 'kitchen.sent');
 
     const sent = tx.order(order.id);
+    markShares(tx, sent, ({id}) => holds.includes(id), {isHeld: true});
     const waiting = sent.lines.filter(
       line => isNew(line) && line.course && holds.includes(line.id),
     );

@@ -6,8 +6,10 @@ import {
   withLinesChanged,
 } from '../../orders/lines.js';
 import {listOfLines, Text} from '../../orders/lineSchema.js';
+import {linesBeyond} from '../../orders/origins.js';
 import {CHOICES} from './lineParts.js';
 import {redirectLateTicket} from './redirect.js';
+import {markShares} from './sharedDishes.js';
 import {findUnits, Units, unitsOfLine} from './units.js';
 
 /** What a device told the kitchen to make. */
@@ -34,25 +36,41 @@ export const decideTicket = (tx, chooseLines) =>
 export function markSent(tx, named, ticket, type = 'kitchen.sent') {
   const roundId = tx.derivedId('round');
   const mark = {sentToKitchen: true, isHeld: false, roundId};
-  const found = findUnits(tx, named, ticket, isUnsent);
-  if (!tx.isFresh) {
-    checkLateTicket(
-      tx,
-      named,
-      ticket,
-      found.flatMap(({lines}) => lines),
+  const isOnTicket = dish =>
+    ticket.some(
+      ({originId, qty}) => originId === dish.originId && qty >= dish.qty,
     );
+  const shared = markShares(tx, named, isOnTicket, mark);
+  const found = findUnits(
+    tx,
+    named,
+    shared.length > 0 ? linesBeyond(ticket, shared) : ticket,
+    isUnsent,
+  );
+  if (!tx.isFresh) {
+    checkLateTicket(tx, named, ticket, [
+      ...shared,
+      ...found.flatMap(({lines}) => lines),
+    ]);
+  }
+  const tell = (order, lines) => {
+    tx.emit({type, order, lines});
+    if (!tx.isFresh) {
+      redirectLateTicket(tx, ticket, order, lines);
+    }
+  };
+  if (shared.length > 0) {
+    tell(tx.order(named.id), shared);
   }
   for (const {order, lines} of found) {
     const saved = tx.save({
       ...withLinesChanged(order, lines, mark),
       lastRoundId: roundId,
     });
-    const sent = lines.map(line => ({...line, ...mark}));
-    tx.emit({type, order: saved, lines: sent});
-    if (!tx.isFresh) {
-      redirectLateTicket(tx, ticket, saved, sent);
-    }
+    tell(
+      saved,
+      lines.map(line => ({...line, ...mark})),
+    );
   }
 }
 
