@@ -93,8 +93,12 @@ function NewEntry({setting, edit, disabled}) {
   }
 
   // Like every other field here, it saves what was typed when it leaves the screen.
-  const addOnLeaving = useEffectEvent(() => isUntried.current && add());
-  useEffect(() => () => void addOnLeaving(), []);
+  const addOnLeaving = useEffectEvent(() => {
+    if (isUntried.current) {
+      add();
+    }
+  });
+  useEffect(() => () => addOnLeaving(), []);
 
   return (
     <Row>
