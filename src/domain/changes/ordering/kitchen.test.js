@@ -109,7 +109,8 @@ describe('with courses', () => {
     const till = dinner();
     change(till, 'bill.beginSettling');
     expect(ticketsOf(till)).toHaveLength(1);
-    pay(till, 'bill', 'card', 100);
+    const payment = {paymentId: 'p', methodId: 'card', tenderedCents: 100};
+    change(till, 'payment.take', payment, {confirmed: ['firesHeld']});
     pay(till, 'bill');
     expect(ticketsOf(till).slice(1)).toEqual(['sent: 1 Steak, 1 Tea']);
   });
