@@ -2,7 +2,8 @@ import {sql} from 'kysely';
 import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import {BILL_STATUSES, keysOfSearch} from '../../src/domain/history/index.js';
-import {orderRows, readConsistently} from '../records/queries.js';
+import {firstPortion, readHeads, rowsOfHeads} from '../records/portions.js';
+import {readConsistently} from '../records/queries.js';
 import {filterKey, searchKey} from './billKeys.js';
 
 /** The keys to read: those of the part of the filter that the fewest bills should match. */
@@ -45,7 +46,7 @@ function placesUnder(db, outletId, key, {before, limit, ...filter}) {
     .execute();
 }
 
-/** A page of the history, newest first. `next` is the `before` of the page after it. */
+/** A page of the history, newest first, and short if its bills are long. `next` is the `before` of the page after it. */
 export const findBills = (database, outletId, query) =>
   readConsistently(database, async db => {
     const found = [];
@@ -53,12 +54,12 @@ export const findBills = (database, outletId, query) =>
       found.push(...(await placesUnder(db, outletId, key, query)));
     }
     const places = orderBy(uniqBy(found, 'id'), ['day', 'at', 'id']).reverse();
-    const page = places.slice(0, query.limit);
-    const ids = page.map(({id}) => id);
-    const rows = await orderRows(db, outletId, ids);
+    const keys = places.slice(0, query.limit).map(({id}) => ['order', id]);
+    const heads = firstPortion(await readHeads(db, outletId, keys));
+    const page = places.slice(0, heads.length);
     const last = page.at(-1);
     return {
-      rows: orderBy(rows, ({id}) => ids.indexOf(id)),
+      rows: await rowsOfHeads(db, outletId, heads),
       next:
         places.length > page.length
           ? `${last.day},${last.at},${last.id}`

@@ -7,7 +7,7 @@ import {
   recordsInNewCurrency,
 } from '../../src/domain/catalogue/currencyChange.js';
 import {hasBills} from '../bills/billKeys.js';
-import {liveData} from '../records/queries.js';
+import {liveData, selectLive} from '../records/queries.js';
 import {checkSettings} from './checkSettings.js';
 import {refusedRecord} from './refusedRecord.js';
 
@@ -15,7 +15,16 @@ function loadPart({db, outletId}, name) {
   if (name === 'hasBills') {
     return hasBills(db, outletId);
   }
-  return liveData(db, outletId, name === 'openOrders' ? 'order' : name);
+  // Only where they are matters, and the orders themselves can be long.
+  if (name === 'openOrders') {
+    return selectLive(db, outletId)
+      .where('kind', '=', 'order')
+      .clearSelect()
+      .select('table_id as tableId')
+      .distinct()
+      .execute();
+  }
+  return liveData(db, outletId, name);
 }
 
 async function loadWorld(ledger, parts) {

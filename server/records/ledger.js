@@ -1,9 +1,9 @@
 import memoize from 'lodash/memoize.js';
 import partition from 'lodash/partition.js';
 import {isId} from '../../src/domain/limits.js';
-import {sizeOf} from '../../src/domain/orders/size.js';
+import {sizeOf} from '../../src/domain/billSize.js';
 import {isOpen} from '../../src/domain/orders/status.js';
-import {requireKind} from '../../src/domain/records/kinds.js';
+import {kindOf, requireKind} from '../../src/domain/records/kinds.js';
 import {readTogether} from '../database/together.js';
 import {PORTION_BYTES} from './portions.js';
 import {
@@ -16,6 +16,7 @@ import {
 // Parsing or storing a record takes this much longer than one change takes to go through it.
 const STORAGE_EFFORT = 6;
 const SMALL_RECORD_BYTES = 500;
+const EMPTY_ORDER_BYTES = 2000;
 
 const addIfNew = (set, item) => !set.has(item) && Boolean(set.add(item));
 
@@ -43,6 +44,7 @@ export class Ledger {
   #loadedTables = new Set();
   #seenAtTable = new Map();
   #readInStep = new Set();
+  #guess = {};
   otherWrites = [];
   // The work done so far, in bytes gone through. Unlike time, it is the same in every run.
   effort = 0;
@@ -97,15 +99,25 @@ export class Ledger {
     return others;
   }
 
-  /** Runs a pure function of this ledger, again and again until all that it reads is loaded. */
-  async evaluate(pure) {
+  /**
+   * Runs a pure function of this ledger, again and again until all that it reads is loaded.
+   * Ids that begin with `newIdPrefix` are taken to be free, and checked together afterwards.
+   */
+  async evaluate(pure, newIdPrefix) {
     for (;;) {
+      const takenAsFree = [];
       try {
+        this.#guess = {newIdPrefix, takenAsFree};
         const result = pure();
+        this.#guess = {};
         this.#readInStep.forEach(({bytes}) => (this.effort += bytes));
         this.#readInStep.clear();
-        return result;
+        await this.load(takenAsFree);
+        if (!takenAsFree.some(key => this.entry(...key))) {
+          return result;
+        }
       } catch (error) {
+        this.#guess = {};
         if (!error.isNotLoaded) {
           throw error;
         }
@@ -117,7 +129,11 @@ export class Ledger {
   get = (kind, id) => {
     const entry = this.entry(kind, id);
     if (!entry && this.#needsLoading(kind, id)) {
-      throw new NotLoaded(() => this.load([[kind, id]]));
+      const {newIdPrefix, takenAsFree} = this.#guess;
+      if (!newIdPrefix || !id.startsWith(newIdPrefix)) {
+        throw new NotLoaded(() => this.#loadWithNeeded([[kind, id]]));
+      }
+      takenAsFree.push([kind, id]);
     }
     if (entry) {
       this.#readInStep.add(entry);
@@ -150,7 +166,9 @@ export class Ledger {
     requireKind(kind);
     this.seq += 1;
     const entry = this.entry(kind, id) ?? {kind, id};
-    const bytes = SMALL_RECORD_BYTES + (kind === 'order' ? sizeOf(data) : 0);
+    const guess =
+      kind === 'order' ? EMPTY_ORDER_BYTES + sizeOf(data) : SMALL_RECORD_BYTES;
+    const bytes = Math.max(guess, entry.bytes ?? 0);
     this.effort += this.#written.has(entry) ? bytes : STORAGE_EFFORT * bytes;
     Object.assign(entry, {seq: this.seq, data, bytes, json: null});
     this.#written.add(entry);
@@ -165,6 +183,17 @@ export class Ledger {
 
   written() {
     return [...this.#written];
+  }
+
+  // A change that misses one bill of a split would go on to miss each of the others.
+  async #loadWithNeeded(keys) {
+    for (let wanted = keys; wanted.length > 0;) {
+      await this.load(wanted);
+      wanted = wanted
+        .flatMap(key => this.entry(...key) ?? [])
+        .flatMap(({kind, data}) => kindOf(kind).needs?.(data) ?? [])
+        .filter(key => this.#needsLoading(...key));
+    }
   }
 
   #needsLoading(kind, id) {

@@ -48,6 +48,13 @@ export async function* inPortions(heads, work) {
   }
 }
 
+export async function forEachPortion(heads, work) {
+  const steps = inPortions(heads, work);
+  for (let step = {}; !step.done;) {
+    step = await steps.next();
+  }
+}
+
 /** Yields the rows of any number of records, a portion at a time. */
 export async function* readInPortions(db, outletId, keys) {
   const heads = await readHeads(db, outletId, keys);

@@ -16,3 +16,12 @@ export function inSlowLane(step) {
   lane = result.catch(noop);
   return result;
 }
+
+// About 30 ms of the ledger's `effort`, which is some 80 ordinary sales.
+const EFFORT_PER_TURN = 7_000_000;
+
+/** Returns a function that says whether a turn's worth of work has been done since now. */
+export function startTurn(ledger) {
+  const start = ledger.effort;
+  return () => ledger.effort - start > EFFORT_PER_TURN;
+}

@@ -1,7 +1,12 @@
 import difference from 'lodash/difference.js';
-import {daysTouchedBy} from '../../src/domain/reports/days.js';
+import {
+  daysTouchedBy,
+  postOrders,
+  withLogsInOrder,
+} from '../../src/domain/reports/days.js';
+import {noFigures} from '../../src/domain/reports/figures.js';
 import {insertsOf} from '../database/chunks.js';
-import {orderRows} from '../records/queries.js';
+import {forEachPortion, readHeads, rowsOfHeads} from '../records/portions.js';
 
 /*
  * The only work that a sale does for reports: it lists its order under the days that it touches,
@@ -41,14 +46,23 @@ export const activeDays = (db, outletId, {from, to}) =>
     .orderBy('day')
     .execute();
 
-export async function ordersOfDay(db, outletId, day) {
+export async function readFiguresOfDay(db, outletId, day) {
   const listed = await db
     .selectFrom('report_orders')
     .select('order_id')
     .where('outlet_id', '=', outletId)
     .where('day', '=', day)
     .execute();
-  const ids = listed.map(row => row.order_id);
-  const rows = await orderRows(db, outletId, ids);
-  return rows.map(({json}) => JSON.parse(json));
+  const keys = listed.map(row => ['order', row.order_id]);
+  const heads = await readHeads(db, outletId, keys);
+  const figures = noFigures();
+  await forEachPortion(heads, async portion => {
+    const rows = await rowsOfHeads(db, outletId, portion);
+    postOrders(
+      figures,
+      rows.map(({json}) => JSON.parse(json)),
+      day,
+    );
+  });
+  return withLogsInOrder(figures);
 }

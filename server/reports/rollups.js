@@ -1,9 +1,8 @@
 import {setImmediate} from 'node:timers/promises';
 import sumBy from 'lodash/sumBy.js';
-import {figuresOfDay} from '../../src/domain/reports/days.js';
 import {addFigures, FIGURES_EDITION} from '../../src/domain/reports/figures.js';
 import {replacing} from '../database/replacing.js';
-import {activeDays, ordersOfDay} from './reportDays.js';
+import {activeDays, readFiguresOfDay} from './reportDays.js';
 import {halvesOf, spansOf} from './spans.js';
 
 const readRollup = (db, key, version) =>
@@ -21,13 +20,11 @@ const storeRollup = (db, key, version, figures) =>
     .execute();
 
 async function buildSpan(outlet, span) {
-  // Lets sales through while a long history is being rolled up.
-  await setImmediate(null, {signal: outlet.signal});
   if (span.length > 1) {
     return addSpans(outlet, halvesOf(span));
   }
   const [{day}] = span;
-  return figuresOfDay(await ordersOfDay(outlet.db, outlet.outletId, day), day);
+  return readFiguresOfDay(outlet.db, outlet.outletId, day);
 }
 
 /**
@@ -55,6 +52,8 @@ async function figuresOfSpan(outlet, span) {
 async function addSpans(outlet, spans) {
   const periods = [];
   for (const span of spans) {
+    // Lets sales through while a long history is being read or rolled up.
+    await setImmediate(null, {signal: outlet.signal});
     periods.push(await figuresOfSpan(outlet, span));
   }
   return addFigures(periods);

@@ -3,19 +3,11 @@ import {likelyReads, namedOrderIds} from '../../src/domain/engine/reads.js';
 import {noteBacklog} from '../accounts/devices.js';
 import {auditTrailWrites} from '../records/auditTrail.js';
 import {occupiedTable} from '../records/ledger.js';
+import {startTurn} from '../records/slowLane.js';
 import {enact, hasId, judgeChange} from './judgeChange.js';
 import {selectOutcomes, trackOutcomes} from './outcomes.js';
 import {selectNumberedBills} from './receiptNumbers.js';
 import {takeTablesToJoin, trackTablesToJoin} from './tablesToJoin.js';
-
-// About 30 ms of the ledger's `effort`, which is some 150 ordinary sales.
-const EFFORT_PER_TURN = 10_000_000;
-
-/** Returns a function that says whether a turn's worth of work has been done since now. */
-function startTurn(ledger) {
-  const start = ledger.effort;
-  return () => ledger.effort - start > EFFORT_PER_TURN;
-}
 
 async function entriesOf(ledger, touched) {
   await ledger.load(touched);

@@ -19,8 +19,8 @@ const LACKS_ID = {code: 'invalid', message: serverText.lacksId};
 export const hasId = item => isId(item?.id);
 
 /** Runs one of the domain's pure steps and puts what it wrote. `touched` is `[kind, id]` pairs. */
-export async function enact(ledger, step) {
-  const outcome = await ledger.evaluate(step);
+export async function enact(ledger, step, newIdPrefix) {
+  const outcome = await ledger.evaluate(step, newIdPrefix);
   const {refusal, writes, stockMoves, error} = outcome;
   if (error) {
     ledger.log.error({err: error}, 'A change failed and was refused');
@@ -63,7 +63,7 @@ async function outcomeOf(ledger, {numberedBills}, sent, {deviceId, isPaired}) {
       deviceId,
       isNumberTaken: isNumberTaken(ledger, numberedBills, sent),
     });
-  const {refusal, touched, outcome} = await enact(ledger, apply);
+  const {refusal, touched, outcome} = await enact(ledger, apply, `${sent.id}.`);
   const named = namedOrderIds(sent);
   const isUnnamed = ([kind, id]) => kind !== 'order' || !named.includes(id);
   const isWanted = ([kind]) => kindOf(kind).isInAnswerTo(sent);

@@ -22,9 +22,10 @@ export function keptOrPriced(order, priced) {
     return priced;
   }
   const figures = [...priced.lines];
+  const places = new Map(figures.map(({id}, index) => [id, index]));
   for (const pair of keptFigures.lines) {
-    const index = priced.lines.findIndex(each => isSameData(each, pair.priced));
-    if (index < 0) {
+    const index = places.get(pair.priced.id);
+    if (!isSameData(priced.lines[index], pair.priced)) {
       return priced;
     }
     figures[index] = pair.kept;

@@ -8,6 +8,12 @@ export const LIMITS = {
   recordsPerWrite: 5000,
   linesPerOrder: 500,
   paymentsPerOrder: 200,
+  billsPerSplit: 200,
+  billsPerTable: 250,
+  // In bytes, roughly.
+  billSize: 750_000,
+  splitSize: 3_000_000,
+  tableSize: 5_000_000,
   qty: 9999,
   guests: 999,
   priceCents: 99_999_999,

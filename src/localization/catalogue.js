@@ -15,6 +15,8 @@ const countOf = (kind, n) => counted(n, ...KINDS[kind]);
 
 export const catalogueText = {
   countOf,
+  tooManyEver: (kind, max) =>
+    `An outlet can keep ${countOf(kind, max)}, counting deleted ones and each option. Change one that it has instead.`,
   required: 'This is required.',
   notARecord: 'Send each record as an object with an id.',
   repeatedId: 'Two entries have the same id. Give each its own.',

@@ -45,7 +45,6 @@ export const orderingText = {
   soldOutTitle: 'Change what is sold out',
   offMenuOff: 'Off-menu items are turned off in Settings.',
   typedNotesOff: 'Typed notes are turned off in Settings. Use a quick note.',
-  tooManyLines: max => `An order holds up to ${max} lines. Start another one.`,
   largeQty: (name, qty) => ({
     title: `Order ${qty} × ${name}?`,
     message: 'That is more than usual.',

@@ -21,6 +21,7 @@ import {
   uniqueOptionIds,
   uniquePin,
   withinCount,
+  withinEntries,
 } from './rules.js';
 import {hasUniqueIds, parseRecord} from './schemas.js';
 
@@ -106,7 +107,9 @@ function findProblem(kind, records, world) {
   const before = liveRecords(world, kind);
   const after = unionBy(records, before, 'id').filter(({deleted}) => !deleted);
   const write = {kind, world, kept, removed, before, after};
-  return KINDS[kind].rules.map(rule => rule(write)).find(Boolean);
+  return [withinEntries, ...KINDS[kind].rules]
+    .map(rule => rule(write))
+    .find(Boolean);
 }
 
 /**

@@ -16,6 +16,8 @@ export const CATALOGUE_LIMITS = {
   groupsPerProduct: 20,
   optionsPerGroup: 100,
   picksPerGroup: 20,
+  // Records of one kind and their options, deleted ones too: each write is checked against all.
+  entriesPerKind: 20_000,
   seats: 99,
   stock: 999999,
   // Hashing is slow on purpose, so one request may ask for only so much of it.

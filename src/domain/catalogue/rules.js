@@ -1,6 +1,8 @@
 import countBy from 'lodash/countBy.js';
+import sumBy from 'lodash/sumBy.js';
+import unionBy from 'lodash/unionBy.js';
 import {catalogueText as text} from '../../localization/catalogue.js';
-import {MAX_RECORDS} from './limits.js';
+import {CATALOGUE_LIMITS, MAX_RECORDS} from './limits.js';
 import {isActiveManager} from './roles.js';
 
 // Each rule looks at a whole write and returns a problem, or nothing.
@@ -23,6 +25,17 @@ export function withinCount({kind, before, after}) {
   const max = MAX_RECORDS[kind];
   const isPastLimit = after.length > max && after.length > before.length;
   return isPastLimit && problem('id', text.tooMany(kind, max));
+}
+
+const countEntries = records =>
+  sumBy(records, ({options = []}) => 1 + options.length);
+
+export function withinEntries({kind, world, kept, removed}) {
+  const stored = world.list(kind);
+  const count = countEntries(unionBy(kept, removed, stored, 'id'));
+  const max = CATALOGUE_LIMITS.entriesPerKind;
+  const isPastLimit = count > max && count > countEntries(stored);
+  return isPastLimit && problem('id', text.tooManyEver(kind, max));
 }
 
 export const refersTo =

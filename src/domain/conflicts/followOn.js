@@ -4,6 +4,7 @@ import {blankOrder} from '../orders/blankOrder.js';
 import {chargesAtOpening, withServiceRate} from '../orders/charges.js';
 import {withPresentNames} from '../orders/names.js';
 import {followOnId} from '../orders/related.js';
+import {isFull} from '../orders/room.js';
 import {isEditable} from '../orders/status.js';
 import {billedLines} from '../totals.js';
 import {itemsOf, raiseAttention} from './attention.js';
@@ -39,7 +40,7 @@ export function followOnBill(tx, order) {
       isFurther: true,
     });
   }
-  return isEditable(existing)
+  return isEditable(existing) && !isFull(existing)
     ? existing
     : followOnBill(tx, {...order, id, movedFrom});
 }

@@ -2,6 +2,7 @@ import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import {mergeOrders} from '../changes/ordering/mergeOrder.js';
 import {itemsOf, raiseAttention} from '../conflicts/attention.js';
+import {fitTogether} from '../orders/room.js';
 import {hasPayments, isEditable} from '../orders/status.js';
 import {billedLines} from '../totals.js';
 import {Transaction} from './transaction.js';
@@ -41,6 +42,9 @@ export function joinDoubledOrders(source, tableId, at) {
   const tx = new Transaction(source, {...made, payload: {}});
   for (const other of others) {
     const kept = tx.order(first.id);
+    if (!fitTogether(kept, other)) {
+      continue;
+    }
     reportJoin(tx, kept, other);
     const party = {...kept, ...asOneParty(kept, other)};
     tx.save(mergeOrders(tx, other, party, 0).target);

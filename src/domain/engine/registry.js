@@ -39,6 +39,7 @@ import {pinFailed, pinPassed} from '../changes/staff/pinAttempts.js';
  *   as a discrepancy, unless it is applied and `money.overwrites` what was booked before.
  * - `money.payout(tx, payload)`: `{cents, sources(order)?}`, for a change that has no `moved`
  * - `tally`: how to notice that it added up with another device's change
+ * - `fillsBill`: it brings lines to a bill, and so is held to the limits in `orders/room.js`
  * - `storeFirst`: it shows only once it is stored, as every change that moves money must
  * - `needsNoStaff`: nobody need be signed in; `printsVoidTicket`: it cancels a whole bill's food
  */

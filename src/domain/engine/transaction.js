@@ -1,6 +1,7 @@
 import {changeText} from '../../localization/changes.js';
 import {businessTime} from '../calendar.js';
 import {isActiveManager} from '../catalogue/roles.js';
+import {wasMadeOnDevice} from '../conflicts/holder.js';
 import {receiptNumberFor} from '../conflicts/otherReceipts.js';
 import {createFormat} from '../format/index.js';
 import {saveOrder} from '../orders/save.js';
@@ -31,6 +32,8 @@ export class Transaction {
     this.handler = handler;
     this.making = making;
     this.isFresh = Boolean(making);
+    // Whether it only asks, so that a refusal undoes nothing that a guest has seen.
+    this.isRequest = this.isFresh || !wasMadeOnDevice(this);
     this.at = change.at;
     this.reader = (making ? recordingReader : carriedReader)(source, change);
     this.writes = [];

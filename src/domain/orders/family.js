@@ -3,11 +3,15 @@ import {billedLines} from '../totals.js';
 import {hasPayments, isAmendable, isOpen, wasSplit} from './status.js';
 
 /** Every bill that came from splitting this one, each before its own children. */
-export const descendantsOf = (order, getOrder) =>
-  order.childOrderIds
-    .map(id => getOrder(id))
-    .filter(Boolean)
-    .flatMap(child => [child, ...descendantsOf(child, getOrder)]);
+export function descendantsOf(order, getOrder, found = []) {
+  for (const child of order.childOrderIds.map(id => getOrder(id))) {
+    if (child) {
+      found.push(child);
+      descendantsOf(child, getOrder, found);
+    }
+  }
+  return found;
+}
 
 /** The bills of a split that guests pay: those that were not split again. */
 export const payableBillsOf = (order, getOrder) =>

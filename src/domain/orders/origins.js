@@ -1,13 +1,10 @@
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import uniq from 'lodash/uniq.js';
 import {cutLine, isSent} from '../orders/lines.js';
 import {isBilled} from '../totals.js';
 
 // Sending, voiding and moving cut a line differently on each device. All its pieces keep its
 // `originId`, so two copies of a bill are compared by the units of each origin.
-
-const originsOf = lines => uniq(lines.map(line => line.originId));
 
 export const unitsOf = (lines, originId) =>
   sumBy(lines, line => (line.originId === originId ? line.qty : 0));
@@ -34,10 +31,18 @@ export function takeUnits(lines, wanted, spared = []) {
 }
 
 /** By origin, how many more units `lines` has than `others`. */
-export const unitsBeyond = (lines, others) =>
-  new Map(
-    originsOf(lines).map(id => [id, unitsOf(lines, id) - unitsOf(others, id)]),
-  );
+export function unitsBeyond(lines, others) {
+  const units = new Map();
+  for (const {originId, qty} of lines) {
+    units.set(originId, (units.get(originId) ?? 0) + qty);
+  }
+  for (const {originId, qty} of others.filter(line =>
+    units.has(line.originId),
+  )) {
+    units.set(originId, units.get(originId) - qty);
+  }
+  return units;
+}
 
 /**
  * The billed lines, or parts of them, that `others` has no units for. Unsent pieces are chosen

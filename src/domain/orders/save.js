@@ -4,6 +4,7 @@ import {priceOrder} from '../pricing.js';
 import {withAllotment} from '../splits/allotment.js';
 import {OWN_CHARGES, rejoined} from '../splits/rejoin.js';
 import {roundedTo} from '../totals.js';
+import {checkRoom} from './room.js';
 import {
   balanceCents,
   isAmendable,
@@ -69,6 +70,7 @@ export function saveOrder(tx, draft) {
     }
   }
   const before = tx.get('order', order.id);
+  checkRoom(tx, before, order);
   tx.put('order', order);
   if (order.parentOrderId) {
     const isAmended = ['lines', 'discount', ...OWN_CHARGES].some(

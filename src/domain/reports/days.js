@@ -20,15 +20,23 @@ const postingsOf = order => [
 export const daysTouchedBy = order =>
   uniq(postingsOf(order).map(({day}) => day));
 
-/** `orders` must hold every order that touches the day. Others add nothing. */
-export function figuresOfDay(orders, day) {
-  const figures = noFigures();
+/** Adds to `figures` what these orders bring to a day, and returns them. */
+export function postOrders(figures, orders, day) {
   orders
     .flatMap(postingsOf)
     .filter(posting => posting.day === day)
     .forEach(({post}) => post(figures));
-  return {...figures, logs: mapValues(figures.logs, latestFirst)};
+  return figures;
 }
+
+export const withLogsInOrder = figures => ({
+  ...figures,
+  logs: mapValues(figures.logs, latestFirst),
+});
+
+/** `orders` must hold every order that touches the day. Others add nothing. */
+export const figuresOfDay = (orders, day) =>
+  withLogsInOrder(postOrders(noFigures(), orders, day));
 
 /** For an order that arrives whole: a malformed one must not take its day's report down. */
 export const canBeReported = order =>

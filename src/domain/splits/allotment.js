@@ -61,16 +61,21 @@ export function allot(bill, ownCentsOf) {
     }
     const ownCents = ownCentsOf(line, figures);
     billDiscountCents -= ownCents;
-    return {
-      ...omit(line, 'unsplitQty'),
+    const {grossCents, discountCents, serviceCents, taxes} = figures;
+    const fields = line.unsplitQty ? omit(line, 'unsplitQty') : line;
+    // Not a spread, as in `partOfLine`.
+    return Object.assign({}, fields, {
       sharedQty: sharedQtyOf(bill, line),
       discount: allottedDiscount(line.discount, ownCents),
       allotted: {
-        ...omit(figures, 'id'),
+        grossCents,
+        discountCents,
+        serviceCents,
+        taxes,
         listCents: listCents(line),
         ownDiscountCents: ownCents,
       },
-    };
+    });
   });
   return withDiscountsApproved({
     ...bill,

@@ -1,6 +1,7 @@
 import {splitByAmount, splitEqually} from './byAmount.js';
 import {splitByItem} from './byItem.js';
 import {seatsOf} from './draft.js';
+import {splitSizeError} from './size.js';
 
 /** Each way to split, with the setting that turns it on. */
 export const SPLIT_MODES = {
@@ -30,9 +31,13 @@ export function firstSplitMode(settings) {
 /**
  * The bills that a plan makes, for the preview and for the split itself:
  * `{bills: [{position, lines, totals}]}` or `{error}`. A bill with nothing on it
- * is left out. `rules` is `{remainder, format}`.
+ * is left out. `rules` is `{remainder, format, family?}`, with all the bills of the order's split so far.
  */
 export function splitBills(order, plan, rules) {
+  const error = splitSizeError(order, plan, rules?.family ?? [order]);
+  if (error) {
+    return {error};
+  }
   switch (plan.mode) {
     case 'equal':
       return splitEqually(order, plan.count, rules);

@@ -30,11 +30,10 @@ export function quantityFields({num, den}) {
 /** A part of a line. One that is a share has the `sharedQty` of items that it is a share of. */
 export function partOfLine(line, quantity, sharedQty) {
   const fields = quantityFields(quantity);
-  return {
-    ...line,
-    ...fields,
+  // A spread is three times slower, and this runs for every line of every part.
+  return Object.assign({}, line, fields, {
     sharedQty: line.sharedQty ?? sharedQty ?? (fields.share && fields.qty),
-  };
+  });
 }
 
 export const sumOfQuantities = quantities =>

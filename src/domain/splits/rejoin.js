@@ -21,7 +21,9 @@ const DISH = [
   'sentToKitchen',
   'isHeld',
 ];
-const OF_A_PART = ['allotted', 'sharedQty', 'share'];
+
+// lodash's omit would take most of the time of a long bill.
+const asWhole = ({allotted, sharedQty, share, ...line}) => line;
 
 const asGiven = discount => omit(discount, 'isAllotted');
 
@@ -82,7 +84,7 @@ function joinPieces(pieces, id) {
     ownCents,
     figures: {...pieces.map(piece => piece.figures).reduce(figuresPlus), id},
     line: {
-      ...omit(pieces[0].line, OF_A_PART),
+      ...asWhole(pieces[0].line),
       id,
       qty,
       ...(share && {share}),
@@ -103,10 +105,12 @@ function joinLines(pieces) {
   const firstLike =
     ofId =>
     ({line}) =>
-      ofId.findIndex(other =>
-        DISH.every(key =>
-          isSameData(other.line[key] ?? null, line[key] ?? null),
-        ),
+      ofId.findIndex(
+        other =>
+          other.line === line ||
+          DISH.every(key =>
+            isSameData(other.line[key] ?? null, line[key] ?? null),
+          ),
       );
   return Object.values(byId).flatMap(ofId =>
     Object.values(groupBy(ofId, firstLike(ofId))).map((alike, index) => {

@@ -9,6 +9,7 @@ import {Counter, Id, LIMITS, Qty} from '../../limits.js';
 import {checkDiscountLimit} from '../../orders/charges.js';
 import {isCourseHeld} from '../../orders/courses.js';
 import {canJoin, withLinesChanged} from '../../orders/lines.js';
+import {isLimit} from '../../orders/room.js';
 import {takeStock} from '../../orders/stock.js';
 import {billToAmend} from './guards.js';
 import {seatOnHeir, withGuestOn} from './lateSeats.js';
@@ -25,10 +26,7 @@ function chooseJoin(tx, candidates, moreOf) {
   return line && {lineId: line.id, originId: line.originId};
 }
 
-function checkSize(tx, order, item, joined) {
-  if (!joined && order.lines.length >= LIMITS.linesPerOrder) {
-    tx.refuse('tooManyLines', orderingText.tooManyLines(LIMITS.linesPerOrder));
-  }
+function confirmLargeQty(tx, item, joined) {
   const qty = item.qty + (joined?.qty ?? 0);
   const usual = item.qty > 1 && tx.setting('order.confirmQtyAbove');
   if (usual && qty > usual) {
@@ -58,7 +56,10 @@ function withNewLine(tx, order, item, {lineId, joins, position}) {
 }
 
 /** The food was ordered, so it goes on the bill or, if that is settled, on a follow-on bill. */
-function keepItem(tx, payload) {
+function keepItem(tx, payload, refusal) {
+  if (tx.isRequest && isLimit(refusal)) {
+    tx.giveUp();
+  }
   const named = tx.get('order', payload.orderId) && tx.heirOf(payload.orderId);
   // Another device saw nothing on the order and freed its table. Nothing was settled.
   if (named?.status === 'dropped') {
@@ -91,6 +92,7 @@ export const addLine = {
     joins: v.nullish(v.object({lineId: Id, originId: Id})),
   }),
   reads: {productId: 'stock'},
+  fillsBill: true,
   apply(tx, payload) {
     const named = billToAmend(tx, payload.orderId);
     const item = {qty: payload.qty, ...orderedItem(tx, named, payload)};
@@ -105,7 +107,7 @@ export const addLine = {
       candidates.find(line => line.originId === joins?.originId);
     takeStock(tx, item);
     if (tx.isFresh) {
-      checkSize(tx, order, item, joined);
+      confirmLargeQty(tx, item, joined);
     }
     const added = joined
       ? withLinesChanged(order, [joined], {qty: joined.qty + item.qty})

@@ -76,6 +76,7 @@ function seating(tx, party, target) {
 export const mergeOrder = {
   schema: v.object({orderId: Id, intoOrderId: Id, ...PARTY_FIELDS}),
   reads: {intoOrderId: 'order'},
+  fillsBill: true,
   apply(tx, {orderId, intoOrderId}) {
     const named = wholeOrder(tx, orderId);
     const into = orderToChange(tx, intoOrderId);

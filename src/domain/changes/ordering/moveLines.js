@@ -62,6 +62,7 @@ export const moveLines = {
     ...MOVE_FIELDS,
   }),
   reads: {tableId: 'table', intoOrderId: 'order'},
+  fillsBill: true,
   apply(tx, {orderId, tableId, lines: chosen}) {
     const named = orderToChange(tx, orderId);
     const units = tx.decide('units', () =>

@@ -6,7 +6,7 @@ import {splitText} from '../../../localization/split.js';
 import {Cents, Id, listUpTo, wholeNumber} from '../../limits.js';
 import {share} from '../../money.js';
 import {blankOrder} from '../../orders/blankOrder.js';
-import {splitObstacle} from '../../orders/family.js';
+import {descendantsOf, rootOf, splitObstacle} from '../../orders/family.js';
 import {listOfLines} from '../../orders/lineSchema.js';
 import {allot, lineDiscountCents} from '../../splits/allotment.js';
 import {SPLIT_MODES, splitBills} from '../../splits/index.js';
@@ -34,7 +34,11 @@ const Plan = v.variant('mode', [
 ]);
 
 function plannedBills(tx, order, plan) {
+  const most = tx.setting('split.maxBills');
+  const getOrder = id => tx.get('order', id);
+  const root = rootOf(order, getOrder);
   const {bills, error} = splitBills(order, plan, {
+    family: [root, ...descendantsOf(root, getOrder)],
     remainder: tx.setting('split.remainder'),
     format: tx.format,
   });
@@ -44,7 +48,6 @@ function plannedBills(tx, order, plan) {
   if (bills.length < 2) {
     tx.refuse('badSplit', splitText.needsTwo);
   }
-  const most = tx.setting('split.maxBills');
   if (bills.length > most) {
     tx.refuse('tooManyBills', splitText.tooMany(most));
   }
@@ -84,6 +87,11 @@ function ownDiscounts(parent, bills) {
 }
 
 function childrenOf(tx, parent, plan) {
+  // The server starts a change again at each record that it lacks, so these come before the work.
+  tx.stamp();
+  if (parent.tableId) {
+    tx.openOrdersAt(parent.tableId);
+  }
   const bills = plannedBills(tx, parent, plan);
   const guests = share(
     parent.guestCount,

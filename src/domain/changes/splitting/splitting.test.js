@@ -50,7 +50,13 @@ describe('by item', () => {
         note: `${n}`,
       }),
     );
-    till.make('order.merge', {orderId: 'party', intoOrderId: BILL.orderId});
+    const merge = {orderId: 'party', intoOrderId: BILL.orderId};
+    const offline = till.copy('B');
+    offline.make('line.remove', {
+      ...BILL,
+      lineId: till.order(BILL.orderId).lines[0].id,
+    });
+    till.receive(offline.attempt('order.merge', merge).change);
     const ids = till.order(BILL.orderId).lines.map(({id}) => id);
     const [half] = split(
       till,
