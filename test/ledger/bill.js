@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
+import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import {splitText} from '../../src/localization/split.js';
 
@@ -190,7 +191,9 @@ export const statementOf = bill =>
   bill.state === 'dropped'
     ? pick(bill, ['state', 'kept', 'strays'])
     : {
-        ...pick(bill, ['state', 'childIds', 'payments', 'refunds']),
+        ...pick(bill, ['state', 'childIds', 'refunds']),
+        // No rule says which of a party's bills a merge takes first.
+        payments: sortBy(bill.payments, 'id'),
         ...pick(bill, ['kept', 'strays']),
         ...(!isSplit(bill) && {
           ...pick(bill, ['tableId', 'guestCount', 'waiterId', 'isExempt']),
