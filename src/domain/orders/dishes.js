@@ -35,10 +35,8 @@ export const ownLines = bill =>
 export const isUnsentShare = line => isUnsent(line) && isSharedDish(line);
 
 /** The unsent dishes that the bills of a split share, each as one whole line. */
-export function unsentSharedDishes(root, getOrder) {
-  const shares = payableBillsOf(root, getOrder).flatMap(({lines}) =>
-    lines.filter(isUnsentShare),
-  );
+export function unsentSharedDishes(bills) {
+  const shares = bills.flatMap(({lines}) => lines.filter(isUnsentShare));
   return Object.values(groupBy(shares, 'originId')).map(same => ({
     ...same[0],
     qty: dishesIn(same),
@@ -49,5 +47,8 @@ export function unsentSharedDishes(root, getOrder) {
 /** A split bill as Send and Fire see it: its parts send their own dishes, and it the shared ones. */
 export const asSender = (root, getOrder) => ({
   ...root,
-  lines: [...root.lines.filter(isSent), ...unsentSharedDishes(root, getOrder)],
+  lines: [
+    ...root.lines.filter(isSent),
+    ...unsentSharedDishes(payableBillsOf(root, getOrder)),
+  ],
 });

@@ -1,9 +1,11 @@
+import flatMap from 'lodash/flatMap.js';
 import groupBy from 'lodash/groupBy.js';
 import max from 'lodash/max.js';
 import minBy from 'lodash/minBy.js';
 import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 import {isNew} from './courses.js';
+import {unsentSharedDishes} from './dishes.js';
 import {countedGuests} from './guests.js';
 import {isEmptyOrder, unitCount} from './lines.js';
 import {balanceCents, isEditable, isOpen} from './status.js';
@@ -46,11 +48,12 @@ export function guestsAt(bills) {
 /** What the Floor says of a table, from the bills that hold it. */
 export function tableSummary(bills = []) {
   const first = minBy(bills, 'openedAt');
+  const lines = [...flatMap(bills, 'lines'), ...unsentSharedDishes(bills)];
   return {
     status: tableStatus(bills),
     guestCount: guestsAt(bills),
     dueCents: sumBy(bills, balanceCents),
-    unsentCount: sumBy(bills, bill => unitCount(bill.lines.filter(isNew))),
+    unsentCount: unitCount(lines.filter(isNew)),
     openedAt: first?.openedAt ?? null,
     waiterName: first?.waiterName ?? null,
   };

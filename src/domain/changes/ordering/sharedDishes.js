@@ -5,7 +5,9 @@ import {withLinesChanged} from '../../orders/lines.js';
 /** Sets `fields` on every share of the unsent dishes that `isMeant` picks. Returns those dishes. */
 export function markShares(tx, root, isMeant, fields) {
   const getOrder = id => tx.get('order', id);
-  const dishes = unsentSharedDishes(root, getOrder).filter(isMeant);
+  const dishes = unsentSharedDishes(payableBillsOf(root, getOrder)).filter(
+    isMeant,
+  );
   const isOfDish = line =>
     isUnsentShare(line) &&
     dishes.some(({originId}) => originId === line.originId);

@@ -1,6 +1,7 @@
 import {BILL, outcomeOf, pay, split, tillWith} from '../../../../test/bills.js';
 import {equally, on} from '../../../../test/splitBills.js';
 import {itemText} from '../../orders/lineText.js';
+import {tableSummary} from '../../orders/tables.js';
 
 const PAY_FIRST = {'kitchen.beforePay': 'not needed'};
 
@@ -61,4 +62,9 @@ test.each([
     {qty: 1, sentToKitchen: true},
   ]);
   expect(server.list('attention').map(({type}) => type)).toEqual(listed);
+});
+
+test('the Floor counts an unsent shared dish once', () => {
+  const till = tillWith({steak: 1, soup: 2}, {settings: PAY_FIRST});
+  expect(tableSummary(split(till, equally(3))).unsentCount).toBe(3);
 });
