@@ -15,12 +15,14 @@ import {codeRoutes, joinRoute} from './pairing/routes.js';
 import {reportRoutes} from './reports/routes.js';
 import {openFeed} from './sync/feed.js';
 import {syncRoutes} from './sync/routes.js';
+import {trailRoutes} from './trail/routes.js';
 
 /** These see `request.session`, and reach only its outlet. */
 const SIGNED_IN_ROUTES = [
   accountRoutes,
   codeRoutes,
   syncRoutes,
+  trailRoutes,
   catalogueRoutes,
   billRoutes,
   reportRoutes,

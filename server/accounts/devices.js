@@ -4,6 +4,7 @@ import times from 'lodash/times.js';
 import {serverText} from '../../src/localization/server.js';
 import {ApiError} from '../http/errors.js';
 import {newId} from '../ids.js';
+import {putWhole} from '../records/auditTrail.js';
 import {liveData} from '../records/queries.js';
 import {writeOutlet} from '../records/writeOutlet.js';
 import {endSessions, startSession} from './sessions.js';
@@ -30,6 +31,27 @@ function freeLetter({epoch}, devices, wanted) {
   return [wanted, ...next].find(letter => letter && !taken.has(letter));
 }
 
+async function putDevice(ledger, device) {
+  await ledger.load([['device', device.id]]);
+  putWhole(ledger, 'device', [device], {deviceId: device.id});
+}
+
+/**
+ * Before a loss was noticed, a new device may have got the letter of one that was lost. It is
+ * given another, and signed out, which is how it learns that.
+ */
+export async function freeLostLetter(ledger, {id, letter}) {
+  const {db, outletId, now} = ledger;
+  const devices = await liveData(db, outletId, 'device');
+  const other = devices.find(each => each.letter === letter && each.id !== id);
+  if (other) {
+    await putDevice(ledger, {...other, letter: freeLetter(ledger, devices)});
+    await endSessions(db, outletId, now)
+      .where('device_id', '=', other.id)
+      .execute();
+  }
+}
+
 /** Signs a device in to the ledger's outlet. A device that is known keeps its letter. */
 export async function admitDevice(ledger, asked, {isPaired = false} = {}) {
   const {db, outletId, now} = ledger;
@@ -42,7 +64,7 @@ export async function admitDevice(ledger, asked, {isPaired = false} = {}) {
     name: asked.name || known?.name || serverText.deviceUnnamed,
     letter: known?.letter ?? freeLetter(ledger, devices, asked.letter),
   };
-  ledger.put('device', id, device);
+  await putDevice(ledger, device);
   const token = await startSession(db, {
     outletId,
     deviceId: id,
@@ -60,7 +82,7 @@ export const renameDevice = (context, {outletId, deviceId}, name) =>
       id: deviceId,
       name: name || serverText.deviceUnnamed,
     };
-    ledger.put('device', deviceId, device);
+    await putDevice(ledger, device);
     return device;
   });
 

@@ -4,6 +4,7 @@ import {isSqlite} from '../database/dialect.js';
 import {ApiError, fieldError} from '../http/errors.js';
 import {newId} from '../ids.js';
 import {writeOutlet} from '../records/writeOutlet.js';
+import {newTrailKey} from '../trail/seal.js';
 import {admitDevice} from './devices.js';
 import {hashPassword, passwordMatches} from './passwords.js';
 import {endSessions} from './sessions.js';
@@ -59,6 +60,7 @@ export async function signUp(context, {email, password, device}) {
         outlet_id: outletId,
         email,
         password_hash: passwordHash,
+        trail_key: newTrailKey(),
         seq: 0,
         epoch: 0,
         created_at: context.clock.now(),

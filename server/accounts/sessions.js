@@ -43,6 +43,7 @@ async function findSessions(db, outletId, tokenHashes) {
       'last_seen_at as lastSeenAt',
       'seq',
       'epoch',
+      'trail_key as trailKey',
     ])
     .where('sessions.outlet_id', '=', outletId)
     .where('token_hash', 'in', tokenHashes)

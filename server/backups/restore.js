@@ -4,7 +4,7 @@ import {join} from 'node:path';
 import without from 'lodash/without.js';
 import {findOwner} from '../accounts/owners.js';
 import {sqliteFileIn, withDatabase} from '../database/open.js';
-import {lockOutlet} from '../records/writeOutlet.js';
+import {beginEpoch, lockOutlet} from '../records/writeOutlet.js';
 import {copyIfWhole} from './check.js';
 import {copyRows, outletTables} from './copyRows.js';
 
@@ -16,19 +16,6 @@ const listOutlets = db =>
     .selectFrom('outlets')
     .select(['outlet_id as outletId', 'email', 'seq'])
     .execute();
-
-/**
- * Moves the counter past every cursor that a device can hold. Devices that see
- * the new epoch send again what they still have.
- */
-function beginEpoch(db, outletId, ...passed) {
-  const epoch = Math.max(...passed) + 1;
-  return db
-    .updateTable('outlets')
-    .set({seq: epoch, epoch})
-    .where('outlet_id', '=', outletId)
-    .execute();
-}
 
 /** An owner who lost the data may have signed up again before finding the backup. */
 async function checkEmailsFree(db, outlets) {

@@ -1,7 +1,7 @@
 import {isActiveManager} from '../../src/domain/catalogue/roles.js';
 import {serverText} from '../../src/localization/server.js';
 import {ApiError} from '../http/errors.js';
-import {auditTrailWrites} from '../records/auditTrail.js';
+import {putWhole} from '../records/auditTrail.js';
 import {checkRecords, writesAlongWithOutlet} from './checkRecords.js';
 
 async function requireManager(ledger, staffId) {
@@ -24,20 +24,23 @@ export async function saveRecords(ledger, {kind, staffId, deviceId, ...sent}) {
     await requireManager(ledger, staffId);
   }
   const records = await checkRecords(ledger, kind, sent.records);
-  const writes = [
-    ...records.map(record => [kind, record]),
-    ...(kind === 'outlet'
-      ? await writesAlongWithOutlet(ledger, records[0])
-      : []),
+  const along =
+    kind === 'outlet' ? await writesAlongWithOutlet(ledger, records[0]) : [];
+  await ledger.load([
+    ...records.map(({id}) => [kind, id]),
+    ...along.map(([itsKind, {id}]) => [itsKind, id]),
+  ]);
+  // The trail gets the records as cleaned, since those that were sent may hold a plain PIN.
+  const by = {deviceId, staffId};
+  const saved =
+    kind === 'staff'
+      ? records.map(staff => withManagerUntil(ledger, staff))
+      : records;
+  const entries = [
+    ...putWhole(ledger, kind, saved, by),
+    ...along.flatMap(([itsKind, data]) =>
+      putWhole(ledger, itsKind, [data], by),
+    ),
   ];
-  await ledger.load(writes.map(([itsKind, {id}]) => [itsKind, id]));
-  const entries = writes.map(([itsKind, record]) => {
-    const data = kind === 'staff' ? withManagerUntil(ledger, record) : record;
-    return ledger.put(itsKind, data.id, data);
-  });
-
-  // The records as cleaned, since those that were sent may hold a plain PIN.
-  const json = JSON.stringify({kind, staffId, records});
-  ledger.alsoWrite(auditTrailWrites(ledger, [{deviceId, json}]));
   return entries.map(entry => ledger.row(entry));
 }

@@ -4,6 +4,7 @@ import {createCore} from './migrations/001-core.js';
 import {createReports} from './migrations/002-reports.js';
 import {recoverWordings} from './migrations/003-wordings.js';
 import {addPairing} from './migrations/004-pairing.js';
+import {shareTrail} from './migrations/005-trail.js';
 
 /** The newest name here is the format's version. Add to the list; never edit a released step. */
 const MIGRATIONS = {
@@ -11,6 +12,7 @@ const MIGRATIONS = {
   '002-reports': createReports,
   '003-wordings': recoverWordings,
   '004-pairing': addPairing,
+  '005-trail': shareTrail,
 };
 
 export const FORMAT = Object.keys(MIGRATIONS).at(-1);

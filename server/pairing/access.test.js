@@ -77,8 +77,11 @@ describeServer('a paired device', server => {
       'GET /reports',
       'GET /snapshot',
       'GET /sync',
+      'GET /trail',
       'POST /auth/sign-out',
       'POST /sync',
+      'POST /trail',
+      'POST /trail/find',
       'PUT /devices/current',
     ]);
   });

@@ -46,6 +46,7 @@ export class Ledger {
   #readInStep = new Set();
   #guess = {};
   otherWrites = [];
+  trail = [];
   // The work done so far, in bytes gone through. Unlike time, it is the same in every run.
   effort = 0;
 

@@ -28,7 +28,7 @@ async function* piecesOfBody(portions, rest) {
     yield comma + rows.map(wireRecord).join(',');
     comma = ',';
   }
-  yield `],${JSON.stringify(rest()).slice(1)}`;
+  yield `],${JSON.stringify(await rest()).slice(1)}`;
 }
 
 /** The same body for rows that come in `portions`, each read once the last is on its way. */

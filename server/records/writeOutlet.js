@@ -4,6 +4,7 @@ import {insertsOf} from '../database/chunks.js';
 import {replacing} from '../database/replacing.js';
 import {writeTogether} from '../database/together.js';
 import {reportDayWrites} from '../reports/reportDays.js';
+import {noteInTrail, trailWrites} from './auditTrail.js';
 import {Ledger, occupiedTable} from './ledger.js';
 import {isOrder} from './queries.js';
 
@@ -15,6 +16,16 @@ export const lockOutlet = (db, outletId) =>
     .where('outlet_id', '=', outletId)
     .returning(['seq', 'epoch'])
     .executeTakeFirst();
+
+/** Moves the counter past every cursor that a device can hold, and so tells devices of a restore. */
+export function beginEpoch(db, outletId, ...passed) {
+  const epoch = Math.max(...passed) + 1;
+  return db
+    .updateTable('outlets')
+    .set({seq: epoch, epoch})
+    .where('outlet_id', '=', outletId)
+    .execute();
+}
 
 const replacingRecord = replacing(
   ['outlet_id', 'id', 'kind'],
@@ -61,9 +72,16 @@ export async function writeOutlet({db, clock, feed, log}, outletId, work) {
       ...counter,
     });
     const value = await work(ledger);
+    // The counter and the trail move together, so that a device's mark stands for all that it saw.
+    if (ledger.trail.length > 0) {
+      ledger.seq = Math.max(ledger.seq, counter.seq + 1);
+    } else if (ledger.seq > counter.seq) {
+      noteInTrail(ledger, {step: {}});
+    }
     newSeq = ledger.seq > counter.seq && ledger.seq;
     await writeTogether(trx, [
       ...(newSeq ? recordWrites(ledger) : []),
+      ...trailWrites(ledger, counter.seq),
       ...ledger.otherWrites,
     ]);
     return value;

@@ -1,7 +1,7 @@
 import {joinDoubledOrders} from '../../src/domain/engine/doubledTable.js';
 import {likelyReads, namedOrderIds} from '../../src/domain/engine/reads.js';
 import {noteBacklog} from '../accounts/devices.js';
-import {auditTrailWrites} from '../records/auditTrail.js';
+import {noteInTrail} from '../records/auditTrail.js';
 import {occupiedTable} from '../records/ledger.js';
 import {startTurn} from '../records/slowLane.js';
 import {enact, hasId, judgeChange} from './judgeChange.js';
@@ -14,11 +14,36 @@ async function entriesOf(ledger, touched) {
   return touched.map(([kind, id]) => ledger.entry(kind, id)).filter(Boolean);
 }
 
-/** Makes one order of those that two devices opened at the same free table. */
-async function joinAtTable(ledger, tableId) {
-  const join = () => joinDoubledOrders(ledger, tableId, ledger.now);
-  return entriesOf(ledger, (await enact(ledger, join)).touched);
+/**
+ * Makes one order of those that two devices opened at the same free table. The trail notes which,
+ * so that a replay of that `row` joins no party that has sat down since.
+ */
+export async function joinAtTable(ledger, tableId, row = {at: ledger.now}) {
+  const open = await ledger.evaluate(() => ledger.openOrdersAt(tableId));
+  const joined = row.body?.joined ?? open.map(({id}) => id);
+  const join = () => joinDoubledOrders(ledger, tableId, row.at, joined);
+  const {touched} = await enact(ledger, join);
+  if (touched.length > 0 || row.id) {
+    noteInTrail(ledger, {id: row.id, at: row.at, step: {tableId, joined}});
+  }
+  return entriesOf(ledger, touched);
 }
+
+/** The trail is in the order applied, so a batch that takes several turns has a row for each. */
+function noteBatch(ledger, {id, json, ...batch}, count) {
+  const isWhole = count === batch.changes.length && !batch.isResumed;
+  const changes = batch.changes.slice(0, count);
+  const row = isWhole ? {id, json} : {json: JSON.stringify({changes})};
+  noteInTrail(ledger, {...batch, ...row});
+}
+
+/** From now on, a replay of what this epoch lost could do again what these copies hold. */
+const noteCopies = ({db, outletId, epoch}) =>
+  db
+    .updateTable('outlets')
+    .set({copied_epoch: epoch})
+    .where('outlet_id', '=', outletId)
+    .execute();
 
 /** Stops early, as `isUnfinished`, only if this batch alone is a turn's worth. */
 async function applyBatch(ledger, past, batch) {
@@ -27,10 +52,12 @@ async function applyBatch(ledger, past, batch) {
   const entries = new Set();
   const include = found => found.forEach(entry => entries.add(entry));
   let hasNews = false;
+  let hasCopies = false;
   for (const change of batch.changes) {
     if (isOver()) {
       break;
     }
+    const {seq} = ledger;
     const {refusal, touched, isRepeat} = await judgeChange(
       ledger,
       past,
@@ -42,6 +69,14 @@ async function applyBatch(ledger, past, batch) {
     results.push({id, status: refusal ? 'refused' : 'applied', ...refusal});
     include(await entriesOf(ledger, [...named, ...touched]));
     hasNews ||= !isRepeat && Boolean(id || touched.length);
+    hasCopies ||=
+      ledger.seq > seq && change.type === 'record.restore' && !refusal;
+  }
+  if (hasNews) {
+    noteBatch(ledger, batch, results.length);
+  }
+  if (hasCopies && !batch.senderId) {
+    await noteCopies(ledger);
   }
 
   const isCut = results.length < batch.changes.length;
@@ -59,14 +94,14 @@ async function applyBatch(ledger, past, batch) {
     await noteBacklog(ledger, batch);
     include(await entriesOf(ledger, [['device', batch.deviceId]]));
   }
-  return {results, entries: [...entries], isUnfinished, hasNews};
+  return {results, entries: [...entries], isUnfinished};
 }
 
 /** Reads in one trip all that the batches are likely to need. */
 async function load(ledger, batches) {
   const changes = batches.flatMap(batch => batch.changes).filter(hasId);
   const ids = [...new Set(changes.map(({id}) => id))];
-  const deviceIds = batches.map(({deviceId}) => deviceId);
+  const deviceIds = batches.map(batch => batch.senderId ?? batch.deviceId);
   const [outcomes, tables, numberedBills] = await ledger.loadAlongWith(
     likelyReads(changes),
     [
@@ -84,11 +119,12 @@ async function load(ledger, batches) {
 
 /**
  * Applies each device's batch in order, until the turn is over. Those that it reached get
- * `{epoch, results, rows, isUnfinished, hasNews}`; the last may have results for only its first
+ * `{epoch, results, rows, isUnfinished}`; the last may have results for only its first
  * changes. A batch from before a restore is left alone, and gets `{epoch, isStale: true}`.
+ * One that is replayed after a restore has the `senderId` of the device that gave it back.
  */
 export async function applyBatches(ledger, batches) {
-  const {db, outletId, seq, now, epoch} = ledger;
+  const {epoch} = ledger;
   const past = await load(ledger, batches);
   const isOver = startTurn(ledger);
   const answers = [];
@@ -100,14 +136,7 @@ export async function applyBatches(ledger, batches) {
     }
   }
 
-  const withNews = batches.filter(
-    (batch, index) => answers[index]?.hasNews && !batch.isInTrail,
-  );
-  ledger.alsoWrite([
-    ...auditTrailWrites({db, outletId, seq, now}, withNews),
-    ...past.outcomes.writes(),
-    ...past.tablesToJoin.writes(),
-  ]);
+  ledger.alsoWrite([...past.outcomes.writes(), ...past.tablesToJoin.writes()]);
   return answers.map(({entries = [], ...answer}) => ({
     ...answer,
     epoch,

@@ -12,7 +12,7 @@ class Progress {
     this.rest = batch;
   }
 
-  add({results, rows, isUnfinished, hasNews, ...answer}) {
+  add({results, rows, isUnfinished, ...answer}) {
     if (answer.isStale) {
       this.answer = answer;
       return;
@@ -25,8 +25,7 @@ class Progress {
     this.results.push(...results);
     rows.forEach(({kind, id}) => this.#keys.set(`${kind}/${id}`, [kind, id]));
     const changes = this.rest.changes.slice(results.length);
-    const isInTrail = this.rest.isInTrail || hasNews;
-    this.rest = {...this.rest, changes, isResumed: true, isInTrail};
+    this.rest = {...this.rest, changes, isResumed: true};
     if (!isUnfinished) {
       const keys = [...this.#keys.values()];
       this.answer = {...answer, results: this.results, keys};

@@ -1,8 +1,7 @@
+import memoize from 'lodash/memoize.js';
 import * as v from 'valibot';
 import {Counter, Instant, LIMITS} from '../../src/domain/limits.js';
-import {serverText} from '../../src/localization/server.js';
 import {createBatcher} from '../database/batcher.js';
-import {ApiError} from '../http/errors.js';
 import {Digits, listOfAtMost} from '../http/validation.js';
 import {FOR_PAIRED} from '../pairing/access.js';
 import {recentPartOf} from '../pairing/history.js';
@@ -13,17 +12,24 @@ import {
   asJson,
   recordsBody,
 } from '../records/wire.js';
+import {requireKept, restoredError} from '../trail/marks.js';
+import {readPiece} from '../trail/readPiece.js';
+import {Mark} from '../trail/routes.js';
 import {applyInTurns} from './inTurns.js';
 import {readSnapshot} from './reads.js';
 
 const CHANGES_PER_COMMIT = 1000;
 
+const TRAIL = {trail: v.optional(Mark)};
+
 const Poll = v.object({
+  ...TRAIL,
   since: v.optional(Digits, '0'),
   wait: v.optional(Digits),
 });
 
 const Batch = v.object({
+  ...TRAIL,
   changes: listOfAtMost(LIMITS.changesPerBatch),
   more: v.nullish(v.boolean()),
   epoch: v.nullish(v.number()),
@@ -32,22 +38,32 @@ const Batch = v.object({
 
 export async function syncRoutes(app, {context}) {
   const {db, clock, feed} = context;
-  const answer = (reply, {portions, ...body}) =>
-    portions
-      ? answerWithPortions(reply, portions, () => ({now: clock.now(), ...body}))
-      : answerWithRecords(reply, {now: clock.now(), ...body});
+  const pieceAfter = (session, mark) =>
+    mark ? readPiece(context, session, mark) : undefined;
 
-  // One write wakes many devices with the same page, so its body is built once.
+  async function answer(reply, {portions, ...body}, mark) {
+    const rest = async () => ({
+      trail: await pieceAfter(reply.request.session, mark),
+      now: clock.now(),
+      ...body,
+    });
+    return portions
+      ? answerWithPortions(reply, portions, rest)
+      : answerWithRecords(reply, await rest());
+  }
+
+  // The devices that one write wakes get the same page, and mostly have the same mark.
   let last = {};
-  function bodyOfPage(page, epoch) {
+  function bodyOfPage(page, session, mark) {
+    const {epoch} = session;
     if (last.page !== page || last.epoch !== epoch) {
-      last = {
-        page,
-        epoch,
-        body: recordsBody({epoch, now: clock.now(), ...page}),
-      };
+      const bodyAfter = memoize(async from => {
+        const trail = await pieceAfter(session, from);
+        return recordsBody({epoch, now: clock.now(), ...page, trail});
+      });
+      last = {page, epoch, bodyAfter};
     }
-    return last.body;
+    return last.bodyAfter(mark);
   }
 
   const commit = createBatcher({
@@ -56,17 +72,26 @@ export async function syncRoutes(app, {context}) {
     capacity: CHANGES_PER_COMMIT,
   });
 
-  app.get('/snapshot', FOR_PAIRED, async ({session}, reply) =>
-    answer(reply, await readSnapshot(db, session.outletId)),
+  app.get(
+    '/snapshot',
+    {...FOR_PAIRED, schema: {querystring: v.object(TRAIL)}},
+    async ({session, query}, reply) => {
+      await requireKept(context, session, query.trail);
+      return answer(
+        reply,
+        await readSnapshot(db, session.outletId),
+        query.trail,
+      );
+    },
   );
 
   app.get(
     '/sync',
     {...FOR_PAIRED, schema: {querystring: Poll}},
-    async ({session, query: {since, wait}}, reply) => {
+    async ({session, query: {since, wait, trail}}, reply) => {
       const page = await feed.next(session, {since, mayWait: wait !== 0});
       const shown = session.isPaired ? recentPartOf(page, clock.now()) : page;
-      return asJson(reply, bodyOfPage(shown, session.epoch));
+      return asJson(reply, await bodyOfPage(shown, session, trail));
     },
   );
 
@@ -81,16 +106,17 @@ export async function syncRoutes(app, {context}) {
         json: request.bodyText,
         ...request.body,
       };
+      await requireKept(context, request.session, batch.trail);
       const {isStale, keys, ...applied} = await commit(outletId, batch);
       if (isStale) {
-        const details = {epoch: applied.epoch, now: clock.now()};
-        throw new ApiError(412, 'restored', serverText.restored, details);
+        throw await restoredError(context, request.session);
       }
       const hasRefusal = applied.results.some(
         ({status}) => status === 'refused',
       );
       const portions = keys && readInPortions(db, outletId, keys);
-      return answer(reply.code(hasRefusal ? 409 : 200), {portions, ...applied});
+      reply.code(hasRefusal ? 409 : 200);
+      return answer(reply, {portions, ...applied}, batch.trail);
     },
   );
 }

@@ -19,7 +19,8 @@ export function trackTablesToJoin({db, outletId}, taken) {
 
   return {
     /** The tables to join after a batch that left orders open at `tableIds`. */
-    after({deviceId, more}, tableIds) {
+    after({senderId, more, ...batch}, tableIds) {
+      const deviceId = senderId ?? batch.deviceId;
       const all = union(
         waiting[deviceId]?.map(row => row.table_id),
         tableIds,

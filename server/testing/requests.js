@@ -37,6 +37,8 @@ export function bodyFor({name, url, schema}, {changes, deviceId}) {
     'POST /auth/password': {password, newPassword: password},
     'PUT /devices/current': {name: 'Till'},
     'POST /devices/:id/sign-out': {password},
+    'POST /trail': {trail: 'none', heldEpoch: 0, pieces: [], more: false},
+    'POST /trail/find': {marks: ['none']},
     'POST /sync': {changes, more: false, epoch: 0},
   };
   if (!bodies[name]) {

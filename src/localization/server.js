@@ -30,6 +30,9 @@ export const serverText = {
   deviceUnnamed: 'Unnamed device',
   deviceUnknown: 'This outlet has no such device.',
 
+  copied:
+    'The server has taken copies of records since the restore. Send copies too.',
+  pieceUnknown: 'This server did not seal that piece of the trail.',
   restored: 'The server was restored from a backup. Sync again.',
   lacksId: 'Every change and every record needs a valid id.',
   managersOnly: 'Only a manager can change this.',

@@ -33,9 +33,12 @@ function reportJoin(tx, kept, other) {
 }
 
 /** Makes one order of those that several devices each opened at what they saw as a free table. */
-export function joinDoubledOrders(source, tableId, at) {
+export function joinDoubledOrders(source, tableId, at, onlyIds) {
   const [first, ...others] = sortBy(
-    source.openOrdersAt(tableId).filter(tookFreeTable),
+    source
+      .openOrdersAt(tableId)
+      .filter(tookFreeTable)
+      .filter(({id}) => onlyIds?.includes(id) ?? true),
     [hasNoPercent, 'id'],
   );
   const made = {id: `join.${at}`, at, deviceId: 'server', number: at};

@@ -4,6 +4,7 @@ import {CATALOGUE_SCHEMAS} from '../catalogue/schemas.js';
 import {Id} from '../limits.js';
 import {Courses} from '../menu/courseList.js';
 import {checkSetting} from '../settings/values.js';
+import {withLostRecount} from './lostEdit.js';
 import {keepNewestCopy} from './newestCopy.js';
 
 const ADMIN = {isAdminData: true, countsAsWaiting: () => false};
@@ -20,5 +21,6 @@ const setting = {
 
 export const CATALOGUE_KINDS = {
   ...mapValues(CATALOGUE_SCHEMAS, schema => ({...ADMIN, schema})),
+  stock: {...ADMIN, schema: CATALOGUE_SCHEMAS.stock, redoEdit: withLostRecount},
   setting,
 };

@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues.js';
 import {attention} from './attention.js';
 import {CATALOGUE_KINDS} from './catalogue.js';
+import {withLostEdit} from './lostEdit.js';
 import {keepNewestCopy} from './newestCopy.js';
 import {order} from './order.js';
 import {
@@ -28,7 +29,9 @@ const DEFAULTS = {
   isInAnswerTo: () => true,
   // Only the owner's devices may write it whole.
   isAdminData: false,
-  // Takes a copy of the record from a device that cannot give a restored server its changes.
+  // Makes an admin write again that a restore lost. A change is simply applied again.
+  redoEdit: withLostEdit,
+  // Takes a copy of the record from a device whose trail does not reach back to the backup.
   restore: keepNewestCopy,
 };
 

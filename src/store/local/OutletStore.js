@@ -8,6 +8,7 @@ import {recordsToUnload} from 'domain/sync/retention';
 import {pastUsed} from 'domain/sync/usedNumbers';
 import {ChangeQueue} from './ChangeQueue';
 import {RecordRows} from './RecordRows';
+import {NO_TRAIL, TrailRows} from './TrailRows';
 
 const NEVER_SYNCED = {
   cursor: 0,
@@ -42,6 +43,7 @@ export class OutletStore {
     Object.assign(this, {rows, onChange});
     this.replica = new Replica();
     this.records = new RecordRows(rows);
+    this.trailRows = new TrailRows(rows);
     this.queue = new ChangeQueue(rows, {
       copy,
       onStored: () => this.publish(),
@@ -52,7 +54,7 @@ export class OutletStore {
 
   async load() {
     const [synced = NEVER_SYNCED] = await this.rows.read(['synced']);
-    this.synced = synced;
+    this.synced = {trail: NO_TRAIL, ...synced};
     const [records, changes] = await Promise.all([
       this.records.load(listedIn(synced)),
       this.queue.load(synced.answeredThrough),
@@ -91,9 +93,12 @@ export class OutletStore {
     return changes;
   }
 
-  /** Takes the server's records, the changes that it has answered, and fields of `synced`. */
-  confirm({records = [], answered = [], ...fields}) {
-    return this.inTurn(async () => {
+  /**
+   * Takes the server's records, the changes that it has answered, and fields of `synced`. As all
+   * that may take a `piece` of the trail, it writes nothing and returns false if that does not fit.
+   */
+  confirm({records = [], answered = [], ...fields}, piece) {
+    return this.withPiece(piece, async pieces => {
       const {cursor, answeredThrough} = this.synced;
       await this.commit({
         records: records.filter(record => this.isNewer(record)),
@@ -103,9 +108,25 @@ export class OutletStore {
           answered.at(-1)?.number ?? 0,
           answeredThrough,
         ),
+        pieces,
         ...fields,
       });
       await this.queue.discard(answered);
+    });
+  }
+
+  extendTrail(piece) {
+    return this.withPiece(
+      piece,
+      pieces => pieces.length > 0 && this.commit({pieces}),
+    );
+  }
+
+  /** After a restore: the trail goes on from its `kept` part, and a snapshot is due. */
+  beginEpoch({kept = this.synced.trail, ...fields}) {
+    return this.inTurn(() => {
+      this.trailRows.lastPage = null;
+      return this.commit({trail: kept, needsSnapshot: true, ...fields});
     });
   }
 
@@ -116,21 +137,28 @@ export class OutletStore {
     });
   }
 
-  /** Replaces all that was confirmed up to the snapshot's cursor, whatever its age. */
-  replace({records, ...fields}) {
-    return this.inTurn(async () => {
+  /** Replaces all that was confirmed, except what overtook the snapshot since it was `askedWith` these. */
+  replace({records, askedWith, ...fields}, piece) {
+    return this.withPiece(piece, async pieces => {
       const [later, forgotten] = partition(
         [...this.replica.confirmed.values()],
-        ({seq}) => seq > fields.cursor,
+        record => record.seq > fields.cursor && !askedWith.has(record),
       );
       const laterKeys = new Set(later.map(keyOf));
+      const {holdsLostRecords = false} = this.synced;
       await this.commit({
         records: records.filter(record => !laterKeys.has(keyOf(record))),
         forgotten,
-        needsSnapshot: false,
+        pieces,
+        needsSnapshot: holdsLostRecords,
         needsRecentBills: true,
         ...fields,
       });
+      // A replay may have ended otherwise, so the history on disk is fetched anew.
+      if (holdsLostRecords) {
+        await this.records.removeBefore(Infinity, this.loaded);
+        await this.commit({needsSnapshot: false, holdsLostRecords: false});
+      }
     });
   }
 
@@ -162,6 +190,12 @@ export class OutletStore {
     return this.inTurn(async () => {
       await this.records.removeBefore(oldestKept, this.loaded);
       await this.queue.sweep(this.synced.answeredThrough);
+      const {trail} = this.synced;
+      const first = await this.trailRows.firstSince(trail, oldestKept);
+      if (first > trail.first) {
+        await this.commit({trail: {...trail, first}});
+      }
+      await this.trailRows.removeOutside(this.synced.trail);
     });
   }
 
@@ -169,18 +203,42 @@ export class OutletStore {
     return record.seq > (this.replica.confirmed.get(keyOf(record))?.seq ?? 0);
   }
 
-  async commit({records, forgotten = [], finished, ...fields}) {
+  /** A piece fits if it was `asked` for at the trail's end, or ends there itself. */
+  withPiece(piece, write) {
+    return this.inTurn(async () => {
+      const {mark} = this.synced.trail;
+      const isHeld = !piece || piece.mark === mark;
+      const fits = isHeld || piece.asked === mark;
+      if (fits) {
+        await write(isHeld ? [] : [piece]);
+      }
+      return fits;
+    });
+  }
+
+  async commit({
+    records = [],
+    forgotten = [],
+    pieces = [],
+    finished,
+    ...fields
+  }) {
+    const {trail, pages, lastPage} = this.trailRows.extended(
+      fields.trail ?? this.synced.trail,
+      pieces,
+    );
     const loaded = [
       ...differenceBy(this.loaded, forgotten, records, keyOf),
       ...records.filter(canEnd),
     ];
-    const synced = {...this.synced, ...fields, ...listsOf(loaded)};
+    const synced = {...this.synced, ...fields, trail, ...listsOf(loaded)};
     await this.records.save({
       records,
       removed: forgotten,
-      lastRows: [['synced', synced]],
+      lastRows: [...pages, ['synced', synced]],
     });
     Object.assign(this, {synced, loaded});
+    this.trailRows.lastPage = lastPage;
     const shown = records.map(record => this.asShown(record));
     this.update({records: shown, forgotten, finished});
   }

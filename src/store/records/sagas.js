@@ -8,6 +8,7 @@ import {repeatableWrite} from 'store/session/repeatableWrite';
 import {request} from 'store/session/request';
 import {selectActingManagerId, selectStaff} from 'store/session/selectors';
 import {selectOnline} from 'store/sync/selectors';
+import {catchUpTrail} from 'store/sync/trail';
 import {toastError} from 'store/toasts/sagas';
 import {selectAll, selectDeviceSettings} from './selectors';
 import {deviceSettingsSaved} from './slice';
@@ -42,8 +43,9 @@ export function* recallBill(id) {
     if (!isWhole && (yield select(selectOnline))) {
       const url = `/bills/${encodeURIComponent(id)}`;
       const {ok, data} = yield call(request, {url});
+      const isExplained = ok && (yield call(catchUpTrail, store));
       // What is in memory is kept current by the sync, in step with its waiting changes.
-      const records = (ok ? data.records : []).filter(
+      const records = (isExplained ? data.records : []).filter(
         record => !store.replica.get('order', record.id),
       );
       yield call([store, store.confirm], {records});

@@ -1,12 +1,12 @@
 import {call, getContext, put, race, select, take} from 'redux-saga/effects';
 import {TIMEOUT_MS} from 'http/client';
-import {request} from 'store/session/request';
 import {selectClockOffset} from 'store/session/selectors';
 import {clockCompared} from 'store/session/slice';
 import {awaitBatchInDoubt} from './push';
 import {untilDone} from './retry';
 import {networkChanged, restoreNoticed, wentOffline} from './slice';
 import {takeRecords} from './takeRecords';
+import {requestAfter, storeWithTrail} from './trail';
 
 const SERVER_WAIT_MS = 7000;
 // A smaller difference is the network's delay, not the clock's.
@@ -24,7 +24,8 @@ function* compareClocks(serverNow) {
 
 /** The menu and the open bills, with no history: enough to start selling. */
 export function* downloadSnapshot(store) {
-  const answer = yield call(request, {
+  const askedWith = new Set(store.replica.confirmed.values());
+  const answer = yield call(requestAfter, store.synced.trail.mark, {
     url: '/snapshot',
     timeout: 8 * TIMEOUT_MS,
   });
@@ -36,7 +37,10 @@ export function* downloadSnapshot(store) {
     }
     const clockOffset = yield call(compareClocks, now);
     yield call(awaitBatchInDoubt, store);
-    yield call([store, store.replace], {records, cursor, epoch, clockOffset});
+    const news = {records, askedWith, cursor, epoch, clockOffset};
+    const write = piece => store.replace(news, piece);
+    const ok = yield call(storeWithTrail, store, answer.piece, write);
+    return {...answer, ok};
   }
   return answer;
 }
@@ -45,7 +49,7 @@ function* takeSnapshot(store) {
   return (yield call(downloadSnapshot, store)).ok;
 }
 
-function* takePage(store, {records, cursor, epoch, now, withheld}) {
+function* takePage(store, {records, cursor, epoch, now, withheld}, piece) {
   if (epoch !== store.synced.epoch) {
     yield put(restoreNoticed());
     return;
@@ -58,12 +62,18 @@ function* takePage(store, {records, cursor, epoch, now, withheld}) {
   const clockOffset = yield call(compareClocks, now);
   const {synced} = store;
   const isClockNew = clockOffset !== synced.clockOffset;
-  if (cursor === synced.cursor && !isClockNew) {
+  const isTrailNew = () =>
+    piece.more || ![piece.asked, store.synced.trail.mark].includes(piece.mark);
+  if (cursor === synced.cursor && !isClockNew && !isTrailNew()) {
     return;
   }
   yield call(awaitBatchInDoubt, store);
-  if (isClockNew || records.some(record => store.isNewer(record))) {
-    yield call(takeRecords, store, {records, cursor, clockOffset});
+  if (
+    isClockNew ||
+    isTrailNew() ||
+    records.some(record => store.isNewer(record))
+  ) {
+    yield call(takeRecords, store, {records, cursor, clockOffset}, piece);
   } else {
     yield call([store, store.skipTo], cursor);
   }
@@ -72,7 +82,8 @@ function* takePage(store, {records, cursor, epoch, now, withheld}) {
 // The first call does not wait, so that it shows at once whether the server is there.
 function* follow(store) {
   for (let isFirst = true; ; isFirst = false) {
-    const {ok, data} = yield call(request, {
+    const {mark} = store.synced.trail;
+    const {ok, data, piece} = yield call(requestAfter, mark, {
       url: '/sync',
       params: {since: store.synced.cursor, ...(isFirst && {wait: 0})},
       timeout: TIMEOUT_MS + (isFirst ? 0 : SERVER_WAIT_MS),
@@ -80,7 +91,7 @@ function* follow(store) {
     if (!ok) {
       return !isFirst;
     }
-    yield call(takePage, store, data);
+    yield call(takePage, store, data, piece);
   }
 }
 

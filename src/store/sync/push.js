@@ -1,27 +1,28 @@
 import {call, delay, put, race, select, take} from 'redux-saga/effects';
 import {now} from 'store/context';
 import {selectRecord} from 'store/records/selectors';
-import {request} from 'store/session/request';
 import {selectDevice} from 'store/session/selectors';
 import {BATCH_CHANGES, firstBatch} from './batch';
 import {untilDone} from './retry';
 import {selectWaitingCount} from './selectors';
-import {batchAnswered, changeStored, restoreNoticed} from './slice';
+import {batchAnswered, changeStored} from './slice';
 import {takeRecords} from './takeRecords';
+import {requestAfter} from './trail';
 
 // Keeps the screen responsive while a long queue drains.
 const BREATH_MS = 25;
 const TAPPING_PAUSE_MS = 1000;
 const LONG_WAIT_MS = 60_000;
 
-export function* postChanges(data) {
-  const answer = yield call(request, {method: 'post', url: '/sync', data});
-  if (answer.status === 412) {
-    yield put(restoreNoticed());
-  } else if (answer.status && answer.status !== 401 && !answer.data.results) {
+/** Returns the answer if it has results. */
+export function* postChanges(data, mark) {
+  const config = {method: 'post', url: '/sync', data};
+  const answer = yield call(requestAfter, mark, config);
+  const isAnswered = ![0, 401, 412].includes(answer.status);
+  if (isAnswered && !answer.data.results) {
     throw new Error(`The server answered a sync with ${answer.status}`);
   }
-  return answer.status && answer.data.results ? answer.data : undefined;
+  return isAnswered ? answer : undefined;
 }
 
 /** How many bills have waited over a minute to be sent, for the owner's list of devices. */
@@ -40,19 +41,15 @@ function* pushBatch(store) {
     return true;
   }
   yield call([store.queue, store.queue.copyCounters]);
-  const answer = yield call(postChanges, {
+  const batch = {
     changes,
     more: unanswered.length > changes.length,
     epoch: store.synced.epoch,
     backlog: yield call(backlogSince, changes[0].at),
-  });
-  if (answer) {
-    yield call(takeRecords, store, {
-      records: answer.records,
-      answered: changes,
-    });
-  }
-  return Boolean(answer);
+  };
+  const answer = yield call(postChanges, batch, store.synced.trail.mark);
+  const news = {records: answer?.data.records, answered: changes};
+  return answer && (yield call(takeRecords, store, news, answer.piece));
 }
 
 /** Sends the queue in order, a batch at a time, so that the server never sees a gap. */

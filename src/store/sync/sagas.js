@@ -18,7 +18,7 @@ import {watchNotices} from './notices';
 import {downloadSnapshot, pullRecords} from './pull';
 import {pushChanges} from './push';
 import {keepRecentBills} from './recentBills';
-import {resendHeldRecords} from './restore';
+import {giveBackWhatWasLost} from './restore';
 import {untilDone} from './retry';
 import {networkChanged, restoreNoticed, wentOffline, wentOnline} from './slice';
 
@@ -61,7 +61,7 @@ function* syncWhileSignedIn({payload: phase}) {
   yield fork(watchNetwork);
   while (true) {
     yield race([call(exchange, store), take(restoreNoticed)]);
-    yield call(untilDone, resendHeldRecords, store);
+    yield call(giveBackWhatWasLost, store);
   }
 }
 

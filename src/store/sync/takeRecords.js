@@ -6,9 +6,10 @@ import {today} from 'store/context';
 import {recallBill} from 'store/records/sagas';
 import {selectDevice} from 'store/session/selectors';
 import {tellStaff} from './notices';
+import {storeWithTrail} from './trail';
 
 /** Takes the `records` of a sync; the other fields are those of the store's `confirm`. */
-export function* takeRecords(store, news) {
+export function* takeRecords(store, news, piece) {
   const orders = news.records
     .filter(({kind}) => kind === 'order')
     .map(({data}) => data);
@@ -20,7 +21,10 @@ export function* takeRecords(store, news) {
     store.synced.used,
   );
   yield call(tellStaff, store, news.records);
-  yield call([store, store.confirm], {...news, used});
+  const write = fitting => store.confirm({...news, used}, fitting);
+  if (!(yield call(storeWithTrail, store, piece, write))) {
+    return false;
+  }
   // A part that was reopened elsewhere arrives without the others of its split.
   for (const order of orders) {
     const isUnsettled = isOpen(order) || order.status === 'split';
@@ -28,4 +32,5 @@ export function* takeRecords(store, news) {
       yield spawn(recallBill, order.id);
     }
   }
+  return true;
 }
