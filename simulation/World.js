@@ -25,6 +25,7 @@ export class World {
     this.faultPct = 0;
     this.busy = 0;
     this.devices = [];
+    this.backups = [];
   }
 
   async open() {

@@ -1,4 +1,5 @@
 import {selectDevice} from '../src/store/session/selectors.js';
+import {backUp, goBack} from './goingBack.js';
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -44,7 +45,9 @@ export const MISHAPS = {
     },
   ],
   'server restart': [1, ({server}) => server.restart()],
-  backup: [1, async world => (world.backup = await world.server.backup())],
+  backup: [3, backUp],
+  restore: [2, world => goBack(world, 'restore')],
+  rollback: [2, world => goBack(world, 'rollBack')],
   'menu change': [
     2,
     ({outlet, random}) =>

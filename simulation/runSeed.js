@@ -6,6 +6,7 @@ import {resolveSettings} from '../src/domain/settings/values.js';
 import {DEFAULT_RECORDS} from '../test/menu.js';
 import {allRecords} from '../test/outletOnServer.js';
 import {createRandom} from '../test/random.js';
+import {backUp, restoreAfterUpgrade} from './goingBack.js';
 import {deviceProblems, serverProblems} from './invariants.js';
 import {MISHAPS} from './mishaps.js';
 import {pickWeighted} from './pickWeighted.js';
@@ -64,15 +65,16 @@ async function heal(world) {
   }
 }
 
-/** If a backup was made, the server then goes back to it, and the devices must give it the rest. */
+/** Copies of records are exact only between devices that agree, so that restore comes last. */
 async function healAndRestore(world) {
   const healed = await heal(world);
-  if (!world.backup || healed.problems.length > 0) {
+  const isDue = !world.wasRestored && world.random.chance(30);
+  if (!isDue || healed.problems.length > 0) {
     return healed;
   }
-  world.log('server', 'restore');
-  await world.server.restore(world.backup);
-  world.wasRestored = true;
+  world.count('restore after an upgrade');
+  world.log('server', 'restore after an upgrade');
+  await restoreAfterUpgrade(world);
   return heal(world);
 }
 
@@ -105,6 +107,7 @@ export async function playSeed(seed, {server, counts = {}, log = () => {}}) {
     await server.reset();
     await world.open();
     await signInAll(world);
+    await backUp(world);
     await serve(world);
     const {records, problems} = await healAndRestore(world);
     const bills = JSON.stringify(records.filter(({kind}) => kind === 'order'));

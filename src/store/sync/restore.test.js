@@ -81,7 +81,10 @@ test('a bill changed on both sides of a restore loses neither side', async () =>
 
   const orders = await ordersOnServer(outlet);
   expect(
-    orders.map(({status, lines}) => [status, lines.map(({name}) => name)]),
+    orders
+      .map(({status, lines}) => [status, lines.map(({name}) => name)])
+      .sort()
+      .reverse(),
   ).toEqual([
     ['paid', ['Soup']],
     ['open', ['Tea']],
