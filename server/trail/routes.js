@@ -86,10 +86,12 @@ export async function trailRoutes(app, {context}) {
       for (const mark of body.marks) {
         fates.push(await fateOf(session, mark));
       }
+      const kept = body.marks[fates.indexOf('kept')];
       const epochs = await epochsOf(session);
       const pause = clock.now() - lastReplayAt.get(session.outletId);
       return {
         fates,
+        keptSeq: kept && Math.max(0, readMark(session, kept).seq),
         ...epochs,
         mark: await lastMark(context, {...session, ...epochs}),
         isReplaying: Math.abs(pause) < REPLAY_PAUSE_MS,

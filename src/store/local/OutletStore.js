@@ -2,7 +2,7 @@ import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import differenceBy from 'lodash/differenceBy';
 import keyBy from 'lodash/keyBy';
 import partition from 'lodash/partition';
-import {keyOf, kindOf, OWN_ROW_KINDS} from 'domain/records/kinds';
+import {isLive, keyOf, kindOf, OWN_ROW_KINDS} from 'domain/records/kinds';
 import {Replica} from 'domain/sync/replica';
 import {recordsToUnload} from 'domain/sync/retention';
 import {pastUsed} from 'domain/sync/usedNumbers';
@@ -145,20 +145,24 @@ export class OutletStore {
         record => record.seq > fields.cursor && !askedWith.has(record),
       );
       const laterKeys = new Set(later.map(keyOf));
-      const {holdsLostRecords = false} = this.synced;
+      // After a restore, all that came after `lostAfter` may have ended otherwise: read it again.
+      const {lostAfter = Infinity} = this.synced;
       await this.commit({
         records: records.filter(record => !laterKeys.has(keyOf(record))),
         forgotten,
         pieces,
-        needsSnapshot: holdsLostRecords,
         needsRecentBills: true,
         ...fields,
+        cursor: Math.min(fields.cursor, lostAfter || Infinity),
       });
-      // A replay may have ended otherwise, so the history on disk is fetched anew.
-      if (holdsLostRecords) {
-        await this.records.removeBefore(Infinity, this.loaded);
-        await this.commit({needsSnapshot: false, holdsLostRecords: false});
-      }
+      const stored =
+        lostAfter < Infinity ? await this.records.readSince(0) : [];
+      const outdated = [
+        ...stored.filter(({seq}) => seq > lostAfter),
+        ...forgotten.filter(isLive),
+      ];
+      await this.records.remove(differenceBy(outdated, this.loaded, keyOf));
+      await this.commit({needsSnapshot: false, lostAfter: undefined});
     });
   }
 

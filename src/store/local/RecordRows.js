@@ -67,11 +67,15 @@ export class RecordRows {
     return this.read(recent.filter(mark => mark.kind === (kind ?? mark.kind)));
   }
 
+  remove(records) {
+    return this.rows.remove(uniq(records.filter(hasOwnRow).map(ownKey)));
+  }
+
   async removeBefore(instant, spared) {
     const [recent, older] = await this.marksAround(instant);
     const kept = new Set([...spared, ...recent].map(keyOf));
     const expired = older.filter(mark => !kept.has(keyOf(mark)));
-    await this.rows.remove(uniq(expired.map(ownKey)));
+    await this.remove(expired);
     await this.rows.remove(expired.map(({key}) => key));
   }
 

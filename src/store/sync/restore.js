@@ -1,3 +1,4 @@
+import min from 'lodash/min';
 import {call} from 'redux-saga/effects';
 import {request} from 'store/session/request';
 import {giveBackCopies} from './restoreCopies';
@@ -55,7 +56,7 @@ function* giveBackPages(store, {lostFrom, mark}) {
 }
 
 /** The server's new trail takes the place of the lost one in one write, so that one is always whole. */
-function* adoptHistory(store, {kept, epoch, seen, holdsLostRecords}) {
+function* adoptHistory(store, {kept, epoch, seen, lostAfter}) {
   const pieces = [];
   do {
     const piece = yield call(fetchPiece, (pieces.at(-1) ?? kept)?.mark, seen);
@@ -68,7 +69,7 @@ function* adoptHistory(store, {kept, epoch, seen, holdsLostRecords}) {
     kept,
     pieces,
     epoch,
-    holdsLostRecords: holdsLostRecords || store.synced.holdsLostRecords,
+    lostAfter: min([lostAfter, store.synced.lostAfter]),
   });
   return true;
 }
@@ -84,8 +85,8 @@ function* giveBack(store, progress) {
   if (lostFrom > trail.last || (lostFrom && !takesCopies && !progress.failed)) {
     const {ok, status, data} = yield call(giveBackPages, store, loss);
     progress.failed = status === 400;
-    const holdsLostRecords = kept?.mark !== trail.mark;
-    const news = {kept, epoch, seen: data?.mark, holdsLostRecords};
+    const lostAfter = Math.min(loss.keptSeq ?? 0, store.synced.cursor);
+    const news = {kept, epoch, seen: data?.mark, lostAfter};
     return ok && (yield call(adoptHistory, store, news));
   }
   progress.tries += 1;
