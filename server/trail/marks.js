@@ -29,11 +29,11 @@ export async function lastMark({db}, session) {
   return markOf(session, last ?? BEFORE_ALL);
 }
 
-/** The data went back in time. Unless the epoch has changed since the mark, nobody knew. */
-async function noticeLoss({db, clock, feed, log}, {outletId}, row) {
+/** Begins an epoch, unless one has begun since `lastEpoch`: then the loss is known already. */
+async function noticeLoss({db, clock, feed, log}, outletId, row, lastEpoch) {
   await db.transaction().execute(async trx => {
     const {seq, epoch} = await lockOutlet(trx, outletId);
-    if (epoch <= row.epoch) {
+    if (epoch <= lastEpoch) {
       await beginEpoch(trx, outletId, clock.now(), seq, row.seq, row.epoch);
       log.warn({outletId}, 'Older data was put back: devices send the rest');
     }
@@ -41,15 +41,19 @@ async function noticeLoss({db, clock, feed, log}, {outletId}, row) {
   feed.dismiss(outletId);
 }
 
-/** Whether the trail has this row of a signed mark. If not, that begins an epoch. */
+/**
+ * Whether the trail has this row of a signed mark. A row that is missing, or an epoch that is
+ * still to come, proves that the data went back in time.
+ */
 export async function isKept(context, session, row) {
   const found =
     row.seq === BEFORE_ALL.seq ||
     (await selectTrail(context.db, session)
       .where(placed('=', row))
       .executeTakeFirst());
-  if (!found) {
-    await noticeLoss(context, session, row);
+  const lastEpoch = found ? row.epoch - 1 : row.epoch;
+  if (session.epoch <= lastEpoch) {
+    await noticeLoss(context, session.outletId, row, lastEpoch);
   }
   return Boolean(found);
 }

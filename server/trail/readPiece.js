@@ -36,7 +36,7 @@ export async function readPiece(context, session, from) {
     return {mark: await lastMark(context, session), at};
   }
   if (next.length === 0) {
-    return {from, mark: from, at};
+    return {from, mark: markOf(session, start), at};
   }
   let total = 0;
   const fitting = takeWhile(

@@ -5,7 +5,6 @@ import {freeLostLetter} from '../accounts/devices.js';
 import {followRenames} from '../catalogue/followRenames.js';
 import {writeTogether} from '../database/together.js';
 import {doneIdOf, doneWrites, putWhole} from '../records/auditTrail.js';
-import {liveData} from '../records/queries.js';
 import {writeOutlet} from '../records/writeOutlet.js';
 import {joinAtTable} from '../sync/applyBatches.js';
 import {applyInTurns} from '../sync/inTurns.js';
@@ -55,17 +54,6 @@ async function replayEdits(ledger, {id, at, deviceId, body}) {
   await followRenames(ledger);
 }
 
-/** A demotion from before the loss was noticed has a `seq` that lost changes have also used. */
-async function moveDemotionsPast(ledger, {seq}) {
-  for (const staff of await liveData(ledger.db, ledger.outletId, 'staff')) {
-    if (staff.managerUntilSeq > seq && staff.managerUntilSeq < ledger.epoch) {
-      await ledger.load([['staff', staff.id]]);
-      const moved = {...staff, managerUntilSeq: ledger.seq + 1};
-      ledger.put('staff', staff.id, moved);
-    }
-  }
-}
-
 async function replayStep(ledger, row) {
   if ((await notDone(ledger, [row])).length === 0) {
     return;
@@ -105,9 +93,6 @@ export async function replay(context, session, given) {
   const {outletId} = session;
   const write = work => writeOutlet(context, outletId, work);
   const rows = await notDone({db: context.db, outletId}, given);
-  if (rows.length > 0) {
-    await write(ledger => moveDemotionsPast(ledger, rows[0]));
-  }
   const parsed = rows.map(row => ({...row, body: parseBody(row.json)}));
   for (const run of runsOf(parsed)) {
     await (run[0].body.changes

@@ -74,7 +74,8 @@ export async function trailRoutes(app, {context}) {
     {...FOR_PAIRED, schema: {querystring: Read}},
     async ({session, query}) => {
       await requireKept(context, session, query.seen);
-      return {trail: await readPiece(context, session, query.trail)};
+      const trail = await readPiece(context, session, query.trail);
+      return {trail, epoch: session.epoch};
     },
   );
 

@@ -16,8 +16,11 @@ import {
 import {parseOrRefuse, Refusal} from './refusal.js';
 
 // A device that had not yet heard of a demotion still counts that manager as one.
-const wasManager = (staff, cursor) =>
-  isActiveManager(staff) || cursor < staff?.managerUntilSeq;
+// A cursor from before a restore may count writes that were lost, and so cannot tell.
+const wasManager = (staff, cursor, epoch = 0) =>
+  isActiveManager(staff) ||
+  (staff?.managerUntilSeq > 0 &&
+    cursor < Math.max(staff.managerUntilSeq, epoch));
 
 /**
  * The `tx` through which a change reads, asks and writes. `source` is a device's memory or the
@@ -143,7 +146,9 @@ export class Transaction {
 
   manager(id) {
     const staff = this.staffMember(id);
-    return wasManager(staff, this.change.cursor) ? staff : undefined;
+    return wasManager(staff, this.change.cursor, this.source.epoch)
+      ? staff
+      : undefined;
   }
 
   /** Decides once and writes it into the payload, so that every replay decides the same. */

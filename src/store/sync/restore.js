@@ -59,7 +59,8 @@ function* giveBackPages(store, {lostFrom, mark}) {
 function* adoptHistory(store, {kept, epoch, seen, lostAfter}) {
   const pieces = [];
   do {
-    const piece = yield call(fetchPiece, (pieces.at(-1) ?? kept)?.mark, seen);
+    const after = (pieces.at(-1) ?? kept)?.mark;
+    const piece = yield call(fetchPiece, after, seen, epoch);
     if (!piece) {
       return false;
     }

@@ -19,16 +19,22 @@ export function* requestAfter(trail, config) {
   return {...answer, piece: piece ? {...piece, asked: trail} : undefined};
 }
 
-/** The piece after the mark `trail`, from a server whose trail also has the mark `seen`. */
-export function* fetchPiece(trail, seen) {
-  return (yield call(requestAfter, trail, {url: '/trail', params: {seen}}))
-    .piece;
+/** The piece after the mark `trail`, from a server in this `epoch` whose trail also has the mark `seen`. */
+export function* fetchPiece(trail, seen, epoch) {
+  const config = {url: '/trail', params: {seen}};
+  const {piece, data} = yield call(requestAfter, trail, config);
+  if (piece && data.epoch !== epoch) {
+    yield put(restoreNoticed());
+    return undefined;
+  }
+  return piece;
 }
 
 /** Brings the trail up to the present, and returns whether it could. */
 export function* catchUpTrail(store, seen) {
   while (true) {
-    const piece = yield call(fetchPiece, store.synced.trail.mark, seen);
+    const {trail, epoch} = store.synced;
+    const piece = yield call(fetchPiece, trail.mark, seen, epoch);
     if (!piece) {
       return false;
     }
