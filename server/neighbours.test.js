@@ -202,6 +202,21 @@ describeServer('an outlet with long bills', server => {
     expect(names(await orderOf('full~2'))).toEqual(['Tea', 'Wine']);
   });
 
+  test('a batch at crowded tables sees all of their bills', async () => {
+    const opening = (tableId, n) =>
+      asked('order.open', {orderId: `${tableId}-${n}`, tableId});
+    const tables = ['t1', 't2'];
+    await sendAll(
+      device,
+      tables.flatMap(id => times(LIMITS.billsPerTable, n => opening(id, n))),
+    );
+    const results = await sendAll(
+      device,
+      tables.map(id => opening(id, 'more')),
+    );
+    expect(results.map(({code}) => code)).toEqual(['tableFull', 'tableFull']);
+  });
+
   test('two long orders at one table stay two bills', async () => {
     await storeBills(['first'], 2 * FULL, 't1');
     dataOf(

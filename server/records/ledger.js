@@ -17,6 +17,7 @@ import {
 const STORAGE_EFFORT = 6;
 const SMALL_RECORD_BYTES = 500;
 const EMPTY_ORDER_BYTES = 2000;
+const ORDERS_AHEAD = 400;
 
 const addIfNew = (set, item) => !set.has(item) && Boolean(set.add(item));
 
@@ -86,9 +87,13 @@ export class Ledger {
     const bytesEach = PORTION_BYTES / (1 + bills + new Set(tableIds).size);
     const [records, openOrders, ...others] = await readTogether(db, [
       selectHeadsByKeys(db, outletId, wanted, bytesEach),
-      tables && asHeads(tables, bytesEach).select('table_id'),
+      tables &&
+        asHeads(tables, bytesEach).select('table_id').limit(ORDERS_AHEAD),
       ...otherQueries,
     ]);
+    if (openOrders.length === ORDERS_AHEAD) {
+      tableIds.forEach(id => this.#loadedTables.delete(id));
+    }
     const [whole, left] = partition([...records, ...openOrders], 'json');
     this.#keep(whole);
     for (const {kind, id, table_id: tableId} of left) {
