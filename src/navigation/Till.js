@@ -2,12 +2,10 @@ import {useContext, useLayoutEffect, useMemo, useState} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {shallowEqual, useSelector} from 'react-redux';
 import {useLayout} from 'common/hooks/useLayout';
-import {PrinterBadgeContext} from 'common/layout/shellContexts';
 import {useTextScale} from 'common/primitives/textSize';
 import {navigationText} from 'localization/navigation';
 import {selectSetting} from 'store/records/selectors';
 import {colors, sizes} from 'theme';
-import PrinterBadge from 'widgets/printing/PrinterBadge';
 import Container from './Container';
 import {Drawer} from './Drawer';
 import {NavigatorContext} from './navigator';
@@ -15,7 +13,6 @@ import Rail from './Rail';
 import {ROUTES} from './routes';
 import ScreenFrame from './ScreenFrame';
 
-const PRINTER_BADGE = <PrinterBadge />;
 const SLIDING_WIDTH = 264;
 
 const drawRail = props => <Rail {...props} />;
@@ -33,25 +30,23 @@ export default function Till() {
   const [first] = useState(useContext(NavigatorContext).waiting);
   const names = useSelector(selectScreenNames, shallowEqual);
   return (
-    <PrinterBadgeContext value={PRINTER_BADGE}>
-      <Container>
-        <Drawer.Navigator
-          initialRouteName={names.find(name => name === first?.name)}
-          drawerContent={drawRail}
-          layout={attachToSagas}
-          screenLayout={frameScreen}
-          screenOptions={useDrawerOptions()}>
-          {names.map(name => (
-            <Drawer.Screen
-              key={name}
-              name={name}
-              component={ROUTES[name].view}
-              initialParams={name === first?.name ? first.params : undefined}
-            />
-          ))}
-        </Drawer.Navigator>
-      </Container>
-    </PrinterBadgeContext>
+    <Container>
+      <Drawer.Navigator
+        initialRouteName={names.find(name => name === first?.name)}
+        drawerContent={drawRail}
+        layout={attachToSagas}
+        screenLayout={frameScreen}
+        screenOptions={useDrawerOptions()}>
+        {names.map(name => (
+          <Drawer.Screen
+            key={name}
+            name={name}
+            component={ROUTES[name].view}
+            initialParams={name === first?.name ? first.params : undefined}
+          />
+        ))}
+      </Drawer.Navigator>
+    </Container>
   );
 }
 

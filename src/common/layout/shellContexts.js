@@ -3,9 +3,6 @@ import {createContext} from 'react';
 /** Opens the sliding drawer. It is null where the rail is in sight, or there is none. */
 export const OpenDrawerContext = createContext(null);
 
-/** The printer's badge. The till provides it, so that only screens behind the PIN show it. */
-export const PrinterBadgeContext = createContext(null);
-
 /** False inside a screen that is kept out of sight. */
 export const InSightContext = createContext(true);
 

@@ -1,11 +1,11 @@
-import {memo, useContext, useDeferredValue} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Badge from 'common/display/Badge';
-import {PrinterBadgeContext} from 'common/layout/shellContexts';
 import Row from 'common/primitives/Row';
 import {commonText} from 'localization/common';
 import {selectOnline, selectWaitingCount} from 'store/sync/selectors';
+import PrinterBadge from 'widgets/printing/PrinterBadge';
 
 const SYNCED = {title: commonText.synced, tone: 'green', icon: 'cloud'};
 const SYNCING = {
@@ -25,7 +25,7 @@ function selectSyncBadge(state) {
 const Badges = memo(({syncBadge}) => (
   <Row>
     <Badge {...syncBadge} style={styles.sync} />
-    {useContext(PrinterBadgeContext)}
+    <PrinterBadge />
   </Row>
 ));
 
