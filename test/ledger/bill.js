@@ -82,6 +82,8 @@ const readLine = (line, {totals, discount}) => ({
   ownTaxes: line.ownTaxes.map(readTax),
   qty: quantityOf(line),
   isShared: Boolean(line.share ?? line.sharedQty),
+  // What an undo leaves of a dish is a fraction too, but no other bill has the rest.
+  isFraction: Boolean(line.share) && !line.sharedQty,
   inheritedOffEach: inheritedCents(line, discount) / (quantityOf(line) || 1),
   isRestocked: line.isRestocked,
   oddCents: Math.abs(

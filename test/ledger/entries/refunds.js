@@ -90,7 +90,8 @@ function giveRefund(ledger, asked) {
 
 /** What a refund did not already take back. Shared food goes with the last part to be voided. */
 function withdrawFood(ledger, bill, restock) {
-  const isOwn = (part, line) => !part.parentId || !line.isShared;
+  const isOwn = (part, line) =>
+    !part.parentId || !line.isShared || line.isFraction;
   const refunded = (part, line) => wholeUnits(refundedOf(part, line));
   for (const line of liveLines(bill).filter(each => isOwn(bill, each))) {
     withdraw(ledger, line, Math.ceil(line.qty) - refunded(bill, line), restock);
