@@ -29,6 +29,8 @@ export class Witness {
   journal = new Journal();
   orderedBy = new Map();
   problems = [];
+  // Attention entries that were resolved before a restore from copies, which devices do not keep.
+  resolved = [];
 
   /**
    * A change that reached the disk counts, even if a crash came before its confirmation.

@@ -14,7 +14,7 @@ const repeated = values =>
     .filter(([, count]) => count > 1)
     .map(([value]) => value);
 
-function* paymentProblems({payments}, orders, records) {
+function* paymentProblems({payments, resolved}, orders, records) {
   const kept = orders.flatMap(order => order.overpayments);
   const live = orders.filter(order => order.status !== 'dropped');
   const all = [...live.flatMap(order => order.payments), ...kept];
@@ -28,7 +28,7 @@ function* paymentProblems({payments}, orders, records) {
     }
   }
   for (const {id} of kept) {
-    if (!records.some(({data}) => data.paymentId === id)) {
+    if (![...records, ...resolved].some(({data}) => data.paymentId === id)) {
       yield `Overpayment ${id} is not on the manager's list`;
     }
   }

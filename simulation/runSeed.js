@@ -74,6 +74,7 @@ async function healAndRestore(world) {
   }
   world.count('restore after an upgrade');
   world.log('server', 'restore after an upgrade');
+  world.witness.resolved = healed.records.filter(({data}) => data.resolvedAt);
   await restoreAfterUpgrade(world);
   return heal(world);
 }
