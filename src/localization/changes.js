@@ -3,6 +3,7 @@ export const changeText = {
   tooLong: max => `Use at most ${max} characters`,
   badId: 'An id is made of letters, digits and . : ~ _ -',
   invalid: (path, message) => (path ? `${message} (${path})` : message),
+  unreadable: why => `It arrived in a form that cannot be read: ${why}`,
   unknownType: 'This kind of change is not known here. Update the server.',
   unknownStaff: 'That staff member is not known here. Enter your PIN again.',
   failed: 'This change could not be applied. Check the bill and try again.',

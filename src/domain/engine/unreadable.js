@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {changeText} from '../../localization/changes.js';
 import {billNamed, takenCentsOf} from '../conflicts/attention.js';
 import {Instant, isId, LIMITS} from '../limits.js';
 import {HANDLERS} from './registry.js';
@@ -11,7 +12,7 @@ export const refusalEntryId = ({id}) =>
   id.slice(0, LIMITS.idLength - SUFFIX.length) + SUFFIX;
 
 /** The writes that tell the manager of a change which could not even be read. */
-export function listUnreadable(source, change, {message}) {
+export function listUnreadable(source, change, {code, message}) {
   const {type, payload, staffId, at} = change;
   const named = (kind, id) => (isId(id) ? source.get(kind, id) : undefined);
   const id = refusalEntryId(change);
@@ -23,7 +24,7 @@ export function listUnreadable(source, change, {message}) {
     staffName: named('staff', staffId)?.name ?? null,
     resolvedAt: null,
     changeType: HANDLERS.has(type) ? type : 'unknown',
-    message,
+    message: code === 'invalid' ? changeText.unreadable(message) : message,
     items: [],
     discount: null,
     amountCents: null,
