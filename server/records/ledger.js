@@ -118,7 +118,9 @@ export class Ledger {
         this.#guess = {};
         this.#readInStep.forEach(({bytes}) => (this.effort += bytes));
         this.#readInStep.clear();
-        await this.load(takenAsFree);
+        if (takenAsFree.length > 0) {
+          await this.load(takenAsFree);
+        }
         if (!takenAsFree.some(key => this.entry(...key))) {
           return result;
         }

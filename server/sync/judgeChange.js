@@ -57,12 +57,12 @@ function applyPaired(ledger, change) {
 
 /** The outcome leaves out the orders that the change names, which its answer has anyway. */
 async function outcomeOf(ledger, {numberedBills}, sent, {deviceId, isPaired}) {
-  const apply = () =>
-    (isPaired ? applyPaired : applyChange)(ledger, {
-      ...sent,
-      deviceId,
-      isNumberTaken: isNumberTaken(ledger, numberedBills, sent),
-    });
+  // A spread is several times slower here, where changes of every shape meet.
+  const change = Object.assign({}, sent, {deviceId});
+  function apply() {
+    change.isNumberTaken = isNumberTaken(ledger, numberedBills, sent);
+    return (isPaired ? applyPaired : applyChange)(ledger, change);
+  }
   const {refusal, touched, outcome} = await enact(ledger, apply, `${sent.id}.`);
   const named = namedOrderIds(sent);
   const isUnnamed = ([kind, id]) => kind !== 'order' || !named.includes(id);
