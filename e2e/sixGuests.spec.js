@@ -81,20 +81,23 @@ for (const size of ['tablet', 'phone']) {
     const firstBill = async () =>
       (await outlet.call('GET', '/bills?text=A-000001')).records[0]?.data;
 
-    // Offline, the till goes by its own clock, so the meal can be yesterday's.
     const waiter = await openTill(outlet, {size, staff: null});
     await expect(button(waiter, /^Carl/)).toBeVisible();
     await waiter.waitForFunction(hasFetchedSplitScreen);
     await waiter.context().setOffline(true);
-    await waiter.clock.setSystemTime(Date.now() - DAY_MS);
     await enterPin(waiter, {name: 'Carl', pin: PINS.carl});
     await orderAndSplit(waiter, size);
     await payEveryBill(waiter);
-    await waiter.clock.setSystemTime(Date.now());
     await waiter.context().setOffline(false);
     await expect.poll(firstBill).toMatchObject({status: 'paid'});
 
-    await putRight(await openTill(outlet, {size}));
+    // Cut off from the sync, a till takes a day on its own clock for a night's sleep.
+    const manager = await openTill(outlet, {size});
+    await manager.route('**/{clock,sync}*', route => route.abort());
+    await manager.clock.setSystemTime(Date.now() + DAY_MS);
+    await enterPin(manager, {name: 'Mia', pin: PINS.mia});
+    await putRight(manager);
+    await manager.unrouteAll();
     await expect.poll(firstBill).toMatchObject({
       status: 'paid',
       payments: [

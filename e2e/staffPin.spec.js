@@ -31,7 +31,7 @@ test('five wrong PINs lock that staff tile for five minutes @acceptance', async 
   await button(page, 'Carl').click();
   await guessWrong(page, [4, 3, 2, 1]);
   // Offline, so that the server's clock does not correct the one that this test moves.
-  await page.context().route('**/sync*', route => route.abort());
+  await page.context().route('**/{clock,sync}*', route => route.abort());
   await page.reload();
   const lockedAt = Date.now();
   await page.clock.setFixedTime(lockedAt);

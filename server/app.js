@@ -6,6 +6,8 @@ import {createBackups} from './backups/automatic.js';
 import {backupRoutes, downloadRoute} from './backups/routes.js';
 import {billRoutes} from './bills/routes.js';
 import {catalogueRoutes} from './catalogue/routes.js';
+import {clockRoutes} from './clocks/routes.js';
+import {createClockVotes} from './clocks/votes.js';
 import {healthRoute} from './database/health.js';
 import {answerError, answerNotFound} from './http/errors.js';
 import {acceptJsonBodies} from './http/jsonBodies.js';
@@ -23,6 +25,7 @@ const SIGNED_IN_ROUTES = [
   codeRoutes,
   syncRoutes,
   trailRoutes,
+  clockRoutes,
   catalogueRoutes,
   billRoutes,
   reportRoutes,
@@ -71,6 +74,7 @@ export async function buildApp({
   const context = {
     db,
     clock,
+    clockVotes: createClockVotes(clock, app.log),
     feed,
     log: app.log,
     passwordCost,

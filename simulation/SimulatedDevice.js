@@ -35,7 +35,10 @@ export class SimulatedDevice {
     this.confirmed = [];
     this.services = createFakeServices({
       name,
-      clock: {now: () => Date.now() + this.clockError},
+      clock: {
+        now: () => Date.now() + this.clockError,
+        steady: () => world.clock.performance.now(),
+      },
     });
     this.start();
   }
@@ -73,7 +76,7 @@ export class SimulatedDevice {
   nextId() {
     const id = this.services.ids.next();
     this.store?.run(noteRecords, records =>
-      this.views.set(id, {records, confirmed: this.confirmed}),
+      this.views.set(id, {records, confirmed: this.confirmed, at: Date.now()}),
     );
     return id;
   }

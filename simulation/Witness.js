@@ -28,13 +28,15 @@ export class Witness {
   billsByReceipt = new Map();
   journal = new Journal();
   orderedBy = new Map();
+  takenAt = new Map();
+  clockJumps = {};
   problems = [];
   // Attention entries that were resolved before a restore from copies, which devices do not keep.
   resolved = [];
 
   /**
    * A change that reached the disk counts, even if a crash came before its confirmation.
-   * `view` is `{records, confirmed}`: what its device held, and the questions agreed to.
+   * `view` is `{records, confirmed, at}`: what its device held, the questions agreed to, the true time.
    */
   sawStored(change, view) {
     const {id, type, payload, receiptNumber} = change;
@@ -42,6 +44,9 @@ export class Witness {
       this.book(change, view);
     } catch (error) {
       this.problems.push(`Change ${id} (${type}): ${error.message}`);
+    }
+    if (type === 'payment.take') {
+      this.takenAt.set(payload.paymentId, view.at);
     }
     if (receiptNumber && this.billsByReceipt.has(receiptNumber)) {
       this.problems.push(`Receipt ${receiptNumber} was given twice`);
@@ -56,6 +61,10 @@ export class Witness {
     const {events} = till.receive(change);
     ledger.post(change.payload, {change, events, confirmed});
     this.orderedBy.set(change.id, this.journal.note(ledger, change, stock));
+  }
+
+  sawClockJump(deviceId) {
+    this.clockJumps[deviceId] = (this.clockJumps[deviceId] ?? 0) + 1;
   }
 
   sawConfirmed(change) {

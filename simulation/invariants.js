@@ -5,6 +5,7 @@ import sumBy from 'lodash/sumBy.js';
 import {balanceCents, isOpen} from '../src/domain/orders/status.js';
 import {readHeldBills} from '../src/store/records/sagas.js';
 import {selectRecord} from '../src/store/records/selectors.js';
+import {dateProblems} from './dateProblems.js';
 import {ledgerProblems} from './ledgerProblems.js';
 import {DiskFull} from './SimulatedDevice.js';
 import {takenCents} from './Witness.js';
@@ -84,6 +85,7 @@ export function serverProblems({witness, records, report}) {
     ...witness.problems,
     ...paymentProblems(witness, orders, records),
     ...billProblems(orders),
+    ...dateProblems(witness, orders, records),
     ...ledgerProblems(witness.journal, records, report),
   ];
 }

@@ -1,5 +1,6 @@
 import {selectDevice} from '../src/store/session/selectors.js';
 import {backUp, goBack} from './goingBack.js';
+import {tap} from './waiter.js';
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -19,8 +20,16 @@ export const MISHAPS = {
       clock.setSystemTime(clock.now + random.int(1, 20) * HOUR_MS),
   ],
   'wrong clock': [
-    1,
-    ({random}, device) => (device.clockError = random.int(-30, 30) * HOUR_MS),
+    4,
+    ({random, witness}, device) => {
+      // The half hour keeps a jump from looking just like one of the sleeps above.
+      const hours = random.int(-30, 60) + 0.5;
+      const years = random.pick([0, 0, 0, 0, -7, 8]);
+      device.clockError = (hours + years * 365 * 24) * HOUR_MS;
+      witness.sawClockJump(device.select(selectDevice).id);
+      // Before the server can be asked.
+      tap(device);
+    },
   ],
   'sudden crash': [1, (_, device) => device.crash()],
   'crash between writes': [

@@ -80,7 +80,7 @@ async function healAndRestore(world) {
 }
 
 async function reportOf({outlet}) {
-  const [from, to] = ['2027-01-01', '2027-12-31'];
+  const [from, to] = ['2000-01-01', '2099-12-31'];
   const figures = await outlet.call('GET', `/reports?from=${from}&to=${to}`);
   const settings = resolveSettings({}, DEFAULT_RECORDS.outlet[0]);
   const tables = reportTables(figures, settings, createFormat('USD', settings));

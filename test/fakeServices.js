@@ -19,7 +19,7 @@ let installs = 0;
  * A device in memory. What it would have shown or sent out gathers in `seen`:
  * `toasts`, `screens`, `notifications`, `shared`, `vibrations` and `faults`.
  */
-export function createFakeServices({name, ...overrides} = {}) {
+export function createFakeServices({name, clock, ...overrides} = {}) {
   installs += 1;
   const prefix = name ?? `device${installs}`;
   const seen = {
@@ -47,7 +47,11 @@ export function createFakeServices({name, ...overrides} = {}) {
       set: async (key, text) => copies.set(key, text),
     },
     soleInstance: {acquire: async () => true},
-    clock: {now: () => Date.now()},
+    // With no steady clock of its own, a test's clock that moves on looks like sleep.
+    clock: {
+      now: () => (clock ?? Date).now(),
+      steady: () => clock?.steady?.() ?? 0,
+    },
     ids: {next: () => `${prefix}-${(lastId += 1)}`},
     device: {
       name: async () => 'Test tablet',

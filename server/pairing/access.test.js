@@ -79,6 +79,7 @@ describeServer('a paired device', server => {
       'GET /sync',
       'GET /trail',
       'POST /auth/sign-out',
+      'POST /clock',
       'POST /sync',
       'POST /trail',
       'POST /trail/find',

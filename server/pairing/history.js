@@ -15,14 +15,14 @@ const CLOCK_SETTINGS = ['region.timeZone', 'region.dayStart'];
 // A day more, as the first business day that it may list began that long ago at most.
 const RECENT_MS = (PAIRED_HISTORY_DAYS + 1) * DAY_MS;
 
-async function todayAt({db, clock}, outletId) {
+async function todayAt({db, clockVotes}, outletId) {
   const keys = CLOCK_SETTINGS.map(key => ['setting', key]);
   const rows = await selectByKeys(db, outletId, keys).execute();
   const values = CLOCK_SETTINGS.map(key => {
     const row = rows.find(({id}) => id === key);
     return settingValue(key, row && JSON.parse(row.json).value);
   });
-  return businessTime(clock.now(), ...values).day;
+  return businessTime(clockVotes.timeAt(outletId), ...values).day;
 }
 
 function isLongSettled({kind, json}, now) {
@@ -54,12 +54,14 @@ export async function withinHistory(context, session, query) {
 }
 
 /** `family` is the rows of a bill and its split. One that still needs attention stays in reach. */
-export async function requireBillAccess({db, clock}, session, family) {
+export async function requireBillAccess({db, clockVotes}, session, family) {
+  const now = clockVotes.timeAt(session.outletId);
   const isPast =
-    session.isPaired && family.every(row => isLongSettled(row, clock.now()));
+    session.isPaired && family.every(row => isLongSettled(row, now));
   if (isPast) {
     const entries = await liveData(db, session.outletId, 'attention');
-    if (!entries.some(({orderId}) => family.some(({id}) => id === orderId))) {
+    const listed = entries.flatMap(entry => entry.bills ?? [entry]);
+    if (!listed.some(({orderId}) => family.some(({id}) => id === orderId))) {
       throw ownerOnly();
     }
   }

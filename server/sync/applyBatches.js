@@ -1,6 +1,7 @@
 import {joinDoubledOrders} from '../../src/domain/engine/doubledTable.js';
 import {likelyReads, namedOrderIds} from '../../src/domain/engine/reads.js';
 import {noteBacklog} from '../accounts/devices.js';
+import {watchDates} from '../clocks/misdated.js';
 import {noteInTrail} from '../records/auditTrail.js';
 import {occupiedTable} from '../records/ledger.js';
 import {startTurn} from '../records/slowLane.js';
@@ -51,6 +52,7 @@ async function applyBatch(ledger, past, batch) {
   const results = [];
   const entries = new Set();
   const include = found => found.forEach(entry => entries.add(entry));
+  const checkDate = watchDates(ledger, batch);
   let hasNews = false;
   let hasCopies = false;
   for (const change of batch.changes) {
@@ -67,6 +69,9 @@ async function applyBatch(ledger, past, batch) {
     const id = hasId(change) ? change.id : null;
     const named = id ? namedOrderIds(change).map(each => ['order', each]) : [];
     results.push({id, status: refusal ? 'refused' : 'applied', ...refusal});
+    if (id && !isRepeat) {
+      await checkDate(change, [...named, ...touched]);
+    }
     include(await entriesOf(ledger, [...named, ...touched]));
     hasNews ||= !isRepeat && Boolean(id || touched.length);
     hasCopies ||=

@@ -1,6 +1,7 @@
 import memoize from 'lodash/memoize.js';
 import * as v from 'valibot';
 import {Counter, Instant, LIMITS} from '../../src/domain/limits.js';
+import {BatchClock} from '../clocks/misdated.js';
 import {createBatcher} from '../database/batcher.js';
 import {Digits, listOfAtMost} from '../http/validation.js';
 import {FOR_PAIRED} from '../pairing/access.js';
@@ -34,6 +35,7 @@ const Batch = v.object({
   more: v.nullish(v.boolean()),
   epoch: v.nullish(v.number()),
   backlog: v.nullish(v.object({bills: Counter, since: Instant})),
+  clock: v.nullish(BatchClock),
 });
 
 export async function syncRoutes(app, {context}) {
@@ -90,7 +92,9 @@ export async function syncRoutes(app, {context}) {
     {...FOR_PAIRED, schema: {querystring: Poll}},
     async ({session, query: {since, wait, trail}}, reply) => {
       const page = await feed.next(session, {since, mayWait: wait !== 0});
-      const shown = session.isPaired ? recentPartOf(page, clock.now()) : page;
+      const shown = session.isPaired
+        ? recentPartOf(page, context.clockVotes.timeAt(session.outletId))
+        : page;
       return asJson(reply, await bodyOfPage(shown, session, trail));
     },
   );
@@ -104,6 +108,7 @@ export async function syncRoutes(app, {context}) {
         deviceId,
         isPaired,
         json: request.bodyText,
+        outletTime: context.clockVotes.timeAt(outletId),
         ...request.body,
       };
       await requireKept(context, request.session, batch.trail);

@@ -66,7 +66,9 @@ describeServer('sync', server => {
   test('a bad change is refused by itself, and kept with the rest', async () => {
     const [open, add] = takeOrder(till, 'order', {items: ['tea']});
     const bad = {...add, id: 'bad', payload: {...add.payload, qty: -1}};
-    const answer = await send(device, [open, null, bad, add]);
+    const answer = await device.post('/sync', {
+      changes: [open, null, bad, add],
+    });
     expect(answer.status).toBe(409);
     expect(statuses(answer)).toEqual([
       'applied',

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import chunk from 'lodash/chunk.js';
 import times from 'lodash/times.js';
 import {LIMITS} from '../../src/domain/limits.js';
+import {send} from './outlet.js';
 
 const NOON = Date.UTC(2027, 2, 10, 12);
 
@@ -47,7 +48,7 @@ export const inBatches = changes => chunk(changes, LIMITS.changesPerBatch);
 export async function sendAll(device, changes) {
   const results = [];
   for (const batch of inBatches(changes)) {
-    const {data} = await device.post('/sync', {changes: batch});
+    const {data} = await send(device, batch);
     results.push(...data.results);
   }
   return results;

@@ -1,4 +1,7 @@
 import axios from 'axios';
+import max from 'lodash/max.js';
+import * as v from 'valibot';
+import {Instant} from '../../src/domain/limits.js';
 import {signUpOutlet} from '../../test/outletOnServer.js';
 
 export const OWNER = {
@@ -54,8 +57,15 @@ export async function openOutlet(
   return withSession(client, await signUpOutlet(transport, email, outlet));
 }
 
+// As the app does, a till says what time it has, so that a test may sell on any date.
+function clockOf(changes) {
+  const times = [changes].flat().map(change => change?.at);
+  const now = max(times.filter(at => v.is(Instant, at)));
+  return now && {now};
+}
+
 export const send = (device, changes, rest) =>
-  device.post('/sync', {changes, ...rest});
+  device.post('/sync', {changes, clock: clockOf(changes), ...rest});
 
 export const cursorOf = async device =>
   dataOf(await device.get('/snapshot')).cursor;

@@ -39,6 +39,7 @@ export function bodyFor({name, url, schema}, {changes, deviceId}) {
     'POST /devices/:id/sign-out': {password},
     'POST /trail': {trail: 'none', heldEpoch: 0, pieces: [], more: false},
     'POST /trail/find': {marks: ['none']},
+    'POST /clock': {own: 0, expected: 0, weight: 0},
     'POST /sync': {changes, more: false, epoch: 0},
   };
   if (!bodies[name]) {

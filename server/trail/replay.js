@@ -69,9 +69,10 @@ async function replayStep(ledger, row) {
 
 async function replayBatches(context, {outletId, deviceId: senderId}, rows) {
   const {db} = context;
-  const batches = rows.map(({body: {changes}, ...row}) => ({
+  const batches = rows.map(({body: {changes, clock}, ...row}) => ({
     ...row,
     changes,
+    clock,
     senderId,
     more: true,
   }));

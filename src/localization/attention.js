@@ -24,6 +24,7 @@ const CHANGES = {
   payment: 'A payment',
   'payment.edit': 'A payment edit',
   'bill.void': 'A void of the bill',
+  'bill.redate': 'A move to another day',
   refund: 'A refund',
   attention: 'A decision about kept money',
 };
@@ -173,7 +174,8 @@ export const attentionText = {
   title: 'Needs attention',
   shortTitle: 'Attention',
   emptyTitle: 'Nothing needs attention',
-  emptyMessage: 'When two devices disagree about a bill, it is listed here.',
+  emptyMessage:
+    'When two devices disagree about a bill, or its date cannot be right, it is listed here.',
   toSelling: 'Back to selling',
   showBill: 'Show bill',
   done: 'Done',

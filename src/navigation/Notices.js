@@ -12,6 +12,7 @@ import ChangeDue from 'components/Payment/ChangeDue';
 import {spacing} from 'theme';
 import {lazyOverlay} from 'widgets/page/lazyView';
 import FailedTickets from 'widgets/printing/FailedTickets';
+import ClockWarning from './ClockWarning';
 import OfflineBanner from './OfflineBanner';
 
 const MoneyAlert = lazyOverlay(() => import('components/Attention/MoneyAlert'));
@@ -31,6 +32,7 @@ export default function Notices({children}) {
       {isInSight && (
         <>
           <OfflineBanner style={strip} />
+          <ClockWarning style={strip} />
           <MoneyAlert style={strip} />
           <FailedTickets style={strip} />
           <ChangeDue style={strip} />

@@ -15,8 +15,8 @@ import {storage} from './storage';
 export function createServices() {
   const crashReports = createCrashReports();
   return {
-    /** `now()`: the device's own time, uncorrected. */
-    clock: {now: () => Date.now()},
+    /** `now()`: the device's own time, uncorrected. `steady()` cannot be set, but stops in sleep. */
+    clock: {now: () => Date.now(), steady: () => performance.now()},
     /** `get(name)`, `set(name, text)`: the counters, where a power cut cannot undo them. */
     counterCopy,
     /** `capture(error, {area})` */

@@ -1,16 +1,14 @@
 import {call, getContext, select} from 'redux-saga/effects';
 import {businessDayEnd, businessTime} from 'domain/calendar';
 import {selectSettings} from 'store/records/selectors';
-import {selectClockOffset} from 'store/session/selectors';
 
 export function* newId() {
   return (yield getContext('ids')).next();
 }
 
-/** The device's clock, corrected by its last known offset from the server's. */
+/** The outlet's time, whatever the device's own clock does. */
 export function* now() {
-  const clock = yield getContext('clock');
-  return clock.now() + (yield select(selectClockOffset));
+  return (yield getContext('timekeeper')).now();
 }
 
 /** The instant, its business day, and when that day ends. */

@@ -1,5 +1,6 @@
 import {adminReducer} from './admin/slice';
 import {attentionReducer} from './attention/slice';
+import {clockReducer} from './clock/slice';
 import {historyReducer} from './history/slice';
 import {watchSettling} from './payment/sagas';
 import {paymentReducer} from './payment/slice';
@@ -23,6 +24,7 @@ export const REDUCERS = {
   session: sessionReducer,
   records: recordsReducer,
   sync: syncReducer,
+  clock: clockReducer,
   prompt: promptReducer,
   printJobs: printJobsReducer,
   staff: staffReducer,

@@ -3,12 +3,13 @@ import createSagaMiddleware from 'redux-saga';
 import {REDUCERS, WATCHERS} from './features';
 import {createSagaContext} from './sagaContext';
 
-/** A Redux store with `run(saga, ...args)`, which starts a flow, and `stop()`. */
+/** A Redux store with `run(saga, ...args)`, which starts a flow, `now()` and `stop()`. */
 export function createStore(services) {
   const run = (saga, ...args) => sagas.run(saga, ...args).toPromise();
   const dispatch = action => store.dispatch(action);
+  const context = createSagaContext(services, {run, dispatch});
   const sagas = createSagaMiddleware({
-    context: createSagaContext(services, {run, dispatch}),
+    context,
     onError: error => services.crashReports.capture(error, {area: 'flow'}),
   });
   const store = configureStore({
@@ -17,5 +18,10 @@ export function createStore(services) {
     devTools: false,
   });
   const watchers = WATCHERS.map(watcher => sagas.run(watcher));
-  return {...store, run, stop: () => watchers.forEach(task => task.cancel())};
+  return {
+    ...store,
+    run,
+    now: () => context.timekeeper.now(),
+    stop: () => watchers.forEach(task => task.cancel()),
+  };
 }

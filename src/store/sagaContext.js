@@ -1,3 +1,4 @@
+import {Timekeeper} from 'domain/sync/timekeeper';
 import {createHttpClient} from 'http/client';
 
 // Once another tab has taken over, a write from this one could undo that tab's.
@@ -32,6 +33,8 @@ export function createSagaContext(services, flows) {
     credentials: {token: null},
     /** The outlet whose records are in memory, and its `OutletStore`. */
     openOutlet: {id: null, store: null},
+    /** The outlet's time, as this device keeps it. */
+    timekeeper: new Timekeeper(services.clock),
     /** By record id, when staff were last told that another device changed it. */
     noticeTimes: new Map(),
   };

@@ -2,15 +2,11 @@ import assert from 'node:assert/strict';
 
 import {assertSame} from './assertions.js';
 import {copyOf, isSplit, readBill, statementOf} from './bill.js';
+import {businessDay} from './days.js';
 import {ENTRIES} from './entries/index.js';
 import {checkOwed} from './owed.js';
 
-const HOUR_MS = 60 * 60 * 1000;
-const DAY_STARTS_AT = 4 * HOUR_MS;
 const TICKETS = {'kitchen.sent': 1, 'kitchen.fired': 1, 'kitchen.voided': -1};
-
-const businessDay = at =>
-  new Date(at - DAY_STARTS_AT).toISOString().slice(0, 10);
 
 function add(counts, key, qty) {
   counts[key] = (counts[key] ?? 0) + qty;

@@ -1,5 +1,6 @@
 import times from 'lodash/times.js';
-import {MINUTE_MS} from '../../src/domain/calendar.js';
+import {DAY_MS, MINUTE_MS} from '../../src/domain/calendar.js';
+import {listMisdated} from '../../src/domain/conflicts/misdated.js';
 import {balanceCents, isOpen} from '../../src/domain/orders/status.js';
 import {createRandom} from '../random.js';
 import {createTill} from '../till.js';
@@ -60,7 +61,7 @@ class Shift {
   }
 
   tap() {
-    this.step(...nextTap(this.turn()));
+    return this.step(...nextTap(this.turn()));
   }
 
   /** A second till takes a payment too, and is heard of once the bill is paid. */
@@ -80,6 +81,31 @@ class Shift {
         return {change, events, isLate: true};
       });
     }
+  }
+
+  /** The till's clock is days behind for a few taps, and the server lists what they dated. */
+  tapByWrongClock() {
+    const {random, till} = this;
+    const shiftMs = random.int(1, 9) * DAY_MS;
+    const fault = {
+      why: 'measured',
+      shiftMs,
+      firstNumber: this.turns,
+      arrivedAt: till.now,
+    };
+    till.now -= shiftMs;
+    times(random.int(1, 6), () => {
+      const {change} = this.tap();
+      const {orders, attention} = this.turn();
+      const touched = orders.map(({id}) => ['order', id]);
+      const found = {...fault, entryIds: attention.map(({id}) => id)};
+      if (change) {
+        listMisdated(till, change, touched, found).writes.forEach(
+          ({kind, data}) => till.put(kind, data),
+        );
+      }
+    });
+    till.now += shiftMs;
   }
 
   /** The server loses a bill's last change to a backup, and is given the bill back. */
@@ -102,7 +128,7 @@ export function playBill(random, till, name) {
   shift.serve(() => shift.tap());
 }
 
-/** As `playBill`, with a second till and a restore now and then. Returns the till. */
+/** As `playBill`, with a second till, a wrong clock and a restore now and then. Returns the till. */
 export function playSequence(seed, watch) {
   const random = createRandom(seed);
   const till = createTill(randomOutlet(random));
@@ -112,6 +138,8 @@ export function playSequence(seed, watch) {
       shift.payTwice();
     } else if (random.chance(2)) {
       shift.restoreAfterTap();
+    } else if (random.chance(2)) {
+      shift.tapByWrongClock();
     } else {
       shift.tap();
     }

@@ -12,6 +12,7 @@ import {selectOpenAttention} from 'store/sync/selectors';
 import {spacing} from 'theme';
 import ScreenHeader from 'widgets/page/ScreenHeader';
 import AttentionEntry from './AttentionEntry';
+import MisdatedEntry from './MisdatedEntry';
 
 export default function Attention() {
   const run = useFlow();
@@ -25,7 +26,13 @@ export default function Attention() {
       <ScreenHeader title={attentionText.title} />
       <FlatList
         data={entries}
-        renderItem={({item}) => <AttentionEntry entry={item} />}
+        renderItem={({item}) =>
+          item.type === 'misdated' ? (
+            <MisdatedEntry entry={item} />
+          ) : (
+            <AttentionEntry entry={item} />
+          )
+        }
         contentContainerStyle={styles.list}
         ListEmptyComponent={
           <EmptyState

@@ -28,9 +28,10 @@ const renderFloor = async contents =>
 
 /** The Floor, with three guests who sat down at T1 half an hour ago. */
 async function busyTable(settings) {
-  const clock = {now: () => Date.now() - 30.5 * MINUTE_MS};
+  const clock = {passed: 0, now: () => Date.now() + clock.passed};
   const device = await openDevice(await openOutlet({settings, clock}));
   await seat(device, 'o1', 't1');
+  clock.passed = 30.5 * MINUTE_MS;
   await renderScreen(device, <Floor />);
   return tile('T1');
 }

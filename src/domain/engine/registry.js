@@ -1,6 +1,7 @@
 import {exemptFromTax, waiveService} from '../changes/adjusting/charges.js';
 import {giveRefund} from '../changes/adjusting/giveRefund.js';
 import {setDiscount} from '../changes/adjusting/setDiscount.js';
+import {redateBill} from '../changes/attention/redateBill.js';
 import {resolveAttention} from '../changes/attention/resolveAttention.js';
 import {addLine} from '../changes/ordering/addLine.js';
 import {editLine, setPrice} from '../changes/ordering/editLine.js';
@@ -71,6 +72,7 @@ export const HANDLERS = new Map(
     'bill.endSettling': endSettling,
     'bill.close': closeBill,
     'bill.void': voidBill,
+    'bill.redate': redateBill,
     'payment.take': takePayment,
     'payment.edit': editPayments,
     'receipt.print': printReceipt,

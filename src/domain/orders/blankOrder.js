@@ -7,6 +7,7 @@
  * - `splitMode`, `allotment`: on a part, how it was split and the total that it was given
  * - `printedCount`, `printedRefundIds`: which printouts are copies from now on
  * - `discrepancies`, `otherReceiptNumbers`: money and receipts left by changes that came too late
+ * - `redated`: `{from, to, madeOn, shiftMs, by}` for each move from a wrong date
  * - `restoredSeen`: `seen` as it was when a device gave the order back after a restore
  */
 export function blankOrder(tx, fields) {

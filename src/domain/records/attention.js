@@ -19,6 +19,7 @@ export const attention = {
       'crossed',
       'renumbered',
       'restored',
+      'misdated',
     ]),
     at: Instant,
     resolvedAt: v.nullable(Instant),

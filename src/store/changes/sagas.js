@@ -7,6 +7,7 @@ import {watchingBills} from 'domain/sync/missingBills';
 import {overlaid} from 'domain/sync/overlay';
 import {billsText} from 'localization/bills';
 import {syncText} from 'localization/sync';
+import {clockRow} from 'store/clock/rows';
 import {newId, present, reportFault} from 'store/context';
 import {outletStore} from 'store/local/sagas';
 import {jobRows, jobsOfEvents} from 'store/printing/queue';
@@ -83,13 +84,14 @@ function* makeAndStore(attempts, recalledIds) {
     return refused;
   }
   const toStore = made.filter(({outcome}) => outcome.writes.length > 0);
+  const timeRow = yield call(clockRow);
   try {
     yield all(
       toStore.map(({outcome, counters, jobs}, index) =>
         call([store, store.add], outcome, {
           counters,
           storeFirst: HANDLERS.get(outcome.change.type).storeFirst,
-          extraRows: jobRows(jobs),
+          extraRows: [...jobRows(jobs), timeRow],
           waitsForNext: index < toStore.length - 1,
         }),
       ),

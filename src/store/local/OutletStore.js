@@ -14,7 +14,6 @@ const NEVER_SYNCED = {
   cursor: 0,
   epoch: null,
   answeredThrough: 0,
-  clockOffset: 0,
   needsSnapshot: true,
   needsRecentBills: true,
 };

@@ -3,6 +3,7 @@ import {openDevice, openOutlet} from '../../../test/device.js';
 import {cardPayment, orderSoup, sellSoup} from '../../../test/sales.js';
 import {settingEffect} from '../../../test/settingEffect.js';
 import {perform} from 'store/changes/sagas';
+import {compareClocks} from 'store/clock/sagas';
 import {readHeldBills, recallBill} from 'store/records/sagas';
 import {selectAll} from 'store/records/selectors';
 import {selectStage} from 'store/session/selectors';
@@ -102,9 +103,10 @@ settingEffect(
       device.run(holdRecentBills, await device.run(outletStore));
     await tidy();
 
+    daysLater = 5;
+    await device.run(compareClocks);
     device.setOffline(true);
     await sellSoup(device, 'unsent');
-    daysLater = 5;
     await tidy();
     return (await device.run(readHeldBills)).map(({id}) => id).sort();
   },

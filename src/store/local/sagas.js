@@ -1,5 +1,6 @@
 import once from 'lodash/once';
 import {all, call, getContext, put, select} from 'redux-saga/effects';
+import {openClock} from 'store/clock/rows';
 import {reportFault} from 'store/context';
 import {shownRecords} from 'store/records/shown';
 import {outletOpened, recordsShown} from 'store/records/slice';
@@ -45,9 +46,9 @@ export function* openOutletStore(outletId) {
     call(rows.read, ['deviceSettings']),
     call([store, store.load]),
   ]);
+  yield call(openClock, store);
   Object.assign(open, {id: outletId, store});
-  const {clockOffset} = store.synced;
-  yield put(outletOpened({deviceSettings, clockOffset}));
+  yield put(outletOpened({deviceSettings}));
   store.publish();
   return store;
 }

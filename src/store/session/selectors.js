@@ -41,5 +41,3 @@ export const selectDevice = createSelector(
 export const selectIsPaired = state => Boolean(selectAccount(state)?.isPaired);
 
 export const selectServerUrl = state => selectAccount(state)?.serverUrl;
-
-export const selectClockOffset = state => selectSession(state).clockOffset;

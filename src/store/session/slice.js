@@ -1,5 +1,4 @@
 import {createSlice} from '@reduxjs/toolkit';
-import {outletOpened} from 'store/records/slice';
 
 const NOBODY = {staffId: null, admittedManagerId: null};
 
@@ -9,16 +8,12 @@ const {actions, reducer} = createSlice({
     phase: 'starting',
     deviceId: null,
     account: null,
-    clockOffset: 0,
     ...NOBODY,
   },
   reducers: {
     phaseReached: (state, {payload: phase}) => ({...state, ...NOBODY, phase}),
     deviceKnown(state, {payload: {id, account = null}}) {
       Object.assign(state, {deviceId: id, account});
-    },
-    clockCompared(state, {payload}) {
-      state.clockOffset = payload;
     },
     staffEntered: (state, {payload}) => ({
       ...state,
@@ -30,17 +25,12 @@ const {actions, reducer} = createSlice({
       state.admittedManagerId = payload;
     },
   },
-  extraReducers: builder =>
-    builder.addCase(outletOpened, (state, {payload}) => {
-      state.clockOffset = payload.clockOffset;
-    }),
 });
 
 export const sessionReducer = reducer;
 export const {
   phaseReached,
   deviceKnown,
-  clockCompared,
   staffEntered,
   staffLeft,
   managerAdmitted,

@@ -1,8 +1,9 @@
-import {call, put, select} from 'redux-saga/effects';
+import {call, getContext, put, select} from 'redux-saga/effects';
 import {lockTimeLeft, UNLOCKED} from 'domain/staff/lockout';
 import {pinMatches} from 'domain/staff/pin';
 import {staffText} from 'localization/staff';
 import {perform, QUIET} from 'store/changes/sagas';
+import {checkClock} from 'store/clock/sagas';
 import {now} from 'store/context';
 import {requireManager} from 'store/prompts/sagas';
 import {saveRecords} from 'store/records/sagas';
@@ -10,6 +11,7 @@ import {selectRecord, selectSetting} from 'store/records/selectors';
 import {request} from 'store/session/request';
 import {signOut} from 'store/session/sagas';
 import {staffEntered} from 'store/session/slice';
+import {selectOnline} from 'store/sync/selectors';
 import {
   selectUncountedStaffId,
   wrongPinCounted,
@@ -49,6 +51,15 @@ function* refuseWrongPin(staffId) {
     : LOCKED;
 }
 
+// Setting the clock ahead looks like sleep, so the server is asked before that ends a lock.
+function* isLocked(staff) {
+  const earliest = (yield getContext('timekeeper')).earliestNow();
+  if (lockTimeLeft(staff, earliest) > 0 && (yield select(selectOnline))) {
+    yield call(checkClock);
+  }
+  return lockTimeLeft(staff, yield call(now)) > 0;
+}
+
 /**
  * The only place that checks a PIN: `{ok}`, with `isLocked` or a `message` if not.
  * No PIN is looked at until the last wrong one has been counted, so a failing
@@ -60,7 +71,7 @@ export function* tryPin(staffId, pin) {
     return {ok: false, message: storeFault};
   }
   const staff = yield select(selectRecord, 'staff', staffId);
-  if (lockTimeLeft(staff, yield call(now)) > 0) {
+  if (yield call(isLocked, staff)) {
     return LOCKED;
   }
   if (!pinMatches(pin, staff.pinHash)) {

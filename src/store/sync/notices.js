@@ -18,7 +18,7 @@ const changedElsewhere = (before, after, deviceId) =>
 
 function* notifyOnce(recordId, notice) {
   const times = yield getContext('noticeTimes');
-  const now = (yield getContext('clock')).now();
+  const now = (yield getContext('timekeeper')).now();
   times.forEach((at, id) => now - at < QUIET_MS || times.delete(id));
   if (!times.has(recordId)) {
     times.set(recordId, now);

@@ -1,7 +1,6 @@
-import {call, getContext, put, race, select, take} from 'redux-saga/effects';
+import {call, put, race, take} from 'redux-saga/effects';
 import {TIMEOUT_MS} from 'http/client';
-import {selectClockOffset} from 'store/session/selectors';
-import {clockCompared} from 'store/session/slice';
+import {checkClock} from 'store/clock/sagas';
 import {awaitBatchInDoubt} from './push';
 import {untilDone} from './retry';
 import {networkChanged, restoreNoticed, wentOffline} from './slice';
@@ -9,18 +8,6 @@ import {takeRecords} from './takeRecords';
 import {requestAfter, storeWithTrail} from './trail';
 
 const SERVER_WAIT_MS = 7000;
-// A smaller difference is the network's delay, not the clock's.
-const CLOCK_TOLERANCE_MS = 2000;
-
-function* compareClocks(serverNow) {
-  const offset = serverNow - (yield getContext('clock')).now();
-  const known = yield select(selectClockOffset);
-  if (Math.abs(offset - known) <= CLOCK_TOLERANCE_MS) {
-    return known;
-  }
-  yield put(clockCompared(offset));
-  return offset;
-}
 
 /** The menu and the open bills, with no history: enough to start selling. */
 export function* downloadSnapshot(store) {
@@ -35,9 +22,11 @@ export function* downloadSnapshot(store) {
       yield put(restoreNoticed());
       return {...answer, ok: false};
     }
-    const clockOffset = yield call(compareClocks, now);
+    if (!(yield call(checkClock, now))) {
+      return {...answer, ok: false};
+    }
     yield call(awaitBatchInDoubt, store);
-    const news = {records, askedWith, cursor, epoch, clockOffset};
+    const news = {records, askedWith, cursor, epoch};
     const write = piece => store.replace(news, piece);
     const ok = yield call(storeWithTrail, store, answer.piece, write);
     return {...answer, ok};
@@ -59,21 +48,15 @@ function* takePage(store, {records, cursor, epoch, now, withheld}, piece) {
     yield call(untilDone, takeSnapshot, store);
     return;
   }
-  const clockOffset = yield call(compareClocks, now);
-  const {synced} = store;
-  const isClockNew = clockOffset !== synced.clockOffset;
+  yield call(checkClock, now);
   const isTrailNew = () =>
     piece.more || ![piece.asked, store.synced.trail.mark].includes(piece.mark);
-  if (cursor === synced.cursor && !isClockNew && !isTrailNew()) {
+  if (cursor === store.synced.cursor && !isTrailNew()) {
     return;
   }
   yield call(awaitBatchInDoubt, store);
-  if (
-    isClockNew ||
-    isTrailNew() ||
-    records.some(record => store.isNewer(record))
-  ) {
-    yield call(takeRecords, store, {records, cursor, clockOffset}, piece);
+  if (isTrailNew() || records.some(record => store.isNewer(record))) {
+    yield call(takeRecords, store, {records, cursor}, piece);
   } else {
     yield call([store, store.skipTo], cursor);
   }

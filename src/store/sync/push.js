@@ -1,4 +1,5 @@
 import {call, delay, put, race, select, take} from 'redux-saga/effects';
+import {checkClock, clockOfBatch} from 'store/clock/sagas';
 import {now} from 'store/context';
 import {selectRecord} from 'store/records/selectors';
 import {selectDevice} from 'store/session/selectors';
@@ -40,11 +41,16 @@ function* pushBatch(store) {
   if (changes.length === 0) {
     return true;
   }
+  if (!(yield call(checkClock))) {
+    return false;
+  }
+  const clock = yield call(clockOfBatch);
   yield call([store.queue, store.queue.copyCounters]);
   const batch = {
     changes,
     more: unanswered.length > changes.length,
     epoch: store.synced.epoch,
+    clock,
     backlog: yield call(backlogSince, changes[0].at),
   };
   const answer = yield call(postChanges, batch, store.synced.trail.mark);

@@ -1,6 +1,7 @@
 import {call, delay, race, select, take} from 'redux-saga/effects';
 import {addDays, DAY_MS, HOUR_MS} from 'domain/calendar';
-import {now, today} from 'store/context';
+import {provenTime} from 'store/clock/sagas';
+import {today} from 'store/context';
 import {selectSetting} from 'store/records/selectors';
 import {deviceSettingsSaved} from 'store/records/slice';
 import {request} from 'store/session/request';
@@ -28,7 +29,8 @@ function* fetchRecentBills(store, keepDays) {
 
 export function* holdRecentBills(store) {
   const keepDays = yield select(selectSetting, 'device.keepDays');
-  const oldestKept = (yield call(now)) - keepDays * DAY_MS;
+  // Not by the present time: a clock that jumped ahead would make the device forget its bills.
+  const oldestKept = (yield call(provenTime)) - keepDays * DAY_MS;
   yield call([store, store.tidy], oldestKept);
   return (
     !store.synced.needsRecentBills ||

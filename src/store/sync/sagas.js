@@ -11,6 +11,7 @@ import {
   takeEvery,
   takeLatest,
 } from 'redux-saga/effects';
+import {keepTime} from 'store/clock/sagas';
 import {outletStore} from 'store/local/sagas';
 import {selectServerUrl} from 'store/session/selectors';
 import {phaseReached} from 'store/session/slice';
@@ -59,6 +60,7 @@ function* syncWhileSignedIn({payload: phase}) {
   const store = yield call(outletStore);
   yield delay(AFTER_FIRST_PAINT_MS);
   yield fork(watchNetwork);
+  yield fork(keepTime);
   while (true) {
     yield race([call(exchange, store), take(restoreNoticed)]);
     yield call(giveBackWhatWasLost, store);

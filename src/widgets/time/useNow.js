@@ -1,7 +1,7 @@
 import {useContext, useSyncExternalStore} from 'react';
-import {useSelector} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 import {InSightContext} from 'common/layout/shellContexts';
-import {selectClockOffset} from 'store/session/selectors';
+import {selectClockOffset} from 'store/clock/slice';
 
 const TICK_MS = 15000;
 
@@ -14,9 +14,11 @@ function everyTick(onTick) {
 
 const never = () => () => {};
 
-/** The server's time, to a quarter of a minute, for timers on the screen. */
+/** The outlet's time, to a quarter of a minute, for timers on the screen. */
 export function useNow() {
-  const offset = useSelector(state => toTick(selectClockOffset(state)));
+  const {now} = useStore();
+  // A correction shows at once.
+  useSelector(state => toTick(selectClockOffset(state)));
   const ticks = useContext(InSightContext) ? everyTick : never;
-  return useSyncExternalStore(ticks, () => toTick(Date.now())) + offset;
+  return useSyncExternalStore(ticks, () => toTick(now()));
 }

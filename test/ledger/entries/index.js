@@ -1,4 +1,5 @@
 import {chargeEntries} from './charges.js';
+import {dateEntries} from './dates.js';
 import {foodEntries} from './food.js';
 import {moveEntries} from './moves.js';
 import {orderEntries} from './orders.js';
@@ -21,6 +22,7 @@ export const ENTRIES = {
   ...splitEntries,
   ...paymentEntries,
   ...refundEntries,
+  ...dateEntries,
   'order.admit': NO_ENTRY,
   'bill.beginSettling': NO_ENTRY,
   'bill.endSettling': NO_ENTRY,

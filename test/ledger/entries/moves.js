@@ -73,6 +73,10 @@ function keepWhatIsOwed(ledger) {
   if (isEqual(allCharges(before), allCharges(bills)) || !ledger.wasAsked) {
     assertNear(is, was, 0, 'What is owed after a move');
   }
+  // What an undone split left on a bill's lines stays there through a move.
+  const leftCents = sumBy(before, bill =>
+    bill.keptAtCents ? Math.abs(worthCents(bill.lines) - bill.keptAtCents) : 0,
+  );
   bills.forEach((bill, index) => {
     if (bill.discount?.type === 'pct' && liveLines(bill).length > 0) {
       assert.deepEqual(shown[index].discount, bill.discount);
@@ -83,7 +87,7 @@ function keepWhatIsOwed(ledger) {
       assertNear(
         worthCents(cut),
         sumBy(afresh, 'worthCents'),
-        slackCents(lines),
+        slackCents(lines) + leftCents,
         `What is owed on ${bill.id}`,
       );
       ledger.takeOverPrice(bill);

@@ -20,7 +20,18 @@ function resolve({random, orders, attention}) {
   );
 }
 
+function redate({random, attention}) {
+  const entry = anyOf(
+    random,
+    attention.filter(({type}) => type === 'misdated'),
+  );
+  return (
+    entry && {attentionId: entry.id, orderId: random.pick(entry.bills).orderId}
+  );
+}
+
 export const staffTaps = {
+  'bill.redate': {weight: 16, ask: redate},
   'attention.resolve': {weight: 8, ask: resolve},
   'staff.pinFailed': {weight: 1, ask: () => ({staffId: 'carl'})},
   'staff.pinPassed': {weight: 1, ask: () => ({staffId: 'carl'})},
