@@ -34,7 +34,9 @@ export async function joinAtTable(ledger, tableId, row = {at: ledger.now}) {
 function noteBatch(ledger, {id, json, ...batch}, count) {
   const isWhole = count === batch.changes.length && !batch.isResumed;
   const changes = batch.changes.slice(0, count);
-  const row = isWhole ? {id, json} : {json: JSON.stringify({changes})};
+  const row = isWhole
+    ? {id, json}
+    : {json: JSON.stringify({changes, clock: batch.clock})};
   noteInTrail(ledger, {...batch, ...row});
 }
 
