@@ -73,6 +73,9 @@ export function* clockOfBatch() {
 
 /** A time that has surely come, for what cannot be undone. Null if there is none yet. */
 export function* provenTime() {
+  if (yield select(selectOnline)) {
+    yield call(checkClock);
+  }
   const timekeeper = yield getContext('timekeeper');
   const dispute = yield select(selectClockDispute);
   const doubtMs = dispute?.isOverruled === false ? dispute.aheadMs : 0;
