@@ -10,6 +10,7 @@ import {
 } from '../payments/amounts.js';
 import {handBack} from '../payments/records.js';
 import {raiseAttention} from './attention.js';
+import {unknownOrder} from './followOn.js';
 import {holderOf} from './holder.js';
 
 export const discrepancyEntryId = ({id}) => `discrepancy:${id}`;
@@ -44,13 +45,17 @@ export function moneyMoved(tx) {
   return bookedOn && netted(tx.writtenOrders().flatMap(change));
 }
 
+/** Holds the money of a bill that only its device ever had. */
+const standIn = tx =>
+  tx.change.place && {...tx.save(unknownOrder(tx)), status: 'dropped'};
+
 /**
  * Keeps beside the bill the money that changed hands and that nothing on it accounts for, and
  * tells the manager. Returns whether there was any.
  */
 export function keepDiscrepancy(tx, unbooked) {
   const amounts = netted(unbooked);
-  const order = amounts.length > 0 && holderOf(tx);
+  const order = amounts.length > 0 && (holderOf(tx) ?? standIn(tx));
   if (!order) {
     return false;
   }
