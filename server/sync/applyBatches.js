@@ -1,5 +1,7 @@
+import min from 'lodash/min.js';
 import {joinDoubledOrders} from '../../src/domain/engine/doubledTable.js';
 import {likelyReads, namedOrderIds} from '../../src/domain/engine/reads.js';
+import {kindOf} from '../../src/domain/records/kinds.js';
 import {noteBacklog} from '../accounts/devices.js';
 import {watchDates} from '../clocks/misdated.js';
 import {noteInTrail} from '../records/auditTrail.js';
@@ -13,6 +15,18 @@ import {takeTablesToJoin, trackTablesToJoin} from './tablesToJoin.js';
 async function entriesOf(ledger, touched) {
   await ledger.load(touched);
   return touched.map(([kind, id]) => ledger.entry(kind, id)).filter(Boolean);
+}
+
+/** What these records need and the sender may lack, so that it never holds a split half updated. */
+async function newerNeeded(ledger, entries, {changes}) {
+  const cursor = min(changes.map(change => change?.cursor));
+  const all = new Set(Number.isInteger(cursor) ? entries : []);
+  // A Set's iterator also visits what is added on the way.
+  for (const {kind, data} of all) {
+    const needed = kindOf(kind).needs?.(data) ?? [];
+    (await entriesOf(ledger, needed)).forEach(entry => all.add(entry));
+  }
+  return [...all].filter(({seq}) => seq > cursor);
 }
 
 /**
@@ -95,6 +109,8 @@ async function applyBatch(ledger, past, batch) {
     include(await joinAtTable(ledger, tableIds.shift()));
   }
   past.tablesToJoin.postpone(batch.deviceId, tableIds);
+
+  include(await newerNeeded(ledger, entries, batch));
 
   const isUnfinished = isCut || tableIds.length > 0;
   if (batch.backlog && !isUnfinished) {
