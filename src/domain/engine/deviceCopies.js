@@ -24,19 +24,6 @@ export function recordingReader(source, change) {
   };
 }
 
-// By source, the copy of each record that was checked last. Changes in a row carry the same ones.
-const checkedCopies = new WeakMap();
-
-function checkedCopy(source, kind, id, carried) {
-  const copies = checkedCopies.get(source) ?? new Map();
-  const key = `${kind}/${id}`;
-  if (!isSameData(copies.get(key)?.carried, carried)) {
-    const checked = parseOrRefuse(CATALOGUE_SCHEMAS[kind], carried);
-    checkedCopies.set(source, copies.set(key, {carried, checked}));
-  }
-  return copies.get(key).checked;
-}
-
 /** Reads the copies that the change carries. Where it has none, reads what the outlet has now. */
 export function carriedReader(source, change) {
   return {
@@ -60,7 +47,7 @@ export function carriedReader(source, change) {
       }
       return carried === null
         ? undefined
-        : checkedCopy(source, kind, id, carried);
+        : parseOrRefuse(CATALOGUE_SCHEMAS[kind], carried);
     },
   };
 }

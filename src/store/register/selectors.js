@@ -10,7 +10,7 @@ import {asSender} from 'domain/orders/dishes';
 import {descendantsOf, rootOf} from 'domain/orders/family';
 import {lastRound, orderedCounts, unitCount} from 'domain/orders/lines';
 import {orderTitle} from 'domain/orders/names';
-import {isAmendable, isEditable, isOpen, paidCents} from 'domain/orders/status';
+import {isAmendable, isOpen, paidCents} from 'domain/orders/status';
 import {offersTakeaway} from 'domain/orders/tables';
 import {byShare, sharedQtyOf} from 'domain/splits/shares';
 import {isBilled} from 'domain/totals';
@@ -40,11 +40,6 @@ export const selectCurrentOrder = state =>
 
 export const selectIsAtTable = state =>
   Boolean(selectCurrentOrder(state)?.tableId);
-
-export function selectIsEditable(state) {
-  const order = selectCurrentOrder(state);
-  return Boolean(order) && isEditable(order);
-}
 
 export function selectIsAmendable(state) {
   const order = selectCurrentOrder(state);
