@@ -57,10 +57,14 @@ async function payEveryBill(page) {
   await expect(page.getByTestId('balance')).toBeHidden();
 }
 
-async function putRight(page) {
+async function openFirstBill(page) {
   await goTo(page, 'Bills');
   await searchBills(page, 'A-000001');
   await billRow(page, 'A-000001').click();
+}
+
+async function putRight(page) {
+  await openFirstBill(page);
   await editPayments(page, {1: {method: 'Cash'}}, 'Wrong method');
   await button(page, 'Refund').click();
   await button(page, 'Increase Pasta').click();
@@ -91,8 +95,17 @@ for (const size of ['tablet', 'phone']) {
     await waiter.context().setOffline(false);
     await expect.poll(firstBill).toMatchObject({status: 'paid'});
 
-    // Cut off from the sync, a till takes a day on its own clock for a night's sleep.
+    // A new till has to fetch the whole split first.
     const manager = await openTill(outlet, {size});
+    await openFirstBill(manager);
+    await manager.waitForFunction(() =>
+      performance
+        .getEntriesByType('resource')
+        .some(({name}) => /\/bills\/./.test(name)),
+    );
+    await expect(button(manager, 'Edit payments')).toBeVisible();
+
+    // Cut off from the sync, a till takes a day on its own clock for a night's sleep.
     await manager.route('**/{clock,sync}*', route => route.abort());
     await manager.clock.setSystemTime(Date.now() + DAY_MS);
     await enterPin(manager, {name: 'Mia', pin: PINS.mia});

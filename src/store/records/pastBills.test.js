@@ -1,4 +1,5 @@
 import range from 'lodash/range';
+import {eventually} from '../../../server/testing/eventually.js';
 import {openDevice, openOutlet} from '../../../test/device.js';
 import {ordersOnServer} from '../../../test/outletOnServer.js';
 import {
@@ -8,6 +9,7 @@ import {
   sellSoup,
 } from '../../../test/sales.js';
 import {perform} from 'store/changes/sagas';
+import {outletStore} from 'store/local/sagas';
 import {printReceipt} from 'store/printing/sagas';
 import {selectOpenAttention} from 'store/sync/selectors';
 import {selectOrder} from './selectors';
@@ -157,3 +159,16 @@ test('a part that is reopened elsewhere comes back with its whole split', async 
   const sibling = await device.until(state => selectOrder(state, parts[1]));
   expect(sibling.status).toBe('paid');
 }, 30_000);
+
+test('a new device corrects a bill of a recent split offline', async () => {
+  const outlet = await openOutlet();
+  const first = await openDevice(outlet);
+  const [orderId] = await splitAndPay(first, 'split');
+  await first.synced();
+  const device = await openDevice(outlet);
+  const store = await device.run(outletStore);
+  await eventually(() => !store.synced.needsRecentBills);
+  const edits = [{paymentId: `${orderId}-card`, amountCents: 100}];
+  await offline(device).make('payment.edit', {orderId, edits, reason});
+  expect(device.order('split')).toMatchObject({status: 'split'});
+});

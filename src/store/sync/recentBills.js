@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
 import {call, delay, race, select, take} from 'redux-saga/effects';
 import {addDays, DAY_MS, HOUR_MS} from 'domain/calendar';
 import {provenTime} from 'store/clock/sagas';
@@ -10,6 +12,21 @@ import {untilDone} from './retry';
 // Selling comes first: past bills trickle in behind it.
 const PAGE_PAUSE_MS = 1000;
 
+/** A page lists only the bills that guests paid, and correcting one takes its whole split. */
+function* fetchSplitsOf(store, records) {
+  const parentIds = records.map(({data}) => data.parentOrderId);
+  for (const id of uniq(compact(parentIds))) {
+    const url = `/bills/${encodeURIComponent(id)}`;
+    const {ok, status, data} = yield call(request, {url});
+    if (ok) {
+      yield call([store, store.keepOnDisk], data.records);
+    } else if (status === 0) {
+      return false;
+    }
+  }
+  return true;
+}
+
 function* fetchRecentBills(store, keepDays) {
   const from = addDays(yield call(today), -keepDays);
   let before;
@@ -20,6 +37,9 @@ function* fetchRecentBills(store, keepDays) {
       return false;
     }
     yield call([store, store.keepOnDisk], data.records);
+    if (!(yield call(fetchSplitsOf, store, data.records))) {
+      return false;
+    }
     before = data.next;
     yield delay(before ? PAGE_PAUSE_MS : 0);
   } while (before);
